@@ -1,0 +1,943 @@
+- id: wei_zheng
+  name: 魏征 | Wei Zheng
+  courtesy: [玄成]
+  posthumous: [文贞]
+  aliases: [魏徵, 魏郑公]
+  gender: male
+  birth: 580
+  death: 643
+  polity: tang
+  fields: [politics, history]
+  prominence: 90
+  offices:
+    - 谏议大夫 | Grand master of remonstrance
+    - 侍中 | Director of the Chancellery
+  summary: 敢于犯颜直谏，被太宗比作一面镜子。 | The fearless critic whom Emperor Taizong called his mirror.
+  highlights:
+    - 原为太子建成谋臣，玄武门之变后被太宗重用。 | Had advised the murdered crown prince, yet was promoted by his killer.
+    - 前后进谏二百余事，《谏太宗十思疏》传诵至今。 | Remonstrated on over two hundred matters, most famously in the Ten Reflections.
+    - 主持编修《隋书》和《群书治要》。 | Directed the Book of Sui and an anthology on government.
+  clues:
+    - 我当过道士，也在瓦岗军里管过文书。 | I was a Daoist priest once, and a clerk for the Wagang rebels.
+    - 皇帝怕我看见，把鹞子闷死在怀里。 | The emperor smothered his hawk in his robe so that I would not see it.
+    - 我说“兼听则明，偏信则暗”。 | I said that hearing all sides brings light, and trusting one brings darkness.
+    - 我死后，唐太宗说他失去了一面镜子。 | When I died, Taizong said he had lost a mirror.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: court_tablet, background: palace, expression: stern}
+  relations: {ruler: [tang_taizong, tang_gaozu, dou_jiande], lord: [li_jiancheng, li_mi_sui]}
+
+- id: li_ji
+  name: 李勣 | Li Ji
+  birthName: [徐世勣]
+  courtesy: [懋功]
+  posthumous: [贞武]
+  aliases: [李世勣, 徐懋功, 徐茂公, 李绩]
+  gender: male
+  birth: 594
+  death: 669
+  polity: tang
+  fields: [military, politics]
+  prominence: 78
+  offices:
+    - 司空 | Minister of works
+  summary: 从瓦岗少年到三朝元勋，晚年灭高句丽。 | A teenage rebel who served three emperors and conquered Goguryeo.
+  highlights:
+    - 十七岁投瓦岗，后以黎阳归唐，获赐国姓。 | Joined the Wagang rebels at seventeen; going over to the Tang earned him its surname.
+    - 与李靖合破东突厥，镇守并州十六年。 | Helped crush the Eastern Turks and guarded Bingzhou for sixteen years.
+    - 七十多岁挂帅，攻克平壤。 | Took command in his seventies and captured Pyongyang.
+  clues:
+    - 我为姐姐煮粥，烧着了胡须。 | I singed my beard cooking porridge for my sister.
+    - 皇帝想改立皇后，我说这是陛下的家事。 | When the emperor wanted a new empress, I called it his family business.
+    - 我本姓徐，是攻灭高句丽的统帅。 | Born a Xu, I led the conquest of Goguryeo.
+    - 《隋唐演义》里瓦岗寨那位能掐会算的军师，原型是我。 | Storytellers turned me into the fortune-telling strategist of Wagang.
+  portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: indigo, age: old, build: sturdy, beard: long, object: sword, background: banners, expression: pensive}
+  relations: {ruler: [tang_gaozu, tang_taizong, tang_gaozong], lord: [li_mi_sui], friend: [shan_xiongxin]}
+
+- id: tang_taizong
+  name: 唐太宗 | Emperor Taizong of Tang
+  birthName: [李世民]
+  temple: [太宗]
+  aliases: [天可汗, Li Shimin]
+  gender: male
+  birth: 598
+  death: 649
+  polity: tang
+  fields: [ruler, military]
+  faction: prince_of_qin_camp
+  prominence: 98
+  offices:
+    - 天策上将 | Supreme General of Heavenly Strategy
+    - 皇帝 | Emperor
+  summary: 马上得天下，又以纳谏成就贞观之治。 | He won the empire on horseback and ruled it by listening to his critics.
+  highlights:
+    - 虎牢一战擒窦建德、降王世充，奠定统一大局。 | At Hulao he captured one rival king and forced another to surrender.
+    - 发动玄武门之变，杀兄弟而取得帝位。 | Killed two brothers at the Xuanwu Gate and took the throne.
+    - 任用房玄龄、杜如晦，容纳魏征直谏，轻徭慎刑。 | Chose able ministers, bore Wei Zheng's rebukes and kept taxes and penalties light.
+    - 灭东突厥，被北方各族尊为“天可汗”。 | Conquered the Eastern Turks and was hailed on the steppe as Heavenly Khagan.
+  clues:
+    - 我把六匹战马刻在石上，陪我长眠。 | I had my six warhorses carved in stone for my tomb.
+    - 我说以人为镜，可以明得失。 | I said that another person is the mirror that shows one's faults.
+    - 我发动了玄武门之变。 | I staged the coup at the Xuanwu Gate.
+    - 我开创了贞观之治。 | My reign is the good government of the Zhenguan era.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: adult, build: sturdy, beard: curled, object: bow, background: palace, expression: proud}
+  relations: {father: [tang_gaozu], spouse: [zhangsun_huanghou], sibling: [li_jiancheng, pingyang_gongzhu]}
+
+- id: li_chengqian
+  name: 李承乾 | Li Chengqian
+  courtesy: [高明]
+  gender: male
+  birth: c. 619
+  death: 645
+  polity: tang
+  fields: [royal_family]
+  prominence: 58
+  offices:
+    - 皇太子 | Crown prince
+  summary: 做了十七年太子，因谋反被废。 | Crown prince for seventeen years, until he plotted against his father.
+  highlights:
+    - 八岁立为太子，少时聪敏，曾受命监国。 | Made heir at eight, he showed promise when left in charge of the court.
+    - 患足疾，喜说突厥语、住毡帐，屡拒师傅规劝。 | Lame and rebellious, he played at being a Turk and ignored his tutors.
+    - 惧弟李泰夺嫡，与侯君集谋变，事败流放黔州。 | Fearing his brother Li Tai, he conspired with Hou Junji and was exiled.
+  clues:
+    - 我的名字取自我出生的那座宫殿。 | I was named after the hall where I was born.
+    - 我在东宫搭起帐篷，装作突厥可汗。 | I pitched a tent in my palace and pretended to be a Turkic khagan.
+    - 我有足疾，总怕弟弟魏王取代我。 | I limped, and dreaded being replaced by my brother the Prince of Wei.
+    - 我是唐太宗被废掉的长子。 | I am Taizong's eldest son, the heir he deposed.
+  portrait: {headdress: small_crown, garment: round_collar_robe, color: crimson, age: young, build: slim, beard: none, object: bow, background: palace, expression: pensive}
+  relations: {father: [tang_taizong], mother: [zhangsun_huanghou], sibling: [tang_gaozong]}
+
+- id: wu_zetian
+  name: 武则天 | Wu Zetian
+  birthName: [武曌]
+  posthumous: [则天大圣皇后]
+  aliases: [武媚娘, 武后, 天后, Empress Wu]
+  gender: female
+  birth: 624
+  death: 705
+  polity: tang
+  fields: [ruler, politics]
+  faction: wu_zhou_court
+  prominence: 98
+  offices:
+    - 皇后 | Empress consort
+    - 武周皇帝 | Emperor of the Zhou
+  summary: 中国历史上唯一公认的女皇帝。 | The only woman acknowledged as emperor of China in her own right.
+  highlights:
+    - 从太宗的才人到高宗的皇后，与高宗并称“二圣”。 | Rose from one emperor's junior concubine to his son's empress and co-ruler.
+    - 六十七岁改唐为周，以洛阳为神都。 | In 690 she replaced the Tang with her own Zhou dynasty, ruling from Luoyang.
+    - 扩大科举、创设武举，也任用酷吏清除异己。 | Widened the examinations, added a military one, and used torturers on her enemies.
+    - 神龙政变中被迫退位，身后留下一座无字碑。 | Deposed by a coup in 705, she left a memorial stele without a word on it.
+  clues:
+    - 我说驯烈马只需铁鞭、铁锤和匕首。 | I said a wild horse needs only an iron whip, a hammer and a dagger.
+    - "我给自己造了个日月当空的字做名字。 | I invented a character for my name: sun and moon above the sky."
+    - 我的陵前立着一块无字碑。 | A blank stele stands before my tomb.
+    - 我是中国唯一的女皇帝。 | I am China's only female emperor.
+  portrait: {headdress: mianguan, garment: imperial_robe, color: yellow, age: mature, build: average, beard: none, object: seal, background: palace, expression: stern}
+  relations: {spouse: [tang_gaozong], consort_of: [tang_taizong]}
+
+- id: zhang_xu
+  name: 张旭 | Zhang Xu
+  courtesy: [伯高]
+  aliases: [张颠, 张长史, 草圣]
+  gender: male
+  birth: c. 675
+  death: c. 750
+  polity: tang
+  fields: [arts]
+  prominence: 75
+  offices:
+    - 金吾长史 | Administrator of the Imperial Guard
+  summary: 醉后呼叫狂走，落笔便是云烟。 | He drank, shouted, ran about, and then wrote like drifting cloud.
+  highlights:
+    - 把今草推向狂草，名列“饮中八仙”。 | One of the Eight Immortals of the Wine Cup, he pushed cursive into wildness.
+    - 自言观公孙大娘舞剑器而得草书神韵。 | Said he found the spirit of his script in Lady Gongsun's sword dance.
+    - 楷书《郎官石柱记》法度谨严，颜真卿曾从其学。 | Also wrote a rigorous regular script, and taught Yan Zhenqing.
+  clues:
+    - 我做常熟县尉时，有老人反复告状只为得到我的判词。 | At Changshu an old man kept suing just to collect my written rulings.
+    - 我留下一幅喊肚子痛的法帖。 | One of my masterpieces is a note about a stomach ache.
+    - 据说我醉后用头发蘸墨写字。 | When drunk, they say, I wrote with my hair dipped in ink.
+    - 我的草书与李白的诗、裴旻的剑并称三绝。 | My cursive, Li Bai's verse and Pei Min's sword were the Three Wonders.
+  portrait: {headdress: loose_hair, garment: cross_collar_robe, color: gray, age: mature, build: average, beard: full, object: brush, background: clouds, expression: proud}
+  relations: {friend: [he_zhizhang, li_bai]}
+
+- id: wu_daozi
+  name: 吴道子 | Wu Daozi
+  aliases: [吴道玄, 画圣]
+  gender: male
+  birth: c. 680
+  death: c. 759
+  polity: tang
+  fields: [arts]
+  prominence: 79
+  offices:
+    - 内教博士 | Palace instructor
+  summary: 画圣，笔下衣带仿佛迎风飘举。 | The Sage of Painting, whose drawn robes seemed to stir in the wind.
+  highlights:
+    - 在长安、洛阳寺观绘壁画三百余间。 | Painted more than three hundred temple walls in Chang'an and Luoyang.
+    - 相传一日之内画成嘉陵江三百里山水。 | Is said to have painted three hundred li of the Jialing River in a day.
+    - 线条圆转有力，被后世民间画工奉为祖师。 | His sweeping line made him the patron master of later artisan painters.
+  clues:
+    - 我先学书法不成，才专心作画。 | I turned to painting after failing at calligraphy.
+    - 据说屠夫看了我画的地狱，吓得改了行。 | Butchers who saw my picture of hell are said to have changed trades.
+    - 《送子天王图》相传出自我手。 | The scroll of the Heavenly King Presenting a Son is attributed to me.
+    - 我是唐代最有名的画家，画的衣带好像被风吹起。 | I am the Tang's most famous painter, known for sashes that fly in the wind.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: ochre, age: mature, build: average, beard: goatee, object: brush, background: clouds, expression: proud}
+  relations: {ruler: [tang_xuanzong], teacher: [zhang_xu]}
+
+- id: yi_xing
+  name: 一行 | Yi Xing
+  birthName: [张遂]
+  aliases: [僧一行, 大慧禅师]
+  gender: male
+  birth: 683
+  death: 727
+  polity: tang
+  fields: [science, religion]
+  prominence: 74
+  summary: 用实测丈量子午线的僧人天文学家。 | The monk astronomer who measured the meridian on the ground.
+  highlights:
+    - 主持南北多地日影测量，推翻“寸差千里”的旧说。 | Ran an empire-wide shadow survey that overturned an ancient rule of distance.
+    - 与梁令瓒制成黄道游仪和水运浑天仪。 | Built an ecliptic armillary and a water-driven celestial globe with Liang Lingzan.
+    - 编成《大衍历》，又协助善无畏翻译《大日经》。 | Drew up the Dayan calendar and helped translate the Mahavairocana Sutra.
+  clues:
+    - 我为躲避武三思的结交而出家。 | I took the tonsure to avoid Wu Sansi's friendship.
+    - 我协助翻译了密宗的《大日经》。 | I helped translate a core scripture of esoteric Buddhism.
+    - 《大衍历》是我编的。 | The Dayan calendar is my work.
+    - 我是主持实测子午线长度的唐朝和尚。 | I am the Tang monk who had the meridian measured.
+  portrait: {headdress: shaved, garment: monk_robe, color: gray, age: adult, build: slim, beard: none, object: scroll, background: stars, expression: pensive}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: li_linfu
+  name: 李林甫 | Li Linfu
+  aliases: [哥奴]
+  gender: male
+  birth: 683
+  death: 753
+  polity: tang
+  fields: [politics]
+  prominence: 74
+  offices:
+    - 中书令 | Director of the Secretariat
+  summary: 为相十九年，人称口有蜜、腹有剑。 | Chancellor for nineteen years, with honey on his lips and a sword in his belly.
+  highlights:
+    - 排挤张九龄后独揽朝政，屡兴大狱。 | Ousted Zhang Jiuling and kept his grip through repeated purges.
+    - 主持修订律令，《唐六典》在其任内进呈。 | Oversaw a revision of the laws and presented the Six Codes of the Tang.
+    - 主张用蕃将镇边，安禄山因此坐大。 | Favoured non-Han frontier commanders, which let An Lushan grow strong.
+  clues:
+    - 我贺人得子，把“弄璋”写成了“弄獐”。 | Congratulating a new father, I wrote river deer where I meant jade.
+    - 我让应试者全部落榜，还祝贺“野无遗贤”。 | I failed every candidate, then announced that no talent had been overlooked.
+    - 我当了十九年宰相，连安禄山都怕我。 | In my nineteen years as chancellor even An Lushan feared me.
+    - 成语“口蜜腹剑”说的就是我。 | The saying about a honeyed mouth and a sword in the belly was coined for me.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: goatee, object: court_tablet, background: palace, expression: kind}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: gao_lishi
+  name: 高力士 | Gao Lishi
+  birthName: [冯元一]
+  gender: male
+  birth: c. 684
+  death: 762
+  polity: tang
+  fields: [politics]
+  prominence: 72
+  offices:
+    - 骠骑大将军 | Cavalry general-in-chief
+  summary: 陪伴玄宗半个世纪的心腹宦官。 | The eunuch who stood at Xuanzong's side for half a century.
+  highlights:
+    - 参与铲除太平公主，此后四方奏表先经其手。 | Helped destroy Princess Taiping and afterwards screened all memorials.
+    - 劝玄宗立年长的李亨为太子。 | Persuaded the emperor to name the older Li Heng as heir.
+    - 晚年被流放巫州，闻玄宗死讯后呕血而卒。 | Exiled in old age, he died of grief on hearing of his master's death.
+  clues:
+    - 我本姓冯，出身岭南大族。 | I was born a Feng, of a great family in the far south.
+    - 太子叫我“二兄”，皇帝叫我“将军”。 | The heir called me Second Brother and the emperor called me General.
+    - 在马嵬驿，是我奉命送贵妃上路。 | At Mawei it fell to me to lead the Noble Consort to her death.
+    - 传说李白醉酒，让我给他脱靴。 | Legend says a drunken Li Bai made me pull off his boots.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: heavy, beard: none, object: whisk, background: palace, expression: serene}
+  relations: {ruler: [tang_xuanzong, wu_zetian]}
+
+- id: tang_xuanzong
+  name: 唐玄宗 | Emperor Xuanzong of Tang
+  birthName: [李隆基]
+  temple: [玄宗]
+  aliases: [唐明皇, Li Longji, Emperor Ming of Tang]
+  gender: male
+  birth: 685
+  death: 762
+  polity: tang
+  fields: [ruler, arts]
+  prominence: 94
+  offices:
+    - 皇帝 | Emperor
+  summary: 一手缔造开元盛世，又亲眼看它崩塌。 | He built the Tang's golden age and lived to watch it fall apart.
+  highlights:
+    - 发动唐隆政变诛韦后，即位后又剪除太平公主。 | Destroyed Empress Wei in a palace coup, then broke Princess Taiping's power.
+    - 任用姚崇、宋璟，使开元年间户口大增、府库充实。 | With Yao Chong and Song Jing he made the Kaiyuan years populous and rich.
+    - 精通音律，在梨园亲自教习乐工。 | A gifted musician, he coached his own performers in the Pear Garden.
+    - 晚年怠政，安史之乱中逃往蜀地，失去帝位。 | Grew careless in old age, fled to Sichuan from the rebels and lost his throne.
+  clues:
+    - 我把自己的生日定为千秋节。 | I made my birthday a public holiday, the Thousand Autumns Festival.
+    - 戏曲行当奉我为祖师爷。 | Opera troupes honour me as their patron founder.
+    - 我开创了开元盛世。 | The splendour of the Kaiyuan era was mine.
+    - 我宠爱杨贵妃，却在马嵬坡失去了她。 | I adored Yang Guifei and lost her at Mawei.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: mature, build: sturdy, beard: three_strand, object: flute, background: palace, expression: proud}
+  relations: {father: [tang_ruizong], grandparent: [wu_zetian, tang_gaozong], uncle: [taiping_gongzhu]}
+
+- id: gongsun_daniang
+  name: 公孙大娘 | Lady Gongsun
+  aliases: [Gongsun Daniang]
+  gender: female
+  floruit: 717
+  polity: tang
+  fields: [arts]
+  prominence: 62
+  summary: 一舞剑器动四方的开元舞者。 | The Kaiyuan dancer whose sword dance stirred the whole empire.
+  highlights:
+    - 擅剑器、浑脱舞，在宫廷内外的舞者中首屈一指。 | Had no equal at the sword dance, inside the palace or out.
+    - 在郾城献舞，令年幼的杜甫五十年后仍难忘。 | A performance at Yancheng stayed with the child Du Fu for fifty years.
+    - 张旭观其舞姿，草书从此大进。 | Zhang Xu's cursive leapt forward after he watched her move.
+  clues:
+    - 我有个弟子叫李十二娘。 | One of my pupils was Twelfth Lady Li.
+    - 一位书法家看了我的表演，草书大有长进。 | A calligrapher improved his cursive by watching me perform.
+    - 杜甫小时候在郾城看过我。 | Du Fu saw me at Yancheng when he was small.
+    - 我是唐朝最会舞剑的女子。 | I am the Tang's most famous sword dancer.
+  portrait: {headdress: high_bun, garment: ruqun, color: crimson, age: young, build: slim, beard: none, object: sword, background: clouds, expression: proud}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: jianzhen
+  name: 鉴真 | Jianzhen
+  aliases: [过海大师, Ganjin]
+  gender: male
+  birth: 688
+  death: 763
+  polity: tang
+  fields: [religion, science]
+  prominence: 84
+  offices:
+    - 大僧都 | Senior prelate of Japan
+  summary: 六次东渡，双目失明仍把戒律传到日本。 | Blind by his sixth attempt, he still carried the Buddhist precepts to Japan.
+  highlights:
+    - 应日本僧人之请东渡，五次失败，一度漂流到海南。 | Five attempts to reach Japan failed, one blowing him as far as Hainan.
+    - 抵达奈良后在东大寺设坛，为圣武上皇等授戒。 | At Todaiji in Nara he gave the precepts to the retired Emperor Shomu.
+    - 创建唐招提寺，并带去医药与建筑知识。 | Founded Toshodaiji and brought Tang medicine and building craft with him.
+  clues:
+    - 我俗姓淳于，曾住持扬州大明寺。 | Born a Chunyu, I was abbot of Daming Temple in Yangzhou.
+    - 我在一次失败的远行中双目失明。 | I lost my sight on one failed journey.
+    - 奈良的唐招提寺是我建的。 | I built Toshodaiji in Nara.
+    - 我是六次东渡、终于到达日本的唐朝高僧。 | I am the Tang monk who reached Japan on the sixth try.
+  portrait: {headdress: shaved, garment: monk_robe, color: brown, age: old, build: average, beard: none, object: prayer_beads, background: waves, expression: serene}
+
+- id: wang_zhihuan
+  name: 王之涣 | Wang Zhihuan
+  courtesy: [季凌]
+  gender: male
+  birth: 688
+  death: 742
+  polity: tang
+  fields: [literature]
+  prominence: 78
+  offices:
+    - 文安县尉 | Sheriff of Wen'an
+  summary: 存诗仅六首，两首人人会背。 | Only six of his poems survive, and everyone knows two by heart.
+  highlights:
+    - 《登鹳雀楼》以二十字写出登高望远的胸襟。 | Climbing Stork Tower opens a whole horizon in twenty characters.
+    - 《凉州词》当时即被乐工谱曲传唱。 | His Liangzhou Song was set to music and sung in his own day.
+    - 遭人诬谤后辞官，家居十五年才再出仕。 | Resigned after being slandered and stayed home for fifteen years.
+  clues:
+    - 我做过衡水主簿，受了诽谤便辞官。 | I was a registrar at Hengshui until slander made me quit.
+    - 相传在旗亭赌唱，最美的歌女唱了我的诗。 | In a tavern wager, the story goes, the loveliest singer chose my poem.
+    - 我说“春风不度玉门关”。 | I said the spring wind never crosses Jade Gate Pass.
+    - 我写下“欲穷千里目，更上一层楼”。 | I wrote that to see a thousand miles you must climb one more storey.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: wine_cup, background: river, expression: proud}
+
+- id: meng_haoran
+  name: 孟浩然 | Meng Haoran
+  aliases: [孟襄阳]
+  gender: male
+  birth: 689
+  death: 740
+  polity: tang
+  fields: [literature]
+  prominence: 87
+  summary: 终身布衣，把襄阳的田园写得清淡有味。 | A lifelong commoner who made quiet poetry of Xiangyang's fields and streams.
+  highlights:
+    - 早年隐居鹿门山，四十岁赴长安应试落第。 | Lived in retreat on Deer Gate Mountain and failed the examinations at forty.
+    - 《春晓》《过故人庄》语浅情深，与王维并称“王孟”。 | Plain, warm poems such as Spring Dawn rank him beside Wang Wei.
+    - 曾入张九龄荆州幕府，不久仍归故园。 | Served briefly on Zhang Jiuling's staff at Jingzhou before going home again.
+  clues:
+    - 相传我吟了句“不才明主弃”，惹恼了皇帝。 | The story goes that I annoyed the emperor with a line about being cast aside.
+    - 我是襄阳人，隐居在鹿门山。 | A Xiangyang man, I withdrew to Deer Gate Mountain.
+    - 李白在黄鹤楼送我去扬州。 | Li Bai saw me off to Yangzhou from Yellow Crane Tower.
+    - 我写下“春眠不觉晓，处处闻啼鸟”。 | I wrote of sleeping through a spring dawn and waking to birdsong.
+  portrait: {headdress: headcloth, garment: hemp_robe, color: white, age: mature, build: slim, beard: three_strand, object: staff, background: plum_blossom, expression: kind}
+  relations: {friend: [wang_changling], patron: [zhang_jiuling]}
+
+- id: yang_guozhong
+  name: 杨国忠 | Yang Guozhong
+  birthName: [杨钊]
+  gender: male
+  death: 756
+  polity: tang
+  fields: [politics]
+  prominence: 70
+  offices:
+    - 右相 | Chancellor of the Right
+  summary: 凭椒房之亲拜相，与安禄山争宠误国。 | His cousin's favour made him chancellor; his feud with An Lushan ruined the state.
+  highlights:
+    - 以善于计算聚敛得宠，身兼四十余使。 | A head for figures won him more than forty commissions at once.
+    - 两度对南诏用兵惨败，却隐瞒败绩。 | Covered up two disastrous campaigns against Nanzhao.
+    - 力促哥舒翰出潼关而致大败，在马嵬驿被乱兵杀死。 | Forced the fatal sortie from Tong Pass and was lynched by troops at Mawei.
+  clues:
+    - 我靠替皇帝算赌账显出了本事。 | I first impressed the emperor by keeping his gambling scores.
+    - 我接替李林甫做了宰相。 | I followed Li Linfu as chancellor.
+    - 安禄山起兵，打的是讨伐我的旗号。 | An Lushan claimed he was rebelling to punish me.
+    - 我是贵妃的族兄，和她同死在马嵬坡。 | I was the Noble Consort's cousin and died with her at Mawei.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: adult, build: sturdy, beard: short, object: seal, background: palace, expression: proud}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: gao_xianzhi
+  name: 高仙芝 | Gao Xianzhi
+  gender: male
+  death: 756
+  polity: tang
+  fields: [military]
+  faction: tang_loyalists
+  prominence: 68
+  offices:
+    - 安西四镇节度使 | Military governor of Anxi
+  summary: 翻越帕米尔远征的高句丽裔名将。 | The general of Goguryeo descent who marched an army over the Pamirs.
+  highlights:
+    - 率万人越葱岭、过冰川，攻取小勃律。 | Took ten thousand men across glaciers to seize Little Balur in Gilgit.
+    - 劫掠石国引来反击，在怛罗斯败于大食。 | Sacked Tashkent and was then defeated by Abbasid forces at Talas.
+    - 退守潼关抵御安禄山，遭监军诬告被斩。 | Fell back to guard Tong Pass and was beheaded on a eunuch's false report.
+  clues:
+    - 我临刑时，士兵齐声为我喊冤。 | My soldiers cried out against the injustice at my execution.
+    - 我是高句丽人的后代，提拔了封常清。 | Of Goguryeo stock, I gave Feng Changqing his start.
+    - 我翻过帕米尔高原，攻下小勃律。 | I crossed the Pamirs to conquer Little Balur.
+    - 怛罗斯之战，唐军的统帅是我。 | I commanded the Tang army at the Battle of Talas.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: white, age: adult, build: average, beard: mustache, object: bow, background: mountains, expression: proud}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: guo_ziyi
+  name: 郭子仪 | Guo Ziyi
+  posthumous: [忠武]
+  aliases: [郭令公, 郭汾阳]
+  gender: male
+  birth: 697
+  death: 781
+  polity: tang
+  fields: [military, politics]
+  faction: tang_loyalists
+  prominence: 86
+  offices:
+    - 朔方节度使 | Military governor of Shuofang
+    - 中书令 | Director of the Secretariat
+  summary: 再造唐室，功盖天下而君主不疑。 | He saved the dynasty and somehow never made an emperor afraid of him.
+  highlights:
+    - 率朔方军平叛，联合回纥收复长安、洛阳。 | Led the Shuofang army, with Uyghur allies, to retake both capitals.
+    - 吐蕃攻入长安时，以疑兵迫其退走。 | Bluffed a Tibetan army out of Chang'an in 763.
+    - 年近七十免胄入回纥营，说服对方反击吐蕃。 | Nearing seventy, he rode unarmoured into the Uyghur camp and won them over.
+  clues:
+    - 我是武举出身，被皇帝尊为“尚父”。 | I began with the military examination and ended as the emperor's Esteemed Father.
+    - 戏曲《打金枝》里，打公主的是我儿子。 | In a famous opera, it is my son who strikes the princess.
+    - 我单骑去见回纥人，化敌为友。 | I rode out to the Uyghurs almost alone and turned them into allies.
+    - 我是平定安史之乱的头号功臣，封汾阳王。 | Foremost in crushing the An Lushan revolt, I was made Prince of Fenyang.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: red, age: old, build: sturdy, beard: long, object: sword, background: city_wall, expression: kind}
+  relations: {ruler: [tang_xuanzong, tang_suzong, tang_daizong, tang_dezong], associate: [li_guangbi]}
+
+- id: geshu_han
+  name: 哥舒翰 | Geshu Han
+  gender: male
+  death: 757
+  polity: tang
+  fields: [military]
+  prominence: 63
+  offices:
+    - 陇右、河西节度使 | Military governor of Longyou and Hexi
+  summary: 威震青海的老将，一世英名毁于潼关。 | The terror of the Tibetan frontier, undone in a day at Tong Pass.
+  highlights:
+    - 四十多岁才从军，受王忠嗣提拔。 | Joined the army past forty and rose under Wang Zhongsi.
+    - 以数万人伤亡的代价攻下吐蕃石堡城。 | Took the Tibetan Stone Fortress at a cost of tens of thousands of men.
+    - 抱病守潼关，被迫出战而全军溃败，被俘后遇害。 | Ordered out of Tong Pass while ill, he lost his army and died a captive.
+  clues:
+    - 我曾叩头流泪，为老上司王忠嗣求情。 | I wept and kowtowed to save my old chief Wang Zhongsi.
+    - 我出身突骑施，惯用半段枪。 | A Türgesh by birth, I was known for fighting with a broken spear.
+    - 民歌唱我夜里带刀，北斗七星正高。 | A folk song has me wearing my blade by night under the Dipper.
+    - 我痛哭着出潼关迎战，败给了安禄山的军队。 | I marched from Tong Pass in tears and lost to An Lushan's army.
+  portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: brown, age: old, build: heavy, beard: curled, object: spear, background: stars, expression: stern}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: wang_changling
+  name: 王昌龄 | Wang Changling
+  courtesy: [少伯]
+  aliases: [七绝圣手, 王江宁, 王龙标]
+  gender: male
+  birth: c. 698
+  death: c. 757
+  polity: tang
+  fields: [literature]
+  prominence: 82
+  offices:
+    - 江宁丞 | Assistant magistrate of Jiangning
+  summary: 七绝圣手，二十八字写尽边关与深宫。 | Master of the quatrain, on frontier passes and lonely palaces alike.
+  highlights:
+    - 《出塞》《从军行》成为盛唐边塞诗的代表。 | His Beyond the Frontier and army songs define High Tang border poetry.
+    - 屡遭贬谪，远至龙标，李白寄诗相慰。 | Demoted as far as Longbiao, he was consoled by a poem from Li Bai.
+    - 战乱中还乡，被刺史闾丘晓杀害。 | Heading home during the rebellion, he was killed by the prefect Lüqiu Xiao.
+  clues:
+    - 我死在一位姓闾丘的刺史手里。 | A prefect named Lüqiu had me killed.
+    - 我被贬远方，李白把愁心寄给明月陪我。 | When I was demoted, Li Bai sent his sorrow after me with the moon.
+    - 我在芙蓉楼说“一片冰心在玉壶”。 | At Lotus Tower I called my heart a piece of ice in a jade jar.
+    - 我写下“秦时明月汉时关”。 | I wrote of the moon of Qin above the passes of Han.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: adult, build: average, beard: goatee, object: scroll, background: city_wall, expression: pensive}
+  relations: {friend: [cen_shen, wang_wei, wang_zhihuan]}
+
+- id: li_bai
+  name: 李白 | Li Bai
+  courtesy: [太白]
+  art: [青莲居士]
+  aliases: [诗仙, 谪仙人, Li Po]
+  gender: male
+  birth: 701
+  death: 762
+  polity: tang
+  fields: [literature]
+  prominence: 99
+  offices:
+    - 翰林供奉 | Hanlin attendant
+  summary: 诗仙，把盛唐的酒与月写进了千年。 | The Poet Immortal, who put High Tang's wine and moon into verse.
+  highlights:
+    - 二十多岁仗剑出蜀，此后大半生漫游名山大川。 | Left Sichuan in his twenties, sword at his side, and roamed for most of his life.
+    - 天宝元年奉诏入京供奉翰林，不到三年便被赐金放还。 | Summoned to court in 742, he was sent away with a gift of gold within three years.
+    - 写下《蜀道难》《将进酒》《静夜思》，存诗近千首。 | Left nearly a thousand poems, among them Bring In the Wine and Quiet Night Thought.
+    - 因入永王幕府被流放夜郎，行至白帝城遇赦。 | Banished to Yelang for joining Prince Yong, he was pardoned on the way at Baidi.
+  clues:
+    - 我因投错幕府，被流放夜郎。 | I joined the wrong prince and was banished to Yelang.
+    - 贺知章一见我，就说我是天上贬下来的。 | He Zhizhang took one look and said I had been exiled from heaven.
+    - 我说桃花潭水再深，也不及汪伦的情谊。 | I said Peach Blossom Pool was not as deep as Wang Lun's friendship.
+    - 我写下“床前明月光，疑是地上霜”。 | I wrote of moonlight before my bed that looked like frost on the ground.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: white, age: adult, build: slim, beard: three_strand, object: wine_cup, background: moon, expression: proud}
+  relations: {ruler: [tang_xuanzong], friend: [du_fu, meng_haoran, he_zhizhang, wang_changling, gao_shi]}
+
+- id: wang_wei
+  name: 王维 | Wang Wei
+  courtesy: [摩诘]
+  aliases: [诗佛, 王右丞]
+  gender: male
+  birth: c. 701
+  death: 761
+  polity: tang
+  fields: [literature, arts]
+  prominence: 92
+  offices:
+    - 尚书右丞 | Right assistant director of State Affairs
+  summary: 诗中有画，画中有诗，山水里自有禅意。 | Poet and painter of empty mountains, steeped in Buddhist calm.
+  highlights:
+    - 出使河西，写下“大漠孤烟直，长河落日圆”。 | On a frontier mission he caught the desert's one straight smoke and round setting sun.
+    - 在辋川别业半官半隐，与裴迪唱和成《辋川集》。 | Traded quatrains with Pei Di at his Wang River estate, half official and half hermit.
+    - 以水墨画山水，被后世推为南宗画之祖。 | His ink landscapes led later critics to name him founder of the Southern School.
+  clues:
+    - 我被叛军迫任官职，靠一首凝碧池诗得到宽免。 | Forced to serve the rebels, I was spared for a poem about Ningbi Pool.
+    - 我的名和字合起来，是一位佛经里的居士。 | My given and courtesy names together spell a layman in a Buddhist sutra.
+    - 苏轼说我诗中有画，画中有诗。 | Su Shi found paintings in my poems and poems in my paintings.
+    - 我写下“每逢佳节倍思亲”。 | I wrote that every festival doubles my longing for family.
+  portrait: {headdress: headcloth, garment: crane_cloak, color: teal, age: mature, build: slim, beard: goatee, object: qin_zither, background: bamboo, expression: serene}
+  relations: {ruler: [tang_xuanzong, tang_suzong], friend: [meng_haoran], patron: [zhang_jiuling]}
+
+- id: an_lushan
+  name: 安禄山 | An Lushan
+  aliases: [轧荦山]
+  gender: male
+  birth: 703
+  death: 757
+  polity: tang
+  fields: [military, ruler]
+  faction: an_shi_rebels
+  prominence: 88
+  offices:
+    - 范阳、平卢、河东节度使 | Military governor of Fanyang, Pinglu and Hedong
+  summary: 身兼三镇的宠将，一场叛乱打断了盛唐。 | The favoured frontier general whose revolt ended the High Tang.
+  highlights:
+    - 通晓多种蕃语，从边市牙郎做到三镇节度使。 | Rose from multilingual market broker to commander of three frontier armies.
+    - 以讨杨国忠为名在范阳起兵，一个多月便攻下洛阳。 | Rebelled at Fanyang, claiming to move against Yang Guozhong, and took Luoyang in weeks.
+    - 自称大燕皇帝，一年后被儿子安庆绪谋杀。 | Proclaimed himself emperor of Yan and was murdered by his son a year later.
+  clues:
+    - 我年轻时在边市上替人撮合买卖。 | As a young man I brokered deals in frontier markets.
+    - 我大腹便便，跳起胡旋舞却快如风。 | For all my bulk I spun like the wind in the Sogdian whirl.
+    - 我认了比自己年轻的贵妃做母亲。 | I called the emperor's consort mother, though she was younger than I.
+    - 我和史思明发动叛乱，使唐朝由盛转衰。 | Shi Siming and I raised the revolt that sent the Tang into decline.
+  portrait: {headdress: fur_hat, garment: armor_with_robe, color: crimson, age: mature, build: heavy, beard: curled, object: sword, background: banners, expression: fierce}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: shi_siming
+  name: 史思明 | Shi Siming
+  gender: male
+  birth: 703
+  death: 761
+  polity: tang
+  fields: [military, ruler]
+  faction: an_shi_rebels
+  prominence: 70
+  offices:
+    - 范阳节度使 | Military governor of Fanyang
+  summary: 降而复叛，把一场战乱又拖了数年。 | He surrendered, rebelled again and dragged the war out for years.
+  highlights:
+    - 与安禄山同乡，起兵后为其攻略河北。 | Overran Hebei for An Lushan, with whom he had grown up.
+    - 在邺城击溃九节度使大军，随后杀安庆绪称帝。 | Routed nine Tang armies at Ye, then killed An Qingxu and took the Yan throne.
+    - 邙山获胜后不久，被长子史朝义的部将所杀。 | Soon after winning at Mount Mang he was killed by his eldest son's officers.
+  clues:
+    - 我围攻太原，被李光弼用地道打退。 | Li Guangbi's tunnels broke my siege of Taiyuan.
+    - 我一度降唐，半年左右又反了。 | I submitted to the Tang, then rebelled again in about six months.
+    - 我杀了老上司的儿子，自己也死在儿子手里。 | I killed my old chief's son and died by my own son's plot.
+    - "那场以两个姓氏命名的唐朝大乱，我是安禄山之外的另一个。 | The great Tang revolt had two leaders: An Lushan and me."
+  portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: black, age: mature, build: slim, beard: sideburns, object: bow, background: steppe, expression: fierce}
+  relations: {lord: [an_lushan], ruler: [tang_xuanzong]}
+
+- id: gao_shi
+  name: 高适 | Gao Shi
+  courtesy: [达夫]
+  aliases: [高常侍]
+  gender: male
+  birth: c. 704
+  death: 765
+  polity: tang
+  fields: [literature, military]
+  prominence: 80
+  offices:
+    - 淮南节度使 | Military governor of Huainan
+    - 左散骑常侍 | Left policy adviser
+  summary: 半生潦倒，晚年封侯的边塞诗人。 | A frontier poet who was poor for half his life and ended it a marquis.
+  highlights:
+    - 《燕歌行》对照士卒的苦战与将帅的歌舞。 | His Song of Yan sets dying soldiers against generals watching dancers.
+    - 早年与李白、杜甫同游梁宋，饮酒射猎。 | Drank and hunted with Li Bai and Du Fu in his lean years.
+    - 安史之乱中出镇淮南，参与讨平永王。 | Was given Huainan during the rebellion and sent against Prince Yong.
+  clues:
+    - 我在哥舒翰幕中做过掌书记。 | I was chief secretary to Geshu Han.
+    - 我奉命讨伐永王，老友却在对方阵营。 | I marched against Prince Yong while an old friend was in his camp.
+    - 我与岑参并称，写过《燕歌行》。 | Paired with Cen Shen, I wrote the Song of Yan.
+    - 我对董大说“天下谁人不识君”。 | I asked Dong Da who under heaven did not know him.
+  portrait: {headdress: futou_soft, garment: armor_with_robe, color: brown, age: mature, build: sturdy, beard: short, object: spear, background: desert, expression: stern}
+  relations: {ruler: [tang_suzong, tang_xuanzong], lord: [geshu_han], friend: [wang_zhihuan, cen_shen]}
+
+- id: cui_hao_tang
+  name: 崔颢 | Cui Hao
+  gender: male
+  birth: c. 704
+  death: 754
+  polity: tang
+  fields: [literature]
+  prominence: 68
+  offices:
+    - 司勋员外郎 | Vice director of the Bureau of Merit Titles
+  summary: 一首《黄鹤楼》，相传让李白搁笔。 | His Yellow Crane Tower is said to have made Li Bai put down his brush.
+  highlights:
+    - 开元年间中进士，少作多写闺情。 | Passed the examinations young, with a name for light love poems.
+    - 游历边塞之后，诗风转为雄健。 | Time on the frontier gave his verse a harder edge.
+    - 《黄鹤楼》被严羽推为唐人七律第一。 | The critic Yan Yu ranked his tower poem first among Tang regulated verse.
+  clues:
+    - 我献诗给李邕，头一句就惹他发怒。 | The first line I showed Li Yong made him lose his temper.
+    - 我的《长干曲》写船家女问人家住何处。 | In my Changgan songs a boat girl asks a stranger where he lives.
+    - 相传李白见我题诗在上头，便不再写。 | Li Bai, they say, saw my poem on the wall and gave up.
+    - 我写下“昔人已乘黄鹤去”。 | I wrote that the man of old has flown away on a yellow crane.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: green, age: adult, build: average, beard: mustache, object: brush, background: pagoda, expression: pensive}
+  relations: {ruler: [tang_xuanzong]}
+
+- id: li_guangbi
+  name: 李光弼 | Li Guangbi
+  posthumous: [武穆]
+  gender: male
+  birth: 708
+  death: 764
+  polity: tang
+  fields: [military]
+  faction: tang_loyalists
+  prominence: 70
+  offices:
+    - 天下兵马副元帅 | Deputy commander of all armies
+  summary: 契丹族名将，战功号称中兴第一。 | The Khitan-born general rated first in battle during the Tang restoration.
+  highlights:
+    - 以不足万人守太原，掘地道大破史思明。 | Held Taiyuan with under ten thousand men, tunnelling beneath the besiegers.
+    - 放弃洛阳、扼守河阳，挡住叛军西进。 | Gave up Luoyang to hold Heyang and block the rebels' road west.
+    - 晚年畏惧宦官谗害，不敢入朝，抑郁而终。 | Fearing the eunuchs' slander, he stayed away from court and died in gloom.
+  clues:
+    - 我上阵时靴中藏刀，准备战败就自尽。 | I fought with a knife in my boot, to use on myself if we lost.
+    - 我用母马引来了敌军的千匹战马。 | I used mares to lure a thousand enemy horses across a river.
+    - 我是契丹人，靠地道守住了太原。 | A Khitan by birth, I saved Taiyuan with tunnels.
+    - 平定安史之乱，我与郭子仪齐名。 | I share with Guo Ziyi the fame of defeating the An Lushan rebels.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: sturdy, beard: short, object: spear, background: city_wall, expression: stern}
+  relations: {ruler: [tang_suzong, tang_daizong]}
+
+- id: yan_zhenqing
+  name: 颜真卿 | Yan Zhenqing
+  courtesy: [清臣]
+  posthumous: [文忠]
+  aliases: [颜鲁公, 颜平原]
+  gender: male
+  birth: 709
+  death: c. 784
+  polity: tang
+  fields: [arts, politics]
+  faction: tang_loyalists
+  prominence: 88
+  offices:
+    - 平原太守 | Governor of Pingyuan
+    - 太子太师 | Grand preceptor of the heir apparent
+  summary: 字如其人，雄浑刚正，以死守节。 | A calligrapher as upright as his brushstrokes, who died rather than yield.
+  highlights:
+    - 安史之乱初起，据平原郡抗敌，被河北诸郡推为盟主。 | Held Pingyuan against An Lushan and was chosen to lead Hebei's loyalists.
+    - 创出丰厚端庄的楷书，《祭侄文稿》号称天下第二行书。 | Created a broad, stately script; his grief-blotted Requiem to My Nephew is a landmark.
+    - 年过七十奉命宣慰李希烈，被扣不屈，遭缢杀。 | Sent in his seventies to the rebel Li Xilie, he refused to defect and was strangled.
+  clues:
+    - 我做平原太守时，借口多雨暗修城墙。 | As governor of Pingyuan I blamed the rains while quietly rebuilding the walls.
+    - 我悼念侄儿的一篇草稿成了国宝。 | A rough draft mourning my nephew became a national treasure.
+    - 孩子们练字常临我的《多宝塔碑》。 | Children learn their strokes from my Duobao Pagoda Stele.
+    - 我的楷书以“筋”著称，与柳公权的“骨”并列。 | My regular script is famed for sinew, as Liu Gongquan's is for bone.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: sturdy, beard: full, object: brush, background: pine, expression: stern}
+  relations: {ruler: [tang_xuanzong, tang_suzong, tang_daizong, tang_dezong], teacher: [zhang_xu]}
+
+- id: zhang_xun_tang
+  name: 张巡 | Zhang Xun
+  gender: male
+  birth: c. 709
+  death: 757
+  polity: tang
+  fields: [military]
+  faction: tang_loyalists
+  prominence: 73
+  offices:
+    - 御史中丞 | Vice censor-in-chief
+  summary: 死守睢阳，以孤城屏障江淮。 | He held Suiyang to the last and shielded the south from the rebels.
+  highlights:
+    - 以县令起兵守雍丘，夜缒草人赚取敌箭。 | Defending Yongqiu, he lowered straw men by night to collect enemy arrows.
+    - 与许远率数千人守睢阳近十个月，拖住十余万叛军。 | With Xu Yuan and a few thousand men he pinned a huge army for most of a year.
+    - 粮尽后城中以人为食，城破被杀，功过久有争论。 | The starving garrison turned to cannibalism before the fall, a choice debated ever since.
+  clues:
+    - 我是进士出身，起兵时只是真源县令。 | A graduate, I was only magistrate of Zhenyuan when I took up arms.
+    - 我督战时咬碎了牙齿。 | I ground my teeth to pieces in the fury of battle.
+    - 我用草人从城下“借”来了箭。 | I borrowed arrows by hanging straw men from the wall.
+    - 安史之乱中，我和许远死守睢阳。 | Xu Yuan and I defended Suiyang to the death.
+  portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: red, age: mature, build: slim, beard: long, object: sword, background: city_wall, expression: fierce}
+  relations: {ruler: [tang_suzong, tang_xuanzong]}
+
+- id: tang_suzong
+  name: 唐肃宗 | Emperor Suzong of Tang
+  birthName: [李亨]
+  temple: [肃宗]
+  gender: male
+  birth: 711
+  death: 762
+  polity: tang
+  fields: [ruler]
+  faction: tang_loyalists
+  prominence: 65
+  offices:
+    - 皇帝 | Emperor
+  summary: 在灵武自行即位，终其一朝都在平叛。 | He took the throne in flight and spent his whole reign at war.
+  highlights:
+    - 马嵬之变后与父亲分道，北上灵武称帝。 | Parted from his father after Mawei and was proclaimed at Lingwu.
+    - 借回纥兵收复长安、洛阳。 | Recovered Chang'an and Luoyang with borrowed Uyghur cavalry.
+    - 信用李辅国、鱼朝恩，开宦官掌兵之端。 | Trusted Li Fuguo and Yu Chao'en, opening military power to eunuchs.
+  clues:
+    - 我做太子时，为避祸两次休弃妻妾。 | As heir I twice put away a consort to save myself.
+    - 我与父亲在同一个月里去世。 | My father and I died within a fortnight of each other.
+    - 我在灵武登基，遥尊父亲为太上皇。 | I was enthroned at Lingwu and declared my absent father retired.
+    - 我是唐玄宗的儿子，在安史之乱中接过皇位。 | Xuanzong's son, I took over the throne during the An Lushan revolt.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: mature, build: slim, beard: goatee, object: seal, background: banners, expression: pensive}
+  relations: {father: [tang_xuanzong]}
+
+- id: du_fu
+  name: 杜甫 | Du Fu
+  courtesy: [子美]
+  art: [少陵野老]
+  aliases: [诗圣, 杜工部, 杜少陵, Tu Fu]
+  gender: male
+  birth: 712
+  death: 770
+  polity: tang
+  fields: [literature]
+  prominence: 98
+  offices:
+    - 左拾遗 | Reminder of the Left
+    - 检校工部员外郎 | Honorary vice director in the Ministry of Works
+  summary: 诗圣，用一生的漂泊为乱世作史。 | The Poet Sage, whose wandering life became the chronicle of a broken age.
+  highlights:
+    - 困守长安十年，写出“朱门酒肉臭，路有冻死骨”。 | Ten jobless years in Chang'an taught him to set rich men's feasts beside frozen bones.
+    - 目睹战乱中的征兵，写成“三吏”“三别”。 | Watched wartime press gangs at work and wrote the Three Officers and Three Partings.
+    - 在成都浣花溪畔筑草堂，度过几年难得的安稳日子。 | Found a few rare years of calm in a thatched cottage by a Chengdu stream.
+    - 晚年在夔州作《登高》《秋兴八首》，把七律推向顶峰。 | Brought regulated verse to its peak at Kuizhou with the eight Autumn Meditations.
+  clues:
+    - 我因上疏营救房琯而触怒皇帝。 | I angered the emperor by pleading for Fang Guan.
+    - 秋风卷走我屋上的茅草，我却盼天下寒士有屋住。 | When a gale took my thatch, I wished for a mansion to shelter all the poor.
+    - 我的作品被称为“诗史”。 | My poems are called history in verse.
+    - 我写下“国破山河在，城春草木深”。 | I wrote that the state is shattered, yet its hills and rivers remain.
+  portrait: {headdress: futou_soft, garment: hemp_robe, color: gray, age: mature, build: slim, beard: goatee, object: brush, background: river, expression: pensive}
+  relations: {ruler: [tang_suzong], friend: [gao_shi, cen_shen]}
+
+- id: cen_shen
+  name: 岑参 | Cen Shen
+  aliases: [岑嘉州]
+  gender: male
+  birth: c. 715
+  death: 770
+  polity: tang
+  fields: [literature]
+  prominence: 80
+  offices:
+    - 嘉州刺史 | Prefect of Jiazhou
+  summary: 两度出塞，把西域的风雪写得奇丽。 | Two tours in the far west gave him China's most dazzling snow and sand.
+  highlights:
+    - 先后入高仙芝、封常清幕府，远赴安西与北庭。 | Served Gao Xianzhi and Feng Changqing in the garrisons of Central Asia.
+    - 以歌行描绘火山、热海与走马川的飞沙走石。 | His ballads describe the Flaming Mountains, Issyk-Kul and gales that roll boulders.
+    - 经杜甫等人举荐任右补阙，晚年客死成都。 | Won a court post on Du Fu's recommendation and died far from home in Chengdu.
+  clues:
+    - 我最后的官职是嘉州刺史。 | My last post was prefect of Jiazhou.
+    - 我在轮台为封常清写诗壮行。 | At Luntai I wrote poems to send Feng Changqing to war.
+    - 我马上逢人没有纸笔，只好托他带个平安口信。 | Meeting an envoy on horseback with no paper, I sent word that I was safe.
+    - 我把大雪写成“千树万树梨花开”。 | I saw a snowfall as ten thousand pear trees in bloom.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: indigo, age: adult, build: slim, beard: mustache, object: brush, background: desert, expression: proud}
+  relations: {lord: [gao_xianzhi], ruler: [tang_suzong]}
+
+- id: yang_guifei
+  name: 杨贵妃 | Yang Guifei
+  birthName: [杨玉环]
+  art: [太真]
+  aliases: [Yang Yuhuan]
+  gender: female
+  birth: 719
+  death: 756
+  polity: tang
+  fields: [royal_family, arts]
+  prominence: 93
+  offices:
+    - 贵妃 | Noble consort
+  summary: 集三千宠爱于一身，命丧马嵬驿。 | The emperor's great love, put to death at a roadside post station.
+  highlights:
+    - 原为寿王妃，先度为女道士，后被册为贵妃。 | Wife to a prince, she was made a Daoist nun and then his father's consort.
+    - 通晓音律，以《霓裳羽衣舞》闻名。 | A fine musician, famed for the Dance of Rainbow Skirts and Feather Robes.
+    - 随驾西逃途中禁军哗变，被缢死于佛堂。 | Strangled in a Buddhist chapel when the guards mutinied on the flight west.
+  clues:
+    - 我曾做过女道士，此前是寿王的妻子。 | I was a Daoist nun for a time, and before that the Prince of Shou's wife.
+    - 白居易的《长恨歌》写的是我。 | Bai Juyi's Song of Everlasting Sorrow is about me.
+    - 四大美人中，“羞花”说的是我。 | Of the Four Beauties, I am the one who shamed the flowers.
+    - 快马千里送荔枝，只为博我一笑。 | Riders galloped across the empire with lychees to make me smile.
+  portrait: {headdress: flower_bun, garment: ruqun, color: red, age: adult, build: heavy, beard: none, object: flower, background: palace, expression: serene}
+  relations: {consort_of: [tang_xuanzong], cousin: [yang_guozhong]}
+
+- id: li_bi
+  name: 李泌 | Li Bi
+  courtesy: [长源]
+  aliases: [李邺侯]
+  gender: male
+  birth: 722
+  death: 789
+  polity: tang
+  fields: [strategy, politics]
+  prominence: 70
+  offices:
+    - 同平章事 | Chancellor
+  summary: 历仕四朝，有难则出、事了归山。 | Adviser to four emperors, who came in each crisis and left for the hills after.
+  highlights:
+    - 以白衣身份随肃宗谋划，主张先捣范阳。 | Advising Suzong without office, he urged a strike at the rebel base first.
+    - 两京收复后即退隐衡山修道。 | Retired to Mount Heng as a Daoist once the capitals were retaken.
+    - 德宗时拜相，保全太子，定策联回纥、南诏以制吐蕃。 | As chancellor he saved the heir and planned a ring of alliances against Tibet.
+  clues:
+    - 我七岁时以“方圆动静”为题应对皇帝。 | At seven I improvised for the emperor on square, round, motion and rest.
+    - 肃宗曾亲手为我烧梨。 | Emperor Suzong roasted pears for me himself.
+    - 我封邺侯，家中藏书极多。 | I was Marquis of Ye and owned a famous library.
+    - 我是辅佐唐朝四位皇帝、好谈神仙的“白衣山人”。 | I am the white-robed Daoist recluse who advised four Tang emperors.
+  portrait: {headdress: daoist_crown, garment: daoist_robe, color: white, age: adult, build: slim, beard: goatee, object: whisk, background: mountains, expression: serene}
+  relations: {ruler: [tang_xuanzong, tang_suzong, tang_daizong, tang_dezong]}
+
+- id: lu_yu
+  name: 陆羽 | Lu Yu
+  courtesy: [鸿渐]
+  art: [竟陵子, 桑苎翁]
+  aliases: [茶圣]
+  gender: male
+  birth: 733
+  death: c. 804
+  polity: tang
+  fields: [science, literature]
+  prominence: 79
+  summary: 寺院养大的弃儿，写出第一部茶书。 | A foundling raised by monks who wrote the world's first book on tea.
+  highlights:
+    - 少年时逃出寺院，在戏班里演丑角。 | Ran away from his monastery as a boy to play the clown in a troupe.
+    - 遍访茶山泉水，隐居苕溪著《茶经》三卷。 | Toured tea hills and springs, then wrote the Classic of Tea in retreat.
+    - 身后被卖茶人塑成陶像，奉为茶神。 | Tea sellers later kept clay figures of him as their god.
+  clues:
+    - 我的姓名据说是用《易经》占出来的。 | I am said to have drawn my name from the Book of Changes.
+    - 我有口吃，却当过伶人。 | I stammered, yet I worked as an actor.
+    - 我讲究煮水：山水上，江水中，井水下。 | I ranked mountain water first, river water second and well water last.
+    - 我写了《茶经》。 | I wrote the Classic of Tea.
+  portrait: {headdress: headcloth, garment: hemp_robe, color: green, age: mature, build: slim, beard: goatee, object: tea_bowl, background: bamboo, expression: kind}
+  relations: {friend: [yan_zhenqing]}
+
+- id: du_you
+  name: 杜佑 | Du You
+  courtesy: [君卿]
+  gender: male
+  birth: 735
+  death: 812
+  polity: tang
+  fields: [history, politics]
+  prominence: 64
+  offices:
+    - 同平章事 | Chancellor
+    - 淮南节度使 | Military governor of Huainan
+  summary: 用三十六年写成第一部典章制度通史。 | He spent thirty-six years on China's first history of institutions.
+  highlights:
+    - 撰《通典》二百卷，把食货列在首位。 | His two-hundred-chapter Tongdian puts the economy before all else.
+    - 长期掌管财赋，镇守淮南十余年。 | Managed state finance and governed Huainan for over a decade.
+    - 在德宗、顺宗、宪宗三朝任宰相。 | Served as chancellor under three successive emperors.
+  clues:
+    - 我的书保存了族人杜环游历大食的见闻。 | My book preserves a kinsman's account of the Abbasid lands.
+    - 刘禹锡做过我的掌书记。 | Liu Yuxi was once my secretary.
+    - 诗人杜牧是我的孙子。 | The poet Du Mu was my grandson.
+    - 我编写了《通典》。 | I compiled the Tongdian.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: average, beard: long, object: book, background: study, expression: serene}
+  relations: {ruler: [tang_dezong, tang_xianzong]}
+
+- id: huai_su
+  name: 怀素 | Huaisu
+  courtesy: [藏真]
+  gender: male
+  birth: c. 737
+  death: c. 799
+  polity: tang
+  fields: [arts, religion]
+  prominence: 72
+  summary: 嗜酒的僧人，狂草如骤雨旋风。 | A wine-loving monk whose cursive ran like a rainstorm.
+  highlights:
+    - 相传贫而无纸，种芭蕉万株以叶练字。 | Too poor for paper, he is said to have practised on banana leaves.
+    - 北游两京，向颜真卿请教笔法。 | Travelled north to the capitals and discussed brushwork with Yan Zhenqing.
+    - 《自叙帖》一气贯注，是狂草的典范。 | His Autobiography, one unbroken rush, is a model of wild cursive.
+  clues:
+    - 我把写秃的笔埋成了一座坟。 | I buried my worn-out brushes in a grave of their own.
+    - 我写过只有十四个字的《苦笋帖》。 | I wrote a fourteen-character note about bitter bamboo shoots.
+    - 我在芭蕉叶上练字。 | I practised writing on banana leaves.
+    - 我是写狂草的醉和尚，与张旭齐名。 | I am the drunken monk whose wild cursive rivals Zhang Xu's.
+  portrait: {headdress: shaved, garment: monk_robe, color: ochre, age: adult, build: average, beard: none, object: brush, background: bamboo, expression: proud}
+  relations: {friend: [yan_zhenqing, lu_yu]}
+
+- id: wei_yingwu
+  name: 韦应物 | Wei Yingwu
+  courtesy: [义博]
+  aliases: [韦苏州]
+  gender: male
+  birth: c. 737
+  death: c. 791
+  polity: tang
+  fields: [literature]
+  prominence: 70
+  offices:
+    - 苏州刺史 | Prefect of Suzhou
+  summary: 从骄横侍卫变成清淡自守的诗人。 | A swaggering palace guard who became the most serene of poets.
+  highlights:
+    - 十五岁任玄宗侍卫，乱后才折节读书。 | A guardsman at fifteen, he took to books only after the rebellion.
+    - 历任滁州、江州、苏州刺史，常以百姓流亡自愧。 | Governed three prefectures, ashamed to draw pay while his people fled their farms.
+    - 五言诗高雅闲淡，后人与陶渊明并提。 | His quiet five-character verse is often compared with Tao Yuanming's.
+  clues:
+    - 我少年时是皇帝的侍卫，一个字也不识。 | As a young imperial guard, by my own account, I could not read a word.
+    - 我罢任苏州刺史后，寄居在佛寺里。 | After governing Suzhou I lodged in a temple.
+    - 我在滁州西涧独怜幽草。 | I loved the hidden grasses by Chuzhou's western stream.
+    - 我写下“野渡无人舟自横”。 | I wrote of a deserted ferry where the boat swings by itself.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: three_strand, object: scroll, background: river, expression: serene}
+  relations: {ruler: [tang_xuanzong, tang_dezong]}
