@@ -1,3 +1,155 @@
+- id: ouyang_xun
+  name: 欧阳询 | Ouyang Xun
+  courtesy: [信本]
+  aliases: [欧阳率更]
+  gender: male
+  birth: 557
+  death: 641
+  polity: tang
+  fields: [arts]
+  prominence: 80
+  offices:
+    - 太子率更令 | Director of the heir's watches
+  summary: 楷法险劲严整，千年来是习字的范本。 | His taut, exact script has been a copybook for over a thousand years.
+  highlights:
+    - 书《九成宫醴泉铭》，被誉为楷书极则。 | His Sweet Spring inscription is held up as the ultimate regular script.
+    - 主编类书《艺文类聚》一百卷。 | Edited the hundred-chapter literary encyclopedia Yiwen Leiju.
+    - 书名远播，高句丽曾遣使求取其字。 | Goguryeo sent envoys to ask for samples of his hand.
+  clues:
+    - 我路遇索靖写的碑，在旁边看了三天。 | I camped three days beside a stele written by Suo Jing.
+    - 我主编了《艺文类聚》。 | I edited the Yiwen Leiju.
+    - 《九成宫醴泉铭》是我写的字。 | The Sweet Spring inscription of Jiucheng Palace is in my hand.
+    - 楷书四大家里，我年代最早，还是复姓。 | Earliest of the four masters of regular script, I have a two-character surname.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: old, build: slim, beard: goatee, object: brush, background: study, expression: stern}
+  relations: {ruler: [tang_gaozu, tang_taizong, sui_yangdi, dou_jiande]}
+
+- id: pingyang_gongzhu
+  name: 平阳昭公主 | Princess Zhao of Pingyang
+  aliases: [李娘子]
+  gender: female
+  death: 623
+  polity: tang
+  fields: [military, royal_family]
+  prominence: 70
+  summary: 为父亲打下关中，以军礼下葬的公主。 | The princess who raised an army for her father and was buried as a general.
+  highlights:
+    - 散尽家财招兵，收编关中各路武装至七万人。 | Spent her fortune on recruits and gathered seventy thousand around Chang'an.
+    - 率精兵与李世民会师渭北，所部号称“娘子军”。 | Joined Li Shimin north of the Wei with what was called the Lady's Army.
+    - 去世后，高祖破例以军乐鼓吹送葬。 | Her father overruled the ritualists to give her a military band at her funeral.
+  clues:
+    - 我派家僮说降了胡商何潘仁。 | I sent a servant to win over the Sogdian chief He Panren.
+    - 我的丈夫是柴绍，我们各置幕府。 | My husband Chai Shao and I each had our own headquarters.
+    - 相传山西的娘子关因我得名。 | The Lady's Pass in Shanxi is said to be named for me.
+    - 我是李渊的女儿，统领“娘子军”。 | Li Yuan's daughter, I led the Lady's Army.
+  portrait: {headdress: high_bun, garment: mingguang_armor, color: red, age: young, build: average, beard: none, object: sword, background: city_wall, expression: proud}
+  relations: {father: [tang_gaozu]}
+
+- id: tang_gaozu
+  name: 唐高祖 | Emperor Gaozu of Tang
+  birthName: [李渊]
+  courtesy: [叔德]
+  temple: [高祖]
+  aliases: [Li Yuan]
+  gender: male
+  birth: 566
+  death: 635
+  polity: tang
+  fields: [ruler, military]
+  prominence: 87
+  offices:
+    - 太原留守 | Regent of Taiyuan
+    - 皇帝 | Emperor
+  summary: 太原起兵，半年入长安，开创大唐。 | He marched from Taiyuan to Chang'an in half a year and founded the Tang.
+  highlights:
+    - 以太原留守起兵，次年受禅建唐。 | Rebelled as the Sui's commander at Taiyuan and took the throne the next year.
+    - 颁行均田与租庸调法，铸开元通宝。 | Set the land and tax system and minted the long-lived Kaiyuan coin.
+    - 玄武门之变后让位，做了九年太上皇。 | Abdicated after his sons' bloody quarrel and lived nine years in retirement.
+  clues:
+    - 我射中屏风上孔雀的眼睛，娶到了妻子。 | I won my wife by shooting the eyes of peacocks on a screen.
+    - 隋炀帝是我的表弟。 | Emperor Yang of Sui was my cousin.
+    - 我在太原起兵，后来被儿子逼得退位。 | I rose at Taiyuan and was later pushed off the throne by my son.
+    - 我是唐朝的开国皇帝。 | I was the first emperor of the Tang.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: old, build: sturdy, beard: full, object: bow, background: palace, expression: serene}
+  relations: {ruler: [sui_yangdi, sui_wendi], maternal_uncle: [dugu_qieluo]}
+
+- id: li_jing
+  name: 李靖 | Li Jing
+  courtesy: [药师]
+  posthumous: [景武]
+  aliases: [李卫公]
+  gender: male
+  birth: 571
+  death: 649
+  polity: tang
+  fields: [military, strategy]
+  prominence: 85
+  offices:
+    - 兵部尚书 | Minister of war
+    - 尚书右仆射 | Right vice director of State Affairs
+  summary: 南平萧铣、北灭突厥的初唐军神。 | The early Tang's master of war, victorious from the Yangtze to the Gobi.
+  highlights:
+    - 趁江水暴涨顺流东下，一举平定萧铣。 | Rode the Yangtze's autumn flood to surprise and topple Xiao Xian.
+    - 率三千骑夜袭定襄，继而在阴山击灭东突厥。 | Raided Dingxiang with three thousand horse, then finished the Eastern Turks.
+    - 六十多岁再度挂帅，深入青海击破吐谷浑。 | Came out of retirement to chase the Tuyuhun across Qinghai.
+  clues:
+    - 我曾想告发李渊，差点被他处斩。 | I tried to inform on Li Yuan and was nearly beheaded by him.
+    - 我雪夜奔袭，灭了东突厥，封卫国公。 | I destroyed the Eastern Turks and was made Duke of Wei.
+    - 传奇里，红拂女深夜来投奔我。 | In a Tang tale, the girl with the red whisk elopes with me.
+    - 我是唐初名将，与神话里的托塔天王同名。 | An early Tang general, I share my name with the Pagoda-Bearing Heavenly King.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: crimson, age: old, build: sturdy, beard: long, object: sword, background: steppe, expression: stern}
+  relations: {ruler: [tang_gaozu, tang_taizong], maternal_uncle: [han_qinhu], associate: [li_ji]}
+
+- id: qin_qiong
+  name: 秦琼 | Qin Qiong
+  courtesy: [叔宝]
+  aliases: [秦叔宝, Qin Shubao]
+  gender: male
+  death: 638
+  polity: tang
+  fields: [military]
+  faction: prince_of_qin_camp
+  prominence: 82
+  offices:
+    - 左武卫大将军 | General-in-chief of the Left Militant Guard
+  summary: 万军中取敌骁将，后来成了门神。 | A champion of single combat who now guards doors as a god.
+  highlights:
+    - 先后追随张须陀、李密，在阵前辞别王世充归唐。 | Served several masters, then bade Wang Shichong farewell on the field and joined the Tang.
+    - 随秦王征战，常单骑刺敌方骁将于阵中。 | The Prince of Qin would send him alone to spear the enemy's best.
+    - 晚年多病，自言身经二百余战，流血数斛。 | Blamed his late illness on the gallons of blood lost in two hundred fights.
+  clues:
+    - 我是历城人，早年在来护儿帐下。 | A Licheng man, I first served under Lai Hu'er.
+    - 评书里，我落魄时卖过黄骠马。 | Storytellers have me selling my dun horse in hard times.
+    - 相声里有人硬要关公和我打一仗。 | A comic routine makes Guan Yu fight me across the centuries.
+    - 我手持双锏，和尉迟恭一起当门神。 | With twin maces I stand beside Yuchi Gong as a door god.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: yellow, age: adult, build: sturdy, beard: three_strand, object: spear, background: banners, expression: stern}
+  relations: {ruler: [tang_taizong, tang_gaozu], lord: [li_mi_sui, wang_shichong], associate: [cheng_yaojin]}
+
+- id: fang_xuanling
+  name: 房玄龄 | Fang Xuanling
+  birthName: [房乔]
+  posthumous: [文昭]
+  gender: male
+  birth: 579
+  death: 648
+  polity: tang
+  fields: [politics, strategy, history]
+  faction: prince_of_qin_camp
+  prominence: 82
+  offices:
+    - 尚书左仆射 | Left vice director of State Affairs
+  summary: 善谋的贞观首相，理政二十年不居功。 | Taizong's chief planner, who ran the state for twenty years and took no credit.
+  highlights:
+    - 随秦王征战，每克一地先为幕府收罗人才。 | After each victory he collected able men while others collected treasure.
+    - 参与策划玄武门之变，论功列第一等。 | Helped plan the Xuanwu Gate coup and was placed first among those rewarded.
+    - 主持修订《贞观律》，监修《晋书》。 | Led the revision of the law code and oversaw the Book of Jin.
+  clues:
+    - 我临终还上表劝皇帝停征高句丽。 | From my deathbed I begged the emperor to stop attacking Goguryeo.
+    - 我领衔监修了《晋书》。 | The Book of Jin was compiled under my name.
+    - 传说“吃醋”的典故出自我的夫人。 | Legend says my wife is why jealousy is called drinking vinegar.
+    - 贞观年间，我出谋，杜如晦决断。 | In Taizong's government I made the plans and Du Ruhui made the decisions.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: average, beard: three_strand, object: scroll, background: study, expression: kind}
+  relations: {ruler: [tang_taizong], associate: [du_ruhui, zhangsun_wuji, wei_zheng]}
+
 - id: wei_zheng
   name: 魏征 | Wei Zheng
   courtesy: [玄成]
@@ -25,6 +177,155 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: court_tablet, background: palace, expression: stern}
   relations: {ruler: [tang_taizong, tang_gaozu, dou_jiande], lord: [li_jiancheng, li_mi_sui]}
 
+- id: sun_simiao
+  name: 孙思邈 | Sun Simiao
+  aliases: [药王, 孙真人]
+  gender: male
+  birth: c. 581
+  death: 682
+  polity: tang
+  fields: [science, religion]
+  prominence: 86
+  summary: 药王，认定人命比千金更贵重。 | The King of Medicine, who held a life dearer than a thousand in gold.
+  highlights:
+    - 著《千金要方》《千金翼方》，汇集数千药方。 | Gathered thousands of remedies in his two books of Thousand-Gold Prescriptions.
+    - 写《大医精诚》，要求对病人不分贵贱一视同仁。 | Wrote that a physician must treat rich and poor exactly alike.
+    - 把妇科、儿科列于全书前部，屡次辞谢朝廷官职。 | Put women's and children's medicine first, and kept declining court office.
+  clues:
+    - 诗人卢照邻拜我为师。 | The poet Lu Zhaolin called me his teacher.
+    - 我用葱管为病人导尿。 | I used a scallion stalk as a catheter.
+    - 据说我活了一百多岁，写过《大医精诚》。 | Said to have lived past a hundred, I wrote on the ethics of a great physician.
+    - 我写了《千金方》。 | I wrote the Prescriptions Worth a Thousand in Gold.
+  portrait: {headdress: headcloth, garment: daoist_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: pine, expression: kind}
+  relations: {patron: [tang_taizong, tang_gaozong]}
+
+- id: du_ruhui
+  name: 杜如晦 | Du Ruhui
+  courtesy: [克明]
+  gender: male
+  birth: 585
+  death: 630
+  polity: tang
+  fields: [politics, strategy]
+  faction: prince_of_qin_camp
+  prominence: 74
+  offices:
+    - 尚书右仆射 | Right vice director of State Affairs
+  summary: 临事善断，与房玄龄并称贤相。 | The decisive half of the Tang's most admired pair of chancellors.
+  highlights:
+    - 为秦王参赞军机，居十八学士之首。 | Handled the Prince of Qin's war business and headed his eighteen scholars.
+    - 扮作道士潜入秦王府，共定玄武门之计。 | Slipped into the prince's house dressed as a Daoist to plan the coup.
+    - 与房玄龄共定朝章制度，四十六岁病逝。 | Shaped the new government with Fang Xuanling but died in his forties.
+  clues:
+    - 皇帝吃到好瓜想起我，留下一半祭奠。 | Tasting a fine melon, the emperor saved half for my spirit.
+    - 我在秦王府十八学士中排第一。 | I stood first among the Prince of Qin's eighteen scholars.
+    - 我贞观四年就去世了，仍名列凌烟阁第三。 | I died in 630, yet my portrait hung third in the Lingyan Pavilion.
+    - 房玄龄善谋，我善断。 | Fang Xuanling was good at planning, and I at deciding.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: adult, build: slim, beard: goatee, object: court_tablet, background: palace, expression: stern}
+  relations: {ruler: [tang_taizong]}
+
+- id: yuchi_gong
+  name: 尉迟恭 | Yuchi Gong
+  courtesy: [敬德]
+  posthumous: [忠武]
+  aliases: [尉迟敬德, Yuchi Jingde]
+  gender: male
+  birth: 585
+  death: 658
+  polity: tang
+  fields: [military]
+  faction: prince_of_qin_camp
+  prominence: 79
+  offices:
+    - 右武候大将军 | General-in-chief of the Right Patrol Guard
+  summary: 空手夺槊的猛将，屡次救下李世民。 | He could snatch a lance barehanded, and more than once saved Li Shimin.
+  highlights:
+    - 原为刘武周部将，归唐后在洛阳城外刺退单雄信。 | A former enemy officer, he unhorsed Shan Xiongxin to rescue his new lord.
+    - 玄武门之变中射杀李元吉，披甲入见高祖。 | Shot Li Yuanji at the Xuanwu Gate, then went armed to the old emperor.
+    - 晚年闭门修道，十六年不与外人往来。 | Spent his last sixteen years behind closed doors, dabbling in elixirs.
+  clues:
+    - 我在宴会上争座次，差点打瞎一位亲王。 | I nearly blinded a prince in a quarrel over banquet seats.
+    - 我三次夺下齐王手中的长矛。 | Three times I took the lance from the Prince of Qi's hands.
+    - 玄武门前，我射死了李元吉。 | I shot Li Yuanji at the Xuanwu Gate.
+    - 两位门神里，黑脸持鞭的是我。 | Of the two door gods, I am the dark-faced one with the iron rod.
+  portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: bristling, object: spear, background: city_wall, expression: fierce, skin: brown}
+  relations: {ruler: [tang_taizong]}
+
+- id: cheng_yaojin
+  name: 程咬金 | Cheng Yaojin
+  courtesy: [义贞]
+  aliases: [程知节, Cheng Zhijie]
+  gender: male
+  birth: 589
+  death: 665
+  polity: tang
+  fields: [military]
+  faction: prince_of_qin_camp
+  prominence: 80
+  offices:
+    - 左卫大将军 | General-in-chief of the Left Guard
+  summary: 史书里善使马槊，演义里抡着板斧。 | A lancer in history, an axe-swinging lucky fool in fiction.
+  highlights:
+    - 在瓦岗军统领内军骠骑，曾身中长槊仍救回裴行俨。 | Run through by a lance, he snapped it off and still carried a comrade to safety.
+    - 归唐后常举旗先登，名列凌烟阁功臣。 | Often first over the wall for the Tang, he earned a place in the Lingyan Pavilion.
+    - 晚年西征突厥，因纵容杀降、逗留不进被免官。 | Lost his post after a western campaign marred by delay and massacre.
+  clues:
+    - 我真正擅长的兵器是马槊，封卢国公。 | My real weapon was the lance, and my title Duke of Lu.
+    - 演义里，我当过“混世魔王”。 | In fiction I reign for a while as the Demon King of Chaos.
+    - 都说我只有三板斧。 | They say I have only three strokes of the axe.
+    - 俗话说，半路杀出个我。 | In the proverb, I am the one who bursts out halfway down the road.
+  portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: green, age: mature, build: heavy, beard: bristling, object: spear, background: banners, expression: kind}
+  relations: {ruler: [tang_taizong, tang_gaozong], lord: [li_mi_sui, wang_shichong]}
+
+- id: li_jiancheng
+  name: 李建成 | Li Jiancheng
+  posthumous: [隐太子]
+  aliases: [毗沙门]
+  gender: male
+  birth: 589
+  death: 626
+  polity: tang
+  fields: [royal_family, military]
+  prominence: 72
+  offices:
+    - 皇太子 | Crown prince
+  summary: 大唐首位太子，死于弟弟箭下。 | The Tang's first crown prince, shot dead by his younger brother.
+  highlights:
+    - 随父起兵，统领左军攻入长安。 | Led the left wing of his father's army into Chang'an.
+    - 采纳魏征安抚之策，平定刘黑闼。 | Put down Liu Heita by taking Wei Zheng's advice to offer pardons.
+    - 联合李元吉排挤秦王，在玄武门遇伏身亡。 | Worked with Li Yuanji against their brother and was ambushed at the palace gate.
+  clues:
+    - 我平定了刘黑闼的第二次起兵。 | I ended Liu Heita's second rising.
+    - 魏征原先是我的属官。 | Wei Zheng was on my staff first.
+    - 我是唐朝的第一位太子。 | I was the first heir to the Tang throne.
+    - 我是李世民的大哥，死在玄武门。 | Li Shimin's eldest brother, I died at the Xuanwu Gate.
+  portrait: {headdress: small_crown, garment: round_collar_robe, color: crimson, age: adult, build: average, beard: short, object: sword, background: city_wall, expression: pensive}
+  relations: {father: [tang_gaozu]}
+
+- id: su_dingfang
+  name: 苏定方 | Su Dingfang
+  birthName: [苏烈]
+  gender: male
+  birth: 592
+  death: 667
+  polity: tang
+  fields: [military]
+  prominence: 66
+  offices:
+    - 左武卫大将军 | General-in-chief of the Left Militant Guard
+  summary: 前后灭三国，皆生擒其主。 | He conquered three states and took each ruler alive.
+  highlights:
+    - 率二百骑乘雾突入颉利可汗牙帐。 | Charged the Turkic khagan's camp through fog with two hundred riders.
+    - 冒雪追击阿史那贺鲁，灭西突厥。 | Pursued Ashina Helu through deep snow to end the Western Turkic realm.
+    - 渡海东征，与新罗合兵灭百济。 | Crossed the Yellow Sea and overthrew Baekje together with Silla.
+  clues:
+    - 我早年跟随窦建德和刘黑闼。 | I first fought for Dou Jiande and Liu Heita.
+    - 我把兵法传给了裴行俭。 | I passed my art of war to Pei Xingjian.
+    - 演义冤枉我害死了罗成。 | Fiction wrongly blames me for Luo Cheng's death.
+    - 我是西灭西突厥、东灭百济的唐将。 | I am the Tang general who conquered both the Western Turks and Baekje.
+  portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: blue, age: old, build: sturdy, beard: full, object: spear, background: steppe, expression: stern}
+  relations: {ruler: [tang_gaozong, tang_taizong], lord: [dou_jiande, li_jing]}
+
 - id: li_ji
   name: 李勣 | Li Ji
   birthName: [徐世勣]
@@ -51,6 +352,56 @@
     - 《隋唐演义》里瓦岗寨那位能掐会算的军师，原型是我。 | Storytellers turned me into the fortune-telling strategist of Wagang.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: indigo, age: old, build: sturdy, beard: long, object: sword, background: banners, expression: pensive}
   relations: {ruler: [tang_gaozu, tang_taizong, tang_gaozong], lord: [li_mi_sui], friend: [shan_xiongxin]}
+
+- id: zhangsun_wuji
+  name: 长孙无忌 | Zhangsun Wuji
+  courtesy: [辅机]
+  gender: male
+  birth: c. 594
+  death: 659
+  polity: tang
+  fields: [politics]
+  faction: prince_of_qin_camp
+  prominence: 76
+  offices:
+    - 太尉 | Grand commandant
+  summary: 凌烟阁第一功臣，终败于武后之手。 | First among Taizong's companions, brought down at last by Empress Wu.
+  highlights:
+    - 与李世民是布衣之交，力促玄武门之变。 | Li Shimin's boyhood friend, he pressed hardest for the coup.
+    - 扶立外甥李治，主持编成《唐律疏议》。 | Put his nephew on the throne and directed the commentary on the Tang Code.
+    - 反对立武氏为后，被诬谋反，在黔州被逼自缢。 | Opposed Wu's elevation, was framed for treason and forced to hang himself.
+  clues:
+    - 我借房遗爱一案除掉了吴王李恪。 | I used Fang Yi'ai's case to destroy the Prince of Wu.
+    - 《唐律疏议》由我领衔编定。 | I headed the commentary on the Tang Code.
+    - 凌烟阁二十四功臣，我排第一。 | Of the twenty-four portraits in the Lingyan Pavilion, mine came first.
+    - 我的妹妹是唐太宗的皇后。 | My younger sister was Taizong's empress.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: heavy, beard: full, object: book, background: palace, expression: proud}
+  relations: {ruler: [tang_taizong, tang_gaozong], sibling: [zhangsun_huanghou]}
+
+- id: chu_suiliang
+  name: 褚遂良 | Chu Suiliang
+  courtesy: [登善]
+  aliases: [褚河南]
+  gender: male
+  birth: 596
+  death: 658
+  polity: tang
+  fields: [arts, politics]
+  prominence: 73
+  offices:
+    - 尚书右仆射 | Right vice director of State Affairs
+  summary: 笔致轻灵，骨头却硬的顾命大臣。 | A regent with a delicate brush and an unbending spine.
+  highlights:
+    - 为太宗鉴定王羲之墨迹，真伪无一差错。 | Authenticated Wang Xizhi's works for Taizong without a slip.
+    - 书《雁塔圣教序》，瘦劲飘逸，影响一代书风。 | His slender Wild Goose Pagoda preface set the style of a generation.
+    - 叩头流血反对立武后，一路被贬至爱州而死。 | Beat his head bloody opposing Empress Wu and died in exile in Vietnam.
+  clues:
+    - 我掌管起居注，不肯给皇帝看。 | I kept the court diary and would not show it to the emperor.
+    - 我与长孙无忌同受太宗遗命。 | The dying Taizong entrusted his heir to Zhangsun Wuji and me.
+    - 我把笏板放在殿阶上，反对改立皇后。 | I laid my tablet on the steps to protest a change of empress.
+    - 我是初唐书法家，写了《雁塔圣教序》。 | I am the early Tang calligrapher of the Wild Goose Pagoda preface.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: brush, background: pagoda, expression: stern}
+  relations: {ruler: [tang_taizong, tang_gaozong], associate: [zhangsun_wuji]}
 
 - id: tang_taizong
   name: 唐太宗 | Emperor Taizong of Tang
@@ -80,6 +431,124 @@
     - 我开创了贞观之治。 | My reign is the good government of the Zhenguan era.
   portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: adult, build: sturdy, beard: curled, object: bow, background: palace, expression: proud}
   relations: {father: [tang_gaozu], spouse: [zhangsun_huanghou], sibling: [li_jiancheng, pingyang_gongzhu]}
+
+- id: zhangsun_huanghou
+  name: 长孙皇后 | Empress Zhangsun
+  posthumous: [文德皇后]
+  aliases: [观音婢]
+  gender: female
+  birth: 601
+  death: 636
+  polity: tang
+  fields: [royal_family]
+  prominence: 80
+  offices:
+    - 皇后 | Empress consort
+  summary: 善于规劝太宗，被后世奉为贤后典范。 | Taizong's tactful counsellor and the model empress of later ages.
+  highlights:
+    - 玄武门之变当日，亲自慰勉将士。 | Encouraged the soldiers in person on the day of the coup.
+    - 太宗怒言要杀魏征，她穿朝服道贺“主明臣直”。 | When Taizong raged at Wei Zheng, she congratulated him on having so honest a minister.
+    - 力阻兄长掌权，编《女则》，遗言薄葬。 | Resisted her brother's promotion, compiled Rules for Women and asked for a plain burial.
+  clues:
+    - 我十三岁出嫁，由舅舅高士廉抚养长大。 | Raised by my uncle Gao Shilian, I married at thirteen.
+    - 我编过一部《女则》。 | I compiled the Rules for Women.
+    - 我换上朝服向丈夫道贺，救下了魏征。 | I saved Wei Zheng by putting on court dress and congratulating my husband.
+    - 我是李世民的结发妻子。 | I was Li Shimin's wife from his youth.
+  portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: adult, build: slim, beard: none, object: book, background: palace, expression: kind}
+
+- id: yan_liben
+  name: 阎立本 | Yan Liben
+  gender: male
+  birth: c. 601
+  death: 673
+  polity: tang
+  fields: [arts, politics]
+  prominence: 78
+  offices:
+    - 右相 | Chancellor of the Right
+  summary: 官至宰相，却以丹青为初唐留影。 | He rose to chancellor but is remembered for painting the early Tang's faces.
+  highlights:
+    - 绘秦府十八学士和凌烟阁二十四功臣像。 | Painted Taizong's eighteen scholars and twenty-four meritorious officials.
+    - 传世《步辇图》《历代帝王图》归于其名下。 | The Imperial Sedan and the Thirteen Emperors are attributed to him.
+    - 巡察地方时识拔狄仁杰，称其为沧海遗珠。 | On an inspection tour he spotted Di Renjie, a pearl lost in the sea.
+  clues:
+    - 我伏在池边为皇帝画鸟，羞得告诫儿子别学画。 | Made to crouch and sketch birds for the emperor, I told my son never to paint.
+    - 我最早看出狄仁杰是个人才。 | I was first to see Di Renjie's talent.
+    - 凌烟阁的功臣像是我画的。 | I painted the portraits in the Lingyan Pavilion.
+    - 我的名作是《步辇图》。 | My best-known picture is The Imperial Sedan.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: brush, background: palace, expression: pensive}
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: xuanzang
+  name: 玄奘 | Xuanzang
+  birthName: [陈祎]
+  aliases: [唐僧, 唐三藏, 三藏法师]
+  gender: male
+  birth: c. 602
+  death: 664
+  polity: tang
+  fields: [religion, commerce_exploration]
+  prominence: 95
+  summary: 西行五万里求法，归来译经十九年。 | He walked to India for the scriptures and spent nineteen years translating them.
+  highlights:
+    - 违禁出关，独自穿越莫贺延碛大沙漠。 | Slipped past the frontier guards and crossed the desert alone.
+    - 在那烂陀寺师从戒贤，于曲女城大会上立论无人能破。 | Studied at Nalanda and went unchallenged at King Harsha's great debate.
+    - 带回梵本六百五十七部，译出经论一千三百余卷。 | Brought home 657 texts and translated over 1,300 scrolls.
+    - 口述《大唐西域记》，成为研究古代中亚与印度的要籍。 | His Record of the Western Regions is a key source on early India and Central Asia.
+  clues:
+    - 我以绝食谢绝了高昌王的挽留。 | I went on hunger strike when the king of Gaochang would not let me leave.
+    - 我在那烂陀寺留学多年。 | I studied for years at Nalanda.
+    - 大雁塔是为存放我带回的经卷而建的。 | The Great Wild Goose Pagoda was built for the books I brought back.
+    - 《西游记》里孙悟空的师父，原型是我。 | I am the real monk behind the Monkey King's master.
+  portrait: {headdress: shaved, garment: monk_robe, color: red, age: adult, build: average, beard: none, object: staff, background: desert, expression: serene}
+  relations: {patron: [tang_taizong, tang_gaozong]}
+
+- id: li_chunfeng
+  name: 李淳风 | Li Chunfeng
+  gender: male
+  birth: 602
+  death: 670
+  polity: tang
+  fields: [science]
+  prominence: 68
+  offices:
+    - 太史令 | Grand astrologer
+  summary: 造浑仪、定历法，还给风分了等级。 | He built an armillary, fixed the calendar and graded the winds.
+  highlights:
+    - 制成三重环组的浑仪，编定《麟德历》。 | Designed a three-layered armillary sphere and the Linde calendar.
+    - 主持注释十部算经，作为国子监教材。 | Annotated the Ten Mathematical Classics for the state academy.
+    - 在《乙巳占》中按树木摇动程度把风分为八级。 | Classed winds in eight grades by what they do to trees.
+  clues:
+    - 《晋书》《隋书》的天文志是我写的。 | I wrote the astronomy treatises in the Jin and Sui histories.
+    - 我编了《麟德历》。 | I drew up the Linde calendar.
+    - 我很早就给风力定了级。 | I made a very early scale of wind force.
+    - 传说《推背图》是我和袁天罡作的。 | Legend credits Yuan Tiangang and me with the prophecies of the Tuibei Tu.
+  portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: mature, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: xue_rengui
+  name: 薛仁贵 | Xue Rengui
+  birthName: [薛礼]
+  gender: male
+  birth: 614
+  death: 683
+  polity: tang
+  fields: [military]
+  prominence: 79
+  offices:
+    - 安东都护 | Protector-general of Andong
+  summary: 白袍陷阵，三箭定天山。 | The white-robed soldier who settled the Tianshan with three arrows.
+  highlights:
+    - 农家应募，在安市城外白衣冲阵，被太宗擢用。 | A farmer turned volunteer, he caught Taizong's eye by charging in white.
+    - 连发三箭射杀铁勒三骑，迫其请降，随后坑杀降众。 | Felled three Tiele champions with three shots, then massacred those who yielded.
+    - 在大非川惨败于吐蕃，晚年复出击破突厥。 | Was routed by Tibet at Dafei River but returned in old age to beat the Turks.
+  clues:
+    - 山洪夜灌行宫，我登门大呼救了皇帝。 | My shouts saved the emperor from a midnight flood.
+    - 我脱下头盔，突厥人一见便下马行礼。 | I took off my helmet and the Turks dismounted to bow.
+    - 军中唱我“三箭定天山”。 | Soldiers sang that my three arrows won the Tianshan.
+    - 评书里，我是征东的白袍小将。 | In the tales I am the young white-robed hero of the eastern campaign.
+  portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: white, age: adult, build: sturdy, beard: mustache, object: bow, background: mountains, expression: proud}
+  relations: {ruler: [tang_taizong, tang_gaozong], lord: [li_ji]}
 
 - id: li_chengqian
   name: 李承乾 | Li Chengqian
@@ -134,6 +603,372 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: yellow, age: mature, build: average, beard: none, object: seal, background: palace, expression: stern}
   relations: {spouse: [tang_gaozong], consort_of: [tang_taizong]}
 
+- id: wencheng_gongzhu
+  name: 文成公主 | Princess Wencheng
+  aliases: [甲木萨]
+  gender: female
+  birth: c. 625
+  death: 680
+  polity: tang
+  fields: [royal_family]
+  prominence: 86
+  summary: 远嫁吐蕃，在高原生活了近四十年。 | The Tang bride who lived nearly forty years on the Tibetan plateau.
+  highlights:
+    - 以宗室女身份入藏，嫁给赞普松赞干布。 | A kinswoman of the emperor, she was sent to marry Songtsen Gampo in 641.
+    - 相传带去释迦牟尼像、书籍与工匠，并建小昭寺。 | Tradition credits her with bringing a Buddha image, books and craftsmen to Lhasa.
+    - 丈夫死后留居吐蕃三十年，被藏人尊为度母化身。 | Stayed thirty years as a widow and is revered in Tibet as a form of Tara.
+  clues:
+    - 江夏王李道宗一路护送我出嫁。 | The Prince of Jiangxia escorted me to my wedding.
+    - 《步辇图》里的使者是来求娶我的。 | The envoy in the painting The Imperial Sedan had come to ask for me.
+    - 传说我在日月山摔了宝镜。 | Legend says I threw down my mirror at Sun and Moon Mountain.
+    - 我从长安远嫁给松赞干布。 | I travelled from Chang'an to marry Songtsen Gampo.
+  portrait: {headdress: high_bun, garment: ruqun, color: red, age: young, build: average, beard: none, object: prayer_beads, background: mountains, expression: kind}
+  relations: {relative: [tang_taizong]}
+
+- id: luo_binwang
+  name: 骆宾王 | Luo Binwang
+  aliases: [骆临海]
+  gender: male
+  birth: c. 626
+  death: c. 684
+  polity: tang
+  fields: [literature]
+  prominence: 79
+  offices:
+    - 临海丞 | Assistant magistrate of Linhai
+  summary: 七岁咏鹅，晚年一纸檄文声讨武后。 | He sang of geese at seven and denounced Empress Wu in old age.
+  highlights:
+    - 相传七岁作《咏鹅》，后以长篇《帝京篇》闻名。 | Credited with Ode to the Goose as a child, he won fame with a long poem on the capital.
+    - 任侍御史时获罪下狱，作《在狱咏蝉》。 | Jailed while a censor, he wrote of a cicada heard from his cell.
+    - 为徐敬业起草讨武檄文，兵败后下落不明。 | Wrote the manifesto for Xu Jingye's revolt and vanished when it failed.
+  clues:
+    - 传说我兵败后在灵隐寺当了和尚。 | Legend says I hid as a monk at Lingyin Temple.
+    - 我在狱中听蝉写诗。 | I wrote about a cicada from prison.
+    - 武则天读了我骂她的文章，怪宰相漏掉了人才。 | Reading my attack on her, the empress blamed her ministers for not hiring me.
+    - 我七岁写下“鹅，鹅，鹅”。 | At seven I wrote, Goose, goose, goose.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: mature, build: slim, beard: goatee, object: scroll, background: lotus, expression: stern}
+  relations: {ruler: [tang_gaozong], associate: [wang_bo]}
+
+- id: tang_gaozong
+  name: 唐高宗 | Emperor Gaozong of Tang
+  birthName: [李治]
+  courtesy: [为善]
+  temple: [高宗]
+  aliases: [Li Zhi]
+  gender: male
+  birth: 628
+  death: 683
+  polity: tang
+  fields: [ruler]
+  prominence: 82
+  offices:
+    - 皇帝 | Emperor
+  summary: 在位时唐朝疆域最广，权柄却渐归皇后。 | The Tang was never larger than under him, yet power slid to his wife.
+  highlights:
+    - 废王立武，借此扳倒长孙无忌等元老。 | Made Wu his empress and used the quarrel to break his father's old ministers.
+    - 先后灭西突厥、百济、高句丽。 | His armies conquered the Western Turks, Baekje and Goguryeo.
+    - 中年后苦于风疾，政事多交武后裁决。 | Dizzy and half blind in middle age, he left much business to the empress.
+  clues:
+    - 我为追念母亲建了大慈恩寺。 | I built Ci'en Temple in my mother's memory.
+    - 我排行第九，两个哥哥相争，皇位落到我头上。 | A ninth son, I got the throne because two brothers fought over it.
+    - 我和妻子并称“二圣”，合葬乾陵。 | My wife and I were the Two Sages and share the Qianling tomb.
+    - 我的皇后是武则天。 | My empress was Wu Zetian.
+  portrait: {headdress: tongtian_crown, garment: imperial_robe, color: crimson, age: adult, build: slim, beard: goatee, object: seal, background: palace, expression: kind}
+  relations: {father: [tang_taizong], mother: [zhangsun_huanghou], maternal_uncle: [zhangsun_wuji]}
+
+- id: di_renjie
+  name: 狄仁杰 | Di Renjie
+  courtesy: [怀英]
+  posthumous: [文惠]
+  aliases: [狄梁公, 狄公, Judge Dee]
+  gender: male
+  birth: 630
+  death: 700
+  polity: tang
+  fields: [politics]
+  faction: wu_zhou_court
+  prominence: 90
+  offices:
+    - 大理丞 | Judge of the Court of Review
+    - 内史 | Director of the Secretariat
+  summary: 武则天倚重的“国老”，小说里的神探。 | Wu Zetian's most trusted minister, reborn in fiction as a detective.
+  highlights:
+    - 任大理丞一年，审结积案涉一万七千人，无人喊冤。 | Cleared cases involving seventeen thousand people in a year, with no appeals.
+    - 遭来俊臣诬陷下狱，把诉状藏进棉衣送出而免死。 | Framed and jailed, he smuggled out an appeal in the lining of a coat.
+    - 劝武则天立子不立侄，又举荐张柬之等人。 | Persuaded the empress to choose her son as heir and promoted the men who restored him.
+  clues:
+    - 我在江南拆毁了一千七百多所祠庙。 | I closed some seventeen hundred shrines in the south.
+    - 我对女皇说，没听过侄子把姑母供进太庙的。 | I told the empress that no nephew ever sacrificed to an aunt.
+    - 女皇不叫我的名字，只叫“国老”。 | The empress called me Elder of the State, never by name.
+    - 电视剧里，我总爱问“元芳，你怎么看”。 | On television I solve crimes and keep asking Yuanfang what he thinks.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: heavy, beard: long, object: court_tablet, background: palace, expression: pensive}
+  relations: {ruler: [wu_zetian, tang_gaozong], patron: [yan_liben]}
+
+- id: huineng
+  name: 惠能 | Huineng
+  aliases: [慧能, 六祖, 大鉴禅师]
+  gender: male
+  birth: 638
+  death: 713
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 84
+  summary: 不识字的樵夫，成了禅宗六祖。 | The illiterate woodcutter who became Chan Buddhism's Sixth Patriarch.
+  highlights:
+    - 相传在黄梅舂米八月，以一首偈得弘忍传衣。 | Tradition says one verse won him the patriarch's robe while he was pounding rice.
+    - 在曹溪说法三十余年，主张见性顿悟。 | Taught sudden awakening at Caoxi for more than thirty years.
+    - 言行被辑为《坛经》，是汉地著述中少有的称“经”者。 | His sermons became the Platform Sutra, a rare Chinese work honoured as scripture.
+  clues:
+    - 我俗姓卢，曾在猎人队里藏身多年。 | Born a Lu, I hid for years among hunters.
+    - 我说不是风动，不是幡动，是心动。 | I said it was neither wind nor flag that moved, but the mind.
+    - 《坛经》记的是我的话。 | The Platform Sutra records my words.
+    - 我说“本来无一物，何处惹尘埃”。 | I asked where dust could settle when there has never been a thing.
+  portrait: {headdress: shaved, garment: monk_robe, color: brown, age: old, build: slim, beard: none, object: prayer_beads, background: lotus, expression: serene}
+
+- id: wang_bo
+  name: 王勃 | Wang Bo
+  courtesy: [子安]
+  gender: male
+  birth: c. 650
+  death: c. 676
+  polity: tang
+  fields: [literature]
+  prominence: 85
+  offices:
+    - 虢州参军 | Adjutant of Guozhou
+  summary: 二十多岁便谢世，留下一篇《滕王阁序》。 | Dead in his twenties, he left the dazzling Preface to the Prince of Teng's Pavilion.
+  highlights:
+    - 少年及第，因戏作斗鸡檄文被逐出王府。 | A prodigy, he was expelled from a prince's household for a mock cockfight manifesto.
+    - 路过洪州，在宴席上即兴写成《滕王阁序》。 | Improvised his great preface at a banquet while passing through Nanchang.
+    - 远赴交趾探父，渡海落水，惊悸而死。 | Died after falling into the sea on a journey to his father in Vietnam.
+  clues:
+    - 我因一篇斗鸡的游戏文章丢了差事。 | A joke about a cockfight cost me my job.
+    - 我居“初唐四杰”之首。 | I come first among the Four Talents of the early Tang.
+    - 我写下“落霞与孤鹜齐飞”。 | I wrote of sunset clouds flying with a lone wild duck.
+    - 我写下“海内存知己，天涯若比邻”。 | I wrote that a true friend makes the ends of the earth next door.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: blue, age: young, build: slim, beard: none, object: brush, background: river, expression: proud}
+
+- id: yao_chong
+  name: 姚崇 | Yao Chong
+  courtesy: [元之]
+  posthumous: [文献]
+  gender: male
+  birth: 650
+  death: 721
+  polity: tang
+  fields: [politics]
+  prominence: 75
+  offices:
+    - 紫微令 | Director of the Secretariat
+  summary: 三朝救时宰相，为开元之治开路。 | The problem-solving chancellor who cleared the way for the Kaiyuan age.
+  highlights:
+    - 相传以十事要求玄宗，获准后才肯拜相。 | Is said to have set ten conditions before agreeing to serve Xuanzong.
+    - 力排天谴之说，督促各地捕杀蝗虫。 | Had locusts burned and buried over protests that they were Heaven's will.
+    - 裁汰冗官，勒令一万多伪滥僧尼还俗。 | Cut surplus posts and returned over ten thousand sham clergy to lay life.
+  clues:
+    - 女皇退位时，百官中只有我哭了。 | I alone wept when the empress was deposed.
+    - 我向新皇帝提出了十条要求。 | I put ten demands to the new emperor.
+    - 别人焚香拜蝗虫，我下令捕杀。 | Others burned incense to the locusts; I had them killed.
+    - 我与宋璟并称开元贤相，我在他前面。 | Of the two great Kaiyuan chancellors, I came before Song Jing.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: sturdy, beard: full, object: court_tablet, background: palace, expression: stern}
+  relations: {ruler: [wu_zetian, tang_ruizong, tang_xuanzong], patron: [di_renjie], associate: [song_jing]}
+
+- id: wei_huanghou
+  name: 韦皇后 | Empress Wei
+  aliases: [韦后, 韦庶人]
+  gender: female
+  death: 710
+  polity: tang
+  fields: [royal_family, politics]
+  prominence: 62
+  offices:
+    - 皇后 | Empress consort
+  summary: 陪丈夫熬过流放，想做第二个武则天。 | She saw her husband through exile, then tried to be a second Wu Zetian.
+  highlights:
+    - 在房州劝慰惶恐的中宗，得其“不相禁忌”的誓言。 | Kept her terrified husband going in exile and won his promise never to restrain her.
+    - 复位后联合武三思，排挤张柬之等功臣。 | Back in power, she joined Wu Sansi in destroying the men who had restored him.
+    - 中宗死后临朝，不到一个月便被李隆基起兵诛杀。 | Her regency lasted under a month before Li Longji's soldiers killed her.
+  clues:
+    - 我的儿子因议论张易之兄弟而丧命。 | My son died for gossiping about the Zhang brothers.
+    - 我的小女儿想当“皇太女”。 | My youngest daughter wanted to be named heir.
+    - 史书说我用毒饼害死了丈夫。 | The histories say I killed my husband with a poisoned cake.
+    - 我是唐中宗的妻子，想学婆婆当女皇。 | Zhongzong's wife, I hoped to reign like my mother-in-law.
+  portrait: {headdress: phoenix_crown, garment: empress_robe, color: crimson, age: mature, build: average, beard: none, object: seal, background: palace, expression: proud}
+  relations: {parent_in_law: [wu_zetian]}
+
+- id: tang_zhongzong
+  name: 唐中宗 | Emperor Zhongzong of Tang
+  birthName: [李显]
+  temple: [中宗]
+  aliases: [李哲, 庐陵王]
+  gender: male
+  birth: 656
+  death: 710
+  polity: tang
+  fields: [ruler]
+  prominence: 65
+  offices:
+    - 皇帝 | Emperor
+  summary: 两度登基，先受制于母，后受制于妻。 | Twice emperor, ruled first by his mother and then by his wife.
+  highlights:
+    - 即位不到两个月被母亲废黜，幽居房州十余年。 | Deposed by his mother within two months, he spent fourteen years in exile.
+    - 神龙政变后复位，恢复唐朝国号。 | Restored by the coup of 705, he brought back the name of Tang.
+    - 纵容韦后与安乐公主弄权，暴卒，史称被毒杀。 | Indulged his wife and daughter, who the histories say poisoned him.
+  clues:
+    - 我赌气说把天下让给岳父又何妨。 | I said in a temper that I could give the empire to my father-in-law.
+    - 我在房州一听使者来就想自杀。 | In exile I thought of suicide whenever a messenger came.
+    - 我的父母、弟弟、儿子和侄子都当过皇帝。 | My father, mother, brother, son and nephew were all emperors.
+    - 武则天退位后，是我恢复了唐朝。 | I restored the Tang when Wu Zetian stepped down.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: mature, build: heavy, beard: short, object: none, background: palace, expression: pensive}
+  relations: {father: [tang_gaozong], mother: [wu_zetian], spouse: [wei_huanghou]}
+
+- id: chen_ziang
+  name: 陈子昂 | Chen Zi'ang
+  courtesy: [伯玉]
+  aliases: [陈拾遗]
+  gender: male
+  birth: c. 659
+  death: c. 700
+  polity: tang
+  fields: [literature]
+  prominence: 78
+  offices:
+    - 右拾遗 | Reminder of the Right
+  summary: 一扫六朝绮靡，为唐诗立起风骨。 | He swept away courtly prettiness and gave Tang poetry its backbone.
+  highlights:
+    - 倡导汉魏风骨，作《感遇》三十八首。 | Called for a return to ancient vigour and showed how in thirty-eight poems.
+    - 随军征契丹，进言遭贬，登幽州台慷慨悲歌。 | Demoted for his advice on campaign, he climbed Youzhou Terrace and sang his grief.
+    - 辞官还乡后被县令段简陷害，死于狱中。 | Retired home and died in jail, persecuted by the local magistrate.
+  clues:
+    - 我是射洪富家子，十七八岁才发愤读书。 | A rich boy from Shehong, I did not study until about eighteen.
+    - 相传我当众摔碎名琴，转而分发自己的文章。 | They say I smashed a costly lute in public and handed out my writings.
+    - 我登上幽州台，独自落泪。 | I wept alone on Youzhou Terrace.
+    - 我写下“前不见古人，后不见来者”。 | I could see neither the ancients before me nor those yet to come.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: short, object: qin_zither, background: city_wall, expression: pensive}
+  relations: {ruler: [wu_zetian]}
+
+- id: he_zhizhang
+  name: 贺知章 | He Zhizhang
+  courtesy: [季真]
+  art: [四明狂客]
+  aliases: [贺监]
+  gender: male
+  birth: 659
+  death: 744
+  polity: tang
+  fields: [literature, arts]
+  prominence: 81
+  offices:
+    - 秘书监 | Director of the Palace Library
+  summary: 旷达好酒，八十多岁才告老还乡。 | A genial drinker who did not go home until he was past eighty.
+  highlights:
+    - 武则天时中进士，在朝近五十年，兼善草书。 | Served at court for almost fifty years and wrote a fine cursive hand.
+    - 初见李白便呼为“谪仙人”，解金龟换酒。 | Hailed Li Bai as a banished immortal and pawned his golden badge for their wine.
+    - 请为道士还乡，玄宗赐镜湖一曲，百官饯行。 | Retired as a Daoist, with a stretch of Mirror Lake as the emperor's parting gift.
+  clues:
+    - 杜甫说我醉后骑马像乘船。 | Du Fu said I rode a horse as if it were a boat.
+    - 我解下金龟换酒，请李白喝。 | I traded my golden tortoise for wine with Li Bai.
+    - 我说二月春风似剪刀。 | I likened the early spring wind to scissors.
+    - 我写下“少小离家老大回”。 | I wrote of leaving home young and coming back old.
+  portrait: {headdress: headcloth, garment: crane_cloak, color: ochre, age: old, build: average, beard: long, object: wine_cup, background: willow, expression: kind}
+  relations: {ruler: [tang_xuanzong, wu_zetian]}
+
+- id: liu_zhiji
+  name: 刘知几 | Liu Zhiji
+  courtesy: [子玄]
+  gender: male
+  birth: 661
+  death: 721
+  polity: tang
+  fields: [history]
+  prominence: 63
+  offices:
+    - 左散骑常侍 | Left policy adviser
+  summary: 写出中国第一部系统的史学评论。 | Author of China's first systematic book on how to write history.
+  highlights:
+    - 任史官二十余年，痛感众人监修之弊而请辞。 | After years in the History Office he resigned in disgust at writing by committee.
+    - 私撰《史通》，主张直笔，敢于疑古惑经。 | His Shitong demands honest recording and dares to doubt the classics.
+    - 提出史家须兼有才、学、识三长。 | Held that a historian needs talent, learning and judgement together.
+  clues:
+    - 我小时候读不进《尚书》，一听《左传》就入迷。 | As a boy I balked at the Documents but was enthralled by the Zuo Tradition.
+    - 我抱怨史馆里十羊九牧。 | I complained that the History Office had nine shepherds for ten sheep.
+    - 我说史家要有才、学、识。 | I named talent, learning and judgement as the historian's three gifts.
+    - 我写了《史通》。 | I wrote the Shitong, on the craft of history.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: book, background: study, expression: stern}
+  relations: {ruler: [wu_zetian, tang_zhongzong, tang_xuanzong]}
+
+- id: song_jing
+  name: 宋璟 | Song Jing
+  posthumous: [文贞]
+  aliases: [宋广平]
+  gender: male
+  birth: 663
+  death: 737
+  polity: tang
+  fields: [politics]
+  prominence: 70
+  offices:
+    - 侍中 | Director of the Chancellery
+  summary: 守法持正，连皇帝也敬他三分。 | So strict about the law that even emperors gave way to him.
+  highlights:
+    - 武则天时不畏权宠，坚持查办张昌宗。 | Insisted on prosecuting Wu Zetian's favourite Zhang Changzong.
+    - 任广州都督，教百姓烧瓦建屋以防火灾。 | Taught Guangzhou to roof with tile instead of thatch to stop its fires.
+    - 继姚崇为相，量才授官，不赏边功。 | Succeeding Yao Chong, he matched men to posts and discouraged frontier adventures.
+  clues:
+    - 我铁石心肠，却写过柔美的《梅花赋》。 | For all my iron heart I wrote a tender rhapsody on plum blossom.
+    - 我在广州教人用瓦盖房。 | I taught the people of Guangzhou to build with tiles.
+    - 人们称我“有脚阳春”。 | People called me springtime on legs.
+    - 我接替姚崇，同为开元名相。 | I followed Yao Chong as the other great Kaiyuan chancellor.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: court_tablet, background: plum_blossom, expression: stern}
+  relations: {ruler: [wu_zetian, tang_ruizong, tang_xuanzong]}
+
+- id: shangguan_waner
+  name: 上官婉儿 | Shangguan Wan'er
+  aliases: [上官昭容]
+  gender: female
+  birth: 664
+  death: 710
+  polity: tang
+  fields: [politics, literature]
+  faction: wu_zhou_court
+  prominence: 82
+  offices:
+    - 昭容 | Lady of Bright Countenance
+  summary: 从掖庭罪奴到执掌诏命、品评天下诗文。 | Raised a palace slave, she came to draft the edicts and judge the poets.
+  highlights:
+    - 祖父被杀后随母没入掖庭，十四岁得武则天赏识。 | Enslaved as a baby, she caught Wu Zetian's eye at fourteen.
+    - 长期起草诏令，中宗时劝设学士、主持诗会。 | Drafted decrees for decades and presided over Zhongzong's poetry contests.
+    - 唐隆政变中被李隆基处死，墓志于2013年出土。 | Executed in the coup of 710; her epitaph was unearthed in 2013.
+  clues:
+    - 母亲怀我时，梦见有人送来一杆大秤。 | Before my birth my mother dreamed of scales to weigh the world.
+    - 我在彩楼上评诗，落选的纸片纷纷飘下。 | I judged poems from a tower and let the losers flutter down.
+    - 我侍奉的女主，正是杀我祖父的人。 | The woman I served had killed my grandfather.
+    - 我替武则天起草诏书，人称“巾帼宰相”。 | I wrote Wu Zetian's edicts and am called her woman chancellor.
+  portrait: {headdress: high_bun, garment: ruqun, color: teal, age: adult, build: slim, beard: none, object: brush, background: palace, expression: pensive}
+  relations: {ruler: [wu_zetian], consort_of: [tang_zhongzong], associate: [taiping_gongzhu, wei_huanghou]}
+
+- id: taiping_gongzhu
+  name: 太平公主 | Princess Taiping
+  gender: female
+  birth: c. 665
+  death: 713
+  polity: tang
+  fields: [royal_family, politics]
+  faction: wu_zhou_court
+  prominence: 81
+  summary: 两度参与政变，权势几乎追上母亲。 | Two coups brought her almost as much power as her mother had.
+  highlights:
+    - 参与神龙政变，诛除张易之兄弟。 | Joined the coup of 705 against her mother's favourites.
+    - 与李隆基联手除韦后，拥立兄长睿宗。 | Allied with Li Longji to destroy Empress Wei and enthrone her brother.
+    - 一度七位宰相五出其门，终被玄宗赐死。 | Five of seven chancellors were her men before Xuanzong ordered her death.
+  clues:
+    - 为回绝吐蕃求婚，父母让我做了女道士。 | My parents made me a Daoist nun to fend off a Tibetan proposal.
+    - 我的第一任丈夫薛绍饿死在狱中。 | My first husband, Xue Shao, starved in prison.
+    - 我与侄儿李隆基先联手、后相争。 | My nephew Li Longji was first my ally and then my enemy.
+    - 我是武则天最宠爱的小女儿。 | I was Wu Zetian's youngest and favourite daughter.
+  portrait: {headdress: flower_bun, garment: ruqun, color: purple, age: adult, build: sturdy, beard: none, object: round_fan, background: palace, expression: proud}
+  relations: {father: [tang_gaozong], mother: [wu_zetian], sibling: [tang_zhongzong, tang_ruizong]}
+
 - id: zhang_xu
   name: 张旭 | Zhang Xu
   courtesy: [伯高]
@@ -158,6 +993,32 @@
     - 我的草书与李白的诗、裴旻的剑并称三绝。 | My cursive, Li Bai's verse and Pei Min's sword were the Three Wonders.
   portrait: {headdress: loose_hair, garment: cross_collar_robe, color: gray, age: mature, build: average, beard: full, object: brush, background: clouds, expression: proud}
   relations: {friend: [he_zhizhang, li_bai]}
+
+- id: zhang_jiuling
+  name: 张九龄 | Zhang Jiuling
+  courtesy: [子寿]
+  posthumous: [文献]
+  aliases: [张曲江]
+  gender: male
+  birth: 678
+  death: 740
+  polity: tang
+  fields: [politics, literature]
+  prominence: 80
+  offices:
+    - 中书令 | Director of the Secretariat
+  summary: 来自岭南的诗人，开元最后一位贤相。 | A poet from the far south and the last good chancellor of the Kaiyuan era.
+  highlights:
+    - 主持开凿大庾岭路，沟通岭南与中原。 | Cut the road over Dayu Ridge that tied the far south to the heartland.
+    - 主张依军法处死败将安禄山，玄宗不听。 | Urged in vain that An Lushan be executed for a defeat.
+    - 被李林甫排挤出朝，在荆州写下《感遇》诗。 | Pushed out by Li Linfu, he wrote his finest reflective poems at Jingzhou.
+  clues:
+    - 我罢相后，皇帝用人总问风度像不像我。 | After I left, the emperor asked of every candidate whether he had my bearing.
+    - 我是韶州人，开通了大庾岭的山路。 | A Shaozhou man, I opened the road over Dayu Ridge.
+    - 我早就断言安禄山会造反。 | I foretold that An Lushan would rebel.
+    - 我写下“海上生明月，天涯共此时”。 | I wrote of the moon rising over the sea, shared by those far apart.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: goatee, object: scroll, background: moon, expression: serene}
+  relations: {ruler: [tang_xuanzong]}
 
 - id: wu_daozi
   name: 吴道子 | Wu Daozi
