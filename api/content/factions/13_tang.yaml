@@ -1,0 +1,7 @@
+- {id: wagang_army, name: 瓦岗军 | The Wagang army}
+- {id: prince_of_qin_camp, name: 秦王府 | The Prince of Qin's camp}
+- {id: wu_zhou_court, name: 武周朝廷 | Wu Zetian's court}
+- {id: an_shi_rebels, name: 安史叛军 | The An Lushan rebels}
+- {id: tang_loyalists, name: 平叛唐军 | Tang loyalists against An Lushan}
+- {id: yongzhen_reformers, name: 永贞革新派 | The Yongzhen reformers}
+- {id: li_deyu_faction, name: 李党 | Li Deyu's faction}

@@ -1,0 +1,5 @@
+- {id: qingli_reformers, name: 庆历新政派 | The Qingli reformers}
+- {id: new_policies_party, name: 新党 | Wang Anshi's reformers}
+- {id: yuanyou_party, name: 旧党 | Opponents of the New Policies}
+- {id: song_war_party, name: 主战派 | The Song war party}
+- {id: song_peace_party, name: 主和派 | The Song peace party}
