@@ -1,0 +1,2 @@
+- {id: kublai_court, name: 忽必烈君臣 | Kublai's court}
+- {id: late_yuan_rebels, name: 元末群雄 | Late Yuan rebel leaders}

@@ -1,0 +1,6 @@
+- {id: ming_founders, name: 明朝开国君臣 | Founders of the Ming}
+- {id: jianwen_court, name: 建文君臣 | The Jianwen court}
+- {id: prince_of_yan_camp, name: 燕王阵营 | The Prince of Yan's camp}
+- {id: four_ming_masters, name: 吴门四家 | Four Masters of Suzhou}
+- {id: late_ming_rebels, name: 明末农民军 | Late Ming rebel armies}
+- {id: ming_loyalists, name: 抗清志士与遗民 | Ming loyalists}

@@ -1,0 +1,4 @@
+- {id: qing_founders, name: 清朝开国集团 | Founders of the Qing}
+- {id: taiping_kingdom, name: 太平天国 | Taiping Heavenly Kingdom}
+- {id: self_strengtheners, name: 洋务派 | Self-Strengtheners}
+- {id: late_qing_reformers, name: 维新派 | Reformers of 1898}

@@ -1,0 +1,4 @@
+- {id: tongmenghui, name: 同盟会 | Revolutionary Alliance}
+- {id: beiyang_clique, name: 北洋集团 | Beiyang clique}
+- {id: kuomintang, name: 中国国民党 | Kuomintang}
+- {id: chinese_communist_party, name: 中国共产党 | Chinese Communist Party}

@@ -1,0 +1,16 @@
+- {name: 中统 | Zhongtong, polity: yuan, startYear: 1260, endYear: 1264}
+- {name: 至元 | Zhiyuan, polity: yuan, startYear: 1264, endYear: 1294}
+- {name: 元贞 | Yuanzhen, polity: yuan, startYear: 1295, endYear: 1297}
+- {name: 大德 | Dade, polity: yuan, startYear: 1297, endYear: 1307}
+- {name: 至大 | Zhida, polity: yuan, startYear: 1308, endYear: 1311}
+- {name: 皇庆 | Huangqing, polity: yuan, startYear: 1312, endYear: 1313}
+- {name: 延祐 | Yanyou, polity: yuan, startYear: 1314, endYear: 1320}
+- {name: 至治 | Zhizhi, polity: yuan, startYear: 1321, endYear: 1323}
+- {name: 泰定 | Taiding, polity: yuan, startYear: 1324, endYear: 1328}
+- {name: 致和 | Zhihe, polity: yuan, startYear: 1328, endYear: 1328}
+- {name: 天顺 | Tianshun, polity: yuan, startYear: 1328, endYear: 1328}
+- {name: 天历 | Tianli, polity: yuan, startYear: 1328, endYear: 1330}
+- {name: 至顺 | Zhishun, polity: yuan, startYear: 1330, endYear: 1333}
+- {name: 元统 | Yuantong, polity: yuan, startYear: 1333, endYear: 1335}
+- {name: 至元 | Zhiyuan, polity: yuan, startYear: 1335, endYear: 1340}
+- {name: 至正 | Zhizheng, polity: yuan, startYear: 1341, endYear: 1370}

@@ -1,0 +1,17 @@
+- {name: 洪武 | Hongwu, polity: ming, startYear: 1368, endYear: 1398}
+- {name: 建文 | Jianwen, polity: ming, startYear: 1399, endYear: 1402}
+- {name: 永乐 | Yongle, polity: ming, startYear: 1403, endYear: 1424}
+- {name: 洪熙 | Hongxi, polity: ming, startYear: 1425, endYear: 1425}
+- {name: 宣德 | Xuande, polity: ming, startYear: 1426, endYear: 1435}
+- {name: 正统 | Zhengtong, polity: ming, startYear: 1436, endYear: 1449}
+- {name: 景泰 | Jingtai, polity: ming, startYear: 1450, endYear: 1457}
+- {name: 天顺 | Tianshun, polity: ming, startYear: 1457, endYear: 1464}
+- {name: 成化 | Chenghua, polity: ming, startYear: 1465, endYear: 1487}
+- {name: 弘治 | Hongzhi, polity: ming, startYear: 1488, endYear: 1505}
+- {name: 正德 | Zhengde, polity: ming, startYear: 1506, endYear: 1521}
+- {name: 嘉靖 | Jiajing, polity: ming, startYear: 1522, endYear: 1566}
+- {name: 隆庆 | Longqing, polity: ming, startYear: 1567, endYear: 1572}
+- {name: 万历 | Wanli, polity: ming, startYear: 1573, endYear: 1620}
+- {name: 泰昌 | Taichang, polity: ming, startYear: 1620, endYear: 1620}
+- {name: 天启 | Tianqi, polity: ming, startYear: 1621, endYear: 1627}
+- {name: 崇祯 | Chongzhen, polity: ming, startYear: 1628, endYear: 1644}

@@ -1,0 +1,13 @@
+- {name: 天命 | Tianming, polity: qing, startYear: 1616, endYear: 1626}
+- {name: 天聪 | Tiancong, polity: qing, startYear: 1627, endYear: 1636}
+- {name: 崇德 | Chongde, polity: qing, startYear: 1636, endYear: 1643}
+- {name: 顺治 | Shunzhi, polity: qing, startYear: 1644, endYear: 1661}
+- {name: 康熙 | Kangxi, polity: qing, startYear: 1662, endYear: 1722}
+- {name: 雍正 | Yongzheng, polity: qing, startYear: 1723, endYear: 1735}
+- {name: 乾隆 | Qianlong, polity: qing, startYear: 1736, endYear: 1795}
+- {name: 嘉庆 | Jiaqing, polity: qing, startYear: 1796, endYear: 1820}
+- {name: 道光 | Daoguang, polity: qing, startYear: 1821, endYear: 1850}
+- {name: 咸丰 | Xianfeng, polity: qing, startYear: 1851, endYear: 1861}
+- {name: 同治 | Tongzhi, polity: qing, startYear: 1862, endYear: 1874}
+- {name: 光绪 | Guangxu, polity: qing, startYear: 1875, endYear: 1908}
+- {name: 宣统 | Xuantong, polity: qing, startYear: 1909, endYear: 1912}
