@@ -1,0 +1,2 @@
+/** A failure that the operator can act on. The command prints its message without a stack trace. */
+export class ImportError extends Error {}
