@@ -1,0 +1,4 @@
+- {id: confucian_school, name: 儒家 | The Confucians}
+- {id: daoist_school, name: 道家 | The Daoists}
+- {id: qi_huangong_court, name: 齐桓公君臣 | Duke Huan's court}
+- {id: goujian_camp, name: 勾践阵营 | Goujian's camp}

@@ -1,0 +1,3 @@
+- {id: legalist_school, name: 法家 | The Legalists}
+- {id: school_of_names, name: 名家 | The School of Names}
+- {id: four_lords, name: 战国四公子 | The Four Lords of the Warring States}

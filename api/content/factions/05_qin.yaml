@@ -1,0 +1,3 @@
+- {id: shaqiu_conspirators, name: 沙丘同谋 | The Shaqiu conspirators}
+- {id: fu_su_camp, name: 扶苏一系 | Fusu's camp}
+- {id: daze_rebels, name: 大泽乡义军 | The Dazexiang rebels}

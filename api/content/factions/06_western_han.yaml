@@ -1,0 +1,4 @@
+- {id: liu_bang_camp, name: 刘邦阵营 | Liu Bang's camp}
+- {id: xiang_yu_camp, name: 项羽阵营 | Xiang Yu's camp}
+- {id: wei_zifu_family, name: 卫氏外戚 | Empress Wei's family}
+- {id: wang_mang_camp, name: 王莽阵营 | Wang Mang's camp}
