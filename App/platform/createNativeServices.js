@@ -1,0 +1,20 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
+import { getLocales } from 'react-native-localize';
+import { bundledAssets } from './bundledAssets.js';
+import { haptics } from './haptics.js';
+import { openDataStore } from './openDataStore.js';
+
+/** Returns the `services` of `App` on a phone. The entry point chooses `hostUrl` and `billing`. */
+export function createNativeServices({ hostUrl, billing }) {
+  return {
+    hostUrl,
+    billing,
+    openDataStore,
+    bundledAssets,
+    haptics,
+    userStorage: createAsyncStorage('userRecords'),
+    deviceLocale: { getLanguageTags: () => getLocales().map(locale => locale.languageTag) },
+    launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
+  };
+}
