@@ -1,0 +1,4 @@
+- {name: 开皇 | Kaihuang, polity: sui, startYear: 581, endYear: 600}
+- {name: 仁寿 | Renshou, polity: sui, startYear: 601, endYear: 604}
+- {name: 大业 | Daye, polity: sui, startYear: 605, endYear: 618}
+- {name: 义宁 | Yining, polity: sui, startYear: 617, endYear: 618}

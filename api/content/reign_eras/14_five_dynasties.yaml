@@ -1,0 +1,16 @@
+- {name: 开平 | Kaiping, polity: five_dynasties, startYear: 907, endYear: 911}
+- {name: 乾化 | Qianhua, polity: five_dynasties, startYear: 911, endYear: 915}
+- {name: 凤历 | Fengli, polity: five_dynasties, startYear: 913, endYear: 913}
+- {name: 贞明 | Zhenming, polity: five_dynasties, startYear: 915, endYear: 921}
+- {name: 龙德 | Longde, polity: five_dynasties, startYear: 921, endYear: 923}
+- {name: 同光 | Tongguang, polity: five_dynasties, startYear: 923, endYear: 926}
+- {name: 天成 | Tiancheng, polity: five_dynasties, startYear: 926, endYear: 930}
+- {name: 长兴 | Changxing, polity: five_dynasties, startYear: 930, endYear: 933}
+- {name: 应顺 | Yingshun, polity: five_dynasties, startYear: 934, endYear: 934}
+- {name: 清泰 | Qingtai, polity: five_dynasties, startYear: 934, endYear: 936}
+- {name: 天福 | Tianfu, polity: five_dynasties, startYear: 936, endYear: 944}
+- {name: 开运 | Kaiyun, polity: five_dynasties, startYear: 944, endYear: 946}
+- {name: 天福 | Tianfu, polity: five_dynasties, startYear: 947, endYear: 947, firstRegnalYear: 12}
+- {name: 乾祐 | Qianyou, polity: five_dynasties, startYear: 948, endYear: 950}
+- {name: 广顺 | Guangshun, polity: five_dynasties, startYear: 951, endYear: 953}
+- {name: 显德 | Xiande, polity: five_dynasties, startYear: 954, endYear: 960}

@@ -1,0 +1,35 @@
+- {name: 建隆 | Jianlong, polity: northern_song, startYear: 960, endYear: 963}
+- {name: 乾德 | Qiande, polity: northern_song, startYear: 963, endYear: 968}
+- {name: 开宝 | Kaibao, polity: northern_song, startYear: 968, endYear: 976}
+- {name: 太平兴国 | Taiping Xingguo, polity: northern_song, startYear: 976, endYear: 984}
+- {name: 雍熙 | Yongxi, polity: northern_song, startYear: 984, endYear: 987}
+- {name: 端拱 | Duangong, polity: northern_song, startYear: 988, endYear: 989}
+- {name: 淳化 | Chunhua, polity: northern_song, startYear: 990, endYear: 994}
+- {name: 至道 | Zhidao, polity: northern_song, startYear: 995, endYear: 997}
+- {name: 咸平 | Xianping, polity: northern_song, startYear: 998, endYear: 1003}
+- {name: 景德 | Jingde, polity: northern_song, startYear: 1004, endYear: 1007}
+- {name: 大中祥符 | Dazhong Xiangfu, polity: northern_song, startYear: 1008, endYear: 1016}
+- {name: 天禧 | Tianxi, polity: northern_song, startYear: 1017, endYear: 1021}
+- {name: 乾兴 | Qianxing, polity: northern_song, startYear: 1022, endYear: 1022}
+- {name: 天圣 | Tiansheng, polity: northern_song, startYear: 1023, endYear: 1032}
+- {name: 明道 | Mingdao, polity: northern_song, startYear: 1032, endYear: 1033}
+- {name: 景祐 | Jingyou, polity: northern_song, startYear: 1034, endYear: 1038}
+- {name: 宝元 | Baoyuan, polity: northern_song, startYear: 1038, endYear: 1040}
+- {name: 康定 | Kangding, polity: northern_song, startYear: 1040, endYear: 1041}
+- {name: 庆历 | Qingli, polity: northern_song, startYear: 1041, endYear: 1048}
+- {name: 皇祐 | Huangyou, polity: northern_song, startYear: 1049, endYear: 1054}
+- {name: 至和 | Zhihe, polity: northern_song, startYear: 1054, endYear: 1056}
+- {name: 嘉祐 | Jiayou, polity: northern_song, startYear: 1056, endYear: 1063}
+- {name: 治平 | Zhiping, polity: northern_song, startYear: 1064, endYear: 1067}
+- {name: 熙宁 | Xining, polity: northern_song, startYear: 1068, endYear: 1077}
+- {name: 元丰 | Yuanfeng, polity: northern_song, startYear: 1078, endYear: 1085}
+- {name: 元祐 | Yuanyou, polity: northern_song, startYear: 1086, endYear: 1094}
+- {name: 绍圣 | Shaosheng, polity: northern_song, startYear: 1094, endYear: 1098}
+- {name: 元符 | Yuanfu, polity: northern_song, startYear: 1098, endYear: 1100}
+- {name: 建中靖国 | Jianzhong Jingguo, polity: northern_song, startYear: 1101, endYear: 1101}
+- {name: 崇宁 | Chongning, polity: northern_song, startYear: 1102, endYear: 1106}
+- {name: 大观 | Daguan, polity: northern_song, startYear: 1107, endYear: 1110}
+- {name: 政和 | Zhenghe, polity: northern_song, startYear: 1111, endYear: 1118}
+- {name: 重和 | Chonghe, polity: northern_song, startYear: 1118, endYear: 1119}
+- {name: 宣和 | Xuanhe, polity: northern_song, startYear: 1119, endYear: 1125}
+- {name: 靖康 | Jingkang, polity: northern_song, startYear: 1126, endYear: 1127}
