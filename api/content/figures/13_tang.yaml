@@ -1656,6 +1656,30 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: indigo, age: adult, build: slim, beard: mustache, object: brush, background: desert, expression: proud}
   relations: {lord: [gao_xianzhi], ruler: [tang_suzong]}
 
+- id: liu_yan_tang
+  name: 刘晏 | Liu Yan
+  courtesy: [士安]
+  gender: male
+  birth: c. 716
+  death: 780
+  polity: tang
+  fields: [politics, commerce_exploration]
+  prominence: 63
+  offices:
+    - 盐铁转运使 | Salt, iron and transport commissioner
+  summary: 靠盐法与漕运撑起乱后的唐朝财政。 | His salt monopoly and grain barges kept the postwar Tang solvent.
+  highlights:
+    - 改盐法为官收商销，盐利增至国家岁入之半。 | Let merchants sell state salt, which came to yield half of all revenue.
+    - 疏浚汴河，分段转运江淮粮食入关中。 | Reopened the canal and moved southern grain north in relays.
+    - 以快马传报各地物价，后遭杨炎构陷被赐死。 | Ran a courier service for market prices; a rival's slander got him killed.
+  clues:
+    - 我被抄家时，只有两车书和几斛米麦。 | My confiscated estate came to two carts of books and a little grain.
+    - 我连骑马上朝时都在用鞭子算账。 | I did sums with my whip while riding to court.
+    - 我是改革盐法和漕运的唐代理财家。 | I am the Tang financier who reformed salt and grain transport.
+    - 《三字经》说我七岁就被举为神童，做了正字。 | The Three Character Classic says I was a court proofreader at seven.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: short, object: book, background: river, expression: pensive}
+  relations: {ruler: [tang_suzong, tang_daizong, tang_dezong]}
+
 - id: yang_guifei
   name: 杨贵妃 | Yang Guifei
   birthName: [杨玉环]
@@ -1802,3 +1826,627 @@
     - 我写下“野渡无人舟自横”。 | I wrote of a deserted ferry where the boat swings by itself.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: three_strand, object: scroll, background: river, expression: serene}
   relations: {ruler: [tang_xuanzong, tang_dezong]}
+
+- id: tang_dezong
+  name: 唐德宗 | Emperor Dezong of Tang
+  birthName: [李适]
+  temple: [德宗]
+  gender: male
+  birth: 742
+  death: 805
+  polity: tang
+  fields: [ruler]
+  prominence: 64
+  offices:
+    - 皇帝 | Emperor
+  summary: 锐意削藩受挫，从此多疑而好聚敛。 | Burned by his war on the warlords, he turned suspicious and grasping.
+  highlights:
+    - 采纳杨炎之议，推行两税法。 | Adopted Yang Yan's twice-yearly tax on property.
+    - 削藩激起连环叛乱，逃往奉天，下诏罪己。 | Driven from Chang'an by mutiny, he issued a famous edict blaming himself.
+    - 回京后把神策军交给宦官统领。 | Afterwards put the palace army permanently under eunuchs.
+  clues:
+    - 我一生寻找在战乱中失散的母亲沈氏。 | All my life I searched for my mother, lost in the rebellion.
+    - 陆贽替我起草了罪己诏。 | Lu Zhi drafted my edict of self-reproach.
+    - 泾原兵变把我赶到了奉天。 | The Jingyuan mutiny chased me to Fengtian.
+    - 两税法是在我当皇帝时开始的。 | The Two-Tax system began in my reign.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: mature, build: average, beard: three_strand, object: seal, background: city_wall, expression: stern}
+  relations: {father: [tang_daizong], grandparent: [tang_suzong]}
+
+- id: meng_jiao
+  name: 孟郊 | Meng Jiao
+  courtesy: [东野]
+  aliases: [贞曜先生, 诗囚]
+  gender: male
+  birth: 751
+  death: 814
+  polity: tang
+  fields: [literature]
+  prominence: 75
+  offices:
+    - 溧阳尉 | Sheriff of Liyang
+  summary: 一生穷苦，却写出最温暖的母爱。 | A poet of cold and hunger who wrote the warmest poem about a mother.
+  highlights:
+    - 四十六岁才中进士，写下“春风得意马蹄疾”。 | Passed at last at forty-six and galloped through Chang'an in the spring wind.
+    - 任溧阳尉时耽于吟诗，被分去一半俸禄。 | Neglected his post for poetry and had his pay halved.
+    - 诗风瘦硬奇崛，深受韩愈推重。 | His gaunt, jagged style won Han Yu's deepest admiration.
+  clues:
+    - 我做县尉只顾作诗，俸禄被扣了一半。 | I lost half my salary for writing verse on duty.
+    - "苏轼用一个“寒”字评我。 | Su Shi summed me up in one word: cold."
+    - 我考中后“一日看尽长安花”。 | On passing I saw all the flowers of Chang'an in a day.
+    - 我写下“慈母手中线，游子身上衣”。 | I wrote of the thread in a mother's hand and the coat on her wandering son.
+  portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: old, build: slim, beard: goatee, object: scroll, background: pine, expression: pensive}
+
+- id: pei_du
+  name: 裴度 | Pei Du
+  courtesy: [中立]
+  posthumous: [文忠]
+  aliases: [裴晋公]
+  gender: male
+  birth: 765
+  death: 839
+  polity: tang
+  fields: [politics, military]
+  prominence: 67
+  offices:
+    - 中书令 | Director of the Secretariat
+  summary: 遇刺不退，亲赴前线平定淮西。 | He survived the assassins and went to the front to finish the war.
+  highlights:
+    - 与武元衡同日遇刺，因毡帽厚而幸免，随即拜相。 | Saved from a sword cut by his thick felt hat, he was made chancellor at once.
+    - 亲自督师淮西，奏罢宦官监军。 | Took charge in Huaixi and freed the generals from eunuch supervisors.
+    - 晚年在洛阳筑绿野堂，与白居易、刘禹锡诗酒往还。 | Retired to his Green Fields Hall to drink and write with poets.
+  clues:
+    - 一顶厚毡帽救了我的命。 | A thick felt hat saved my life.
+    - 我在洛阳的别墅叫绿野堂。 | My Luoyang villa was Green Fields Hall.
+    - 韩愈做过我的行军司马。 | Han Yu served on my campaign staff.
+    - 我是替唐宪宗平定淮西的宰相。 | I am the chancellor who pacified Huaixi for Xianzong.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: full, object: court_tablet, background: banners, expression: serene}
+  relations: {ruler: [tang_xianzong], friend: [liu_yuxi]}
+
+- id: han_yu
+  name: 韩愈 | Han Yu
+  courtesy: [退之]
+  posthumous: [文]
+  aliases: [韩昌黎, 韩文公]
+  gender: male
+  birth: 768
+  death: 824
+  polity: tang
+  fields: [literature, philosophy]
+  prominence: 92
+  offices:
+    - 吏部侍郎 | Vice minister of personnel
+    - 潮州刺史 | Prefect of Chaozhou
+  summary: 文起八代之衰，以古文重振儒道。 | He revived plain classical prose, and Confucianism along with it.
+  highlights:
+    - 倡导古文，反对骈俪，写下《师说》《原道》。 | Led the turn from ornate parallel prose with essays such as On Teachers.
+    - 上表谏迎佛骨，几乎被杀，贬往潮州。 | His attack on the worship of a Buddha relic nearly cost him his life.
+    - 只身入镇州叛军营中，说服王廷凑解围。 | Walked into a mutinous army's camp and talked its leader into lifting a siege.
+  clues:
+    - 我写文章命令鳄鱼搬家。 | I wrote an essay ordering crocodiles to move away.
+    - 我因反对迎佛骨被贬到潮州。 | I was banished to Chaozhou for opposing a Buddha relic.
+    - 我说千里马常有，而伯乐不常有。 | I said fine horses are common, but those who can spot them are rare.
+    - 我写了《师说》，居唐宋八大家之首。 | Author of On Teachers, I head the Eight Masters of Tang and Song prose.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: heavy, beard: goatee, object: brush, background: study, expression: stern}
+  relations: {ruler: [tang_xianzong, tang_dezong], friend: [liu_zongyuan, meng_jiao, liu_yuxi], lord: [pei_du]}
+
+- id: xue_tao
+  name: 薛涛 | Xue Tao
+  courtesy: [洪度]
+  aliases: [女校书]
+  gender: female
+  birth: c. 768
+  death: c. 832
+  polity: tang
+  fields: [literature, arts]
+  prominence: 72
+  summary: 成都的“女校书”，自制红笺写诗。 | Chengdu's Lady Collator, who made her own red paper for poems.
+  highlights:
+    - 父亡后入乐籍，以诗才出入历任西川节度使幕府。 | An orphan turned entertainer, she was poet to a succession of Sichuan governors.
+    - 脱籍后居浣花溪，创制深红小笺。 | Once free, she settled by Flower-Washing Stream and devised a small crimson notepaper.
+    - 与元稹、王建等唱和，存诗约九十首。 | Some ninety poems survive, many exchanged with the leading poets of her day.
+  clues:
+    - 我被罚往松州，靠献诗得以召回。 | Banished to the frontier at Songzhou, I wrote my way back.
+    - 我与元稹有过一段诗缘。 | Yuan Zhen and I exchanged poems and, they say, more.
+    - 成都望江楼公园是纪念我的。 | Chengdu's Wangjiang Tower Park commemorates me.
+    - 我是唐代女诗人，一种红色小笺以我命名。 | A red poem paper is named after me, a woman poet of the Tang.
+  portrait: {headdress: high_bun, garment: ruqun, color: red, age: adult, build: slim, beard: none, object: brush, background: bamboo, expression: serene}
+  relations: {friend: [liu_yuxi, bai_juyi]}
+
+- id: bai_juyi
+  name: 白居易 | Bai Juyi
+  courtesy: [乐天]
+  art: [香山居士, 醉吟先生]
+  aliases: [Po Chü-i]
+  gender: male
+  birth: 772
+  death: 846
+  polity: tang
+  fields: [literature, politics]
+  prominence: 95
+  offices:
+    - 江州司马 | Marshal of Jiangzhou
+    - 杭州刺史 | Prefect of Hangzhou
+  summary: 诗写得人人能懂，生前已传到日本。 | A poet everyone could understand, read in Japan in his own lifetime.
+  highlights:
+    - 作新乐府五十首，以《卖炭翁》等篇为民请命。 | Spoke for the poor in fifty New Ballads, among them The Old Charcoal Seller.
+    - 《长恨歌》《琵琶行》成为唐代叙事诗的双璧。 | Wrote the Tang's two best-loved narrative poems, Everlasting Sorrow and The Pipa.
+    - 任杭州刺史，筑堤蓄西湖水灌田，疏浚六井。 | As prefect of Hangzhou he diked West Lake to water the fields.
+    - 晚年居洛阳，捐资开凿龙门八节险滩。 | In retirement at Luoyang he paid to clear deadly rapids at Longmen.
+  clues:
+    - 相传有人拿我的名字开玩笑，说长安米贵。 | An elder is said to have joked on my name that Chang'an rice was dear.
+    - 据说我写诗要先念给老婆婆听。 | They say I tried each poem on an old woman first.
+    - 我在浔阳江头听琵琶，泪湿青衫。 | A pipa on the river at Xunyang soaked my gown with tears.
+    - 我写下“野火烧不尽，春风吹又生”。 | I wrote of grass that no wildfire kills and each spring wind revives.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: mature, build: slim, beard: three_strand, object: wine_cup, background: willow, expression: kind}
+  relations: {ruler: [tang_xianzong, tang_dezong], friend: [yuan_zhen, liu_yuxi, li_shen, pei_du, niu_sengru]}
+
+- id: liu_yuxi
+  name: 刘禹锡 | Liu Yuxi
+  courtesy: [梦得]
+  aliases: [诗豪, 刘宾客]
+  gender: male
+  birth: 772
+  death: 842
+  polity: tang
+  fields: [literature, philosophy]
+  faction: yongzhen_reformers
+  prominence: 86
+  offices:
+    - 太子宾客 | Adviser to the heir apparent
+  summary: 被贬二十三年，依然笑着回来的诗豪。 | Twenty-three years of banishment could not dent his good cheer.
+  highlights:
+    - 因永贞革新被贬，召回后又因玄都观桃花诗再贬。 | Recalled from exile, he was sent off again for a sly poem about peach trees.
+    - 在夔州学民歌作《竹枝词》，怀古诗《乌衣巷》亦负盛名。 | Turned Yangtze folk songs into his Bamboo Branch lyrics.
+    - 著《天论》，提出天与人“交相胜”。 | Argued in On Heaven that nature and people each prevail in their own sphere.
+  clues:
+    - 我两次去玄都观看桃花，两次写诗惹人不快。 | Twice I visited Xuandu Abbey, and twice my poems gave offence.
+    - 我说秋日胜过春朝。 | I declared autumn better than spring.
+    - 我写旧时王谢堂前的燕子飞入百姓家。 | My swallows leave the halls of the great for ordinary homes.
+    - 《陋室铭》署的是我的名。 | The Inscription for a Humble Room bears my name.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: green, age: mature, build: average, beard: three_strand, object: qin_zither, background: bamboo, expression: proud}
+  relations: {lord: [du_you], ruler: [tang_xianzong], friend: [yuan_zhen]}
+
+- id: li_shen
+  name: 李绅 | Li Shen
+  courtesy: [公垂]
+  aliases: [短李]
+  gender: male
+  birth: 772
+  death: 846
+  polity: tang
+  fields: [literature, politics]
+  faction: li_deyu_faction
+  prominence: 69
+  offices:
+    - 同平章事 | Chancellor
+  summary: 年轻时写下《悯农》，晚年官至宰相。 | He pitied the farmers in his youth and ended as chancellor.
+  highlights:
+    - 《悯农》二首道尽农人辛苦，妇孺皆知。 | Every child knows his two short poems on the farmer's toil.
+    - 率先作《新题乐府》二十首，引出元稹、白居易的和作。 | His twenty topical ballads prompted those of Yuan Zhen and Bai Juyi.
+    - 镇淮南时处死吴湘，身后因此案被追夺官爵。 | Was disgraced after death for the execution of Wu Xiang.
+  clues:
+    - 我个子矮小，与李德裕、元稹并称“三俊”。 | A small man, I was one of the Three Talents with Li Deyu and Yuan Zhen.
+    - 我拒绝为叛乱的李锜起草文书。 | I refused to draft a letter for the rebel Li Qi.
+    - 我说“四海无闲田，农夫犹饿死”。 | I wrote that no field lies idle, yet farmers starve.
+    - 我写下“谁知盘中餐，粒粒皆辛苦”。 | I wrote that every grain in your bowl is someone's toil.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: green, age: adult, build: slim, beard: goatee, object: scroll, background: willow, expression: stern}
+  relations: {ruler: [tang_wuzong]}
+
+- id: liu_zongyuan
+  name: 柳宗元 | Liu Zongyuan
+  courtesy: [子厚]
+  aliases: [柳河东, 柳柳州]
+  gender: male
+  birth: 773
+  death: 819
+  polity: tang
+  fields: [literature, philosophy]
+  faction: yongzhen_reformers
+  prominence: 88
+  offices:
+    - 永州司马 | Marshal of Yongzhou
+    - 柳州刺史 | Prefect of Liuzhou
+  summary: 贬谪十四年，把孤愤写进山水与寓言。 | Fourteen years of exile went into his landscapes and fables.
+  highlights:
+    - 参与永贞革新，失败后贬居永州十年。 | Banished to Yongzhou for a decade when the reforms of 805 collapsed.
+    - 写下《永州八记》《捕蛇者说》和《封建论》。 | Wrote the Eight Records of Yongzhou and The Snake Catcher.
+    - 在柳州让债奴以工抵债赎身，卒于任上。 | At Liuzhou he let debt slaves work their way to freedom.
+  clues:
+    - 我愿拿自己的贬所，换朋友那处更远的。 | I offered to swap my place of exile for my friend's harsher one.
+    - 我在永州发现了一个小石潭。 | I found a little rocky pool at Yongzhou.
+    - “黔驴技穷”出自我的寓言。 | The donkey of Guizhou that ran out of tricks is my fable.
+    - 我写下“孤舟蓑笠翁，独钓寒江雪”。 | I wrote of an old man in a lone boat, fishing the cold river snow.
+  portrait: {headdress: straw_hat, garment: hemp_robe, color: gray, age: adult, build: slim, beard: goatee, object: scroll, background: river, expression: pensive}
+  relations: {ruler: [tang_dezong, tang_xianzong], friend: [liu_yuxi]}
+
+- id: li_su_tang
+  name: 李愬 | Li Su
+  courtesy: [元直]
+  gender: male
+  birth: 773
+  death: 821
+  polity: tang
+  fields: [military]
+  prominence: 65
+  offices:
+    - 唐邓节度使 | Military governor of Tang and Deng
+  summary: 雪夜奔袭蔡州，一战擒获吴元济。 | He marched through a night blizzard to seize a warlord in his bed.
+  highlights:
+    - 到任后故意示弱，厚待降将李祐等人。 | Feigned timidity and won over captured officers with trust.
+    - 率九千人雪夜急行，天亮前登上蔡州城。 | Led nine thousand men through the snow and over Caizhou's walls before dawn.
+    - 破城后不妄杀一人，列队拜迎宰相裴度。 | Spared the garrison and bowed to the chancellor by the road to teach it obedience.
+  clues:
+    - 我的父亲李晟曾收复长安。 | My father Li Sheng once recaptured Chang'an.
+    - 我让士兵惊起鹅鸭，掩盖行军的声音。 | I stirred up geese and ducks to cover the sound of my march.
+    - 我活捉了吴元济。 | I took Wu Yuanji alive.
+    - 课文里“雪夜入蔡州”的是我。 | In the school text, I enter Caizhou on a snowy night.
+  portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: white, age: adult, build: average, beard: short, object: sword, background: city_wall, expression: stern}
+  relations: {ruler: [tang_xianzong], lord: [pei_du]}
+
+- id: liu_gongquan
+  name: 柳公权 | Liu Gongquan
+  courtesy: [诚悬]
+  aliases: [柳少师]
+  gender: male
+  birth: 778
+  death: 865
+  polity: tang
+  fields: [arts]
+  prominence: 79
+  offices:
+    - 太子少师 | Junior preceptor of the heir apparent
+  summary: 楷书骨力遒劲，曾借笔法劝谏皇帝。 | His script is all bone, and he once made a brush lesson a rebuke.
+  highlights:
+    - 穆宗问笔法，他答“心正则笔正”。 | Asked how to write well, he told an idle emperor that the heart must be straight.
+    - 书《玄秘塔碑》《神策军碑》，自成“柳体”。 | The Xuanmi Pagoda and Shence Army steles define his style.
+    - 当时公卿立碑若不得其字，子孙会被视为不孝。 | A great family that failed to get him for an epitaph was thought unfilial.
+  clues:
+    - 仆人偷了我的银杯，我笑说杯子成仙了。 | When servants stole my silver cups, I said they must have grown wings.
+    - 我对皇帝说，心正则笔正。 | I told the emperor that an upright heart makes an upright brush.
+    - 《玄秘塔碑》是我写的。 | I wrote out the Xuanmi Pagoda Stele.
+    - 颜真卿的字有筋，我的字有骨。 | Yan Zhenqing's writing has sinew; mine has bone.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: slim, beard: long, object: brush, background: pagoda, expression: stern}
+  relations: {ruler: [tang_xianzong, tang_xuanzong_li_chen]}
+
+- id: tang_xianzong
+  name: 唐宪宗 | Emperor Xianzong of Tang
+  birthName: [李纯]
+  temple: [宪宗]
+  gender: male
+  birth: 778
+  death: 820
+  polity: tang
+  fields: [ruler]
+  prominence: 70
+  offices:
+    - 皇帝 | Emperor
+  summary: 以武力压服藩镇，成就元和中兴。 | He brought the warlords to heel and briefly restored the dynasty.
+  highlights:
+    - 先后平定西川、镇海、淮西、淄青诸镇。 | Subdued one defiant province after another, from Sichuan to Shandong.
+    - 宰相遇刺后仍不罢兵，起用裴度主持战事。 | Fought on under Pei Du even after assassins killed his chancellor.
+    - 晚年迎佛骨、服金丹，暴死宫中，传为宦官所弑。 | Took to relics and elixirs and died suddenly, reputedly murdered by a eunuch.
+  clues:
+    - 我小时候自称“第三天子”。 | As a child I called myself the third Son of Heaven.
+    - 我的宰相在上朝路上被刺杀。 | My chancellor was assassinated on his way to court.
+    - 我迎佛骨，把劝阻的韩愈贬去潮州。 | I welcomed the Buddha's bone and banished Han Yu for objecting.
+    - “元和中兴”说的是我在位的时候。 | The Yuanhe Restoration was my reign.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: adult, build: sturdy, beard: short, object: sword, background: palace, expression: stern}
+  relations: {father: [tang_shunzong], grandparent: [tang_dezong]}
+
+- id: yuan_zhen
+  name: 元稹 | Yuan Zhen
+  courtesy: [微之]
+  gender: male
+  birth: 779
+  death: 831
+  polity: tang
+  fields: [literature, politics]
+  prominence: 78
+  offices:
+    - 同平章事 | Chancellor
+  summary: 白居易的至交，悼亡诗写得最深。 | Bai Juyi's dearest friend and the Tang's great poet of bereavement.
+  highlights:
+    - 与白居易唱和数十年，共倡新乐府。 | Exchanged poems with Bai Juyi for decades and joined his ballad movement.
+    - 所作《莺莺传》是《西厢记》的源头。 | His Story of Yingying became the Romance of the Western Chamber.
+    - 任御史时弹劾权贵遭贬，后来拜相仅数月。 | Exiled as a fearless censor, he later lasted only months as chancellor.
+  clues:
+    - 我在驿站与宦官争厅，被打伤了脸。 | A eunuch whipped my face in a quarrel over a room at an inn.
+    - 张生和崔莺莺的故事最早是我写的。 | I first told the story of Zhang and Yingying.
+    - 我与白居易齐名，也是他最好的朋友。 | I was Bai Juyi's equal in fame and his best friend.
+    - 我写下“曾经沧海难为水”。 | I wrote that no water will do for one who has seen the ocean.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: adult, build: slim, beard: mustache, object: brush, background: waves, expression: pensive}
+  relations: {ruler: [tang_xianzong], friend: [li_shen, xue_tao]}
+
+- id: jia_dao
+  name: 贾岛 | Jia Dao
+  courtesy: [浪仙]
+  aliases: [无本, 贾长江]
+  gender: male
+  birth: 779
+  death: 843
+  polity: tang
+  fields: [literature]
+  prominence: 76
+  offices:
+    - 长江主簿 | Registrar of Changjiang
+  summary: 为一个字反复推敲的苦吟诗人。 | The poet who would agonize for days over a single word.
+  highlights:
+    - 早年为僧，还俗后屡试不第。 | Left the monkhood only to fail the examinations again and again.
+    - 专攻五律，自称“两句三年得，一吟双泪流”。 | Claimed that one couplet had cost him three years and many tears.
+    - 清苦的诗风在晚唐、南宋都有大批追随者。 | His austere manner drew imitators for four centuries.
+  clues:
+    - 相传每到除夕，我用酒肉祭自己的诗。 | Each New Year's Eve, they say, I offered wine to my own poems.
+    - 我当过和尚，苏轼说我“瘦”。 | I was once a monk, and Su Shi called my verse lean.
+    - 我在松下问童子，没找到隐者。 | I asked the boy under the pines, but the hermit was out.
+    - “推敲”的故事，主角是我。 | I am the poet who could not choose between push and knock.
+  portrait: {headdress: futou_soft, garment: hemp_robe, color: brown, age: adult, build: slim, beard: mustache, object: brush, background: moon, expression: pensive}
+  relations: {teacher: [han_yu], friend: [meng_jiao]}
+
+- id: niu_sengru
+  name: 牛僧孺 | Niu Sengru
+  courtesy: [思黯]
+  gender: male
+  birth: 780
+  death: c. 848
+  polity: tang
+  fields: [politics, literature]
+  prominence: 63
+  offices:
+    - 同平章事 | Chancellor
+  summary: 进士出身的党魁，也爱写鬼怪故事。 | Leader of the graduates' faction and a writer of ghost stories.
+  highlights:
+    - 在制科对策中痛陈时弊，得罪宰相李吉甫。 | His outspoken examination essay offended Li Deyu's father.
+    - 两度为相，主张把来降的维州交还吐蕃。 | Twice chancellor, he insisted on handing a surrendered fort back to Tibet.
+    - 撰传奇集《玄怪录》，又酷爱太湖石。 | Wrote the Records of Dark Marvels and collected Lake Tai rocks.
+  clues:
+    - 一本行贿账簿上记着我拒收了钱，我因此拜相。 | A ledger of bribes noted my refusal, and that made me chancellor.
+    - 我写了《玄怪录》。 | I wrote the Records of Dark Marvels.
+    - 杜牧在扬州做过我的幕僚。 | Du Mu was on my staff at Yangzhou.
+    - 晚唐党争，李德裕的对头是我。 | Li Deyu led one late Tang faction and I the other.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: slim, beard: goatee, object: book, background: study, expression: serene}
+  relations: {ruler: [tang_xianzong]}
+
+- id: li_deyu
+  name: 李德裕 | Li Deyu
+  courtesy: [文饶]
+  aliases: [李赞皇]
+  gender: male
+  birth: 787
+  death: 850
+  polity: tang
+  fields: [politics]
+  faction: li_deyu_faction
+  prominence: 72
+  offices:
+    - 同平章事 | Chancellor
+    - 太尉 | Grand commandant
+  summary: 晚唐最有作为的宰相，贬死海南。 | The late Tang's ablest chancellor, who died an exile on Hainan.
+  highlights:
+    - 以门荫入仕，镇西川时建筹边楼整顿边防。 | Entered office by birth, not examination, and rebuilt Sichuan's defences.
+    - 会昌年间主政，破回鹘、平泽潞、裁冗官。 | Directed victories over Uyghurs and rebels and cut the bureaucracy.
+    - 与牛僧孺一派长期相争，宣宗即位后贬至崖州。 | His long feud with Niu Sengru's party ended in banishment to Yazhou.
+  clues:
+    - 我在洛阳的平泉庄搜罗奇石花木。 | I filled my Pingquan estate with rare rocks and plants.
+    - 我不肯考进士，父亲也当过宰相。 | A chancellor's son, I disdained the examinations.
+    - 我辅佐唐武宗，最后死在崖州。 | I served Wuzong and died at Yazhou.
+    - 晚唐党争，牛僧孺的对头是我。 | In the late Tang party strife I was Niu Sengru's opponent.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: average, beard: three_strand, object: scroll, background: waves, expression: proud}
+  relations: {ruler: [tang_wuzong], friend: [li_shen, yuan_zhen]}
+
+- id: li_he
+  name: 李贺 | Li He
+  courtesy: [长吉]
+  aliases: [诗鬼, 李昌谷]
+  gender: male
+  birth: 790
+  death: 816
+  polity: tang
+  fields: [literature]
+  prominence: 79
+  offices:
+    - 奉礼郎 | Ceremonial attendant
+  summary: 只活了二十七岁，诗境瑰丽而幽冷。 | Dead at twenty-six, he left poems of eerie, jewelled strangeness.
+  highlights:
+    - 因父名“晋肃”与“进士”音近，被迫放弃应试。 | Was barred from the examination because its name sounded like his father's.
+    - 常骑驴出游，得句便投入锦囊。 | Rode out on a donkey each day, dropping lines into a brocade bag.
+    - 《雁门太守行》《李凭箜篌引》以奇想和浓色独成一体。 | Poems on battle, harps and ghosts made a style that is his alone.
+  clues:
+    - 韩愈为我写过一篇《讳辩》。 | Han Yu wrote an essay on name taboos in my defence.
+    - 母亲说我非要呕出心来才罢休。 | My mother said I would not stop until I had spat out my heart.
+    - 我写下“天若有情天亦老”。 | I wrote that if Heaven had feelings, it too would grow old.
+    - 我写下“黑云压城城欲摧”。 | I wrote of black clouds pressing on a city until it must break.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: black, age: young, build: slim, beard: none, object: scroll, background: stars, expression: pensive}
+  relations: {patron: [han_yu]}
+
+- id: zhang_yichao
+  name: 张议潮 | Zhang Yichao
+  gender: male
+  birth: 799
+  death: 872
+  polity: tang
+  fields: [military]
+  prominence: 66
+  offices:
+    - 归义军节度使 | Military governor of the Guiyi Army
+  summary: 在敦煌起兵，带着河西重归唐朝。 | He rose at Dunhuang and brought the Gansu corridor back to the Tang.
+  highlights:
+    - 率沙州民众起事，结束吐蕃约六十年的统治。 | Led the revolt of 848 that ended some sixty years of Tibetan rule.
+    - 遣使献十一州图籍，受封归义军节度使。 | Sent the maps of eleven prefectures to Chang'an and was named their governor.
+    - 攻克凉州，晚年入朝，卒于长安。 | Captured Liangzhou and spent his last years at court.
+  clues:
+    - 我派出多路信使，绕过沙漠去长安报捷。 | I sent several parties around the desert to carry my news to Chang'an.
+    - 莫高窟第156窟画着我统军出行。 | Mogao Cave 156 shows me riding out with my army.
+    - 我是第一任归义军节度使。 | I was the first governor of the Guiyi Army.
+    - 我赶走吐蕃守军，让敦煌回归唐朝。 | I drove out the Tibetans and returned Dunhuang to the Tang.
+  portrait: {headdress: futou_soft, garment: armor_with_robe, color: red, age: mature, build: sturdy, beard: full, object: bow, background: desert, expression: proud}
+  relations: {ruler: [tang_xuanzong_li_chen]}
+
+- id: du_mu
+  name: 杜牧 | Du Mu
+  courtesy: [牧之]
+  art: [樊川居士]
+  aliases: [小杜, 杜樊川]
+  gender: male
+  birth: 803
+  death: c. 852
+  polity: tang
+  fields: [literature]
+  prominence: 89
+  offices:
+    - 中书舍人 | Secretariat drafter
+  summary: 俊爽的晚唐才子，爱论兵也善咏史。 | The dashing late Tang poet who loved strategy and ruins.
+  highlights:
+    - 二十三岁作《阿房宫赋》，借秦讽今。 | At twenty-three he warned his own age with a rhapsody on the Qin's great palace.
+    - 注《孙子》，上书论削藩方略。 | Annotated The Art of War and sent in plans for subduing the warlords.
+    - 《赤壁》《泊秦淮》《山行》等七绝广为传诵。 | Quatrains such as Red Cliff and Mooring on the Qinhuai are known by heart.
+  clues:
+    - 我给《孙子兵法》作过注。 | I wrote a commentary on The Art of War.
+    - 我说自己十年一觉扬州梦。 | I woke from a ten-year dream of Yangzhou.
+    - 我写了《阿房宫赋》。 | I wrote the Rhapsody on Epang Palace.
+    - 我写下“霜叶红于二月花”。 | I found frosted leaves redder than spring flowers.
+  portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: adult, build: slim, beard: mustache, object: wine_cup, background: willow, expression: proud}
+  relations: {grandparent: [du_you], lord: [niu_sengru], ruler: [tang_wuzong, tang_xuanzong_li_chen], associate: [li_shangyin]}
+
+- id: tang_xuanzong_li_chen
+  name: 唐宣宗 | Emperor Xuanzong II of Tang
+  birthName: [李忱]
+  temple: [宣宗]
+  aliases: [小太宗]
+  gender: male
+  birth: 810
+  death: 859
+  polity: tang
+  fields: [ruler]
+  prominence: 65
+  offices:
+    - 皇帝 | Emperor
+  summary: 沉默多年的皇叔，即位后明察惊人。 | The silent uncle, thought a fool, who proved a sharp-eyed emperor.
+  highlights:
+    - 宦官以为他易于控制而拥立，不料其裁决精明。 | Eunuchs enthroned him as a puppet and were startled by his grasp of affairs.
+    - 贬逐李德裕，恢复佛教，勤于考察地方官。 | Exiled Li Deyu, restored Buddhism and kept close watch on local officials.
+    - 趁吐蕃内乱收复三州七关，接纳沙州归唐。 | Recovered northwestern districts as the Tibetan empire broke apart.
+  clues:
+    - 我写诗悼念过白居易。 | I wrote an elegy for Bai Juyi.
+    - 我做光王时少言寡语，被人当成痴呆。 | As a prince I spoke so little that I was taken for a simpleton.
+    - 我接的是侄子的皇位。 | I inherited the throne from my nephew.
+    - 我的年号是大中，治绩被称为“大中之治”。 | My Dazhong era is remembered as the Tang's last good reign.
+  portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: mature, build: slim, beard: three_strand, object: book, background: palace, expression: pensive}
+  relations: {father: [tang_xianzong]}
+
+- id: wen_tingyun
+  name: 温庭筠 | Wen Tingyun
+  courtesy: [飞卿]
+  aliases: [温八叉, 温岐]
+  gender: male
+  birth: c. 812
+  death: c. 866
+  polity: tang
+  fields: [literature]
+  prominence: 74
+  offices:
+    - 国子助教 | Instructor at the Imperial Academy
+  summary: 才思敏捷而放浪，是花间词的鼻祖。 | Quick, dissolute and the first great master of the song lyric.
+  highlights:
+    - 屡试不第，却常在考场替邻座作答。 | Never passed, though he often wrote other candidates' answers for them.
+    - 大力填词，《花间集》收其六十六首，列于卷首。 | Sixty-six of his lyrics open the anthology Among the Flowers.
+    - 诗与李商隐齐名，《商山早行》尤为人称道。 | His verse, notably Early Departure from Mount Shang, ranks with Li Shangyin's.
+  clues:
+    - 我叉手八次就能写成八韵。 | I could finish eight rhymes in eight foldings of my hands.
+    - 我在考场上爱替别人答卷。 | I liked to sit other people's examinations for them.
+    - 我写下“鸡声茅店月，人迹板桥霜”。 | I wrote of cockcrow at a moonlit inn and footprints on a frosty bridge.
+    - 我是花间派词人的鼻祖。 | I am the founding poet of the Among the Flowers school.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: pink, age: mature, build: sturdy, beard: bristling, object: flute, background: plum_blossom, expression: proud}
+  relations: {friend: [yu_xuanji]}
+
+- id: li_shangyin
+  name: 李商隐 | Li Shangyin
+  courtesy: [义山]
+  art: [玉谿生, 樊南生]
+  gender: male
+  birth: c. 813
+  death: c. 858
+  polity: tang
+  fields: [literature]
+  prominence: 89
+  offices:
+    - 秘书省校书郎 | Collator in the Palace Library
+  summary: 写尽无题的深情，一生困于党争夹缝。 | Poet of veiled longing, caught all his life between two factions.
+  highlights:
+    - 受令狐楚栽培，却娶王茂元之女，被视为背恩。 | Trained by one faction's elder, he married into the other and was never forgiven.
+    - 辗转各地幕府，以骈文代人作章奏。 | Drifted among provincial staffs, writing elegant papers for other men.
+    - 《锦瑟》与诸《无题》意象绵密，千年聚讼。 | The Brocade Zither and his untitled poems have puzzled readers ever since.
+  clues:
+    - 我的恩师姓令狐，岳父姓王，我两头为难。 | My mentor was a Linghu and my father-in-law a Wang, to my cost.
+    - 我在巴山夜雨中，盼着共剪西窗烛。 | In the night rain of Ba I longed to trim the candle with you.
+    - 我的许多诗都叫《无题》。 | Many of my poems are called Untitled.
+    - 我写下“春蚕到死丝方尽”。 | I wrote that the silkworm spins until it dies.
+  portrait: {headdress: futou_soft, garment: cross_collar_robe, color: indigo, age: adult, build: slim, beard: goatee, object: qin_zither, background: moon, expression: pensive}
+  relations: {friend: [wen_tingyun], ruler: [tang_wuzong, tang_xuanzong_li_chen]}
+
+- id: tang_wuzong
+  name: 唐武宗 | Emperor Wuzong of Tang
+  birthName: [李炎, 李瀍]
+  temple: [武宗]
+  gender: male
+  birth: 814
+  death: 846
+  polity: tang
+  fields: [ruler]
+  prominence: 65
+  offices:
+    - 皇帝 | Emperor
+  summary: 专任李德裕，发动了规模最大的灭佛。 | He trusted one great minister and launched the greatest purge of Buddhism.
+  highlights:
+    - 任用李德裕，击破回鹘，平定泽潞。 | With Li Deyu he defeated the Uyghurs and a rebel province.
+    - 拆寺四千六百余所，迫二十六万僧尼还俗。 | Closed 4,600 monasteries and defrocked 260,000 monks and nuns.
+    - 笃信道士，服丹药中毒，三十三岁去世。 | Died in his early thirties from his Daoists' elixirs.
+  clues:
+    - 我临死前十几天改了名字。 | I changed my name days before I died.
+    - 日本僧人圆仁记下了我的禁令。 | The Japanese monk Ennin recorded my decrees.
+    - 我最信任的宰相是李德裕。 | Li Deyu was the chancellor I trusted.
+    - 会昌灭佛是我下的令。 | I ordered the Huichang suppression of Buddhism.
+  portrait: {headdress: tongtian_crown, garment: imperial_robe, color: black, age: adult, build: sturdy, beard: mustache, object: whisk, background: palace, expression: fierce}
+  relations: {father: [tang_muzong], grandparent: [tang_xianzong]}
+
+- id: huang_chao
+  name: 黄巢 | Huang Chao
+  aliases: [冲天大将军]
+  gender: male
+  death: 884
+  polity: tang
+  fields: [military, ruler]
+  prominence: 84
+  offices:
+    - 大齐皇帝 | Emperor of Qi
+  summary: 落第的盐贩，转战南北，攻入长安。 | The failed candidate and salt smuggler who stormed Chang'an.
+  highlights:
+    - 响应王仙芝起兵，流动作战，南下直抵广州。 | Joined Wang Xianzhi's rising and fought his way south to Guangzhou.
+    - 回师攻占长安，称帝建齐，所过杀掠甚重。 | Turned north and took the capital as emperor of Qi, amid great slaughter.
+    - 部将朱温降唐后连败，死于泰山狼虎谷。 | Deserted by Zhu Wen, he was hunted down near Mount Tai.
+  clues:
+    - 我死在泰山的狼虎谷。 | I died in Wolf and Tiger Valley.
+    - 我家世代贩私盐，我却屡考不中。 | My family smuggled salt, and I kept failing the examinations.
+    - 我是唐末起义军的首领，国号大齐。 | I led the great revolt at the end of the Tang and named my state Qi.
+    - “满城尽带黄金甲”相传是我咏菊的诗。 | The chrysanthemum poem about a city in golden armour is credited to me.
+  portrait: {headdress: headcloth, garment: armor_with_robe, color: yellow, age: mature, build: sturdy, beard: full, object: sword, background: city_wall, expression: fierce}
+
+- id: yu_xuanji
+  name: 鱼玄机 | Yu Xuanji
+  courtesy: [幼微, 蕙兰]
+  gender: female
+  birth: c. 844
+  death: c. 868
+  polity: tang
+  fields: [literature, religion]
+  prominence: 66
+  summary: 恨罗衣掩住诗名的长安女道士。 | A Daoist nun of Chang'an who resented the silk dress that hid her talent.
+  highlights:
+    - 为李亿之妾，后入咸宜观为女道士。 | Given up by the official whose concubine she was, she entered a Daoist convent.
+    - 见新科进士题名，写诗自恨不能应试。 | Wrote of her envy on reading the list of new graduates.
+    - 被控打死侍婢绿翘，二十多岁即遭处死。 | Was executed in her twenties on a charge of beating her maid to death.
+  clues:
+    - 我抬头看进士榜，只能空自羡慕。 | I looked up at the graduates' names and envied them in vain.
+    - 我因侍婢绿翘之死被处决。 | I was put to death over my maid Lüqiao.
+    - 我是咸宜观的女道士，与温庭筠有诗往来。 | A nun of Xianyi Convent, I traded poems with Wen Tingyun.
+    - 我写下“易求无价宝，难得有心郎”。 | I wrote that a priceless jewel is easier to find than a true lover.
+  portrait: {headdress: daoist_crown, garment: daoist_robe, color: white, age: young, build: slim, beard: none, object: scroll, background: willow, expression: pensive}
