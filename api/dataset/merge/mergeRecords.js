@@ -1,0 +1,86 @@
+import { NAME_KINDS } from '../../../App/domain/chineseNames.js';
+import { foldText } from '../../../App/domain/searchKeys.js';
+import { groupBy } from '../arrays.js';
+import { isFullFigure } from '../catalog/checkIntegrity.js';
+import { getPairKey } from '../rows/relationRows.js';
+import { matchFigures } from './matchFigures.js';
+
+const TIER_1_PROMINENCE = 80;
+/** Imports at or above this percentile of their civilization are tier 2. */
+const TIER_2_PERCENTILE = 0.93;
+/** The span of the catalog's prominence scale that tier 2 imports are spread over. */
+const TIER_2_IMPORT_PROMINENCE = { min: 10, max: 45 };
+const PARENT_ROLES = ['father', 'mother'];
+
+export const getCatalogTier = figure =>
+  isFullFigure(figure) && figure.prominence >= TIER_1_PROMINENCE ? 1 : 2;
+
+function rankImport(figure) {
+  if (figure.percentile < TIER_2_PERCENTILE)
+    return { ...figure, tier: 3, prominence: figure.percentile * 100 };
+  const { min, max } = TIER_2_IMPORT_PROMINENCE;
+  const fraction = (figure.percentile - TIER_2_PERCENTILE) / (1 - TIER_2_PERCENTILE);
+  return { ...figure, tier: 2, prominence: min + fraction * (max - min) };
+}
+
+/** The catalog wins each kind of name that it has. An import's display name stays searchable as an alias. */
+function mergeNames(figure, imports) {
+  const usedKeys = new Set([figure.name.zh, ...Object.values(figure.names).flat()].map(foldText));
+  const keepNew = names =>
+    names.filter(name => !usedKeys.has(foldText(name)) && usedKeys.add(foldText(name)));
+  const names = Object.fromEntries(
+    NAME_KINDS.map(kind => {
+      const catalogNames = figure.names[kind] ?? [];
+      return [kind, catalogNames.length > 0 ? catalogNames : keepNew(imports[0]?.names[kind] ?? [])];
+    }),
+  );
+  return { ...names, aliases: [...names.aliases, ...keepNew(imports.map(imported => imported.name.zh))] };
+}
+
+function mergeFigure(figure, imports) {
+  // The import's percentile, scaled to under one point, orders catalog figures of equal prominence.
+  const tieBreak = 0.96 * (imports[0]?.percentile ?? 0) ** 50;
+  return {
+    ...figure,
+    tier: getCatalogTier(figure),
+    prominence: figure.prominence + tieBreak,
+    names: mergeNames(figure, imports),
+    offices: figure.offices.length > 0 ? figure.offices : (imports[0]?.offices ?? []),
+    likeness: imports.find(imported => imported.likeness)?.likeness ?? null,
+    mergedIds: imports.map(imported => imported.id),
+  };
+}
+
+/** An imported relation is dropped where the catalog states the same pair, or another father or mother. */
+function mergeRelations(catalogRelations, importedRelations, resolveId) {
+  const getParentKey = ({ fromId, role }) => `${fromId} ${role}`;
+  const statedPairs = new Set(catalogRelations.map(getPairKey));
+  const statedParents = new Set(
+    catalogRelations.filter(({ role }) => PARENT_ROLES.includes(role)).map(getParentKey),
+  );
+  const additions = importedRelations
+    .map(({ fromId, toId, role }) => ({ fromId: resolveId(fromId), toId: resolveId(toId), role }))
+    .filter(({ fromId, toId }) => fromId && toId && fromId !== toId)
+    .filter(relation => !statedPairs.has(getPairKey(relation)) && !statedParents.has(getParentKey(relation)));
+  return [...catalogRelations, ...additions];
+}
+
+/** Combines a valid catalog and a snapshot into the records that `buildRows` takes. */
+export function mergeRecords({ catalog, snapshot, version }) {
+  const figureByImportedId = matchFigures(catalog.figures, snapshot.figures, catalog.taxonomy.polities);
+  const importsById = new Map(snapshot.figures.map(figure => [figure.id, figure]));
+  const mergedIdsByFigure = groupBy(figureByImportedId.keys(), id => figureByImportedId.get(id));
+  const listImports = figure => (mergedIdsByFigure.get(figure) ?? []).map(id => importsById.get(id));
+  const resolveId = id => (figureByImportedId.get(id) ?? importsById.get(id))?.id;
+  const catalogRelations = catalog.figures.flatMap(figure => figure.relations);
+  return {
+    ...catalog,
+    version,
+    sources: snapshot.sources,
+    figures: [
+      ...catalog.figures.map(figure => mergeFigure(figure, listImports(figure))),
+      ...snapshot.figures.filter(figure => !figureByImportedId.has(figure.id)).map(rankImport),
+    ],
+    relations: mergeRelations(catalogRelations, snapshot.relations, resolveId),
+  };
+}
