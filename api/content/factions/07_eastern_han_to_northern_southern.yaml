@@ -1,0 +1,16 @@
+- {id: guangwu_followers, name: 光武君臣 | Emperor Guangwu's circle}
+- {id: han_partisans, name: 东汉党人 | The Han partisans}
+- {id: dong_zhuo_camp, name: 董卓阵营 | Dong Zhuo's camp}
+- {id: yuan_clan, name: 汝南袁氏 | The Yuan clan of Runan}
+- {id: cao_cao_camp, name: 曹操阵营 | Cao Cao's camp}
+- {id: liu_bei_camp, name: 刘备阵营 | Liu Bei's camp}
+- {id: sun_camp, name: 孙氏阵营 | The Sun family's camp}
+- {id: sima_clan, name: 司马氏阵营 | The Sima camp}
+- {id: bamboo_grove, name: 竹林七贤 | Seven Sages of the Bamboo Grove}
+- {id: jingu_friends, name: 金谷二十四友 | The Twenty-Four Friends of Golden Valley}
+- {id: langya_wang_clan, name: 琅琊王氏 | The Wang clan of Langya}
+- {id: chenjun_xie_clan, name: 陈郡谢氏 | The Xie clan of Chen Commandery}
+- {id: former_qin_court, name: 前秦君臣 | The Former Qin court}
+- {id: jingling_friends, name: 竟陵八友 | The Eight Friends of Jingling}
+- {id: gao_huan_camp, name: 高氏阵营 | The Gao family's camp}
+- {id: yuwen_tai_camp, name: 宇文氏阵营 | The Yuwen camp}

@@ -1,0 +1,16 @@
+- {name: 泰始 | Taishi, polity: western_jin, startYear: 265, endYear: 274}
+- {name: 咸宁 | Xianning, polity: western_jin, startYear: 275, endYear: 280}
+- {name: 太康 | Taikang, polity: western_jin, startYear: 280, endYear: 289}
+- {name: 太熙 | Taixi, polity: western_jin, startYear: 290, endYear: 290}
+- {name: 永熙 | Yongxi, polity: western_jin, startYear: 290, endYear: 290}
+- {name: 永平 | Yongping, polity: western_jin, startYear: 291, endYear: 291}
+- {name: 元康 | Yuankang, polity: western_jin, startYear: 291, endYear: 299}
+- {name: 永康 | Yongkang, polity: western_jin, startYear: 300, endYear: 301}
+- {name: 永宁 | Yongning, polity: western_jin, startYear: 301, endYear: 302}
+- {name: 太安 | Tai'an, polity: western_jin, startYear: 302, endYear: 303}
+- {name: 永安 | Yong'an, polity: western_jin, startYear: 304, endYear: 304}
+- {name: 建武 | Jianwu, polity: western_jin, startYear: 304, endYear: 304}
+- {name: 永兴 | Yongxing, polity: western_jin, startYear: 304, endYear: 306}
+- {name: 光熙 | Guangxi, polity: western_jin, startYear: 306, endYear: 306}
+- {name: 永嘉 | Yongjia, polity: western_jin, startYear: 307, endYear: 313}
+- {name: 建兴 | Jianxing, polity: western_jin, startYear: 313, endYear: 317}
