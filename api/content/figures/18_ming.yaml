@@ -280,7 +280,7 @@
     - 南京城破后拒写即位诏，被磔于市。 | After Nanjing fell he refused to write the accession edict and was dismembered.
     - 亲族多遭株连，“诛十族”之说则出于后世记载。 | Many kin died with him, though the tale of ten degrees of kinship came later.
   clues:
-    - 我的文集叫《逊志斋集》。 | My works are the Xunzhi Studio Collection.
+    - 蜀献王请我去成都教导世子。 | The Prince of Shu brought me to Chengdu to teach his heir.
     - 姚广孝说杀了我，读书种子就绝了。 | Yao Guangxiao warned that learning's seed would die with me.
     - 我拒绝为朱棣写即位诏书。 | I would not write Zhu Di's accession edict.
     - 相传我是唯一被“诛十族”的人。 | They say I alone was punished to the tenth degree of kin.
@@ -872,7 +872,7 @@
     - 我是海南人，死后靠同僚凑钱下葬。 | I came from Hainan, and colleagues had to pay for my funeral.
     - 我是买好棺材再骂嘉靖的清官。 | I bought my coffin and then scolded the Jiajing Emperor.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: red, age: old, build: slim, beard: goatee, object: court_tablet, background: pine, expression: stern}
-  relations: {ruler: [jiajing, ming_muzong, wanli], friend: [wang_hongqi], patron: [xu_jie_ming]}
+  relations: {ruler: [jiajing, ming_muzong, wanli], friend: [wang_honghui], patron: [xu_jie_ming]}
 
 - id: li_shizhen
   name: 李时珍 | Li Shizhen
