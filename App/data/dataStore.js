@@ -15,7 +15,7 @@ import { createTimelineQueries } from './queries/timeline.js';
  * @property {(sql: string, params?: (string | number | null)[]) => object[]} query Runs one statement synchronously
  *   on a single read-write connection, binding `params` to its `?` placeholders. It returns the rows as objects keyed
  *   by column name (an empty array for a write) and throws on an SQL error. Transactions are `BEGIN` and `COMMIT`
- *   statements, and bulk writes are single statements with a JSON parameter. SQLite must be 3.38 or newer.
+ *   statements, and bulk writes are single statements with a JSON parameter. SQLite must be 3.45 or newer.
  *   With op-sqlite this is `database.executeSync(sql, params).rows`.
  */
 

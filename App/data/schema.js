@@ -55,8 +55,7 @@ export const TABLES = {
       tier: INTEGER,
       is_chinese: INTEGER,
       polity_id: POLITY_ID,
-      period_id: 'TEXT REFERENCES periods (id)',
-      field_mask: INTEGER,
+      category: INTEGER,
       position_year: INTEGER,
       end_year: INTEGER,
       has_both_dates: INTEGER,
@@ -141,11 +140,7 @@ export const TABLES = {
     hasRowId: true,
     columns: { century: INTEGER, civilization: TEXT, counts: TEXT },
   },
-  browse_counts: {
-    primaryKey: ['polity_id'],
-    hasRowId: true,
-    columns: { polity_id: POLITY_ID, counts: TEXT },
-  },
+  category_counts: { primaryKey: ['category'], columns: { category: INTEGER, figure_count: INTEGER } },
   // Describes image files in the app bundle, which a delta cannot change.
   bundled_images: {
     primaryKey: ['figure_id'],
@@ -156,6 +151,17 @@ export const TABLES = {
 
 export const DELTA_TABLE_NAMES = Object.keys(TABLES).filter(tableName => !TABLES[tableName].isBundleOnly);
 
+export const getKeyIndexes = tableName =>
+  TABLES[tableName].primaryKey.map(name => getColumnNames(tableName).indexOf(name));
+
+/** Every foreign key, as `{tableName, columnName, parentTableName, parentColumnName}`. */
+export const FOREIGN_KEYS = Object.entries(TABLES).flatMap(([tableName, { columns }]) =>
+  Object.entries(columns).flatMap(([columnName, type]) => {
+    const match = /REFERENCES (\w+) \((\w+)\)/.exec(type);
+    return match ? [{ tableName, columnName, parentTableName: match[1], parentColumnName: match[2] }] : [];
+  }),
+);
+
 export const getColumnNames = tableName => Object.keys(TABLES[tableName].columns);
 
 export const CREATE_TABLE_STATEMENTS = Object.entries(TABLES).map(([tableName, table]) => {
@@ -164,14 +170,13 @@ export const CREATE_TABLE_STATEMENTS = Object.entries(TABLES).map(([tableName, t
   return `CREATE TABLE ${tableName} (${columns.join(', ')}, PRIMARY KEY (${table.primaryKey})) ${options}`;
 });
 
-const BROWSE_FILTER_COLUMNS = 'is_chinese, field_mask, polity_id, period_id';
-
 // Every index of `figures` also holds `rank`, the row id, so a page is chosen without reading a figure's row.
 export const CREATE_INDEX_STATEMENTS = [
   'CREATE INDEX figures_by_lifespan ON figures (tier, is_chinese, position_year, end_year, has_both_dates)',
-  `CREATE INDEX figures_by_rank ON figures (rank, ${BROWSE_FILTER_COLUMNS})`,
-  `CREATE INDEX figures_by_year ON figures (position_year, rank, ${BROWSE_FILTER_COLUMNS})`,
-  `CREATE INDEX figures_by_name_zh ON figures (sort_key_zh, rank, ${BROWSE_FILTER_COLUMNS})`,
-  `CREATE INDEX figures_by_name_en ON figures (sort_key_en, rank, ${BROWSE_FILTER_COLUMNS})`,
+  'CREATE INDEX figures_by_category ON figures (category)',
+  'CREATE INDEX figures_by_rank ON figures (rank, category)',
+  'CREATE INDEX figures_by_year ON figures (position_year, rank, category)',
+  'CREATE INDEX figures_by_name_zh ON figures (sort_key_zh, rank, category)',
+  'CREATE INDEX figures_by_name_en ON figures (sort_key_en, rank, category)',
   'CREATE INDEX event_participants_by_figure ON event_participants (figure_id)',
 ];

@@ -3,8 +3,10 @@ import { getColumnNames, TABLES } from './schema.js';
 
 const CHUNK_ROW_COUNT = 5000;
 
+// Materializing each row as JSONB parses it once, not once per column.
 const selectJsonRows = columnNames =>
-  `SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+  `WITH input AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+   SELECT ${columnNames.map((_, index) => `cells ->> ${index}`).join(', ')} FROM input`;
 
 function writeChunks(driver, sql, rows) {
   for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buildDatabase } from './buildDatabase.js';
 import { listCatalogFiles, listPortraitRecords } from './catalog/loadCatalog.js';
@@ -24,7 +24,13 @@ async function listInputFiles({ contentDirectory, snapshotDirectory }) {
     ...listSnapshotFiles(snapshotDirectory),
     ...(await listFiles(resolveProjectPath('api/dataset'), /\.js(on)?$/)),
     ...(await listFiles(resolveProjectPath('App/domain'), /\.js$/)),
-    ...['App/data/schema.js', 'api/portraits/vocabulary.json', 'package-lock.json'].map(resolveProjectPath),
+    ...[
+      'App/data/schema.js',
+      'App/data/categories.js',
+      'App/data/tableWrites.js',
+      'api/portraits/vocabulary.json',
+      'package-lock.json',
+    ].map(resolveProjectPath),
   ];
 }
 
@@ -34,9 +40,13 @@ async function copyLikenesses(figures, snapshotDirectory, outputDirectory) {
   );
   await mkdir(outputDirectory, { recursive: true });
   for (const fileName of fileNames) {
-    const sourcePath = path.join(snapshotDirectory, 'likenesses', fileName);
+    const [sourcePath, outputPath] = [path.join(snapshotDirectory, 'likenesses'), outputDirectory].map(
+      directory => path.join(directory, fileName),
+    );
     if (!existsSync(sourcePath)) throw new DataError(`The snapshot names a missing likeness: ${sourcePath}`);
-    await writeOutput(path.join(outputDirectory, fileName), await readFile(sourcePath));
+    const image = readFileSync(sourcePath);
+    if (!existsSync(outputPath) || !image.equals(readFileSync(outputPath)))
+      await writeOutput(outputPath, image);
   }
   const staleFileNames = (await readdir(outputDirectory)).filter(fileName => !fileNames.has(fileName));
   await Promise.all(

@@ -8,7 +8,7 @@ import { DataError } from './DataError.js';
 import { findYearError } from './figureYears.js';
 import { resolveProjectPath } from './paths.js';
 
-const DEFAULT_DIRECTORIES = ['build/open_data', '../shared/open_data'].map(resolveProjectPath);
+const DEFAULT_DIRECTORIES = ['build/snapshot', '../shared/open_data'].map(resolveProjectPath);
 const FILE_NAMES = ['manifest.json', 'figures.jsonl', 'relations.jsonl'];
 
 const OptionalString = v.nullish(v.string(), null);

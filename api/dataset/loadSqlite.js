@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
-import { createWasmDriver } from './wasmDriver.js';
+import { createWasmDriver, loadWasmDriver } from './wasmDriver.js';
 
 let sqlitePromise;
 
@@ -9,9 +9,12 @@ export const loadSqlite = () => (sqlitePromise ??= initializeSqlite());
 
 /** Opens an in-memory copy of the database file at `databasePath`, or an empty database. */
 export async function openDatabase(databasePath) {
-  const bytes = databasePath ? await readFile(databasePath) : undefined;
-  return createWasmDriver(
-    await loadSqlite(),
-    bytes && new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length),
-  );
+  const sqlite3 = await loadSqlite();
+  if (!databasePath) return createWasmDriver(sqlite3);
+  const descriptor = openSync(databasePath);
+  try {
+    return loadWasmDriver(sqlite3, fstatSync(descriptor).size, memory => readSync(descriptor, memory));
+  } finally {
+    closeSync(descriptor);
+  }
 }

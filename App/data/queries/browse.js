@@ -1,5 +1,9 @@
+import { encodeFilter, getCategoryPeriod, getCategoryPolity, listCategoryFields } from '../categories.js';
 import { memoize } from './context.js';
 import { listSummaries } from './figureSummaries.js';
+
+/** Up to this many matches, sorting them is faster than walking a sorted index past all other figures. */
+const MAX_SORTED_MATCH_COUNT = 1500;
 
 const SORT_ORDERS = {
   prominence: { indexName: 'figures_by_rank', columns: ['rank'] },
@@ -13,90 +17,72 @@ function getSortOrder(sort, language) {
   return language === 'en' ? SORT_ORDERS.englishName : SORT_ORDERS.chineseName;
 }
 
-/** Returns one count per polity, period and field. A count with a null `fieldId` covers all fields. */
-function readCounts({ query, getPolitiesById }) {
-  return query('SELECT polity_id AS polityId, counts FROM browse_counts').flatMap(({ polityId, counts }) => {
-    const { civilization } = getPolitiesById().get(polityId);
-    return JSON.parse(counts).map(([periodId, fieldId, figureCount]) => ({
-      civilization,
-      polityId,
-      periodId,
-      fieldId,
-      figureCount,
-    }));
-  });
-}
+const sumCounts = counts => counts.reduce((total, { figureCount }) => total + figureCount, 0);
 
-const isInCivilization = (count, { civilization }) =>
-  !civilization || civilization === 'all' || count.civilization === civilization;
-const isInDynasty = (count, { polityId, periodId }) =>
-  (!polityId || count.polityId === polityId) && (!periodId || count.periodId === periodId);
-const isInField = (count, { fieldId }) => count.fieldId === (fieldId || null);
-
-function sumByKey(counts, key, taxonomyEntries) {
-  const totals = Object.fromEntries(taxonomyEntries.map(({ id }) => [id, 0]));
-  for (const count of counts) {
-    if (count[key] !== null) totals[count[key]] += count.figureCount;
+/** Returns the figure count for each id of `entries`. `listEntries(category)` gives those that a category is in. */
+function sumById(counts, entries, listEntries) {
+  const totals = Object.fromEntries(entries.map(({ id }) => [id, 0]));
+  for (const { category, figureCount } of counts) {
+    for (const entry of listEntries(category)) {
+      if (entry) totals[entry.id] += figureCount;
+    }
   }
   return totals;
 }
 
-function buildConditions({ polityId, periodId, fieldId, civilization }, { fields }) {
-  const conditions = [
-    polityId && ['polity_id = ?', polityId],
-    periodId && ['period_id = ?', periodId],
-    fieldId && ['field_mask & ?', 1 << fields.findIndex(({ id }) => id === fieldId)],
-    civilization && civilization !== 'all' && ['is_chinese = ?', Number(civilization === 'china')],
-  ].filter(Boolean);
-  return {
-    where: conditions.length > 0 ? `WHERE ${conditions.map(([sql]) => sql).join(' AND ')}` : '',
-    params: conditions.map(([, param]) => param),
-  };
-}
-
 export function createBrowseQueries(context) {
-  const getCounts = memoize(() => readCounts(context));
+  const getCategoryCounts = memoize(() =>
+    context.readTable('category_counts', { category: 'category', figureCount: 'figure_count' }, 'category'),
+  );
 
-  function countBrowseFigures(filter = {}) {
-    return getCounts()
-      .filter(
-        count => isInField(count, filter) && isInDynasty(count, filter) && isInCivilization(count, filter),
-      )
-      .reduce((total, count) => total + count.figureCount, 0);
+  function listCounts(filter) {
+    const { mask, value } = encodeFilter(filter, context.getTaxonomy());
+    return getCategoryCounts().filter(({ category }) => (category & mask) === value);
+  }
+
+  function selectMatches(filter, counts, indexName) {
+    if (sumCounts(counts) <= MAX_SORTED_MATCH_COUNT) {
+      return {
+        clauses: 'INDEXED BY figures_by_category WHERE category IN (SELECT value FROM json_each(?))',
+        params: [JSON.stringify(counts.map(({ category }) => category))],
+      };
+    }
+    const { mask, value } = encodeFilter(filter, context.getTaxonomy());
+    return { clauses: `INDEXED BY ${indexName} WHERE category & ? = ?`, params: [mask, value] };
   }
 
   return {
-    countBrowseFigures,
+    countBrowseFigures: (filter = {}) => sumCounts(listCounts(filter)),
 
     /**
      * Returns, by id, how many figures each choice of a picker would list. Period and polity are the same picker, so
      * `byPeriod` and `byPolity` ignore both, and `byField` ignores `fieldId`.
      */
-    getBrowseCounts(filter = {}) {
-      const { periods, polities, fields } = context.getTaxonomy();
-      const counts = getCounts().filter(count => isInCivilization(count, filter));
-      const countsInField = counts.filter(count => isInField(count, filter));
-      const countsInDynasty = counts.filter(count => isInDynasty(count, filter));
+    getBrowseCounts({ civilization, polityId, periodId, fieldId } = {}) {
+      const taxonomy = context.getTaxonomy();
+      const inField = listCounts({ civilization, fieldId });
+      const inDynasty = listCounts({ civilization, polityId, periodId });
       return {
-        byPeriod: sumByKey(countsInField, 'periodId', periods),
-        byPolity: sumByKey(countsInField, 'polityId', polities),
-        byField: sumByKey(countsInDynasty, 'fieldId', fields),
+        byPeriod: sumById(inField, taxonomy.periods, category => [getCategoryPeriod(category, taxonomy)]),
+        byPolity: sumById(inField, taxonomy.polities, category => [getCategoryPolity(category, taxonomy)]),
+        byField: sumById(inDynasty, taxonomy.fields, category => listCategoryFields(category, taxonomy)),
       };
     },
 
     listBrowseFigures({ sort = 'prominence', limit = Infinity, offset = 0, ...filter } = {}) {
-      const totalCount = countBrowseFigures(filter);
+      const counts = listCounts(filter);
+      const totalCount = sumCounts(counts);
       const pageSize = Math.min(limit, totalCount - offset);
       if (pageSize <= 0) return [];
-      // OFFSET walks the index, so a page in the second half is read from the far end.
+      // OFFSET walks the rows that it skips, so a page in the second half is read from the far end.
       const offsetFromEnd = totalCount - offset - pageSize;
       const direction = offsetFromEnd < offset ? 'DESC' : 'ASC';
       const { indexName, columns } = getSortOrder(sort, context.language);
-      const { where, params } = buildConditions(filter, context.getTaxonomy());
+      const { clauses, params } = selectMatches(filter, counts, indexName);
       return listSummaries(
         context,
         `FROM figures WHERE rank IN (
-           SELECT rank FROM figures INDEXED BY ${indexName} ${where}
+           SELECT rank FROM figures ${clauses}
            ORDER BY ${columns.map(column => `${column} ${direction}`)} LIMIT ? OFFSET ?
          ) ORDER BY ${columns}`,
         [...params, pageSize, Math.min(offset, offsetFromEnd)],

@@ -20,6 +20,15 @@ export function createQueryContext(driver, language) {
   const context = {
     language,
     query: (sql, params = []) => driver.query(sql, params),
+    /**
+     * Reads a whole table as one JSON value, which is several times faster than row by row. `columns` maps each
+     * property of the returned objects to an SQL expression.
+     */
+    readTable(tableName, columns, order) {
+      const properties = Object.entries(columns).map(([name, expression]) => `'${name}', ${expression}`);
+      const sql = `SELECT json_group_array(json_object(${properties}) ORDER BY ${order}) AS json FROM ${tableName}`;
+      return JSON.parse(driver.query(sql, [])[0].json);
+    },
     /** Returns the SQL expression for a localized column in the reader's language. */
     localize: COLUMN_SELECTORS[language],
     /** The same for Chinese text, which English readers get in simplified characters. */

@@ -2,7 +2,7 @@ import { memoize } from './context.js';
 import { resolveFigureId } from './figures.js';
 import { listSummaries } from './figureSummaries.js';
 
-export const EVENT_ORDER = 'ORDER BY year, prominence DESC, id';
+const EVENT_ORDER = 'ORDER BY year, prominence DESC, id';
 
 export const selectEventSummary = ({ localize }) =>
   `id, ${localize('title')} AS title, year, end_year AS endYear, civilization, prominence,

@@ -1,5 +1,6 @@
 import { formatPinyin, NAME_KINDS } from '../../domain/chineseNames.js';
 import { compareRoles, getRelationLabel, getRelationType } from '../../domain/relations.js';
+import { getCategoryPeriod, listCategoryFields } from '../categories.js';
 import { memoize } from './context.js';
 import { listSummaries, parseSummary, selectSummary } from './figureSummaries.js';
 import { readMetadata } from './metadata.js';
@@ -13,9 +14,9 @@ export function resolveFigureId({ query }, figureId) {
   );
 }
 
-/** Returns the fields in `fieldMask`, the main one first. Bit n stands for field n of the taxonomy. */
-function listFields(context, { fieldMask, mainFieldId }) {
-  const fields = context.getTaxonomy().fields.filter((_, index) => fieldMask & (1 << index));
+/** Returns a figure's fields, the main one first. */
+function listFields(context, { category, mainFieldId }) {
+  const fields = listCategoryFields(category, context.getTaxonomy());
   return fields.sort((first, second) => (second.id === mainFieldId) - (first.id === mainFieldId));
 }
 
@@ -32,7 +33,7 @@ export function createFigureQueries(context) {
     getFigure(figureId) {
       const [row] = query(
         `SELECT ${selectSummary(context)}, ${localizeChinese('other_names')} AS otherNames, readings, gender,
-           floruit_year AS floruitYear, period_id AS periodId, field_mask AS fieldMask, main_field_id AS mainFieldId,
+           floruit_year AS floruitYear, category, main_field_id AS mainFieldId,
            ${localize('details')} AS details, source_id AS sourceId, source_url AS sourceUrl,
            (SELECT likeness FROM bundled_images WHERE figure_id = figures.id) AS likeness
          FROM figures WHERE id = ?`,
@@ -47,7 +48,7 @@ export function createFigureQueries(context) {
         pinyin: formatPinyin(row.readings.split('|')[0]),
         gender: row.gender,
         floruitYear: row.floruitYear,
-        periodId: row.periodId,
+        periodId: getCategoryPeriod(row.category, context.getTaxonomy())?.id ?? null,
         fields: listFields(context, row),
         offices,
         highlights,

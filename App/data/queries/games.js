@@ -1,4 +1,5 @@
 import { getQuizAnswer } from '../../domain/chineseNames.js';
+import { getCategoryPeriod } from '../categories.js';
 import { memoize } from './context.js';
 import { parseSummary, selectSummary } from './figureSummaries.js';
 
@@ -33,14 +34,14 @@ export function createGameQueries(context) {
     /** Returns the quiz figures with both dates, by rank. `factionId` and `factionName` may be null. */
     listUndercoverCandidates: memoize(() => {
       const rows = query(
-        `SELECT ${selectSummary(context)}, period_id AS periodId, faction_id AS factionId,
+        `SELECT ${selectSummary(context)}, category, faction_id AS factionId,
            ${localize('factions.name')} AS factionName
          ${QUIZ_FIGURES} LEFT JOIN factions ON factions.id = faction_id
          WHERE has_both_dates ORDER BY rank`,
       );
       return rows.map(row => ({
         ...parseSummary(context, row),
-        periodId: row.periodId,
+        periodId: getCategoryPeriod(row.category, context.getTaxonomy()).id,
         factionId: row.factionId,
         factionName: row.factionName,
       }));

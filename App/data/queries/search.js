@@ -10,7 +10,8 @@ const MAX_EVENT_COUNT = 5;
 /** Sorts after every character of a key, so that `key < prefix + LAST_CODE_POINT` ends a prefix range. */
 const LAST_CODE_POINT = '\u{10ffff}';
 
-const selectAllLanguages = column => `${column}_hans || '|' || ${column}_en AS allNames`;
+/** Folding makes the traditional text redundant. */
+const selectAllLanguages = column => `json_array(${column}_hans, ${column}_en)`;
 
 /** Returns a Map from the rank of each of the best `limit` figures to its match group, in result order. */
 function findMatches({ query }, queryKey, limit) {
@@ -65,10 +66,10 @@ function searchFigures(context, queryKey, limit) {
   });
 }
 
-function readJumpTargets({ query, getTaxonomy }) {
+function readJumpTargets({ readTable, getTaxonomy }) {
   const addAllNames = (entries, tableName, order) => {
-    const rows = query(`SELECT ${selectAllLanguages('name')} FROM ${tableName} ORDER BY ${order}`);
-    return entries.map((entry, index) => ({ ...entry, allNames: rows[index].allNames.split('|') }));
+    const rows = readTable(tableName, { allNames: selectAllLanguages('name') }, order);
+    return entries.map((entry, index) => ({ ...entry, ...rows[index] }));
   };
   const { periods, polities, reignEras } = getTaxonomy();
   return {
@@ -78,11 +79,13 @@ function readJumpTargets({ query, getTaxonomy }) {
   };
 }
 
-function readEventTitles(context) {
-  const rows = context.query(
-    `SELECT ${selectEventSummary(context)}, ${selectAllLanguages('title')} FROM events ORDER BY prominence DESC, id`,
-  );
-  return rows.map(({ allNames, ...event }) => ({ event, titleKeys: getTitleKeys(allNames.split('|')) }));
+function readEventTitles({ readTable }) {
+  const rows = readTable('events', { id: 'id', titles: selectAllLanguages('title') }, 'prominence DESC, id');
+  return rows.map(({ id, titles }) => ({ id, titleKeys: getTitleKeys(titles) }));
+}
+
+function readEventSummary(context, eventId) {
+  return context.query(`SELECT ${selectEventSummary(context)} FROM events WHERE id = ?`, [eventId])[0];
 }
 
 export function createSearchQueries(context) {
@@ -98,7 +101,7 @@ export function createSearchQueries(context) {
       const matchingTitles = getEventTitles().filter(({ titleKeys }) => matchesTitle(titleKeys, queryKey));
       return {
         figures: searchFigures(context, queryKey, limit),
-        events: matchingTitles.slice(0, MAX_EVENT_COUNT).map(({ event }) => event),
+        events: matchingTitles.slice(0, MAX_EVENT_COUNT).map(({ id }) => readEventSummary(context, id)),
         jumps: getJumpFinder()(queryText),
       };
     },

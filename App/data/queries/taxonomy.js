@@ -1,17 +1,17 @@
-const YEAR_RANGE = 'start_year AS startYear, end_year AS endYear';
+const YEAR_RANGE = { startYear: 'start_year', endYear: 'end_year' };
 
-export function readTaxonomy({ query, localize, localizeChinese }) {
-  const name = `${localize('name')} AS name`;
-  const names = `${name}, ${localizeChinese('name')} AS chineseName`;
+export function readTaxonomy({ readTable, localize, localizeChinese }) {
+  const name = localize('name');
+  const dynasty = { id: 'id', name, chineseName: localizeChinese('name'), ...YEAR_RANGE, color: 'color' };
+  const reignEra = { name, polityId: 'polity_id', ...YEAR_RANGE, firstRegnalYear: 'first_regnal_year' };
   return {
-    periods: query(`SELECT id, ${names}, ${YEAR_RANGE}, color FROM periods ORDER BY start_year`),
-    polities: query(
-      `SELECT id, ${names}, civilization, ${YEAR_RANGE}, period_id AS periodId, color FROM polities ORDER BY sort_order`,
+    periods: readTable('periods', dynasty, 'start_year'),
+    polities: readTable(
+      'polities',
+      { ...dynasty, civilization: 'civilization', periodId: 'period_id' },
+      'sort_order',
     ),
-    fields: query(`SELECT id, ${name} FROM fields ORDER BY sort_order`),
-    reignEras: query(
-      `SELECT ${name}, polity_id AS polityId, ${YEAR_RANGE}, first_regnal_year AS firstRegnalYear
-       FROM reign_eras ORDER BY sort_order`,
-    ),
+    fields: readTable('fields', { id: 'id', name }, 'sort_order'),
+    reignEras: readTable('reign_eras', reignEra, 'sort_order'),
   };
 }

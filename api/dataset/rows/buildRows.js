@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from '../../../App/data/schema.js';
 import { convertName, createTextConverter } from '../text/traditional.js';
-import { buildBrowseCountRows, buildYearCountRows } from './countRows.js';
+import { buildCategoryCountRows, buildYearCountRows } from './countRows.js';
 import { deriveFigures } from './deriveFigures.js';
 import { buildFigureRow, buildImageRows, buildSearchKeyRows } from './figureRows.js';
 import { createLocalizer, toColumns } from './localizedColumns.js';
@@ -104,7 +104,7 @@ export function buildRows(records) {
   return {
     metadata: Object.entries(metadata).map(([name, value]) => ({ name, value: JSON.stringify(value) })),
     ...buildTaxonomyRows(records, localizer),
-    figures: figures.map(figure => buildFigureRow(figure, records.taxonomy.fields, localizer)),
+    figures: figures.map(figure => buildFigureRow(figure, localizer)),
     merged_ids: figures.flatMap(({ id, mergedIds }) =>
       mergedIds.map(mergedId => ({ id: mergedId, figure_id: id })),
     ),
@@ -114,7 +114,7 @@ export function buildRows(records) {
     ...buildCollectionRows(records.collections, localizer),
     quiz_items: buildQuizRows(figures, localizer),
     year_counts: buildYearCountRows(figures),
-    browse_counts: buildBrowseCountRows(figures),
+    category_counts: buildCategoryCountRows(figures),
     bundled_images: buildImageRows(figures),
   };
 }

@@ -1,6 +1,5 @@
-// Precomputed counts. They are stored as one JSON array per century or polity: few rows to read, few to update.
 import { getBucketIndex, hasEstimatedYears } from '../../../App/domain/years.js';
-import { compareStrings, groupBy } from '../arrays.js';
+import { groupBy } from '../arrays.js';
 
 function countYear(year, figures) {
   const count = predicate => figures.filter(predicate).length;
@@ -14,6 +13,7 @@ function countYear(year, figures) {
   ];
 }
 
+/** A century is one row with a JSON array: the whole span loads in about 100 rows, and a delta rewrites few. */
 export function buildYearCountRows(figures) {
   const getYear = figure => figure.lifespan.startYear;
   const getCentury = figure => getBucketIndex(getYear(figure), 100);
@@ -28,18 +28,7 @@ export function buildYearCountRows(figures) {
   });
 }
 
-/** Each count is `[periodId, fieldId, figureCount]`. A null `fieldId` counts the figures of all fields once. */
-export function buildBrowseCountRows(figures) {
-  return Array.from(
-    groupBy(figures, figure => figure.polityId),
-    ([polityId, polityFigures]) => {
-      const cells = polityFigures.flatMap(({ periodId, fieldIds }) =>
-        [null, ...new Set(fieldIds)].map(fieldId => [periodId, fieldId]),
-      );
-      const counts = [...groupBy(cells, String)]
-        .sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey))
-        .map(([, equalCells]) => [...equalCells[0], equalCells.length]);
-      return { polity_id: polityId, counts: JSON.stringify(counts) };
-    },
-  );
+export function buildCategoryCountRows(figures) {
+  const groups = groupBy(figures, figure => figure.category);
+  return Array.from(groups, ([category, group]) => ({ category, figure_count: group.length }));
 }

@@ -1,3 +1,4 @@
+import { encodeCategory } from '../../../App/data/categories.js';
 import { NAME_KINDS } from '../../../App/domain/chineseNames.js';
 import { containsHan } from '../../../App/domain/searchKeys.js';
 import { getLifespan } from '../../../App/domain/years.js';
@@ -23,18 +24,23 @@ function listReadings({ name, names, source }, isChinese) {
 }
 
 /** Returns `figures` by rank, each with the values that the row builders share. */
-export function deriveFigures(figures, { polities, periods }) {
-  const politiesById = new Map(polities.map(polity => [polity.id, polity]));
+export function deriveFigures(figures, taxonomy) {
+  const politiesById = new Map(taxonomy.polities.map(polity => [polity.id, polity]));
   const rankById = assignRanks(figures);
   const derivedFigures = figures.map(figure => {
     const polity = politiesById.get(figure.polityId);
-    const readings = listReadings(figure, polity.civilization === 'china');
+    const { civilization } = polity;
+    const periodId = getPeriodId(figure, polity, taxonomy.periods);
+    const fieldIds =
+      figure.gender === 'female' ? [...figure.fieldIds, NOTABLE_WOMEN_FIELD_ID] : figure.fieldIds;
+    const readings = listReadings(figure, civilization === 'china');
     return {
       ...figure,
       rank: rankById.get(figure.id),
-      civilization: polity.civilization,
-      periodId: getPeriodId(figure, polity, periods),
-      fieldIds: figure.gender === 'female' ? [...figure.fieldIds, NOTABLE_WOMEN_FIELD_ID] : figure.fieldIds,
+      civilization,
+      periodId,
+      fieldIds,
+      category: encodeCategory({ civilization, polityId: polity.id, periodId, fieldIds }, taxonomy),
       lifespan: getLifespan(figure),
       scripts: [
         { name: figure.name.zh, names: mapNames(figure.names, name => name) },

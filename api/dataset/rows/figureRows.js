@@ -23,7 +23,7 @@ function getDetailColumns({ offices, highlights }, { localizeJson }) {
   }));
 }
 
-export function buildFigureRow(figure, fields, localizer) {
+export function buildFigureRow(figure, localizer) {
   const [simplified, traditional] = figure.scripts;
   return {
     rank: figure.rank,
@@ -31,11 +31,7 @@ export function buildFigureRow(figure, fields, localizer) {
     tier: figure.tier,
     is_chinese: Number(figure.civilization === 'china'),
     polity_id: figure.polityId,
-    period_id: figure.periodId,
-    field_mask: fields.reduce(
-      (mask, { id }, index) => (figure.fieldIds.includes(id) ? mask | (1 << index) : mask),
-      0,
-    ),
+    category: figure.category,
     position_year: figure.lifespan.startYear,
     end_year: figure.lifespan.endYear,
     has_both_dates: Number(Boolean(figure.birth && figure.death)),

@@ -1,0 +1,42 @@
+import { containsHan } from '../../../App/domain/searchKeys.js';
+import {
+  compareYears,
+  getFullNameKeys,
+  getIdentifyingKeys,
+  getLifespanGap,
+  haveCompatibleGender,
+  indexFigures,
+} from '../merge/compareFigures.js';
+import { createProblem } from './problems.js';
+
+const haveEqualDates = (first, second) =>
+  ['birth', 'death'].every(key => first[key] && first[key].year === second[key]?.year);
+
+function isSamePerson(first, second, sharedKey) {
+  // Two Wikidata ids are how the catalog states that two close homonyms are different people.
+  if ((first.wikidataId && second.wikidataId) || !haveCompatibleGender(first, second)) return false;
+  const isFullName = figure => containsHan(sharedKey) && getFullNameKeys(figure).includes(sharedKey);
+  if (!isFullName(first) && !isFullName(second)) return haveEqualDates(first, second);
+  const years = compareYears(first, second);
+  if (years === 'plausible') return first.polityId === second.polityId && getLifespanGap(first, second) < 0;
+  return years === 'agree';
+}
+
+/** Yields a problem for each figure that an earlier record already describes. */
+export function* checkDuplicates({ figures }) {
+  const reportedFigures = new Set();
+  for (const [key, namesakes] of indexFigures(figures, getIdentifyingKeys)) {
+    for (const [index, figure] of namesakes.entries()) {
+      const original = namesakes
+        .slice(0, index)
+        .find(other => other.id !== figure.id && isSamePerson(other, figure, key));
+      if (!original || reportedFigures.has(figure)) continue;
+      reportedFigures.add(figure);
+      yield createProblem(
+        figure,
+        'name',
+        `the same person as ${original.id} in ${original.origin.fileName} (${key})`,
+      );
+    }
+  }
+}
