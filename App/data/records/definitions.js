@@ -1,0 +1,6 @@
+import { RECENT_SEARCHES_RECORD } from './recentSearches.js';
+import { SETTINGS_RECORD } from './settings.js';
+import { TIMELINE_POSITION_RECORD } from './timelinePosition.js';
+
+/** Every record that is loaded at launch. */
+export const RECORD_DEFINITIONS = [SETTINGS_RECORD, TIMELINE_POSITION_RECORD, RECENT_SEARCHES_RECORD];

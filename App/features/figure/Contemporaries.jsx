@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReader } from '../../data/useReader.js';
+import { countYearsBetween, getAge, getLifespan, hasEstimatedYears } from '../../domain/years.js';
+import { formatLifespan, formatYearNumber } from '../../domain/yearText.js';
+import { openFigure } from '../../navigation/actions.js';
+import { Card } from '../../ui/Card.jsx';
+import { Section } from '../../ui/Section.jsx';
+import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { createThemedStyles } from '../../ui/theme.js';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/tokens.js';
+import { Touchable } from '../../ui/Touchable.jsx';
+
+const CONTEMPORARY_COUNT = 7;
+
+/** The lives that overlap `figure`'s, as bars on one scale with each age gap. */
+export function Contemporaries({ figure }) {
+  const { t, i18n } = useTranslation('figure');
+  const styles = useStyles();
+  const reader = useReader();
+  const [civilization, setCivilization] = useState(figure.civilization);
+  const others = useMemo(
+    () => reader.listContemporaries({ figureId: figure.id, civilization, limit: CONTEMPORARY_COUNT }),
+    [reader, figure.id, civilization],
+  );
+
+  const figures = [figure, ...others].sort((first, second) => first.positionYear - second.positionYear);
+  const scale = {
+    startYear: figures[0].positionYear,
+    endYear: Math.max(...figures.map(other => getLifespan(other).endYear)),
+  };
+
+  return (
+    <Section
+      title={t('contemporaries.title')}
+      accessory={
+        <SegmentedControl
+          label={t('contemporaries.title')}
+          options={['china', 'world'].map(value => ({ value, label: t(`common:civilization.${value}`) }))}
+          value={civilization}
+          onChange={setCivilization}
+        />
+      }
+    >
+      <Card style={styles.card}>
+        {figures.map(other => (
+          <LifespanRow key={other.id} figure={other} subject={figure} scale={scale} />
+        ))}
+        <View aria-hidden style={styles.row}>
+          <View style={styles.nameColumn} />
+          <View style={[styles.track, styles.axis]}>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+              {formatYearNumber(scale.startYear, i18n.language)}
+            </Text>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+              {formatYearNumber(scale.endYear, i18n.language)}
+            </Text>
+          </View>
+          <View style={styles.gapColumn} />
+        </View>
+        {others.length === 0 ? <Text color="textSecondary">{t('contemporaries.empty')}</Text> : null}
+      </Card>
+    </Section>
+  );
+}
+
+function LifespanRow({ figure, subject, scale }) {
+  const { t, i18n } = useTranslation('figure');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isSubject = figure.id === subject.id;
+  const { startYear, endYear } = getLifespan(figure);
+  const toPercent = yearCount =>
+    `${(100 * yearCount) / Math.max(1, countYearsBetween(scale.startYear, scale.endYear))}%`;
+  const gapText = isSubject ? '' : formatAgeGap(figure, subject, t);
+  const Row = isSubject ? View : Touchable;
+
+  return (
+    <Row
+      accessible
+      aria-label={[figure.name, formatLifespan(figure, i18n.language), gapText].filter(Boolean).join(', ')}
+      onPress={isSubject ? undefined : () => openFigure(navigation, figure.id)}
+      style={[styles.row, styles.lifespanRow]}
+    >
+      <Text isSerif isBold={isSubject} style={[styles.nameColumn, styles.name]}>
+        {figure.name}
+      </Text>
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.bar,
+            isSubject && styles.subjectBar,
+            hasEstimatedYears(figure) && styles.estimatedBar,
+            {
+              marginLeft: toPercent(countYearsBetween(scale.startYear, startYear)),
+              width: toPercent(countYearsBetween(startYear, endYear)),
+            },
+          ]}
+        />
+      </View>
+      <Text variant="caption" color="textSecondary" style={styles.gapColumn}>
+        {gapText}
+      </Text>
+    </Row>
+  );
+}
+
+function formatAgeGap(figure, subject, t) {
+  const hasAge = person => getAge(person, person.positionYear) !== null;
+  if (!hasAge(figure) || !hasAge(subject)) return hasEstimatedYears(figure) ? t('common:estimateMark') : '';
+  const gap = countYearsBetween(figure.birth.year, subject.birth.year);
+  const text =
+    gap === 0
+      ? t('contemporaries.sameAge')
+      : t(gap > 0 ? 'contemporaries.older' : 'contemporaries.younger', { count: Math.abs(gap) });
+  const isExact = figure.birth.precision === 'year' && subject.birth.precision === 'year';
+  return isExact ? text : `${t('common:estimateMark')} ${text}`;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lifespanRow: { minHeight: MIN_TOUCH_SIZE },
+  nameColumn: { flex: 3.2 },
+  name: { fontSize: 14, lineHeight: 18 },
+  track: { flex: 4.6 },
+  gapColumn: { flex: 2.4, textAlign: 'right' },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  bar: { height: 10, minWidth: 10, borderRadius: RADII.pill, backgroundColor: colors.neutralBar },
+  subjectBar: { backgroundColor: colors.accent },
+  estimatedBar: { opacity: 0.7, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
+}));

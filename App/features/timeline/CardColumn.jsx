@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReader } from '../../data/useReader.js';
+import { CARD_GAP, splitNameLines } from '../../domain/cardLayout.js';
+import { estimateTextWidth } from '../../domain/textWidth.js';
+import { formatYearRange } from '../../domain/yearText.js';
+import { Text } from '../../ui/Text.jsx';
+import { Touchable } from '../../ui/Touchable.jsx';
+import { FigureCard, NameCard } from './FigureCard.jsx';
+
+const MAX_NAMES_PER_LINE = 6;
+
+/** One civilization's cards in a row: the most prominent figures, then "+N" for the rest. */
+export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
+  const { t, i18n } = useTranslation('timeline');
+  const reader = useReader();
+  const navigation = useNavigation();
+  const { civilization, grid, frames, figureCount, nameLineCount, namesTop, height } = column;
+  const estimateMark = t('common:estimateMark');
+
+  const { cardFigures, nameLines } = useMemo(() => {
+    const limit = frames.length + nameLineCount * MAX_NAMES_PER_LINE;
+    const figures =
+      figureCount === 0 ? [] : reader.listFigures({ civilization, startYear, endYear, limit, offset: 0 });
+    const cards = figures.slice(0, frames.length);
+    // A highlighted figure that has no card leads the names, so it is always drawn.
+    const isPinned = highlightedFigure && !cards.some(figure => figure.id === highlightedFigure.id);
+    const others = figures.slice(frames.length).filter(figure => figure.id !== highlightedFigure?.id);
+    const names = isPinned ? [highlightedFigure, ...others] : others;
+
+    const options = { grid, estimateMark, maxLineCount: nameLineCount };
+    const fullLines = splitNameLines(names, options);
+    if (cards.length + fullLines.flat().length === figureCount)
+      return { cardFigures: cards, nameLines: fullLines };
+    const reservedWidth = estimateTextWidth(`+${figureCount} ›`, 13 * grid.fontScale) + CARD_GAP;
+    return { cardFigures: cards, nameLines: splitNameLines(names, { ...options, reservedWidth }) };
+  }, [
+    reader,
+    civilization,
+    startYear,
+    endYear,
+    frames,
+    grid,
+    figureCount,
+    nameLineCount,
+    estimateMark,
+    highlightedFigure,
+  ]);
+
+  const hiddenCount = figureCount - cardFigures.length - nameLines.flat().length;
+  const getLineTop = lineIndex => namesTop + lineIndex * (grid.nameHeight + CARD_GAP);
+
+  return (
+    <View style={{ width: grid.width, height }}>
+      {cardFigures.map((figure, index) => (
+        <FigureCard
+          key={figure.id}
+          figure={figure}
+          frame={frames[index]}
+          grid={grid}
+          isHighlighted={figure.id === highlightedFigure?.id}
+        />
+      ))}
+      {nameLines.map((line, lineIndex) => (
+        <View key={lineIndex} style={[styles.nameLine, { top: getLineTop(lineIndex) }]}>
+          {line.map(figure => (
+            <NameCard
+              key={figure.id}
+              figure={figure}
+              grid={grid}
+              estimateMark={estimateMark}
+              isHighlighted={figure.id === highlightedFigure?.id}
+            />
+          ))}
+        </View>
+      ))}
+      {hiddenCount > 0 ? (
+        <Touchable
+          aria-label={t('moreFigures', {
+            count: hiddenCount,
+            range: formatYearRange(startYear, endYear, i18n.language),
+          })}
+          hitSlop={{ top: 6, bottom: 6, left: 8, right: 12 }}
+          onPress={() => navigation.navigate('Range', { startYear, endYear, civilization })}
+          style={[styles.more, { top: getLineTop(nameLines.length - 1), height: grid.nameHeight }]}
+        >
+          <Text variant="footnote" isBold color="accent">
+            +{hiddenCount} ›
+          </Text>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameLine: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', gap: CARD_GAP },
+  more: { position: 'absolute', right: 0, justifyContent: 'center' },
+});

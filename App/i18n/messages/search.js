@@ -1,0 +1,41 @@
+export const search = {
+  label: ['搜索人物', '搜尋人物', 'Search figures'],
+  placeholder: ['姓名、字号、拼音或年份', '姓名、字號、拼音或年份', 'Name, pinyin or year'],
+  clear: ['清空', '清空', 'Clear the search'],
+  tooLong: [
+    '最多输入 {{limit}} 个字符。',
+    '最多輸入 {{limit}} 個字元。',
+    'A search can be at most {{limit}} characters long.',
+  ],
+  figures: ['人物 · {{total}}', '人物 · {{total}}', 'Figures · {{total}}'],
+  events: ['事件 · {{total}}', '事件 · {{total}}', 'Events · {{total}}'],
+  recent: ['最近搜索', '最近搜尋', 'Recent'],
+  clearRecent: ['清除', '清除', 'Clear'],
+  suggestions: ['可以这样搜', '可以這樣搜', 'Try searching'],
+  featured: ['从这些人开始', '從這些人開始', 'Start with these'],
+  examples: {
+    courtesy: ['诸葛孔明', '諸葛孔明', 'Kongming'],
+    title: ['唐明皇', '唐明皇', 'Confucius'],
+    pinyin: ['sushi', 'sushi', 'Su Shi'],
+    initials: ['zgl', 'zgl', '李白'],
+    world: ['恺撒', '凱撒', 'Augustus'],
+    period: ['三国', '三國', 'Three Kingdoms'],
+    reignEra: ['贞观三年', '貞觀三年', 'Rome'],
+    year: ['前221', '前221', '221 BCE'],
+  },
+  jump: {
+    year: ['跳到时间轴上的这一年', '跳到時間軸上的這一年', 'Jump to this year on the timeline'],
+    period: ['时期 · 跳到{{year}}', '時期 · 跳到{{year}}', 'Period · jump to {{year}}'],
+    polity: ['政权 · 跳到{{year}}', '政權 · 跳到{{year}}', 'Polity · jump to {{year}}'],
+    reignEra: ['年号 · 跳到{{year}}', '年號 · 跳到{{year}}', 'Reign era · jump to {{year}}'],
+  },
+  empty: {
+    title: ['没有找到这个人', '沒有找到這個人', 'No figure found'],
+    message: [
+      '换个字号或拼音试试，也可以按朝代和领域找。',
+      '換個字號或拼音試試，也可以按朝代和領域找。',
+      'Try another name or spelling, or look by dynasty and field.',
+    ],
+    action: ['去分类浏览', '去分類瀏覽', 'Browse by category'],
+  },
+};

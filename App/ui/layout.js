@@ -1,0 +1,24 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from './tokens.js';
+
+const MIN_TABLET_WIDTH = 768;
+const MIN_DETAIL_PANE_WIDTH = 1000;
+// A phone in landscape is as wide as a tablet, but too short for the rail.
+const MIN_TABLET_HEIGHT = 500;
+
+export const ContentWidthContext = createContext(0);
+
+/** Returns the width that the current screen has: the window less the rail, the detail pane and side insets. */
+export const useContentWidth = () => useContext(ContentWidthContext);
+
+export function useWindowClass() {
+  const { width, height } = useWindowDimensions();
+  const isTablet = width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
+  return { isTablet, hasDetailPane: isTablet && width >= MIN_DETAIL_PANE_WIDTH };
+}
+
+export const useFontScale = () => Math.max(1, Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale));
+
+/** Holds the id of the figure that the detail pane shows, so that lists can mark it. */
+export const SelectedFigureContext = createContext(null);

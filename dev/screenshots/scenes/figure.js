@@ -1,0 +1,4 @@
+export const SCENES = [
+  { name: 'figure-top', path: '/figure/li_bai' },
+  { name: 'figure-not-found', path: '/figure/nobody' },
+];
