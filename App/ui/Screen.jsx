@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
@@ -14,7 +14,7 @@ import { READING_WIDTH, SPACING } from './tokens.js';
 export function Screen({ title, isTabRoot, accessory, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.header, isTabRoot && styles.tabRootHeader]}>
         {isTabRoot ? null : <BackButton />}
         <Text
@@ -29,7 +29,7 @@ export function Screen({ title, isTabRoot, accessory, children }) {
         {accessory}
       </View>
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -45,7 +45,6 @@ export function ScrollColumn({ maxWidth = READING_WIDTH, style, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.column, { maxWidth, paddingBottom: insets.bottom + SPACING.xxl }, style]}
       {...props}
     />

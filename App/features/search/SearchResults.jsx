@@ -92,7 +92,6 @@ export const SearchResults = memo(function SearchResults({ query }) {
       onEndReached={() => hasMore && setPaging({ query, limit: limit + PAGE_SIZE })}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
     />
   );

@@ -2,7 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_QUERY_LENGTH } from '../../domain/searchKeys.js';
 import { Button } from '../../ui/Button.jsx';
@@ -25,7 +25,7 @@ export function SearchScreen({ navigation, route }) {
   const isTooLong = [...query].length > MAX_QUERY_LENGTH;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top + SPACING.sm }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top + SPACING.sm }]}>
       <View style={styles.header}>
         <TextField
           role="searchbox"
@@ -58,7 +58,7 @@ export function SearchScreen({ navigation, route }) {
       ) : (
         <SearchResults query={query} />
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,0 +1,3 @@
+export const BROWSE_TAB = null;
+
+export const BROWSE_SCREENS = [];

@@ -1,0 +1,9 @@
+import { FigureScreen } from './FigureScreen.jsx';
+
+export const FIGURE_SCREENS = [
+  {
+    name: 'Figure',
+    component: FigureScreen,
+    link: { path: 'figure/:figureId', parse: { trail: text => text.split(',') } },
+  },
+];

@@ -1,0 +1,3 @@
+export const GALLERY_TAB = null;
+
+export const GALLERY_SCREENS = [];

@@ -1,0 +1,3 @@
+export const GAMES_TAB = null;
+
+export const GAMES_SCREENS = [];

@@ -1,0 +1,3 @@
+export const SETTINGS_TAB = null;
+
+export const SETTINGS_SCREENS = [];
