@@ -1,3 +1,4 @@
+import { applyDelta } from './applyDelta.js';
 import { createBrowseQueries } from './queries/browse.js';
 import { createCollectionQueries } from './queries/collections.js';
 import { createQueryContext } from './queries/context.js';
@@ -50,6 +51,16 @@ export function createDataStore(driver) {
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+
+    /** Applies a published delta and returns its changes, as `applyDelta` describes. */
+    applyDelta(delta) {
+      const changes = applyDelta(driver, delta);
+      if (changes) {
+        readers.clear();
+        listeners.forEach(listener => listener());
+      }
+      return changes;
     },
   };
 }

@@ -76,7 +76,7 @@ async function refreshDatabase({
   const { info, characters } = built;
   await rm(cachePath, { force: true });
   await copyLikenesses(built.records.figures, snapshotDirectory, likenessDirectory);
-  await writeOutput(databasePath, Buffer.from(built.bytes.buffer));
+  await writeOutput(databasePath, built.bytes);
   await writeJson(infoPath, info);
   const result = { inputHash, info, characters, portraitRecords: listPortraitRecords(built.catalog) };
   await writeJson(cachePath, result);
@@ -86,24 +86,17 @@ async function refreshDatabase({
 /**
  * Writes the app's bundled assets to `outputDirectory`, skipping each step whose inputs are unchanged.
  * Resolves to the content of dataset.json plus `portraitRecords`, the catalog records that have a portrait.
- * With `isRelease`, it refuses a development-only snapshot.
  */
 export async function buildAssets({
   contentDirectory = CONTENT_DIRECTORY,
   snapshotDirectory = findSnapshotDirectory(),
   outputDirectory = ASSETS_DIRECTORY,
   cacheDirectory = CACHE_DIRECTORY,
-  isRelease = false,
   log = console.log,
 } = {}) {
   log(snapshotDirectory ? `Snapshot: ${snapshotDirectory}` : 'Snapshot: none, so the catalog is built alone');
   const directories = { contentDirectory, snapshotDirectory, outputDirectory, cacheDirectory };
   const { info, characters, portraitRecords } = await refreshDatabase({ ...directories, log });
-  if (isRelease && info.isDevelopmentOnly) {
-    throw new DataError(
-      `${snapshotDirectory} is for development only. Run "npm run data:import" before a release.`,
-    );
-  }
   const fontDirectory = path.join(outputDirectory, 'fonts');
   await buildFonts({ contentCharacters: characters, outputDirectory: fontDirectory, cacheDirectory, log });
   log(`Data version ${info.version}: ${info.figureCount} figures, ${(info.byteLength / 1e6).toFixed(1)} MB`);
