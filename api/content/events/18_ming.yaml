@@ -89,35 +89,6 @@
     - 《明史·英宗前纪》 | History of Ming, First Annals of Yingzong
     - 《明史·于谦传》 | History of Ming, Biography of Yu Qian
 
-- id: prince_of_ning_rebellion
-  title: 宁王之乱 | Prince of Ning's Rebellion
-  year: 1519
-  civilization: china
-  prominence: 62
-  summary: 筹划十年的叛乱，四十多天就被王阳明平定。 | A revolt ten years in the making is crushed by a philosopher in six weeks.
-  cause: 武宗荒嬉无子，宁王朱宸濠觊觎帝位。他贿赂近臣恢复护卫，在南昌招纳亡命。 | With the emperor idle and childless, the Prince of Ning saw his chance. He bribed courtiers to get his guard back and gathered outlaws at Nanchang.
-  course: 宁王起兵后顺江围攻安庆。王阳明一面散布假军情拖延，一面募兵直取南昌。 | The prince sailed downriver and besieged Anqing. Wang Yangming delayed him with forged dispatches, raised militia and seized his base.
-  result: 宁王回救，在鄱阳湖边兵败被擒。武宗仍坚持南征，借机巡游。 | Hurrying back, the prince was beaten and captured by Lake Poyang. The emperor insisted on campaigning south regardless.
-  impact: 王阳明立功反遭猜忌，到嘉靖初才封伯。这番磨难促使他提出“致良知”。 | Wang was slandered for his success and ennobled only in the next reign. The ordeal led him to his doctrine of innate conscience.
-  participants: [zhu_chenhao, wang_yangming, ming_wuzong]
-  sources:
-    - 《明史·王守仁传》 | History of Ming, Biography of Wang Shouren
-
-- id: great_rites_controversy
-  title: 大礼议 | Great Rites Controversy
-  year: 1521
-  endYear: 1524
-  civilization: china
-  prominence: 64
-  summary: 为了该叫谁父亲，少年皇帝与满朝文官相持三年。 | A young emperor fights his officials for three years over whom to call father.
-  cause: 武宗无子，堂弟朱厚熜入继。杨廷和等要他认孝宗为父，改称生父为叔。 | The late emperor had no son, so a cousin succeeded. Yang Tinghe required him to treat his uncle as father and his father as uncle.
-  course: 新进士张璁提出继统不继嗣，皇帝有了依据。1524年二百多名官员跪在左顺门哭谏，遭到廷杖。 | A new graduate, Zhang Cong, argued that one could inherit a throne without being adopted. In 1524 over two hundred officials knelt wailing at a palace gate and were flogged.
-  result: 十多人死于杖下，杨慎等被流放。皇帝的生父被尊为皇考。 | More than a dozen died of the beating and Yang Shen was exiled. The emperor's own father received imperial honours.
-  impact: 嘉靖帝由此独揽大权。迎合上意成了升迁的捷径。 | The Jiajing Emperor emerged master of his court. Pleasing him became the quick way to rise.
-  participants: [jiajing, yang_tinghe, yang_shen, zhang_cong]
-  sources:
-    - 谷应泰《明史纪事本末·大礼议》 | Gu Yingtai, Major Events of Ming History, The Great Rites Debate
-
 - id: wokou_campaigns
   title: 东南抗倭 | Campaigns against the Wokou
   year: 1552
