@@ -1,3 +1,58 @@
+- id: wansong_xingxiu
+  name: 万松行秀 | Wansong Xingxiu
+  aliases: [万松老人]
+  gender: male
+  birth: 1166
+  death: 1246
+  polity: yuan
+  fields: [religion]
+  prominence: 35
+  summary: 著《从容录》的曹洞宗禅师。 | The Chan master who wrote the Book of Serenity.
+
+- id: zhenhai
+  name: 镇海 | Chinqai
+  gender: male
+  birth: c. 1169
+  death: 1252
+  polity: yuan
+  fields: [politics]
+  prominence: 28
+  summary: 掌管蒙古汗廷畏兀儿文书的大臣。 | The minister who ran the early khans' chancery.
+  relations: {ruler: [genghis_khan, ogedei_khan], associate: [yelu_chucai]}
+
+- id: nianhe_zhongshan
+  name: 粘合重山 | Nianhe Zhongshan
+  gender: male
+  death: 1238
+  polity: yuan
+  fields: [politics]
+  prominence: 18
+  summary: 金朝贵族出身，与耶律楚材同掌文书。 | A Jurchen noble who shared the chancery with Yelü Chucai.
+  relations: {ruler: [ogedei_khan], associate: [yelu_chucai]}
+
+- id: sakya_pandita
+  name: 萨迦班智达 | Sakya Pandita
+  aliases: [贡噶坚赞, 萨班]
+  gender: male
+  birth: 1182
+  death: 1251
+  polity: yuan
+  fields: [religion, philosophy]
+  prominence: 50
+  summary: 赴凉州与阔端议定吐蕃归附的大学者。 | The great scholar who negotiated Tibet's submission to the Mongols.
+
+- id: song_zizhen
+  name: 宋子贞 | Song Zizhen
+  courtesy: [周臣]
+  gender: male
+  birth: c. 1186
+  death: c. 1266
+  polity: yuan
+  fields: [politics]
+  prominence: 22
+  summary: 在东平收养流亡士人，后参与订立元初制度。 | He sheltered refugee scholars at Dongping and helped frame early Yuan government.
+  relations: {ruler: [kublai_khan]}
+
 - id: yelu_chucai
   name: 耶律楚材 | Yelü Chucai
   courtesy: [晋卿]
@@ -22,7 +77,122 @@
     - 我劝阻了把中原农田变成牧场的主张。 | I stopped a plan to turn China's farms into pasture.
     - 我是辅佐成吉思汗和窝阔台的契丹名相。 | I am the Khitan minister of Genghis Khan and Ögedei.
   portrait: {headdress: fur_hat, garment: steppe_robe, color: brown, age: mature, build: average, beard: long, object: scroll, background: steppe, expression: pensive}
-  relations: {ruler: [genghis_khan, ogedei_khan]}
+  relations: {ruler: [genghis_khan, ogedei_khan], teacher: [wansong_xingxiu]}
+
+- id: zhang_rou
+  name: 张柔 | Zhang Rou
+  courtesy: [德刚]
+  gender: male
+  birth: 1190
+  death: 1268
+  polity: yuan
+  fields: [military]
+  prominence: 33
+  summary: 重建保定，破汴京时独取金朝实录。 | He rebuilt Baoding and rescued the Jin archives from fallen Kaifeng.
+  relations: {ruler: [ogedei_khan, kublai_khan]}
+
+- id: dou_mo
+  name: 窦默 | Dou Mo
+  courtesy: [子声]
+  gender: male
+  birth: 1196
+  death: 1280
+  polity: yuan
+  fields: [science, philosophy]
+  prominence: 32
+  summary: 敢于直言的儒臣，也是针灸名家。 | An outspoken Confucian adviser and a master of acupuncture.
+  relations: {ruler: [kublai_khan]}
+
+- id: yao_shu
+  name: 姚枢 | Yao Shu
+  courtesy: [公茂]
+  gender: male
+  birth: c. 1201
+  death: c. 1278
+  polity: yuan
+  fields: [politics, philosophy]
+  prominence: 40
+  summary: 劝忽必烈不妄杀人，把理学带到北方。 | He urged Kublai not to kill and helped bring Neo-Confucianism north.
+  relations: {ruler: [kublai_khan], friend: [xu_heng, dou_mo], teacher: [zhao_fu_yuan]}
+
+- id: shi_tianze
+  name: 史天泽 | Shi Tianze
+  courtesy: [润甫]
+  gender: male
+  birth: 1202
+  death: 1275
+  polity: yuan
+  fields: [military, politics]
+  prominence: 42
+  summary: 真定世侯，官至中书右丞相的汉人。 | A Han warlord who rose to be Kublai's senior chancellor.
+  relations: {ruler: [ogedei_khan, kublai_khan]}
+
+- id: wang_wentong
+  name: 王文统 | Wang Wentong
+  gender: male
+  death: 1262
+  polity: yuan
+  fields: [politics]
+  prominence: 27
+  summary: 推行中统钞，因女婿李璮叛乱被杀。 | He launched Kublai's paper money and died for his son-in-law's revolt.
+  relations: {ruler: [kublai_khan]}
+
+- id: li_tan_yuan
+  name: 李璮 | Li Tan
+  gender: male
+  death: 1262
+  polity: yuan
+  fields: [military]
+  prominence: 32
+  summary: 据山东叛蒙，使忽必烈从此猜忌汉人世侯。 | His revolt in Shandong ended Kublai's trust in Han warlords.
+  relations: {parent_in_law: [wang_wentong], ruler: [kublai_khan]}
+
+- id: haiyun
+  name: 海云印简 | Haiyun
+  gender: male
+  birth: 1202
+  death: 1257
+  polity: yuan
+  fields: [religion]
+  prominence: 27
+  summary: 受蒙古诸汗礼敬、统领汉地僧务的禅师。 | The Chan monk whom the khans put in charge of Chinese Buddhism.
+  relations: {patron: [kublai_khan]}
+
+- id: xu_heng
+  name: 许衡 | Xu Heng
+  courtesy: [仲平]
+  art: [鲁斋]
+  gender: male
+  birth: 1209
+  death: 1281
+  polity: yuan
+  fields: [philosophy, science]
+  prominence: 54
+  summary: 主持国子学，教蒙古子弟读儒书。 | He ran the imperial college and taught young Mongols the classics.
+  relations: {ruler: [kublai_khan]}
+
+- id: zhao_fu_yuan
+  name: 赵复 | Zhao Fu
+  courtesy: [仁甫]
+  art: [江汉先生]
+  gender: male
+  floruit: 1240
+  polity: yuan
+  fields: [philosophy]
+  prominence: 28
+  summary: 被俘北上，在燕京传授程朱之学。 | Taken north as a captive, he taught Zhu Xi's ideas in Yanjing.
+
+- id: sayyid_ajall
+  name: 赛典赤·赡思丁 | Sayyid Ajall
+  aliases: [赛典赤]
+  gender: male
+  birth: 1211
+  death: 1279
+  polity: yuan
+  fields: [politics]
+  prominence: 48
+  summary: 首任云南行省长官，兴水利、建孔庙。 | The Bukharan Muslim who governed Yunnan and built its dams and schools.
+  relations: {ruler: [kublai_khan]}
 
 - id: kublai_khan
   name: 忽必烈 | Kublai Khan
@@ -80,6 +250,121 @@
   portrait: {headdress: shaved, garment: monk_robe, color: gray, age: mature, build: slim, beard: none, object: compass, background: city_wall, expression: pensive}
   relations: {ruler: [kublai_khan], classmate: [zhang_wenqian]}
 
+- id: zhang_wenqian
+  name: 张文谦 | Zhang Wenqian
+  courtesy: [仲谦]
+  gender: male
+  birth: c. 1216
+  death: 1283
+  polity: yuan
+  fields: [politics]
+  prominence: 30
+  summary: 劝课农桑，又举荐了郭守敬。 | A promoter of farming who brought Guo Shoujing to court.
+  relations: {ruler: [kublai_khan]}
+
+- id: dong_wenbing
+  name: 董文炳 | Dong Wenbing
+  courtesy: [彦明]
+  gender: male
+  birth: 1217
+  death: 1278
+  polity: yuan
+  fields: [military]
+  prominence: 28
+  summary: 被忽必烈唤作“董大哥”，入临安后保全宋朝史籍。 | A general Kublai called elder brother, who saved the Song's records.
+  relations: {ruler: [kublai_khan]}
+
+- id: rabban_sauma
+  name: 拉班·扫马 | Rabban Sauma
+  aliases: [列班·扫马, Rabban Bar Sauma]
+  gender: male
+  birth: c. 1220
+  death: 1294
+  polity: yuan
+  fields: [religion, commerce_exploration]
+  prominence: 46
+  summary: 从大都出发，一直走到罗马和巴黎的景教僧。 | A Christian monk from Beijing who travelled to Rome and Paris.
+
+- id: yelu_zhu
+  name: 耶律铸 | Yelü Zhu
+  courtesy: [成仲]
+  gender: male
+  birth: 1221
+  death: 1285
+  polity: yuan
+  fields: [politics, literature]
+  prominence: 28
+  summary: 继父领中书省事，三度出任左丞相。 | He followed his father into the Secretariat and was thrice chancellor.
+  relations: {father: [yelu_chucai], ruler: [kublai_khan]}
+
+- id: ahmad_fanakati
+  name: 阿合马 | Ahmad Fanakati
+  gender: male
+  death: 1282
+  polity: yuan
+  fields: [politics]
+  prominence: 48
+  summary: 替忽必烈敛财二十年，被义士用铜锤击杀。 | Kublai's hated finance minister, killed with a brass hammer.
+  relations: {ruler: [kublai_khan], patron: [chabi]}
+
+- id: hao_jing
+  name: 郝经 | Hao Jing
+  courtesy: [伯常]
+  gender: male
+  birth: 1223
+  death: 1275
+  polity: yuan
+  fields: [politics, literature]
+  prominence: 42
+  summary: 出使南宋，被贾似道扣留十六年。 | An envoy to the Song who was held captive for sixteen years.
+  relations: {ruler: [kublai_khan]}
+
+- id: chabi
+  name: 察必 | Chabi
+  posthumous: [昭睿顺圣皇后]
+  gender: female
+  birth: c. 1225
+  death: 1281
+  polity: yuan
+  fields: [royal_family]
+  prominence: 50
+  summary: 忽必烈的贤后，节俭而善待亡宋后妃。 | Kublai's thrifty empress, who was kind to the captive Song court.
+
+- id: bai_pu
+  name: 白朴 | Bai Pu
+  courtesy: [太素]
+  art: [兰谷]
+  gender: male
+  birth: 1226
+  death: c. 1306
+  polity: yuan
+  fields: [literature]
+  prominence: 54
+  summary: 终身不仕，写下《梧桐雨》《墙头马上》。 | He refused all office and wrote Rain on the Paulownia Tree.
+  relations: {patron: [shi_tianze]}
+
+- id: aju
+  name: 阿术 | Aju
+  gender: male
+  birth: 1227
+  death: c. 1287
+  polity: yuan
+  fields: [military]
+  prominence: 40
+  summary: 速不台之孙，围攻襄阳五年。 | Subutai's grandson, who besieged Xiangyang for five years.
+  relations: {ruler: [kublai_khan], associate: [bayan]}
+
+- id: ariq_qaya
+  name: 阿里海牙 | Ariq Qaya
+  gender: male
+  birth: 1227
+  death: 1286
+  polity: yuan
+  fields: [military]
+  prominence: 33
+  summary: 用回回炮破樊城，继而平定湖广。 | The Uyghur general who battered Fancheng and conquered the middle Yangzi.
+  relations: {ruler: [kublai_khan]}
+
 - id: guo_shoujing
   name: 郭守敬 | Guo Shoujing
   courtesy: [若思]
@@ -105,6 +390,28 @@
     - 我是编《授时历》的元代天文学家。 | I am the Yuan astronomer behind the Shoushi calendar.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: indigo, age: old, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
   relations: {teacher: [liu_bingzhong], ruler: [kublai_khan, yuan_chengzong], associate: [wang_xun_yuan, xu_heng], patron: [zhang_wenqian]}
+
+- id: lian_xixian
+  name: 廉希宪 | Lian Xixian
+  courtesy: [善甫]
+  gender: male
+  birth: 1231
+  death: 1280
+  polity: yuan
+  fields: [politics]
+  prominence: 38
+  summary: 熟读儒书的畏兀儿名臣，人称“廉孟子”。 | A Uyghur statesman so Confucian that he was nicknamed Mencius.
+  relations: {ruler: [kublai_khan]}
+
+- id: sangha
+  name: 桑哥 | Sangha
+  gender: male
+  death: 1291
+  polity: yuan
+  fields: [politics]
+  prominence: 36
+  summary: 发行至元钞、钩考钱谷，终以贪赃被诛。 | He reformed the currency, squeezed the provinces and was executed for graft.
+  relations: {ruler: [kublai_khan], patron: [phagpa]}
 
 - id: guan_hanqing
   name: 关汉卿 | Guan Hanqing
@@ -153,6 +460,27 @@
   portrait: {headdress: shaved, garment: monk_robe, color: crimson, age: adult, build: average, beard: none, object: prayer_beads, background: mountains, expression: serene, skin: tan}
   relations: {ruler: [kublai_khan], uncle: [sakya_pandita], teacher: [sakya_pandita]}
 
+- id: wang_xun_yuan
+  name: 王恂 | Wang Xun
+  courtesy: [敬甫]
+  gender: male
+  birth: 1235
+  death: 1281
+  polity: yuan
+  fields: [science]
+  prominence: 40
+  summary: 精于算学，承担《授时历》的推算。 | The mathematician who did the computing for the Shoushi calendar.
+  relations: {teacher: [liu_bingzhong], ruler: [kublai_khan]}
+
+- id: wang_heqing
+  name: 王和卿 | Wang Heqing
+  gender: male
+  floruit: 1265
+  polity: yuan
+  fields: [literature]
+  prominence: 24
+  summary: 滑稽善谑，以咏大蝴蝶的小令出名。 | A joker of a songwriter, famous for his monstrous butterfly.
+
 - id: bayan
   name: 伯颜 | Bayan of the Baarin
   posthumous: [忠武]
@@ -178,6 +506,74 @@
   portrait: {headdress: mongol_hat, garment: lamellar_armor, color: brown, age: mature, build: sturdy, beard: full, object: sword, background: banners, expression: stern}
   relations: {ruler: [kublai_khan, yuan_chengzong]}
 
+- id: jamal_al_din
+  name: 扎马鲁丁 | Jamal al-Din
+  aliases: [札马鲁丁]
+  gender: male
+  floruit: 1267
+  polity: yuan
+  fields: [science]
+  prominence: 36
+  summary: 带来地球仪等七件西域仪器的天文学家。 | The Persian astronomer who brought China a globe and six other instruments.
+  relations: {ruler: [kublai_khan]}
+
+- id: zhu_qing_yuan
+  name: 朱清 | Zhu Qing
+  gender: male
+  birth: 1237
+  death: 1303
+  polity: yuan
+  fields: [commerce_exploration]
+  prominence: 28
+  summary: 海盗出身，开辟了南粮北运的海道。 | A former pirate who opened the sea route for the capital's grain.
+  relations: {ruler: [kublai_khan]}
+
+- id: zhang_hongfan
+  name: 张弘范 | Zhang Hongfan
+  courtesy: [仲畴]
+  gender: male
+  birth: 1238
+  death: 1280
+  polity: yuan
+  fields: [military]
+  prominence: 53
+  summary: 俘文天祥，在崖山消灭南宋最后的舰队。 | He captured Wen Tianxiang and sank the last Song fleet at Yashan.
+  relations: {father: [zhang_rou], ruler: [kublai_khan], teacher: [hao_jing]}
+
+- id: qian_xuan
+  name: 钱选 | Qian Xuan
+  courtesy: [舜举]
+  gender: male
+  birth: c. 1239
+  death: c. 1301
+  polity: yuan
+  fields: [arts]
+  prominence: 44
+  summary: 宋亡不仕，以花鸟和青绿山水终老。 | After the Song fell he refused office and painted flowers for a living.
+
+- id: zhenjin
+  name: 真金 | Zhenjin
+  temple: [裕宗]
+  gender: male
+  birth: 1243
+  death: 1286
+  polity: yuan
+  fields: [royal_family, politics]
+  prominence: 45
+  summary: 亲近儒臣的太子，因禅位风波忧惧而死。 | Kublai's Confucian-minded heir, who died before he could reign.
+  relations: {father: [kublai_khan], mother: [chabi], teacher: [yao_shu, dou_mo, wang_xun_yuan]}
+
+- id: luo_zhiti
+  name: 罗知悌 | Luo Zhiti
+  art: [太无]
+  gender: male
+  birth: c. 1243
+  death: 1327
+  polity: yuan
+  fields: [science]
+  prominence: 22
+  summary: 把北方刘完素一派医学传到江南。 | He passed the northern schools of medicine on to the south.
+
 - id: huang_daopo
   name: 黄道婆 | Huang Daopo
   aliases: [黄婆]
@@ -198,6 +594,118 @@
     - 因为我，松江布后来“衣被天下”。 | Thanks to me, Songjiang cloth came to clothe the empire.
     - 我是元代革新棉纺织技术的老婆婆。 | I am the Yuan granny who transformed cotton weaving.
   portrait: {headdress: low_bun, garment: hemp_robe, color: indigo, age: old, build: slim, beard: none, object: none, background: river, expression: kind}
+
+- id: antong
+  name: 安童 | Antong
+  gender: male
+  birth: c. 1245
+  death: 1293
+  polity: yuan
+  fields: [politics]
+  prominence: 32
+  summary: 木华黎之后，二十岁上下即任丞相。 | A descendant of Muqali who was chancellor at about twenty.
+  relations: {ruler: [kublai_khan], maternal_uncle: [chabi]}
+
+- id: araniko
+  name: 阿尼哥 | Araniko
+  gender: male
+  birth: c. 1245
+  death: 1306
+  polity: yuan
+  fields: [arts, science]
+  prominence: 46
+  summary: 来自尼泊尔的匠师，建起大都的白塔。 | The Nepalese master who built Beijing's White Stupa.
+  relations: {ruler: [kublai_khan], patron: [phagpa]}
+
+- id: fei_junxiang
+  name: 费君祥 | Fei Junxiang
+  gender: male
+  floruit: 1275
+  polity: yuan
+  fields: [literature]
+  prominence: 10
+  summary: 大都曲家，所作《菊花会》已经失传。 | A Dadu dramatist whose Chrysanthemum Party is lost.
+
+- id: xianyu_shu
+  name: 鲜于枢 | Xianyu Shu
+  courtesy: [伯机]
+  gender: male
+  birth: c. 1246
+  death: 1302
+  polity: yuan
+  fields: [arts]
+  prominence: 38
+  summary: 悬腕作草，笔力为赵孟頫所推服。 | A northerner whose bold cursive even Zhao Mengfu envied.
+
+- id: zhang_liusun
+  name: 张留孙 | Zhang Liusun
+  gender: male
+  birth: 1248
+  death: 1321
+  polity: yuan
+  fields: [religion]
+  prominence: 25
+  summary: 历事五朝的玄教大宗师。 | The Daoist patriarch who served five Yuan emperors.
+  relations: {ruler: [kublai_khan]}
+
+- id: gao_kegong
+  name: 高克恭 | Gao Kegong
+  courtesy: [彦敬]
+  gender: male
+  birth: 1248
+  death: 1310
+  polity: yuan
+  fields: [arts, politics]
+  prominence: 36
+  summary: 官至刑部尚书，善画云山。 | A minister of justice who painted cloudy mountains.
+  relations: {ruler: [kublai_khan]}
+
+- id: cheng_jufu
+  name: 程钜夫 | Cheng Jufu
+  gender: male
+  birth: 1249
+  death: 1318
+  polity: yuan
+  fields: [politics, literature]
+  prominence: 30
+  summary: 奉诏到江南访贤，荐起赵孟頫等二十余人。 | Sent south to find talent, he came back with Zhao Mengfu.
+  relations: {ruler: [kublai_khan, yuan_renzong], classmate: [wu_cheng_yuan]}
+
+- id: zhu_shijie
+  name: 朱世杰 | Zhu Shijie
+  courtesy: [汉卿]
+  art: [松庭]
+  gender: male
+  birth: c. 1249
+  death: c. 1314
+  polity: yuan
+  fields: [science]
+  prominence: 54
+  summary: 《四元玉鉴》解出含四个未知数的高次方程组。 | His Jade Mirror solves polynomial equations in four unknowns.
+
+- id: wu_cheng_yuan
+  name: 吴澄 | Wu Cheng
+  courtesy: [幼清]
+  art: [草庐]
+  gender: male
+  birth: 1249
+  death: 1333
+  polity: yuan
+  fields: [philosophy]
+  prominence: 42
+  summary: 调和朱陆，与许衡并称南北大儒。 | The south's leading Confucian, who reconciled Zhu Xi with his rival.
+
+- id: liu_yin_yuan
+  name: 刘因 | Liu Yin
+  courtesy: [梦吉]
+  art: [静修]
+  gender: male
+  birth: 1249
+  death: 1293
+  polity: yuan
+  fields: [philosophy, literature]
+  prominence: 35
+  summary: 屡辞征召，被忽必烈称为“不召之臣”。 | A philosopher so reluctant that Kublai called him unsummonable.
 
 - id: ma_zhiyuan
   name: 马致远 | Ma Zhiyuan
@@ -223,6 +731,43 @@
     - "“枯藤老树昏鸦，小桥流水人家”是我写的。 | Withered vines, old trees, crows at dusk: that song is mine."
   portrait: {headdress: straw_hat, garment: cross_collar_robe, color: ochre, age: mature, build: slim, beard: goatee, object: scroll, background: willow, expression: pensive}
   relations: {associate: [li_shizhong]}
+
+- id: dushi_yuan
+  name: 都实 | Dushi
+  gender: male
+  floruit: 1280
+  polity: yuan
+  fields: [commerce_exploration]
+  prominence: 27
+  summary: 奉命探寻黄河源头，到达星宿海。 | Sent to find the Yellow River's source, he reached its starry lakes.
+  relations: {ruler: [kublai_khan]}
+
+- id: ji_junxiang
+  name: 纪君祥 | Ji Junxiang
+  gender: male
+  floruit: 1280
+  polity: yuan
+  fields: [literature]
+  prominence: 48
+  summary: 所作《赵氏孤儿》是最早传入欧洲的中国戏。 | His Orphan of Zhao was the first Chinese play known in Europe.
+
+- id: yang_xianzhi
+  name: 杨显之 | Yang Xianzhi
+  gender: male
+  floruit: 1280
+  polity: yuan
+  fields: [literature]
+  prominence: 25
+  summary: 善于替人改戏，人称“杨补丁”。 | A playwright so good at fixing scripts that he was called the Patch.
+
+- id: liang_jinzhi
+  name: 梁进之 | Liang Jinzhi
+  gender: male
+  floruit: 1280
+  polity: yuan
+  fields: [literature]
+  prominence: 12
+  summary: 大都的官员剧作家，与关汉卿是世交。 | An official and playwright of Dadu, an old family friend of Guan Hanqing.
 
 - id: zhao_mengfu
   name: 赵孟頫 | Zhao Mengfu
@@ -251,6 +796,51 @@
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: three_strand, object: brush, background: pine, expression: serene}
   relations: {spouse: [guan_daosheng], ruler: [kublai_khan, yuan_renzong], friend: [xianyu_shu, qian_xuan, gao_kegong], ancestor: [song_taizu]}
 
+- id: ma_duanlin
+  name: 马端临 | Ma Duanlin
+  courtesy: [贵与]
+  gender: male
+  birth: 1254
+  death: c. 1323
+  polity: yuan
+  fields: [history]
+  prominence: 50
+  summary: 用二十余年编成典制通史《文献通考》。 | He spent over twenty years on a comprehensive history of institutions.
+
+- id: ren_renfa
+  name: 任仁发 | Ren Renfa
+  art: [月山]
+  gender: male
+  birth: 1254
+  death: 1327
+  polity: yuan
+  fields: [arts, science]
+  prominence: 32
+  summary: 治水的能吏，画肥瘦二马讽喻官场。 | A water engineer who painted a fat horse and a lean one as a parable of office.
+
+- id: buhumu
+  name: 不忽木 | Buqum
+  gender: male
+  birth: 1255
+  death: 1300
+  polity: yuan
+  fields: [politics]
+  prominence: 28
+  summary: 康里人，许衡的高足，以直谏著称。 | A Qangli pupil of Xu Heng, known for plain speaking.
+  relations: {teacher: [xu_heng], ruler: [kublai_khan, yuan_chengzong]}
+
+- id: li_meng_yuan
+  name: 李孟 | Li Meng
+  courtesy: [道复]
+  gender: male
+  birth: 1255
+  death: 1321
+  polity: yuan
+  fields: [politics]
+  prominence: 26
+  summary: 仁宗的老师，力促重开科举。 | The tutor who persuaded his emperor to restore the examinations.
+  relations: {ruler: [yuan_renzong]}
+
 - id: wang_shifu
   name: 王实甫 | Wang Shifu
   birthName: [王德信]
@@ -271,6 +861,16 @@
     - 我笔下的红娘最会牵线。 | My Hongniang is the best of go-betweens.
     - 我写了《西厢记》。 | I wrote the Romance of the Western Chamber.
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: teal, age: adult, build: slim, beard: mustache, object: folding_fan, background: moon, expression: kind}
+
+- id: zhu_lianxiu
+  name: 珠帘秀 | Zhu Lianxiu
+  aliases: [朱帘秀]
+  gender: female
+  floruit: 1290
+  polity: yuan
+  fields: [arts]
+  prominence: 38
+  summary: 杂剧独步一时，被后辈尊为“朱娘娘”。 | The foremost actress of the Yuan stage, in male and female parts alike.
 
 - id: guan_daosheng
   name: 管道昇 | Guan Daosheng
@@ -296,6 +896,79 @@
     - 我是赵孟頫那位会画竹的妻子。 | I am Zhao Mengfu's bamboo-painting wife.
   portrait: {headdress: high_bun, garment: beizi, color: green, age: adult, build: slim, beard: none, object: brush, background: bamboo, expression: kind}
 
+- id: daji_yuan
+  name: 答己 | Dagi
+  gender: female
+  death: 1322
+  polity: yuan
+  fields: [royal_family]
+  prominence: 32
+  summary: 两位皇帝的母亲，纵容宠臣干政。 | Mother of two emperors, she let her favourites run the government.
+
+- id: temuder
+  name: 铁木迭儿 | Temüder
+  gender: male
+  death: 1322
+  polity: yuan
+  fields: [politics]
+  prominence: 30
+  summary: 倚仗太后，三度为相，残害异己。 | Shielded by the dowager, he was thrice chancellor and killed his critics.
+  relations: {ruler: [yuan_renzong, yuan_yingzong], patron: [daji_yuan]}
+
+- id: zhongfeng_mingben
+  name: 中峰明本 | Zhongfeng Mingben
+  gender: male
+  birth: 1263
+  death: 1323
+  polity: yuan
+  fields: [religion]
+  prominence: 36
+  summary: 避名住庵船，被尊为“江南古佛”。 | A Chan master who fled fame to live in huts and boats.
+  relations: {friend: [zhao_mengfu]}
+
+- id: yuan_chengzong
+  name: 元成宗 | Temür Khan
+  birthName: [铁穆耳]
+  temple: [成宗]
+  gender: male
+  birth: 1265
+  death: 1307
+  polity: yuan
+  fields: [ruler]
+  prominence: 50
+  summary: 停止远征，与西北诸汗国约和的守成之君。 | He ended the overseas wars and made peace with the western khanates.
+  relations: {father: [zhenjin], grandparent: [kublai_khan]}
+
+- id: zhou_daguan
+  name: 周达观 | Zhou Daguan
+  gender: male
+  birth: c. 1266
+  polity: yuan
+  fields: [commerce_exploration]
+  prominence: 48
+  summary: 随使真腊，留下吴哥盛时唯一的亲历记。 | His is the only eyewitness account of Angkor in its prime.
+  relations: {ruler: [yuan_chengzong]}
+
+- id: han_xing
+  name: 韩性 | Han Xing
+  courtesy: [明善]
+  gender: male
+  birth: 1266
+  death: 1341
+  polity: yuan
+  fields: [philosophy]
+  prominence: 16
+  summary: 绍兴儒者，收牧童王冕为弟子。 | The Shaoxing teacher who took in the cowherd Wang Mian.
+
+- id: li_shizhong
+  name: 李时中 | Li Shizhong
+  gender: male
+  floruit: 1296
+  polity: yuan
+  fields: [literature]
+  prominence: 12
+  summary: 元贞书会成员，《黄粱梦》的合作者之一。 | A guild writer who shared in The Yellow Millet Dream.
+
 - id: huang_gongwang
   name: 黄公望 | Huang Gongwang
   courtesy: [子久]
@@ -305,7 +978,7 @@
   death: 1354
   polity: yuan
   fields: [arts]
-  prominence: 80
+  prominence: 79
   summary: 年近八十动笔，画出富春江的长卷。 | Near eighty, he began the great scroll of the Fuchun River.
   highlights:
     - 做小吏时受牵连入狱，出狱后入全真道，卖卜为生。 | Jailed while a clerk, he turned Daoist and told fortunes for a living.
@@ -345,6 +1018,242 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: scroll, background: mountains, expression: pensive}
   relations: {ruler: [yuan_wuzong, yuan_renzong, yuan_yingzong], patron: [buhumu]}
 
+- id: wang_zhen_yuan
+  name: 王祯 | Wang Zhen
+  courtesy: [伯善]
+  gender: male
+  floruit: 1300
+  polity: yuan
+  fields: [science]
+  prominence: 54
+  summary: 著图文并茂的《农书》，又造木活字与转轮排字盘。 | He wrote an illustrated farming treatise and printed with wooden movable type.
+
+- id: xu_qian_yuan
+  name: 许谦 | Xu Qian
+  courtesy: [益之]
+  art: [白云山人]
+  gender: male
+  birth: 1270
+  death: 1337
+  polity: yuan
+  fields: [philosophy]
+  prominence: 26
+  summary: 在金华讲学四十年，门人上千。 | He taught Zhu Xi's learning to a thousand pupils in Jinhua.
+
+- id: liu_guan
+  name: 柳贯 | Liu Guan
+  courtesy: [道传]
+  gender: male
+  birth: 1270
+  death: 1342
+  polity: yuan
+  fields: [literature]
+  prominence: 24
+  summary: 浦江学者，经史术数无所不通。 | A Pujiang polymath at home in classics, history and the calendar.
+
+- id: zheng_guangzu
+  name: 郑光祖 | Zheng Guangzu
+  courtesy: [德辉]
+  gender: male
+  floruit: 1300
+  polity: yuan
+  fields: [literature]
+  prominence: 50
+  summary: 《倩女离魂》写少女魂魄追随情郎。 | In his best play a girl's soul leaves her body to follow her lover.
+
+- id: zhang_kejiu
+  name: 张可久 | Zhang Kejiu
+  art: [小山]
+  gender: male
+  birth: c. 1270
+  death: c. 1348
+  polity: yuan
+  fields: [literature]
+  prominence: 42
+  summary: 存世散曲最多的元人，专写清丽小令。 | More of his songs survive than of any other Yuan writer.
+  relations: {friend: [guan_yunshi]}
+
+- id: yang_zai
+  name: 杨载 | Yang Zai
+  courtesy: [仲弘]
+  gender: male
+  birth: 1271
+  death: 1323
+  polity: yuan
+  fields: [literature]
+  prominence: 24
+  summary: 以布衣召为编修，论诗主取法汉魏盛唐。 | Called to court as a commoner, he preached a return to Tang verse.
+  relations: {friend: [yu_ji_yuan, zhao_mengfu]}
+
+- id: yu_ji_yuan
+  name: 虞集 | Yu Ji
+  courtesy: [伯生]
+  art: [道园]
+  gender: male
+  birth: 1272
+  death: 1348
+  polity: yuan
+  fields: [literature]
+  prominence: 45
+  summary: 元诗四家之首，写下“杏花春雨江南”。 | The leading court poet, who summed up the south as apricot blossom and spring rain.
+  relations: {teacher: [wu_cheng_yuan], ruler: [yuan_wenzong], friend: [jie_xisi, ke_jiusi]}
+
+- id: fan_peng
+  name: 范梈 | Fan Peng
+  courtesy: [亨父]
+  gender: male
+  birth: 1272
+  death: 1330
+  polity: yuan
+  fields: [literature]
+  prominence: 23
+  summary: 清贫自守，长于歌行的诗人。 | A poor and upright official best at long ballads.
+  relations: {friend: [yu_ji_yuan]}
+
+- id: sa_dula
+  name: 萨都剌 | Sa Dula
+  courtesy: [天锡]
+  gender: male
+  birth: c. 1272
+  death: c. 1355
+  polity: yuan
+  fields: [literature]
+  prominence: 48
+  summary: 生于雁门的色目诗人，以金陵怀古词著称。 | A poet of Central Asian descent, famed for elegies on old Nanjing.
+
+- id: cao_zhibai
+  name: 曹知白 | Cao Zhibai
+  art: [云西]
+  gender: male
+  birth: 1272
+  death: 1355
+  polity: yuan
+  fields: [arts]
+  prominence: 24
+  summary: 松江富室，擅画寒林雪景。 | A wealthy Songjiang host who painted wintry trees.
+  relations: {friend: [ni_zan]}
+
+- id: zhu_siben
+  name: 朱思本 | Zhu Siben
+  courtesy: [本初]
+  gender: male
+  birth: 1273
+  death: c. 1333
+  polity: yuan
+  fields: [science]
+  prominence: 36
+  summary: 借代祀山川之便，十年绘成《舆地图》的道士。 | A Daoist who spent ten years drawing a grid map of China.
+  relations: {teacher: [zhang_liusun]}
+
+- id: sui_jingchen
+  name: 睢景臣 | Sui Jingchen
+  gender: male
+  floruit: 1303
+  polity: yuan
+  fields: [literature]
+  prominence: 33
+  summary: 《高祖还乡》借乡民之口揭皇帝老底。 | His song suite has a villager recognise the emperor as an old debtor.
+
+- id: jie_xisi
+  name: 揭傒斯 | Jie Xisi
+  courtesy: [曼硕]
+  gender: male
+  birth: 1274
+  death: 1344
+  polity: yuan
+  fields: [literature, history]
+  prominence: 34
+  summary: 诗人兼史官，修史劳累而卒。 | A poet who worked himself to death on the official histories.
+  relations: {ruler: [yuan_shundi], patron: [cheng_jufu]}
+
+- id: wei_yilin
+  name: 危亦林 | Wei Yilin
+  courtesy: [达斋]
+  gender: male
+  birth: 1277
+  death: 1347
+  polity: yuan
+  fields: [science]
+  prominence: 30
+  summary: 记下用悬吊法整复脊柱骨折的医家。 | A bonesetter who treated spinal fractures by suspension.
+
+- id: huang_jin_yuan
+  name: 黄溍 | Huang Jin
+  courtesy: [晋卿]
+  gender: male
+  birth: 1277
+  death: 1357
+  polity: yuan
+  fields: [literature]
+  prominence: 26
+  summary: 义乌文章家，名列“儒林四杰”。 | A prose master from Yiwu, counted among the four great Yuan scholars.
+  relations: {friend: [liu_guan]}
+
+- id: zhou_deqing
+  name: 周德清 | Zhou Deqing
+  art: [挺斋]
+  gender: male
+  birth: 1277
+  death: 1365
+  polity: yuan
+  fields: [philosophy]
+  prominence: 35
+  summary: 《中原音韵》记下了元代北方的实际语音。 | His rhyme book captures how northern Chinese was really spoken.
+
+- id: zhong_sicheng
+  name: 钟嗣成 | Zhong Sicheng
+  art: [丑斋]
+  gender: male
+  birth: c. 1279
+  death: c. 1360
+  polity: yuan
+  fields: [literature, history]
+  prominence: 34
+  summary: 著《录鬼簿》，为卑微的剧作家立传。 | His Register of Ghosts records playwrights whom history ignored.
+
+- id: bayan_merkit
+  name: 蔑儿乞伯颜 | Bayan of the Merkit
+  gender: male
+  death: 1340
+  polity: yuan
+  fields: [politics]
+  prominence: 40
+  summary: 停科举、排汉人的权相，被侄儿逐走。 | The chancellor who halted the examinations and was ousted by his nephew.
+  relations: {ruler: [yuan_wenzong, yuan_shundi]}
+
+- id: zhao_youqin
+  name: 赵友钦 | Zhao Youqin
+  art: [缘督子]
+  gender: male
+  floruit: 1310
+  polity: yuan
+  fields: [science]
+  prominence: 32
+  summary: 用上千支蜡烛做小孔成像实验。 | He studied pinhole images with a thousand candles.
+
+- id: qiao_ji
+  name: 乔吉 | Qiao Ji
+  courtesy: [梦符]
+  gender: male
+  birth: c. 1280
+  death: 1345
+  polity: yuan
+  fields: [literature]
+  prominence: 36
+  summary: 自称江湖状元，论曲有“凤头猪肚豹尾”之说。 | He said a song needs a phoenix's head, a pig's belly and a leopard's tail.
+
+- id: wu_zhen_yuan
+  name: 吴镇 | Wu Zhen
+  courtesy: [仲圭]
+  art: [梅花道人]
+  gender: male
+  birth: 1280
+  death: 1354
+  polity: yuan
+  fields: [arts]
+  prominence: 50
+  summary: 卖卜隐居，爱画渔父和墨竹。 | A reclusive fortune teller who painted fishermen and bamboo.
+
 - id: zhu_zhenheng
   name: 朱震亨 | Zhu Zhenheng
   courtesy: [彦修]
@@ -369,6 +1278,92 @@
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: river, expression: kind}
   relations: {teacher: [xu_qian_yuan, luo_zhiti]}
 
+- id: yuan_wuzong
+  name: 元武宗 | Külüg Khan
+  birthName: [海山]
+  temple: [武宗]
+  gender: male
+  birth: 1281
+  death: 1311
+  polity: yuan
+  fields: [ruler]
+  prominence: 44
+  summary: 以漠北军功得位，滥赏滥封，钞法大坏。 | A frontier soldier whose lavish gifts as emperor wrecked the currency.
+  relations: {mother: [daji_yuan], uncle: [yuan_chengzong], grandparent: [zhenjin]}
+
+- id: sengge_ragi
+  name: 祥哥剌吉 | Sengge Ragi
+  aliases: [鲁国大长公主]
+  gender: female
+  birth: c. 1283
+  death: 1331
+  polity: yuan
+  fields: [royal_family, arts]
+  prominence: 36
+  summary: 主持天庆寺雅集的公主收藏家。 | A Mongol princess who collected Chinese paintings and hosted scholars.
+  relations: {mother: [daji_yuan], sibling: [yuan_wuzong, yuan_renzong]}
+
+- id: ouyang_xuan
+  name: 欧阳玄 | Ouyang Xuan
+  courtesy: [原功]
+  gender: male
+  birth: 1283
+  death: c. 1357
+  polity: yuan
+  fields: [history, literature]
+  prominence: 33
+  summary: 为宋、辽、金三史发凡起例的总裁官。 | The working editor behind the Song, Liao and Jin histories.
+  relations: {ruler: [yuan_shundi], associate: [toqto]}
+
+- id: zhang_yu_yuan
+  name: 张雨 | Zhang Yu
+  courtesy: [伯雨]
+  art: [句曲外史]
+  gender: male
+  birth: 1283
+  death: 1350
+  polity: yuan
+  fields: [religion, arts]
+  prominence: 28
+  summary: 能诗善书的茅山道士。 | A Maoshan Daoist known for his poems and calligraphy.
+  relations: {teacher: [zhao_mengfu]}
+
+- id: yuan_renzong
+  name: 元仁宗 | Ayurbarwada
+  birthName: [爱育黎拔力八达]
+  temple: [仁宗]
+  gender: male
+  birth: 1285
+  death: 1320
+  polity: yuan
+  fields: [ruler]
+  prominence: 50
+  summary: 尊儒重文，恢复了停废多年的科举。 | The Yuan emperor who brought back the civil examinations.
+  relations: {mother: [daji_yuan], sibling: [yuan_wuzong], teacher: [li_meng_yuan]}
+
+- id: el_temur
+  name: 燕帖木儿 | El Temür
+  gender: male
+  birth: c. 1285
+  death: 1333
+  polity: yuan
+  fields: [politics, military]
+  prominence: 40
+  summary: 发动政变拥立文宗，独揽朝政的钦察将领。 | The Kipchak general who made emperors and ruled through them.
+  relations: {ruler: [yuan_wuzong, yuan_wenzong]}
+
+- id: guan_yunshi
+  name: 贯云石 | Guan Yunshi
+  art: [酸斋]
+  gender: male
+  birth: 1286
+  death: 1324
+  polity: yuan
+  fields: [literature]
+  prominence: 38
+  summary: 让爵于弟、隐居杭州的畏兀儿曲家。 | A Uyghur noble who gave up his rank to write songs in Hangzhou.
+  relations: {grandparent: [ariq_qaya]}
+
 - id: wang_mian
   name: 王冕 | Wang Mian
   courtesy: [元章]
@@ -391,6 +1386,197 @@
     - 我写下“不要人夸好颜色，只留清气满乾坤”。 | My ink plum asks no praise for colour, only to leave its pure scent.
   portrait: {headdress: straw_hat, garment: hemp_robe, color: green, age: adult, build: slim, beard: short, object: brush, background: plum_blossom, expression: serene}
   relations: {teacher: [han_xing], friend: [tai_buhua]}
+
+- id: zhang_zhu_yuan
+  name: 张翥 | Zhang Zhu
+  courtesy: [仲举]
+  gender: male
+  birth: 1287
+  death: 1368
+  polity: yuan
+  fields: [literature]
+  prominence: 24
+  summary: 元代词坛名家，曾为《岛夷志略》作序。 | A leading Yuan lyricist who wrote the preface to a famous voyager's book.
+  relations: {ruler: [yuan_shundi]}
+
+- id: buton
+  name: 布顿 | Butön
+  aliases: [布顿·仁钦珠]
+  gender: male
+  birth: 1290
+  death: 1364
+  polity: yuan
+  fields: [religion, history]
+  prominence: 34
+  summary: 编定藏文大藏经目录，著《佛教史》。 | He catalogued the Tibetan canon and wrote a history of Buddhism.
+
+- id: ke_jiusi
+  name: 柯九思 | Ke Jiusi
+  courtesy: [敬仲]
+  gender: male
+  birth: 1290
+  death: 1343
+  polity: yuan
+  fields: [arts]
+  prominence: 33
+  summary: 奎章阁鉴书博士，以墨竹名世。 | The emperor's connoisseur and a noted painter of bamboo.
+  relations: {ruler: [yuan_wenzong]}
+
+- id: han_shantong
+  name: 韩山童 | Han Shantong
+  gender: male
+  death: 1351
+  polity: yuan
+  fields: [religion, military]
+  prominence: 45
+  summary: 宣称“明王出世”，起事前被捕杀的白莲教首。 | The White Lotus leader who foretold a King of Light and was caught on the eve of revolt.
+  relations: {associate: [liu_futong]}
+
+- id: yuan_taidingdi
+  name: 泰定帝 | Yesün Temür
+  birthName: [也孙铁木儿]
+  aliases: [元泰定帝]
+  gender: male
+  birth: 1293
+  death: 1328
+  polity: yuan
+  fields: [ruler]
+  prominence: 40
+  summary: 南坡之变后自漠北入继，身后爆发两都之战。 | Raised to the throne by a coup, he left a civil war behind him.
+  relations: {grandparent: [zhenjin]}
+
+- id: peng_yingyu
+  name: 彭莹玉 | Peng Yingyu
+  aliases: [彭和尚]
+  gender: male
+  death: c. 1353
+  polity: yuan
+  fields: [religion, military]
+  prominence: 36
+  summary: 四处传教，播下南方红巾火种的和尚。 | The wandering monk who sowed rebellion across the south.
+
+- id: su_tianjue
+  name: 苏天爵 | Su Tianjue
+  courtesy: [伯修]
+  gender: male
+  birth: 1294
+  death: 1352
+  polity: yuan
+  fields: [history]
+  prominence: 26
+  summary: 编《元文类》和名臣事略，保存一代文献。 | His anthology and biographies preserve the Yuan's own record.
+  relations: {teacher: [yu_ji_yuan]}
+
+- id: kangli_naonao
+  name: 康里巎巎 | Kangli Naonao
+  courtesy: [子山]
+  gender: male
+  birth: 1295
+  death: 1345
+  polity: yuan
+  fields: [arts]
+  prominence: 32
+  summary: 自称日写三万字的色目书法家。 | A Qangli calligrapher who claimed thirty thousand characters a day.
+  relations: {father: [buhumu], ruler: [yuan_shundi]}
+
+- id: yang_weizhen
+  name: 杨维桢 | Yang Weizhen
+  courtesy: [廉夫]
+  art: [铁崖]
+  gender: male
+  birth: 1296
+  death: 1370
+  polity: yuan
+  fields: [literature, arts]
+  prominence: 50
+  summary: 吹铁笛、创“铁崖体”的诗坛怪杰。 | The flamboyant poet of the iron flute, with a script as wild as his verse.
+  relations: {friend: [gu_ying, zhang_yu_yuan, song_lian]}
+
+- id: jia_lu
+  name: 贾鲁 | Jia Lu
+  courtesy: [友恒]
+  gender: male
+  birth: 1297
+  death: 1353
+  polity: yuan
+  fields: [science, politics]
+  prominence: 44
+  summary: 沉船筑堤，数月间使黄河复归故道。 | He sank boats to close a breach and put the Yellow River back in its bed.
+  relations: {ruler: [yuan_shundi], lord: [toqto]}
+
+- id: ni_wenjun
+  name: 倪文俊 | Ni Wenjun
+  gender: male
+  death: 1357
+  polity: yuan
+  fields: [military]
+  prominence: 24
+  summary: 天完丞相，谋害主君不成，反为部下所杀。 | A rebel chancellor who plotted against his master and was killed by his aide.
+  relations: {ruler: [xu_shouhui]}
+
+- id: zhang_shide
+  name: 张士德 | Zhang Shide
+  gender: male
+  death: c. 1357
+  polity: yuan
+  fields: [military]
+  prominence: 20
+  summary: 为兄长打下苏州，被俘后不屈而死。 | He won Suzhou for his brother and died a defiant prisoner.
+
+- id: wu_lai
+  name: 吴莱 | Wu Lai
+  courtesy: [立夫]
+  gender: male
+  birth: 1297
+  death: 1340
+  polity: yuan
+  fields: [literature]
+  prominence: 22
+  summary: 落第后隐居深袅山著书授徒。 | After one failed examination he retired to the hills to write and teach.
+
+- id: baiju_yuan
+  name: 拜住 | Baiju
+  gender: male
+  birth: 1298
+  death: 1323
+  polity: yuan
+  fields: [politics]
+  prominence: 28
+  summary: 辅佐英宗改革的青年丞相，同死于南坡。 | The young reforming chancellor who died beside his emperor.
+  relations: {grandparent: [antong], ruler: [yuan_yingzong]}
+
+- id: yuan_mingzong
+  name: 元明宗 | Kusala
+  birthName: [和世㻋]
+  temple: [明宗]
+  gender: male
+  birth: 1300
+  death: 1329
+  polity: yuan
+  fields: [ruler]
+  prominence: 36
+  summary: 南下即位途中与弟弟相会，数日后暴死。 | He died suddenly days after meeting the brother who had yielded him the throne.
+  relations: {father: [yuan_wuzong]}
+
+- id: xu_shouhui
+  name: 徐寿辉 | Xu Shouhui
+  gender: male
+  death: 1360
+  polity: yuan
+  fields: [ruler]
+  prominence: 44
+  summary: 布贩出身的天完皇帝，死于部将之手。 | A cloth pedlar made rebel emperor and murdered by his own general.
+  relations: {associate: [peng_yingyu]}
+
+- id: hu_sihui
+  name: 忽思慧 | Hu Sihui
+  gender: male
+  floruit: 1330
+  polity: yuan
+  fields: [science]
+  prominence: 35
+  summary: 宫廷饮膳太医，著营养学专书《饮膳正要》。 | The court dietitian who wrote China's classic of food and health.
+  relations: {ruler: [yuan_wenzong]}
 
 - id: ni_zan
   name: 倪瓒 | Ni Zan
@@ -415,6 +1601,145 @@
     - 我是元四家中最爱干净的无锡人。 | I am the fastidious Wuxi man among the Four Yuan Masters.
   portrait: {headdress: topknot, garment: crane_cloak, color: white, age: mature, build: slim, beard: goatee, object: whisk, background: river, expression: proud}
   relations: {friend: [wang_meng_yuan, gu_ying, zhang_yu_yuan]}
+
+- id: yuan_yingzong
+  name: 元英宗 | Shidebala
+  birthName: [硕德八剌]
+  temple: [英宗]
+  gender: male
+  birth: 1302
+  death: 1323
+  polity: yuan
+  fields: [ruler]
+  prominence: 43
+  summary: 锐意新政，二十出头便在南坡遇弑。 | A young reformer murdered in his tent at Nanpo.
+  relations: {father: [yuan_renzong]}
+
+- id: chaghan_temur
+  name: 察罕帖木儿 | Chaghan Temür
+  gender: male
+  death: 1362
+  polity: yuan
+  fields: [military]
+  prominence: 42
+  summary: 自组义兵收复汴梁，被降将刺杀。 | He raised his own army, retook Kaifeng and was killed by a turncoat.
+  relations: {ruler: [yuan_shundi]}
+
+- id: guo_zixing
+  name: 郭子兴 | Guo Zixing
+  aliases: [滁阳王]
+  gender: male
+  birth: 1302
+  death: 1355
+  polity: yuan
+  fields: [military]
+  prominence: 50
+  summary: 濠州义军首领，收留并提拔了朱元璋。 | The rebel chief who took in a young monk named Zhu Yuanzhang.
+
+- id: changchub_gyaltsen
+  name: 绛曲坚赞 | Changchub Gyaltsen
+  gender: male
+  birth: 1302
+  death: 1364
+  polity: yuan
+  fields: [politics]
+  prominence: 34
+  summary: 取代萨迦，建立帕木竹巴政权。 | He displaced the Sakya and founded the Phagmodrupa regime in Tibet.
+
+- id: yu_que
+  name: 余阙 | Yu Que
+  courtesy: [廷心]
+  gender: male
+  birth: 1303
+  death: 1358
+  polity: yuan
+  fields: [military, literature]
+  prominence: 30
+  summary: 守安庆数年，城破自刎的党项裔进士。 | A Tangut scholar who held Anqing for years and died when it fell.
+  relations: {ruler: [yuan_shundi]}
+
+- id: yuan_wenzong
+  name: 元文宗 | Tugh Temür
+  birthName: [图帖睦尔]
+  temple: [文宗]
+  gender: male
+  birth: 1304
+  death: 1332
+  polity: yuan
+  fields: [ruler, arts]
+  prominence: 46
+  summary: 两度即位，建奎章阁，雅好书画。 | Twice enthroned, he founded an academy for art and letters.
+  relations: {father: [yuan_wuzong], sibling: [yuan_mingzong]}
+
+- id: tai_buhua
+  name: 泰不华 | Tai Buhua
+  courtesy: [兼善]
+  gender: male
+  birth: 1304
+  death: 1352
+  polity: yuan
+  fields: [politics, arts]
+  prominence: 28
+  summary: 少年状元，善篆书，战死于方国珍之乱。 | A top graduate and calligrapher, killed fighting the pirate Fang Guozhen.
+  relations: {ruler: [yuan_shundi]}
+
+- id: hua_shou
+  name: 滑寿 | Hua Shou
+  courtesy: [伯仁]
+  gender: male
+  birth: c. 1304
+  death: c. 1386
+  polity: yuan
+  fields: [science]
+  prominence: 30
+  summary: 著《十四经发挥》，厘定经络腧穴。 | He fixed the fourteen channels of acupuncture.
+
+- id: gao_ming_yuan
+  name: 高明 | Gao Ming
+  courtesy: [则诚]
+  gender: male
+  birth: c. 1305
+  death: c. 1359
+  polity: yuan
+  fields: [literature]
+  prominence: 48
+  summary: 《琵琶记》使南戏登上大雅之堂。 | His Tale of the Lute made southern drama respectable.
+  relations: {teacher: [huang_jin_yuan]}
+
+- id: han_liner
+  name: 韩林儿 | Han Lin'er
+  aliases: [小明王]
+  gender: male
+  death: 1366
+  polity: yuan
+  fields: [ruler]
+  prominence: 45
+  summary: 红巾军拥立的“小明王”，沉舟死于瓜步。 | The Red Turbans' figurehead emperor, conveniently drowned in the Yangzi.
+  relations: {father: [han_shantong]}
+
+- id: wang_meng_yuan
+  name: 王蒙 | Wang Meng
+  courtesy: [叔明]
+  art: [黄鹤山樵]
+  gender: male
+  birth: c. 1308
+  death: 1385
+  polity: yuan
+  fields: [arts]
+  prominence: 52
+  summary: 山水繁密苍郁，晚年因胡惟庸案死于狱中。 | A painter of dense, writhing mountains who died in a Ming prison.
+  relations: {grandparent: [zhao_mengfu]}
+
+- id: gu_ying
+  name: 顾瑛 | Gu Ying
+  courtesy: [仲瑛]
+  gender: male
+  birth: 1310
+  death: 1369
+  polity: yuan
+  fields: [literature]
+  prominence: 30
+  summary: 昆山富豪，玉山雅集的东道主。 | The Kunshan magnate whose garden hosted the age's great literary parties.
 
 - id: wang_dayuan
   name: 汪大渊 | Wang Dayuan
@@ -461,6 +1786,39 @@
     - 《宋史》署的是我这位元朝丞相的名。 | I am the Yuan chancellor named as author of the History of Song.
   portrait: {headdress: mongol_hat, garment: steppe_robe, color: purple, age: adult, build: sturdy, beard: short, object: book, background: palace, expression: stern}
   relations: {ruler: [yuan_shundi], uncle: [bayan_merkit]}
+
+- id: empress_gi
+  name: 奇皇后 | Empress Gi
+  aliases: [完者忽都]
+  gender: female
+  birth: c. 1315
+  death: c. 1369
+  polity: yuan
+  fields: [royal_family]
+  prominence: 52
+  summary: 由高丽贡女做到元朝皇后，屡谋让儿子继位。 | A Korean tribute girl who rose to be the last Yuan empress.
+  relations: {spouse: [yuan_shundi]}
+
+- id: koke_temur
+  name: 王保保 | Köke Temür
+  aliases: [扩廓帖木儿]
+  gender: male
+  death: 1375
+  polity: yuan
+  fields: [military]
+  prominence: 53
+  summary: 击败过徐达，被朱元璋叹为天下奇男子。 | The last great Yuan general, whom even his Ming enemy admired.
+  relations: {adoptive_parent: [chaghan_temur], ruler: [yuan_shundi, ayushiridara]}
+
+- id: fang_guozhen
+  name: 方国珍 | Fang Guozhen
+  gender: male
+  birth: 1319
+  death: 1374
+  polity: yuan
+  fields: [military]
+  prominence: 44
+  summary: 最早起兵的海上枭雄，屡降屡叛而得善终。 | A sea raider who changed sides again and again and died in bed.
 
 - id: yuan_shundi
   name: 元顺帝 | Toghon Temür
@@ -512,6 +1870,18 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: crimson, age: adult, build: sturdy, beard: bristling, object: sword, background: waves, expression: fierce}
   relations: {lord: [xu_shouhui, ni_wenjun]}
 
+- id: yuan_tianshundi
+  name: 元天顺帝 | Ragibagh
+  birthName: [阿速吉八]
+  gender: male
+  birth: 1320
+  death: 1328
+  polity: yuan
+  fields: [ruler]
+  prominence: 30
+  summary: 在上都被拥立的幼主，一个多月后城破失踪。 | A child enthroned at Shangdu who vanished when it fell weeks later.
+  relations: {father: [yuan_taidingdi]}
+
 - id: zhang_shicheng
   name: 张士诚 | Zhang Shicheng
   aliases: [张九四]
@@ -536,3 +1906,73 @@
     - 我是盘踞苏州、被朱元璋所灭的盐贩。 | I am the salt smuggler of Suzhou whom Zhu Yuanzhang destroyed.
   portrait: {headdress: headcloth, garment: armor_with_robe, color: ochre, age: adult, build: heavy, beard: short, object: spear, background: city_wall, expression: proud}
   relations: {sibling: [zhang_shide]}
+
+- id: liu_futong
+  name: 刘福通 | Liu Futong
+  gender: male
+  birth: c. 1321
+  death: c. 1363
+  polity: yuan
+  fields: [military]
+  prominence: 52
+  summary: 在颍州首举红巾，三路北伐震动元廷。 | He began the Red Turban rising and sent three armies north.
+  relations: {ruler: [han_liner]}
+
+- id: yuan_ningzong
+  name: 元宁宗 | Rinchinbal
+  birthName: [懿璘质班]
+  temple: [宁宗]
+  gender: male
+  birth: 1326
+  death: 1332
+  polity: yuan
+  fields: [ruler]
+  prominence: 30
+  summary: 七岁登基，不到两个月便夭折。 | A boy of six who reigned for less than two months.
+  relations: {father: [yuan_mingzong]}
+
+- id: ming_yuzhen
+  name: 明玉珍 | Ming Yuzhen
+  gender: male
+  birth: c. 1329
+  death: 1366
+  polity: yuan
+  fields: [ruler]
+  prominence: 40
+  summary: 在重庆建立大夏，保境安民。 | He founded the Xia state at Chongqing and ruled Sichuan mildly.
+  relations: {lord: [xu_shouhui]}
+
+- id: tao_zongyi
+  name: 陶宗仪 | Tao Zongyi
+  courtesy: [九成]
+  art: [南村]
+  gender: male
+  birth: c. 1329
+  death: c. 1412
+  polity: yuan
+  fields: [history, literature]
+  prominence: 40
+  summary: 耕余随手记事，积成《南村辍耕录》。 | His notes, jotted in breaks from ploughing, are a trove on Yuan life.
+
+- id: zhang_dingbian
+  name: 张定边 | Zhang Dingbian
+  gender: male
+  floruit: 1363
+  polity: yuan
+  fields: [military]
+  prominence: 34
+  summary: 鄱阳湖上直冲朱元璋座船的猛将。 | The captain who drove straight at Zhu Yuanzhang's flagship.
+  relations: {ruler: [chen_youliang]}
+
+- id: ayushiridara
+  name: 爱猷识理达腊 | Ayushiridara
+  temple: [昭宗]
+  aliases: [元昭宗]
+  gender: male
+  birth: c. 1339
+  death: 1378
+  polity: yuan
+  fields: [ruler]
+  prominence: 38
+  summary: 在和林延续元祚，一度击退明军北伐。 | He carried on the Yuan from Karakorum and beat back a Ming invasion.
+  relations: {father: [yuan_shundi], mother: [empress_gi]}

@@ -19,6 +19,29 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: old, build: average, beard: full, object: wine_cup, background: river, expression: proud}
   relations: {associate: [luo_guanzhong]}
 
+- id: zhu_sheng_ming
+  name: 朱升 | Zhu Sheng
+  courtesy: [允升]
+  gender: male
+  birth: 1299
+  death: 1370
+  polity: ming
+  fields: [strategy]
+  prominence: 42
+  summary: 献上“高筑墙、广积粮、缓称王”九字之策。 | He advised high walls, full granaries and no hurry to be king.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: ye_chen_ming
+  name: 叶琛 | Ye Chen
+  courtesy: [景渊]
+  gender: male
+  death: 1362
+  polity: ming
+  fields: [politics]
+  prominence: 18
+  summary: 与刘基同应征聘，守洪都时死于兵变。 | Summoned with Liu Bowen, he died in a mutiny at Nanchang.
+  relations: {ruler: [zhu_yuanzhang]}
+
 - id: song_lian
   name: 宋濂 | Song Lian
   courtesy: [景濂]
@@ -30,7 +53,7 @@
   polity: ming
   fields: [literature, history]
   faction: ming_founders
-  prominence: 80
+  prominence: 79
   offices:
     - 翰林学士承旨 | Chancellor of the Hanlin Academy
   summary: 借书苦读成才的“开国文臣之首”。 | The poor boy who borrowed books and became the Ming's first man of letters.
@@ -98,6 +121,49 @@
     - 我是被朱元璋比作萧何的丞相。 | Zhu Yuanzhang called me his Xiao He.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: crimson, age: old, build: average, beard: long, object: court_tablet, background: palace, expression: pensive}
   relations: {ruler: [zhu_yuanzhang], relative: [hu_weiyong]}
+
+- id: zhang_yi_ming
+  name: 章溢 | Zhang Yi
+  courtesy: [三益]
+  gender: male
+  birth: 1314
+  death: 1369
+  polity: ming
+  fields: [politics]
+  prominence: 22
+  summary: “浙东四先生”之一，执法务求宽平。 | One of four Zhejiang scholars called to Nanjing, and a lenient censor.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: hu_weiyong
+  name: 胡惟庸 | Hu Weiyong
+  gender: male
+  death: 1380
+  polity: ming
+  fields: [politics]
+  prominence: 54
+  summary: 明朝最后一任丞相，以谋反罪被诛。 | The last man to be chancellor, executed for treason.
+  relations: {ruler: [zhu_yuanzhang], patron: [li_shanchang]}
+
+- id: shen_wansan
+  name: 沈万三 | Shen Wansan
+  gender: male
+  floruit: 1350
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 54
+  summary: 元末江南巨富，聚宝盆传说的主人公。 | The delta tycoon whom legend gave a bottomless treasure bowl.
+
+- id: tang_he
+  name: 汤和 | Tang He
+  courtesy: [鼎臣]
+  gender: male
+  birth: 1326
+  death: 1395
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 主动交出兵权，是少数善终的开国功臣。 | He gave up his command unasked and was one of few founders to die in peace.
+  relations: {ruler: [zhu_yuanzhang]}
 
 - id: zhu_yuanzhang
   name: 朱元璋 | Zhu Yuanzhang
@@ -189,7 +255,7 @@
   polity: ming
   fields: [royal_family]
   faction: ming_founders
-  prominence: 80
+  prominence: 79
   offices:
     - 皇后 | Empress
   summary: 与朱元璋共患难，屡从他刀下救人。 | The Ming founder's wife through hard times, and the one voice that stayed his hand.
@@ -233,6 +299,26 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: red, age: mature, build: sturdy, beard: three_strand, object: sword, background: city_wall, expression: stern}
   relations: {ruler: [zhu_yuanzhang], associate: [chang_yuchun, li_wenzhong]}
 
+- id: lan_yu
+  name: 蓝玉 | Lan Yu
+  gender: male
+  death: 1393
+  polity: ming
+  fields: [military]
+  prominence: 54
+  summary: 在捕鱼儿海大破北元，因骄横被族诛。 | He smashed the Yuan at Lake Buir and was executed with thousands more.
+  relations: {ruler: [zhu_yuanzhang], relative: [chang_yuchun]}
+
+- id: fu_youde
+  name: 傅友德 | Fu Youde
+  gender: male
+  death: 1394
+  polity: ming
+  fields: [military]
+  prominence: 44
+  summary: 平四川、定云南，百战之后被赐死。 | Conqueror of Sichuan and Yunnan, destroyed in the founder's last purges.
+  relations: {ruler: [zhu_yuanzhang]}
+
 - id: yao_guangxiao
   name: 姚广孝 | Yao Guangxiao
   courtesy: [斯道]
@@ -259,6 +345,159 @@
     - 我是帮朱棣夺天下的和尚。 | I am the monk who won Zhu Di the empire.
   portrait: {headdress: shaved, garment: monk_robe, color: black, age: old, build: heavy, beard: none, object: prayer_beads, background: pagoda, expression: stern}
   relations: {ruler: [zhu_di], friend: [gao_qi]}
+
+- id: feng_sheng
+  name: 冯胜 | Feng Sheng
+  gender: male
+  death: 1395
+  polity: ming
+  fields: [military]
+  prominence: 40
+  summary: 取甘肃、降纳哈出，功高而被赐死。 | He won Gansu and Manchuria's surrender, and was ordered to die.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: gao_qi
+  name: 高启 | Gao Qi
+  courtesy: [季迪]
+  art: [青丘子]
+  gender: male
+  birth: 1336
+  death: 1374
+  polity: ming
+  fields: [literature]
+  prominence: 52
+  summary: 明初最有才气的诗人，因一篇上梁文被腰斩。 | The finest early Ming poet, cut in two over a ceremonial text.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: deng_yu_ming
+  name: 邓愈 | Deng Yu
+  gender: male
+  birth: 1337
+  death: 1377
+  polity: ming
+  fields: [military]
+  prominence: 38
+  summary: 十六岁领兵，后经略河湟的卫国公。 | A commander at sixteen, he later secured the Tibetan marches.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: li_wenzhong
+  name: 李文忠 | Li Wenzhong
+  courtesy: [思本]
+  gender: male
+  birth: 1339
+  death: 1384
+  polity: ming
+  fields: [military]
+  prominence: 48
+  summary: 朱元璋的外甥，奇袭应昌的儒将。 | The founder's bookish nephew, who stormed the Yuan refuge at Yingchang.
+  relations: {maternal_uncle: [zhu_yuanzhang], ruler: [zhu_yuanzhang]}
+
+- id: qi_tai
+  name: 齐泰 | Qi Tai
+  gender: male
+  death: 1402
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 力主削藩的兵部尚书，城破后被杀。 | The war minister who pressed to break the princes and died for it.
+  relations: {ruler: [jianwen], associate: [huang_zicheng]}
+
+- id: jia_zhongming
+  name: 贾仲明 | Jia Zhongming
+  gender: male
+  birth: 1343
+  polity: ming
+  fields: [literature]
+  prominence: 20
+  summary: 为前辈曲家补写挽词的杂剧作家。 | A dramatist who wrote elegies for the playwrights before him.
+  relations: {patron: [zhu_di]}
+
+- id: zhang_yu_ming
+  name: 张玉 | Zhang Yu
+  gender: male
+  birth: 1343
+  death: 1401
+  polity: ming
+  fields: [military]
+  prominence: 32
+  summary: 燕军首将，在东昌冲阵救主而死。 | The Prince of Yan's best general, killed trying to rescue him.
+  relations: {ruler: [zhu_di]}
+
+- id: mu_ying
+  name: 沐英 | Mu Ying
+  courtesy: [文英]
+  gender: male
+  birth: 1345
+  death: 1392
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 太祖养子，子孙世守云南。 | The founder's adopted son, whose line guarded Yunnan for the whole dynasty.
+  relations: {adoptive_parent: [zhu_yuanzhang, ma_huanghou], ruler: [zhu_yuanzhang]}
+
+- id: qu_you
+  name: 瞿佑 | Qu You
+  courtesy: [宗吉]
+  gender: male
+  birth: c. 1347
+  death: 1433
+  polity: ming
+  fields: [literature]
+  prominence: 36
+  summary: 《剪灯新话》在朝鲜、日本、越南都有仿作。 | His lamplight ghost tales were imitated from Korea to Vietnam.
+
+- id: huang_zicheng
+  name: 黄子澄 | Huang Zicheng
+  gender: male
+  birth: 1350
+  death: 1402
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 主张先削弱藩，又误荐李景隆为帅。 | He chose the wrong princes to strike first and the wrong general to fight.
+  relations: {ruler: [jianwen]}
+
+- id: liu_shuzhen
+  name: 刘淑贞 | Liu Shuzhen
+  gender: female
+  floruit: 1383
+  polity: ming
+  fields: [politics]
+  prominence: 24
+  summary: 水东女土司，驰赴南京为奢香鸣冤。 | The Guizhou chieftain who rode to Nanjing to plead for Lady She Xiang.
+  relations: {ruler: [zhu_yuanzhang]}
+
+- id: shakya_yeshe
+  name: 释迦也失 | Shakya Yeshe
+  gender: male
+  birth: c. 1354
+  death: c. 1435
+  polity: ming
+  fields: [religion]
+  prominence: 30
+  summary: 代师进京，受封大慈法王，建色拉寺。 | He went to the Ming court for his master and founded Sera Monastery.
+  relations: {teacher: [tsongkhapa], patron: [zhu_di]}
+
+- id: zhu_biao
+  name: 朱标 | Zhu Biao
+  posthumous: [懿文太子]
+  gender: male
+  birth: 1355
+  death: 1392
+  polity: ming
+  fields: [royal_family]
+  prominence: 54
+  summary: 仁厚的太子，早逝改变了明初的皇位传承。 | The gentle heir whose early death upended the Ming succession.
+  relations: {father: [zhu_yuanzhang], mother: [ma_huanghou], teacher: [song_lian]}
+
+- id: zhang_sanfeng
+  name: 张三丰 | Zhang Sanfeng
+  gender: male
+  floruit: 1385
+  polity: ming
+  fields: [religion]
+  prominence: 54
+  summary: 皇帝屡访不遇的武当道士，事迹多属传说。 | The elusive Wudang Daoist whom emperors sought and legend embroidered.
 
 - id: fang_xiaoru
   name: 方孝孺 | Fang Xiaoru
@@ -360,6 +599,96 @@
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: mature, build: heavy, beard: long, object: bow, background: city_wall, expression: proud}
   relations: {father: [zhu_yuanzhang], parent_in_law: [xu_da]}
 
+- id: zhu_su
+  name: 朱橚 | Zhu Su
+  gender: male
+  birth: 1361
+  death: 1425
+  polity: ming
+  fields: [royal_family, science]
+  prominence: 42
+  summary: 亲自种植考察野菜，编成《救荒本草》。 | The prince who grew wild plants and published a guide to famine foods.
+  relations: {father: [zhu_yuanzhang], sibling: [zhu_di]}
+
+- id: xu_huanghou_ming
+  name: 仁孝徐皇后 | Empress Xu
+  gender: female
+  birth: 1362
+  death: 1407
+  polity: ming
+  fields: [royal_family]
+  prominence: 42
+  summary: 曾率妇女登城守北平，著有《内训》。 | She armed women to defend Beiping and wrote a book of conduct.
+  relations: {father: [xu_da], spouse: [zhu_di], parent_in_law: [ma_huanghou]}
+
+- id: song_li_ming
+  name: 宋礼 | Song Li
+  gender: male
+  death: 1422
+  polity: ming
+  fields: [science, politics]
+  prominence: 32
+  summary: 采纳老农白英之策，引汶水贯通会通河。 | He took a peasant's advice and got water to the Grand Canal's summit.
+  relations: {ruler: [zhu_di]}
+
+- id: yang_shiqi
+  name: 杨士奇 | Yang Shiqi
+  birthName: [杨寓]
+  gender: male
+  birth: c. 1365
+  death: 1444
+  polity: ming
+  fields: [politics, literature]
+  prominence: 52
+  summary: 塾师出身，在内阁四十余年，居“三杨”之首。 | A former village tutor who sat in the cabinet for over forty years.
+  relations: {ruler: [zhu_di, ming_renzong, ming_xuanzong], associate: [yang_rong, yang_pu]}
+
+- id: chen_xuan_ming
+  name: 陈瑄 | Chen Xuan
+  gender: male
+  birth: 1365
+  death: 1433
+  polity: ming
+  fields: [military, science]
+  prominence: 30
+  summary: 总督漕运三十年，开清江浦。 | He ran the grain fleet for thirty years and rebuilt its route.
+  relations: {ruler: [zhu_di]}
+
+- id: chen_cheng_ming
+  name: 陈诚 | Chen Cheng
+  gender: male
+  birth: 1365
+  death: 1457
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 36
+  summary: 多次经陆路出使撒马尔罕和哈烈。 | The envoy who went overland to Samarkand and Herat.
+  relations: {ruler: [zhu_di]}
+
+- id: tie_xuan
+  name: 铁铉 | Tie Xuan
+  courtesy: [鼎石]
+  gender: male
+  birth: 1366
+  death: 1402
+  polity: ming
+  fields: [military]
+  prominence: 44
+  summary: 坚守济南，险些用铁闸砸死燕王。 | He held Jinan and nearly killed the Prince of Yan with a falling gate.
+  relations: {ruler: [jianwen]}
+
+- id: xia_yuanji
+  name: 夏原吉 | Xia Yuanji
+  courtesy: [维喆]
+  gender: male
+  birth: 1366
+  death: 1430
+  polity: ming
+  fields: [politics]
+  prominence: 45
+  summary: 掌户部二十余年，支撑起永乐朝的浩大开支。 | The treasurer who somehow paid for all of Yongle's ambitions.
+  relations: {ruler: [zhu_di, ming_renzong, ming_xuanzong]}
+
 - id: xie_jin
   name: 解缙 | Xie Jin
   courtesy: [大绅]
@@ -384,6 +713,28 @@
     - 我是主编《永乐大典》的大才子。 | I am the wit who edited the Yongle Encyclopedia.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: blue, age: young, build: slim, beard: mustache, object: book, background: study, expression: proud}
   relations: {ruler: [zhu_yuanzhang, zhu_di], friend: [hu_guang_ming]}
+
+- id: li_jinglong
+  name: 李景隆 | Li Jinglong
+  gender: male
+  floruit: 1400
+  polity: ming
+  fields: [military]
+  prominence: 40
+  summary: 丧师数十万，最后开门迎降。 | He lost two huge armies and then opened Nanjing's gate.
+  relations: {father: [li_wenzhong], ruler: [jianwen]}
+
+- id: hu_guang_ming
+  name: 胡广 | Hu Guang
+  courtesy: [光大]
+  gender: male
+  birth: 1370
+  death: 1418
+  polity: ming
+  fields: [politics]
+  prominence: 28
+  summary: 建文朝状元，归附永乐后主编《五经大全》。 | Jianwen's top graduate, who edited the official classics for his usurper.
+  relations: {ruler: [zhu_di]}
 
 - id: zheng_he
   name: 郑和 | Zheng He
@@ -413,6 +764,42 @@
   portrait: {headdress: wusha_cap, garment: dragon_robe, color: white, age: mature, build: sturdy, beard: none, object: compass, background: waves, expression: proud, skin: tan}
   relations: {ruler: [zhu_di, ming_xuanzong, ming_renzong], associate: [wang_jinghong]}
 
+- id: yang_rong
+  name: 杨荣 | Yang Rong
+  courtesy: [勉仁]
+  gender: male
+  birth: 1371
+  death: 1440
+  polity: ming
+  fields: [politics]
+  prominence: 42
+  summary: 多谋善断，屡随成祖北征的阁臣。 | The decisive grand secretary who rode on the Mongolian campaigns.
+  relations: {ruler: [zhu_di, ming_xuanzong]}
+
+- id: yang_pu
+  name: 杨溥 | Yang Pu
+  courtesy: [弘济]
+  gender: male
+  birth: 1372
+  death: 1446
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 系狱十年读书不辍，出狱后入阁。 | He read through ten years in prison and came out to join the cabinet.
+  relations: {ruler: [ming_xuanzong, ming_yingzong]}
+
+- id: zhang_fu_ming
+  name: 张辅 | Zhang Fu
+  courtesy: [文弼]
+  gender: male
+  birth: 1375
+  death: 1449
+  polity: ming
+  fields: [military]
+  prominence: 42
+  summary: 四征交趾的老将，殁于土木堡。 | Four times commander in Vietnam, he died an old man at Tumu.
+  relations: {father: [zhang_yu_ming], ruler: [zhu_di, ming_yingzong]}
+
 - id: jianwen
   name: 建文帝 | Jianwen Emperor
   birthName: [朱允炆]
@@ -437,7 +824,193 @@
     - 传说郑和出海是为了找我。 | Rumour says Zheng He sailed in search of me.
     - 我被叔叔朱棣夺去了皇位。 | My uncle Zhu Di took my throne.
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: young, build: slim, beard: none, object: book, background: clouds, expression: pensive}
-  relations: {father: [zhu_biao], grandparent: [zhu_yuanzhang], uncle: [zhu_di]}
+  relations: {father: [zhu_biao], grandparent: [zhu_yuanzhang], uncle: [zhu_di], teacher: [fang_xiaoru]}
+
+- id: ming_renzong
+  name: 明仁宗 | Hongxi Emperor
+  birthName: [朱高炽]
+  temple: [仁宗]
+  aliases: [洪熙帝]
+  gender: male
+  birth: 1378
+  death: 1425
+  polity: ming
+  fields: [ruler]
+  prominence: 54
+  summary: 监国多年，在位不满一年而多行宽政。 | Long a regent, he reigned less than a year and spent it on clemency.
+  relations: {father: [zhu_di], mother: [xu_huanghou_ming]}
+
+- id: zhu_quan
+  name: 朱权 | Zhu Quan
+  art: [臞仙]
+  gender: male
+  birth: 1378
+  death: 1448
+  polity: ming
+  fields: [royal_family, arts]
+  prominence: 48
+  summary: 被夺兵权后寄情琴曲、茶道的宁王。 | Stripped of his army, this prince turned to the zither, drama and tea.
+  relations: {father: [zhu_yuanzhang], sibling: [zhu_di]}
+
+- id: zhu_gaoxu
+  name: 朱高煦 | Zhu Gaoxu
+  gender: male
+  birth: 1380
+  death: c. 1426
+  polity: ming
+  fields: [royal_family, military]
+  prominence: 44
+  summary: 靖难有功，想学父亲夺位而败亡。 | He tried to repeat his father's usurpation and failed at once.
+  relations: {father: [zhu_di], sibling: [ming_renzong]}
+
+- id: zhou_chen_xunfu
+  name: 周忱 | Zhou Chen (governor)
+  courtesy: [恂如]
+  gender: male
+  birth: 1381
+  death: 1453
+  polity: ming
+  fields: [politics]
+  prominence: 32
+  summary: 巡抚江南二十余年，均平赋税。 | In two decades over the delta he made its crushing taxes fairer.
+  relations: {ruler: [ming_xuanzong]}
+
+- id: zhang_taihou_ming
+  name: 诚孝张皇后 | Empress Zhang (Chengxiao)
+  gender: female
+  death: 1442
+  polity: ming
+  fields: [royal_family, politics]
+  prominence: 36
+  summary: 以太皇太后护持幼主，压制王振。 | As grand dowager she guarded a boy emperor and kept his eunuch in check.
+  relations: {spouse: [ming_renzong]}
+
+- id: kuang_zhong
+  name: 况钟 | Kuang Zhong
+  courtesy: [伯律]
+  gender: male
+  birth: 1383
+  death: 1443
+  polity: ming
+  fields: [politics]
+  prominence: 42
+  summary: 吏员出身的苏州知府，百姓上万人请留。 | A clerk turned prefect of Suzhou, whose people would not let him go.
+  relations: {ruler: [ming_xuanzong], associate: [zhou_chen_xunfu]}
+
+- id: fei_xin
+  name: 费信 | Fei Xin
+  gender: male
+  birth: c. 1388
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 32
+  summary: 以军士身份四下西洋，著《星槎胜览》。 | A soldier who sailed four times and wrote up what he saw.
+  relations: {lord: [zheng_he]}
+
+- id: dai_jin
+  name: 戴进 | Dai Jin
+  courtesy: [文进]
+  gender: male
+  birth: 1388
+  death: 1462
+  polity: ming
+  fields: [arts]
+  prominence: 44
+  summary: 在宫廷遭谗，回乡开创浙派。 | Slandered out of court, he went home and founded the Zhe school.
+
+- id: wang_zhen_ming
+  name: 王振 | Wang Zhen
+  gender: male
+  death: 1449
+  polity: ming
+  fields: [politics]
+  prominence: 54
+  summary: 明朝第一个专权的宦官，酿成土木之败。 | The first Ming eunuch dictator, who led his emperor to disaster.
+  relations: {ruler: [ming_yingzong]}
+
+- id: xue_xuan
+  name: 薛瑄 | Xue Xuan
+  art: [敬轩]
+  gender: male
+  birth: 1389
+  death: 1464
+  polity: ming
+  fields: [philosophy]
+  prominence: 38
+  summary: 笃实躬行的河东学派开创者。 | Founder of a northern school that prized practice over theory.
+  relations: {ruler: [ming_yingzong]}
+
+- id: wang_jinghong
+  name: 王景弘 | Wang Jinghong
+  gender: male
+  floruit: 1420
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 38
+  summary: 与郑和同为正使，最后一次率船队返航。 | Zheng He's fellow admiral, who brought the last fleet home.
+  relations: {ruler: [zhu_di, ming_xuanzong]}
+
+- id: ma_huan
+  name: 马欢 | Ma Huan
+  gender: male
+  floruit: 1420
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 44
+  summary: 三下西洋的通事，著《瀛涯胜览》。 | The fleet's Muslim interpreter and its best chronicler.
+  relations: {lord: [zheng_he]}
+
+- id: yishiha
+  name: 亦失哈 | Yishiha
+  gender: male
+  floruit: 1420
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 34
+  summary: 率船队屡下黑龙江，在江口建永宁寺。 | The Jurchen eunuch who led fleets down the Amur.
+  relations: {ruler: [zhu_di, ming_xuanzong]}
+
+- id: tang_saier
+  name: 唐赛儿 | Tang Sai'er
+  gender: female
+  floruit: 1420
+  polity: ming
+  fields: [religion, military]
+  prominence: 40
+  summary: 自称佛母在山东起事，败后再无踪影。 | A self-styled Buddha Mother who rose in Shandong and was never caught.
+
+- id: wu_yubi
+  name: 吴与弼 | Wu Yubi
+  art: [康斋]
+  gender: male
+  birth: 1391
+  death: 1469
+  polity: ming
+  fields: [philosophy]
+  prominence: 34
+  summary: 带着弟子一边耕田一边讲学。 | He taught philosophy while ploughing alongside his students.
+
+- id: gendun_drup
+  name: 根敦朱巴 | Gendun Drup
+  gender: male
+  birth: 1391
+  death: 1474
+  polity: ming
+  fields: [religion]
+  prominence: 38
+  summary: 创建扎什伦布寺，被追认为一世达赖。 | Founder of Tashilhunpo, later counted the First Dalai Lama.
+  relations: {teacher: [tsongkhapa]}
+
+- id: wang_wen_ming
+  name: 王文 | Wang Wen
+  gender: male
+  birth: 1393
+  death: 1457
+  polity: ming
+  fields: [politics]
+  prominence: 22
+  summary: 景泰朝大学士，与于谦同日被杀。 | A grand secretary executed on the same day as Yu Qian.
+  relations: {ruler: [ming_daizong]}
 
 - id: yu_qian
   name: 于谦 | Yu Qian
@@ -466,6 +1039,17 @@
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: red, age: mature, build: average, beard: three_strand, object: sword, background: city_wall, expression: stern}
   relations: {ruler: [ming_xuanzong, ming_yingzong, ming_daizong], patron: [yang_shiqi], associate: [wang_wen_ming]}
 
+- id: kuai_xiang
+  name: 蒯祥 | Kuai Xiang
+  gender: male
+  birth: c. 1398
+  death: 1481
+  polity: ming
+  fields: [science, arts]
+  prominence: 46
+  summary: 营建北京宫殿的木匠，官至工部侍郎。 | A carpenter on the Beijing palaces who rose to vice minister.
+  relations: {ruler: [zhu_di, ming_yingzong]}
+
 - id: ming_xuanzong
   name: 明宣宗 | Xuande Emperor
   birthName: [朱瞻基]
@@ -491,6 +1075,86 @@
     - 我是明朝爱斗蟋蟀的“促织天子”。 | I am the Ming emperor who loved cricket fights.
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: adult, build: heavy, beard: full, object: brush, background: bamboo, expression: kind}
   relations: {father: [ming_renzong], grandparent: [zhu_di]}
+
+- id: shi_heng
+  name: 石亨 | Shi Heng
+  gender: male
+  death: 1460
+  polity: ming
+  fields: [military]
+  prominence: 38
+  summary: 守北京有功，又发动夺门之变，终死狱中。 | A hero of Beijing's defence who staged a coup and died in jail.
+  relations: {ruler: [ming_daizong, ming_yingzong], associate: [xu_youzhen]}
+
+- id: xu_youzhen
+  name: 徐有贞 | Xu Youzhen
+  gender: male
+  birth: 1407
+  death: 1472
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 治河有方，却是陷害于谦的主谋。 | A gifted river engineer and the man who had Yu Qian killed.
+  relations: {ruler: [ming_yingzong]}
+
+- id: li_xian_ming
+  name: 李贤 | Li Xian
+  courtesy: [原德]
+  gender: male
+  birth: 1408
+  death: 1467
+  polity: ming
+  fields: [politics]
+  prominence: 34
+  summary: 从土木堡生还，成为天顺朝的贤相。 | A survivor of Tumu who steadied the restored emperor's court.
+  relations: {ruler: [ming_yingzong, ming_xianzong]}
+
+- id: shang_lu
+  name: 商辂 | Shang Lu
+  courtesy: [弘载]
+  gender: male
+  birth: 1414
+  death: 1486
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 连中三元，上疏请罢西厂。 | First in all three examinations, he stood up to the secret police.
+  relations: {ruler: [ming_daizong, ming_xianzong]}
+
+- id: wang_shu_ming
+  name: 王恕 | Wang Shu
+  courtesy: [宗贯]
+  gender: male
+  birth: 1416
+  death: 1508
+  polity: ming
+  fields: [politics]
+  prominence: 32
+  summary: 遇事敢言，民谣说两京十二部只有他一人。 | So outspoken that a rhyme called him the only minister in either capital.
+  relations: {ruler: [ming_xianzong, ming_xiaozong]}
+
+- id: qiu_jun
+  name: 丘濬 | Qiu Jun
+  courtesy: [仲深]
+  gender: male
+  birth: 1421
+  death: 1495
+  polity: ming
+  fields: [philosophy, politics]
+  prominence: 40
+  summary: 海南出的大学士，著《大学衍义补》。 | The Hainan-born minister who wrote an encyclopedia of statecraft.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: qian_huanghou_ming
+  name: 孝庄钱皇后 | Empress Qian
+  gender: female
+  birth: 1426
+  death: 1468
+  polity: ming
+  fields: [royal_family]
+  prominence: 32
+  summary: 为被俘的丈夫日夜哭祷，以致一目失明。 | She wept for her captive husband until she lost an eye.
+  relations: {spouse: [ming_yingzong]}
 
 - id: ming_yingzong
   name: 明英宗 | Emperor Yingzong of Ming
@@ -542,6 +1206,220 @@
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: ochre, age: old, build: average, beard: long, object: staff, background: mountains, expression: kind}
   relations: {friend: [wu_kuan, wang_ao]}
 
+- id: ming_daizong
+  name: 明代宗 | Jingtai Emperor
+  birthName: [朱祁钰]
+  temple: [代宗]
+  aliases: [景泰帝, 明景帝]
+  gender: male
+  birth: 1428
+  death: 1457
+  polity: ming
+  fields: [ruler]
+  prominence: 54
+  summary: 危难中代兄即位，病中又被兄长夺回皇位。 | He took his captive brother's throne and lost it on his sickbed.
+  relations: {father: [ming_xuanzong], sibling: [ming_yingzong]}
+
+- id: wan_guifei
+  name: 万贵妃 | Consort Wan
+  aliases: [万贞儿]
+  gender: female
+  birth: c. 1428
+  death: 1487
+  polity: ming
+  fields: [royal_family]
+  prominence: 48
+  summary: 比皇帝年长十七岁以上，却专宠终身。 | The emperor's former nursemaid, and the love of his life.
+  relations: {consort_of: [ming_xianzong]}
+
+- id: chen_xianzhang
+  name: 陈献章 | Chen Xianzhang
+  aliases: [陈白沙]
+  gender: male
+  birth: 1428
+  death: 1500
+  polity: ming
+  fields: [philosophy, arts]
+  prominence: 48
+  summary: 主张静坐自得，开明代心学先声。 | His quiet sitting opened the way to the Ming philosophy of mind.
+  relations: {teacher: [wu_yubi]}
+
+- id: liu_jian_ming
+  name: 刘健 | Liu Jian
+  courtesy: [希贤]
+  gender: male
+  birth: 1433
+  death: 1526
+  polity: ming
+  fields: [politics]
+  prominence: 32
+  summary: 以善断著称的首辅，谋除刘瑾不成而去位。 | A decisive chief minister who quit after failing to remove Liu Jin.
+  relations: {ruler: [ming_xiaozong], associate: [li_dongyang, xie_qian]}
+
+- id: wu_kuan
+  name: 吴宽 | Wu Kuan
+  courtesy: [原博]
+  art: [匏庵]
+  gender: male
+  birth: 1435
+  death: 1504
+  polity: ming
+  fields: [literature, arts]
+  prominence: 30
+  summary: 状元尚书，书法学苏轼。 | A top graduate and minister who wrote in Su Shi's hand.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: tan_fu_ming
+  name: 谈复 | Tan Fu
+  gender: male
+  floruit: 1465
+  polity: ming
+  fields: [science]
+  prominence: 10
+  summary: 无锡医家，看出孙女聪慧而让她学医。 | The Wuxi doctor who saw his granddaughter's gift and let her learn medicine.
+
+- id: liu_daxia
+  name: 刘大夏 | Liu Daxia
+  courtesy: [时雍]
+  gender: male
+  birth: c. 1436
+  death: 1516
+  polity: ming
+  fields: [politics]
+  prominence: 36
+  summary: 治黄河、掌兵部，深得孝宗信任。 | A river tamer and war minister, the Hongzhi Emperor's confidant.
+  relations: {ruler: [ming_xiaozong], friend: [li_dongyang]}
+
+- id: wang_hua_ming
+  name: 王华 | Wang Hua
+  gender: male
+  birth: 1446
+  death: 1522
+  polity: ming
+  fields: [politics]
+  prominence: 26
+  summary: 不肯依附刘瑾的状元尚书。 | A top graduate and minister who would not court Liu Jin.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: ming_xianzong
+  name: 明宪宗 | Chenghua Emperor
+  birthName: [朱见深]
+  temple: [宪宗]
+  aliases: [成化帝]
+  gender: male
+  birth: 1447
+  death: 1487
+  polity: ming
+  fields: [ruler]
+  prominence: 54
+  summary: 为于谦平反，却专宠万贵妃、设立西厂。 | He cleared Yu Qian's name, doted on his old nurse and set up a new secret police.
+  relations: {father: [ming_yingzong]}
+
+- id: wang_zhi_eunuch
+  name: 汪直 | Wang Zhi (eunuch)
+  gender: male
+  floruit: 1477
+  polity: ming
+  fields: [politics]
+  prominence: 42
+  summary: 少年得宠，提督西厂的瑶族宦官。 | The young Yao eunuch who ran the dreaded Western Depot.
+  relations: {ruler: [ming_xianzong]}
+
+- id: li_dongyang
+  name: 李东阳 | Li Dongyang
+  courtesy: [宾之]
+  art: [西涯]
+  gender: male
+  birth: 1447
+  death: 1516
+  polity: ming
+  fields: [politics, literature]
+  prominence: 50
+  summary: 茶陵诗派领袖，在刘瑾当权时周旋护人。 | A poet and minister who stayed on under a tyrant to shield others.
+  relations: {ruler: [ming_xiaozong, ming_wuzong]}
+
+- id: xie_qian
+  name: 谢迁 | Xie Qian
+  courtesy: [于乔]
+  gender: male
+  birth: c. 1449
+  death: 1531
+  polity: ming
+  fields: [politics]
+  prominence: 30
+  summary: 状元阁老，以能言善辩闻名。 | A top graduate and the most eloquent of the Hongzhi cabinet.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: wang_ao
+  name: 王鏊 | Wang Ao
+  courtesy: [济之]
+  gender: male
+  birth: 1450
+  death: 1524
+  polity: ming
+  fields: [politics, literature]
+  prominence: 34
+  summary: 苏州籍大学士，八股文的一代宗匠。 | A Suzhou grand secretary and a master of the examination essay.
+  relations: {ruler: [ming_wuzong], friend: [wu_kuan]}
+
+- id: liu_jin_ming
+  name: 刘瑾 | Liu Jin
+  gender: male
+  birth: 1451
+  death: 1510
+  polity: ming
+  fields: [politics]
+  prominence: 54
+  summary: “八虎”之首，人称“立皇帝”，终被凌迟。 | The eunuch called the standing emperor, who ended under the slicing knife.
+  relations: {ruler: [ming_wuzong]}
+
+- id: yang_yiqing
+  name: 杨一清 | Yang Yiqing
+  courtesy: [应宁]
+  gender: male
+  birth: 1454
+  death: 1530
+  polity: ming
+  fields: [politics, military]
+  prominence: 40
+  summary: 三度总制三边，设计除掉刘瑾。 | Thrice frontier commander, he engineered Liu Jin's fall.
+  relations: {ruler: [ming_wuzong, jiajing]}
+
+- id: yang_tinghe
+  name: 杨廷和 | Yang Tinghe
+  courtesy: [介夫]
+  gender: male
+  birth: 1459
+  death: 1529
+  polity: ming
+  fields: [politics]
+  prominence: 50
+  summary: 在皇位空缺时总揽朝政，后因大礼议去职。 | He ran the empire between two reigns and fell out with the emperor he chose.
+  relations: {ruler: [ming_wuzong, jiajing]}
+
+- id: wu_wei_ming
+  name: 吴伟 | Wu Wei
+  art: [小仙]
+  gender: male
+  birth: 1459
+  death: 1508
+  polity: ming
+  fields: [arts]
+  prominence: 32
+  summary: 醉中挥毫，被孝宗赐号“画状元”。 | A hard-drinking painter whom the emperor called first in his art.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: zhou_chen
+  name: 周臣 | Zhou Chen
+  art: [东村]
+  gender: male
+  birth: c. 1460
+  death: c. 1535
+  polity: ming
+  fields: [arts]
+  prominence: 34
+  summary: 画过街头乞丐，教出两位名气更大的学生。 | He painted street beggars and trained two pupils who outshone him.
+
 - id: tan_yunxian
   name: 谈允贤 | Tan Yunxian
   gender: female
@@ -562,6 +1440,52 @@
     - 我是写《女医杂言》的明代女医生。 | I am the Ming woman who wrote Sayings of a Female Doctor.
   portrait: {headdress: low_bun, garment: beizi, color: green, age: mature, build: average, beard: none, object: herb, background: study, expression: kind}
   relations: {grandparent: [tan_fu_ming]}
+
+- id: zhu_yunming
+  name: 祝允明 | Zhu Yunming
+  courtesy: [希哲]
+  aliases: [祝枝山]
+  gender: male
+  birth: 1461
+  death: 1527
+  polity: ming
+  fields: [arts, literature]
+  prominence: 54
+  summary: 生有六指，狂草为明代之冠。 | The six-fingered Suzhou wit with the wildest cursive of the Ming.
+  relations: {grandparent: [xu_youzhen]}
+
+- id: luo_qinshun
+  name: 罗钦顺 | Luo Qinshun
+  art: [整庵]
+  gender: male
+  birth: 1465
+  death: 1547
+  polity: ming
+  fields: [philosophy]
+  prominence: 34
+  summary: 著《困知记》，以气学与阳明论辩。 | He argued against Wang Yangming that all is material force.
+
+- id: lu_ji_ming
+  name: 吕纪 | Lü Ji
+  gender: male
+  floruit: 1495
+  polity: ming
+  fields: [arts]
+  prominence: 30
+  summary: 弘治朝宫廷花鸟画的代表。 | The leading bird and flower painter of the Hongzhi court.
+  relations: {ruler: [ming_xiaozong]}
+
+- id: zhan_ruoshui
+  name: 湛若水 | Zhan Ruoshui
+  art: [甘泉]
+  gender: male
+  birth: 1466
+  death: 1560
+  polity: ming
+  fields: [philosophy]
+  prominence: 42
+  summary: 讲“随处体认天理”，所到之处必建书院。 | Wang Yangming's friendly rival, who founded academies wherever he went.
+  relations: {teacher: [chen_xianzhang], ruler: [jiajing]}
 
 - id: ming_xiaozong
   name: 明孝宗 | Hongzhi Emperor
@@ -670,6 +1594,74 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: crimson, age: mature, build: slim, beard: long, object: scroll, background: bamboo, expression: serene}
   relations: {ruler: [ming_xiaozong, ming_wuzong, jiajing], friend: [zhan_ruoshui], father: [wang_hua_ming]}
 
+- id: li_mengyang
+  name: 李梦阳 | Li Mengyang
+  art: [空同子]
+  gender: male
+  birth: 1473
+  death: 1530
+  polity: ming
+  fields: [literature]
+  prominence: 45
+  summary: 前七子领袖，倡言文必秦汉、诗必盛唐。 | He led the call for prose like the Han's and verse like the High Tang's.
+  relations: {friend: [he_jingming, kang_hai, xu_zhenqing], teacher: [yang_yiqing]}
+
+- id: wang_tingxiang
+  name: 王廷相 | Wang Tingxiang
+  gender: male
+  birth: 1474
+  death: 1544
+  polity: ming
+  fields: [philosophy, literature]
+  prominence: 34
+  summary: 重实证，曾亲验雪花是否五瓣。 | An empiricist who checked for himself how many points a snowflake has.
+  relations: {ruler: [jiajing], friend: [li_mengyang]}
+
+- id: zhang_cong
+  name: 张璁 | Zhang Cong
+  aliases: [张孚敬]
+  gender: male
+  birth: 1475
+  death: 1539
+  polity: ming
+  fields: [politics]
+  prominence: 42
+  summary: 因议礼骤贵，任首辅清理勋戚庄田。 | He rose by siding with the emperor on ritual and proved a real reformer.
+  relations: {ruler: [jiajing]}
+
+- id: kang_hai
+  name: 康海 | Kang Hai
+  art: [对山]
+  gender: male
+  birth: 1475
+  death: 1540
+  polity: ming
+  fields: [literature]
+  prominence: 32
+  summary: 为救友求见刘瑾而被废，作《中山狼》。 | He lost his career saving a friend and wrote a play on an ungrateful wolf.
+
+- id: zhu_chenhao
+  name: 朱宸濠 | Zhu Chenhao
+  gender: male
+  birth: c. 1476
+  death: 1521
+  polity: ming
+  fields: [royal_family]
+  prominence: 44
+  summary: 在南昌起兵，四十余日即被擒的宁王。 | The Prince of Ning whose rebellion lasted six weeks.
+  relations: {ancestor: [zhu_quan]}
+
+- id: xu_zhenqing
+  name: 徐祯卿 | Xu Zhenqing
+  courtesy: [昌谷]
+  gender: male
+  birth: 1479
+  death: 1511
+  polity: ming
+  fields: [literature]
+  prominence: 38
+  summary: 吴中四才子里以诗见长的一位。 | The poet among Suzhou's Four Talents, dead at thirty-two.
+
 - id: yan_song
   name: 严嵩 | Yan Song
   courtesy: [惟中]
@@ -693,6 +1685,89 @@
     - 杨继盛弹劾我十大罪。 | Yang Jisheng charged me with ten crimes.
     - 我是嘉靖朝最有名的奸相。 | I am the notorious chief minister of the Jiajing reign.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: crimson, age: old, build: slim, beard: long, object: court_tablet, background: palace, expression: proud}
+  relations: {ruler: [jiajing]}
+
+- id: xia_yan_ming
+  name: 夏言 | Xia Yan
+  courtesy: [公谨]
+  gender: male
+  birth: 1482
+  death: 1548
+  polity: ming
+  fields: [politics]
+  prominence: 44
+  summary: 支持收复河套，被严嵩构陷弃市的首辅。 | The chief minister whom Yan Song sent to the execution ground.
+  relations: {ruler: [jiajing]}
+
+- id: wang_gen
+  name: 王艮 | Wang Gen
+  art: [心斋]
+  gender: male
+  birth: 1483
+  death: 1541
+  polity: ming
+  fields: [philosophy]
+  prominence: 46
+  summary: 盐丁出身，讲“百姓日用即道”。 | A salt worker who taught that the Way is ordinary people's daily life.
+  relations: {teacher: [wang_yangming]}
+
+- id: he_jingming
+  name: 何景明 | He Jingming
+  art: [大复山人]
+  gender: male
+  birth: 1483
+  death: 1521
+  polity: ming
+  fields: [literature]
+  prominence: 36
+  summary: 同倡复古，却主张学古要舍筏登岸。 | An archaist who said one must leave the raft on reaching the shore.
+
+- id: chen_chun_ming
+  name: 陈淳 | Chen Chun
+  art: [白阳山人]
+  gender: male
+  birth: 1483
+  death: 1544
+  polity: ming
+  fields: [arts]
+  prominence: 38
+  summary: 写意花卉与徐渭并称“青藤白阳”。 | A painter of loose, wet flowers, always paired with Xu Wei.
+  relations: {teacher: [wen_zhengming]}
+
+- id: ji_ben
+  name: 季本 | Ji Ben
+  art: [彭山]
+  gender: male
+  birth: 1485
+  death: 1563
+  polity: ming
+  fields: [philosophy]
+  prominence: 18
+  summary: 以经学纠正同门空谈的阳明弟子。 | A follower of Wang Yangming who answered idle talk with classical study.
+  relations: {teacher: [wang_yangming]}
+
+- id: xu_ai
+  name: 徐爱 | Xu Ai
+  courtesy: [曰仁]
+  gender: male
+  birth: 1487
+  death: 1517
+  polity: ming
+  fields: [philosophy]
+  prominence: 28
+  summary: 最早记录《传习录》，被比作颜回。 | Wang Yangming's first recorder and best-loved pupil, dead at thirty.
+  relations: {teacher: [wang_yangming]}
+
+- id: nie_bao
+  name: 聂豹 | Nie Bao
+  art: [双江]
+  gender: male
+  birth: 1487
+  death: 1563
+  polity: ming
+  fields: [philosophy]
+  prominence: 26
+  summary: 在狱中悟出“归寂”之说的兵部尚书。 | A war minister who found his philosophy of stillness in prison.
   relations: {ruler: [jiajing]}
 
 - id: yang_shen
@@ -771,6 +1846,76 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: green, age: adult, build: slim, beard: mustache, object: brush, background: willow, expression: serene}
   relations: {teacher: [zhou_chen], patron: [xiang_yuanbian], friend: [wen_zhengming]}
 
+- id: zhu_wan
+  name: 朱纨 | Zhu Wan
+  gender: male
+  birth: 1494
+  death: 1550
+  polity: ming
+  fields: [military, politics]
+  prominence: 32
+  summary: 捣毁双屿走私港，遭闽浙势家攻讦而自尽。 | He destroyed a smugglers' port and was hounded to suicide by its investors.
+  relations: {ruler: [jiajing]}
+
+- id: wa_shi
+  name: 瓦氏夫人 | Lady Washi
+  gender: female
+  birth: c. 1496
+  death: c. 1555
+  polity: ming
+  fields: [military]
+  prominence: 40
+  summary: 年近六十率广西俍兵赴江浙抗倭。 | A Zhuang chieftain who led her troops against the pirates at nearly sixty.
+  relations: {ruler: [jiajing]}
+
+- id: qian_dehong
+  name: 钱德洪 | Qian Dehong
+  art: [绪山]
+  gender: male
+  birth: 1496
+  death: 1574
+  polity: ming
+  fields: [philosophy]
+  prominence: 32
+  summary: 编订师门语录与年谱的忠实弟子。 | The faithful disciple who edited Wang Yangming's words and life.
+  relations: {teacher: [wang_yangming]}
+
+- id: wang_ji_ming
+  name: 王畿 | Wang Ji
+  art: [龙溪]
+  gender: male
+  birth: 1498
+  death: 1583
+  polity: ming
+  fields: [philosophy]
+  prominence: 38
+  summary: 把良知说推向“四无”，讲学四十年。 | The disciple who took Wang Yangming's teaching closest to Chan.
+  relations: {teacher: [wang_yangming], classmate: [qian_dehong]}
+
+- id: huang_e
+  name: 黄峨 | Huang E
+  courtesy: [秀眉]
+  gender: female
+  birth: 1498
+  death: 1569
+  polity: ming
+  fields: [literature]
+  prominence: 34
+  summary: 以诗曲寄远，等候戍滇的丈夫三十年。 | She wrote songs to her exiled husband for thirty years.
+  relations: {spouse: [yang_shen]}
+
+- id: wen_peng
+  name: 文彭 | Wen Peng
+  art: [三桥]
+  gender: male
+  birth: 1498
+  death: 1573
+  polity: ming
+  fields: [arts]
+  prominence: 34
+  summary: 以青田石治印，开文人篆刻之风。 | He made seal carving a scholar's art.
+  relations: {father: [wen_zhengming]}
+
 - id: wu_chengen
   name: 吴承恩 | Wu Cheng'en
   courtesy: [汝忠]
@@ -796,6 +1941,52 @@
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: ochre, age: old, build: slim, beard: goatee, object: brush, background: clouds, expression: kind}
   relations: {friend: [li_chunfang, shen_kun, xu_zhongxing, chen_wenzhu], associate: [gui_youguang]}
 
+- id: wang_zhi_ming
+  name: 王直 | Wang Zhi (sea lord)
+  art: [五峰]
+  gender: male
+  death: 1560
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 50
+  summary: 盘踞日本的徽州海商，求开海禁而被诱杀。 | A smuggler king based in Japan, lured home with a promise and beheaded.
+
+- id: xu_jie_ming
+  name: 徐阶 | Xu Jie
+  courtesy: [子升]
+  gender: male
+  birth: 1503
+  death: 1583
+  polity: ming
+  fields: [politics]
+  prominence: 54
+  summary: 隐忍十余年，终于扳倒严嵩。 | He bided his time for over a decade and brought down Yan Song.
+  relations: {ruler: [jiajing, ming_muzong], teacher: [nie_bao]}
+
+- id: yu_dayou
+  name: 俞大猷 | Yu Dayou
+  courtesy: [志辅]
+  gender: male
+  birth: 1503
+  death: 1579
+  polity: ming
+  fields: [military]
+  prominence: 54
+  summary: 与戚继光并称“俞龙戚虎”，著有《剑经》。 | The admiral and master of the staff ranked beside Qi Jiguang.
+  relations: {ruler: [jiajing], lord: [hu_zongxian]}
+
+- id: fan_qin
+  name: 范钦 | Fan Qin
+  art: [东明]
+  gender: male
+  birth: 1506
+  death: 1585
+  polity: ming
+  fields: [history]
+  prominence: 44
+  summary: 建天一阁，立下代不分书的家规。 | He built the Tianyi library and forbade his heirs to divide it.
+  relations: {ruler: [jiajing]}
+
 - id: jiajing
   name: 嘉靖帝 | Jiajing Emperor
   birthName: [朱厚熜]
@@ -806,7 +1997,7 @@
   death: 1567
   polity: ming
   fields: [ruler]
-  prominence: 83
+  prominence: 79
   offices:
     - 明朝皇帝 | Emperor of the Ming
   summary: 深居西苑修道，却从未放开权柄。 | He withdrew to seek immortality but never let go of power.
@@ -847,6 +2038,121 @@
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: gray, age: mature, build: slim, beard: goatee, object: book, background: moon, expression: pensive}
   relations: {patron: [gao_gong]}
 
+- id: shen_lian
+  name: 沈炼 | Shen Lian
+  courtesy: [纯甫]
+  gender: male
+  birth: 1507
+  death: 1557
+  polity: ming
+  fields: [politics]
+  prominence: 34
+  summary: 谪居塞外，还扎草人当严嵩来射。 | Exiled for attacking Yan Song, he used his effigy for archery.
+  relations: {ruler: [jiajing]}
+
+- id: tang_shunzhi
+  name: 唐顺之 | Tang Shunzhi
+  art: [荆川]
+  gender: male
+  birth: 1507
+  death: 1560
+  polity: ming
+  fields: [literature, military]
+  prominence: 42
+  summary: 唐宋派古文家，精枪法，死于抗倭舟中。 | An essayist and spearman who died at sea campaigning against pirates.
+  relations: {ruler: [jiajing], friend: [mao_kun, wang_ji_ming]}
+
+- id: shen_kun
+  name: 沈坤 | Shen Kun
+  gender: male
+  birth: 1507
+  death: 1560
+  polity: ming
+  fields: [military]
+  prominence: 20
+  summary: 淮安状元，居丧时练乡兵抗倭。 | A top graduate who raised a militia against the pirates at Huai'an.
+
+- id: li_chunfang
+  name: 李春芳 | Li Chunfang
+  courtesy: [子实]
+  gender: male
+  birth: c. 1510
+  death: c. 1584
+  polity: ming
+  fields: [politics]
+  prominence: 30
+  summary: 以青词得进、性情温和的状元首辅。 | A mild top graduate whose Daoist prayers took him to the premiership.
+  relations: {ruler: [jiajing, ming_muzong]}
+
+- id: lu_bing
+  name: 陆炳 | Lu Bing
+  gender: male
+  birth: 1510
+  death: 1560
+  polity: ming
+  fields: [politics]
+  prominence: 36
+  summary: 从火中背出皇帝的锦衣卫首领。 | The secret police chief who once carried his emperor out of a fire.
+  relations: {ruler: [jiajing]}
+
+- id: li_yanwen
+  name: 李言闻 | Li Yanwen
+  art: [月池]
+  gender: male
+  floruit: 1540
+  polity: ming
+  fields: [science]
+  prominence: 24
+  summary: 蕲州名医，为人参和艾叶各写过专书。 | A Qizhou doctor who wrote monographs on ginseng and mugwort.
+
+- id: hu_zongxian
+  name: 胡宗宪 | Hu Zongxian
+  courtesy: [汝贞]
+  gender: male
+  birth: 1512
+  death: 1565
+  polity: ming
+  fields: [military, politics]
+  prominence: 53
+  summary: 剿抚并用平定倭首，因严党牵连死于狱中。 | He beat the pirate chiefs by force and fraud, and died in jail.
+  relations: {ruler: [jiajing], patron: [yan_song]}
+
+- id: mao_kun
+  name: 茅坤 | Mao Kun
+  art: [鹿门]
+  gender: male
+  birth: 1512
+  death: 1601
+  polity: ming
+  fields: [literature]
+  prominence: 34
+  summary: 他的选本使“唐宋八大家”之名通行。 | His anthology fixed the canon of eight Tang and Song prose masters.
+  relations: {lord: [hu_zongxian]}
+
+- id: yan_shifan
+  name: 严世蕃 | Yan Shifan
+  art: [东楼]
+  gender: male
+  birth: 1513
+  death: 1565
+  polity: ming
+  fields: [politics]
+  prominence: 46
+  summary: 独眼而机敏，代父票拟，人称“小丞相”。 | The one-eyed son who did his father's thinking and sold his favours.
+  relations: {father: [yan_song], ruler: [jiajing]}
+
+- id: gao_gong
+  name: 高拱 | Gao Gong
+  courtesy: [肃卿]
+  gender: male
+  birth: 1513
+  death: 1578
+  polity: ming
+  fields: [politics]
+  prominence: 50
+  summary: 促成俺答封贡，却被冯保、张居正逐走。 | An able, abrasive chief minister who made the Mongol peace.
+  relations: {ruler: [ming_muzong]}
+
 - id: hai_rui
   name: 海瑞 | Hai Rui
   courtesy: [汝贤]
@@ -874,6 +2180,85 @@
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: red, age: old, build: slim, beard: goatee, object: court_tablet, background: pine, expression: stern}
   relations: {ruler: [jiajing, ming_muzong, wanli], friend: [wang_honghui], patron: [xu_jie_ming]}
 
+- id: li_panlong
+  name: 李攀龙 | Li Panlong
+  courtesy: [于鳞]
+  gender: male
+  birth: 1514
+  death: 1570
+  polity: ming
+  fields: [literature]
+  prominence: 38
+  summary: 后七子盟主，所选唐诗风行日本。 | A leading archaist whose name sold Tang poetry to Japan.
+  relations: {friend: [wang_shizhen_ming, xu_zhongxing]}
+
+- id: wang_chonggu
+  name: 王崇古 | Wang Chonggu
+  gender: male
+  birth: 1515
+  death: 1588
+  polity: ming
+  fields: [politics, military]
+  prominence: 32
+  summary: 借俺答之孙来降，促成封贡互市。 | He turned a Mongol prince's defection into a lasting peace.
+  relations: {ruler: [ming_muzong], associate: [gao_gong]}
+
+- id: luo_rufang
+  name: 罗汝芳 | Luo Rufang
+  art: [近溪]
+  gender: male
+  birth: 1515
+  death: 1588
+  polity: ming
+  fields: [philosophy]
+  prominence: 34
+  summary: 以“赤子之心”教人的泰州派讲学家。 | A popular preacher of the newborn's unspoiled heart.
+
+- id: gu_wen_ming
+  name: 顾问 | Gu Wen
+  art: [日岩]
+  gender: male
+  floruit: 1545
+  polity: ming
+  fields: [philosophy]
+  prominence: 12
+  summary: 蕲州理学家，李时珍曾从他读书。 | The Qizhou Confucian under whom Li Shizhen studied.
+
+- id: yang_jisheng
+  name: 杨继盛 | Yang Jisheng
+  art: [椒山]
+  gender: male
+  birth: 1516
+  death: 1555
+  polity: ming
+  fields: [politics]
+  prominence: 50
+  summary: 死劾严嵩，受杖后自割腐肉。 | He impeached Yan Song knowing it would kill him.
+  relations: {ruler: [jiajing], friend: [wang_shizhen_ming], teacher: [xu_jie_ming]}
+
+- id: he_xinyin
+  name: 何心隐 | He Xinyin
+  birthName: [梁汝元]
+  gender: male
+  birth: 1517
+  death: 1579
+  polity: ming
+  fields: [philosophy]
+  prominence: 36
+  summary: 在宗族里试办公社，被杖杀于狱中。 | He ran his clan as a commune and was beaten to death in jail.
+  relations: {friend: [luo_rufang]}
+
+- id: xu_zhongxing
+  name: 徐中行 | Xu Zhongxing
+  courtesy: [子与]
+  gender: male
+  birth: 1517
+  death: 1578
+  polity: ming
+  fields: [literature]
+  prominence: 22
+  summary: 后七子之一，好客而乐于助人。 | The most hospitable of the Later Seven Masters.
+
 - id: li_shizhen
   name: 李时珍 | Li Shizhen
   courtesy: [东璧]
@@ -899,6 +2284,39 @@
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: goatee, object: herb, background: mountains, expression: kind}
   relations: {father: [li_yanwen], teacher: [gu_wen_ming, li_yanwen], friend: [wang_shizhen_ming]}
 
+- id: liang_chenyu
+  name: 梁辰鱼 | Liang Chenyu
+  courtesy: [伯龙]
+  gender: male
+  birth: c. 1519
+  death: c. 1591
+  polity: ming
+  fields: [literature, arts]
+  prominence: 34
+  summary: 《浣纱记》把新昆腔搬上了舞台。 | His Washing Silk first put the new Kunqu music on stage.
+  relations: {teacher: [wei_liangfu]}
+
+- id: tan_lun
+  name: 谭纶 | Tan Lun
+  courtesy: [子理]
+  gender: male
+  birth: 1520
+  death: 1577
+  polity: ming
+  fields: [military]
+  prominence: 42
+  summary: 知兵的文臣，戚继光多年的上司与知己。 | The civil official who understood war and backed Qi Jiguang.
+  relations: {ruler: [jiajing, ming_muzong]}
+
+- id: wei_liangfu
+  name: 魏良辅 | Wei Liangfu
+  gender: male
+  floruit: 1550
+  polity: ming
+  fields: [arts]
+  prominence: 46
+  summary: 十年不下楼，磨出昆曲的“水磨调”。 | The singer who polished a local style into Kunqu opera.
+
 - id: xu_wei
   name: 徐渭 | Xu Wei
   courtesy: [文长]
@@ -909,7 +2327,7 @@
   death: 1593
   polity: ming
   fields: [arts, literature]
-  prominence: 80
+  prominence: 79
   summary: 潦倒半生的狂士，泼墨大写意的宗师。 | A tormented genius who made splashed ink a language of its own.
   highlights:
     - 八次乡试不中，入胡宗宪幕府参谋抗倭。 | After eight failed examinations he advised the campaign against the pirates.
@@ -922,6 +2340,38 @@
     - 我是画《墨葡萄图》的绍兴狂才。 | I am the wild Shaoxing genius of the Ink Grapes.
   portrait: {headdress: loose_hair, garment: hemp_robe, color: gray, age: mature, build: slim, beard: goatee, object: brush, background: lotus, expression: fierce}
   relations: {lord: [hu_zongxian], teacher: [ji_ben, wang_ji_ming], friend: [shen_lian, zhang_yuanbian]}
+
+- id: pan_jixun
+  name: 潘季驯 | Pan Jixun
+  courtesy: [时良]
+  gender: male
+  birth: 1521
+  death: 1595
+  polity: ming
+  fields: [science, politics]
+  prominence: 52
+  summary: 四次治河，创“束水攻沙”之法。 | He narrowed the Yellow River so it would scour its own bed.
+  relations: {ruler: [jiajing, wanli], patron: [zhang_juzheng]}
+
+- id: yang_jizhou
+  name: 杨继洲 | Yang Jizhou
+  gender: male
+  birth: c. 1522
+  death: c. 1620
+  polity: ming
+  fields: [science]
+  prominence: 34
+  summary: 汇集历代针法，编成《针灸大成》。 | He compiled the Great Compendium of Acupuncture.
+
+- id: feng_bao
+  name: 冯保 | Feng Bao
+  gender: male
+  death: 1583
+  polity: ming
+  fields: [politics]
+  prominence: 45
+  summary: 万历帝的“大伴”，张居正在内廷的盟友。 | The boy emperor's eunuch companion and Zhang Juzheng's ally within.
+  relations: {ruler: [wanli]}
 
 - id: zhang_juzheng
   name: 张居正 | Zhang Juzheng
@@ -949,6 +2399,65 @@
     - 我是推行一条鞭法的万历首辅。 | I am Wanli's minister who spread the Single Whip tax.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: crimson, age: mature, build: average, beard: long, object: seal, background: palace, expression: stern}
   relations: {ruler: [wanli, ming_muzong], teacher: [xu_jie_ming], associate: [feng_bao]}
+
+- id: wu_dui
+  name: 吴兑 | Wu Dui
+  gender: male
+  birth: 1525
+  death: 1596
+  polity: ming
+  fields: [politics, military]
+  prominence: 20
+  summary: 久任宣大，善于维系与蒙古的和局。 | A frontier governor skilled at keeping the Mongol peace.
+  relations: {ruler: [wanli], friend: [xu_wei]}
+
+- id: wang_daokun
+  name: 汪道昆 | Wang Daokun
+  courtesy: [伯玉]
+  gender: male
+  birth: 1525
+  death: 1593
+  polity: ming
+  fields: [literature, military]
+  prominence: 28
+  summary: 盐商之家出身，能文能兵，爱为徽商作传。 | A salt merchant's heir who fought pirates and wrote traders' lives.
+
+- id: xiang_yuanbian
+  name: 项元汴 | Xiang Yuanbian
+  art: [墨林]
+  gender: male
+  birth: 1525
+  death: 1590
+  polity: ming
+  fields: [arts, commerce_exploration]
+  prominence: 40
+  summary: 开当铺致富的头号书画收藏家。 | A pawnbroker who built the greatest private art collection of his age.
+  relations: {friend: [dong_qichang]}
+
+- id: li_chengliang
+  name: 李成梁 | Li Chengliang
+  courtesy: [汝契]
+  gender: male
+  birth: 1526
+  death: 1615
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 镇辽三十年，却坐视努尔哈赤壮大。 | Master of Liaodong for thirty years, he let Nurhaci grow.
+  relations: {ruler: [wanli]}
+
+- id: wang_shizhen_ming
+  name: 王世贞 | Wang Shizhen
+  courtesy: [元美]
+  art: [弇州山人]
+  gender: male
+  birth: 1526
+  death: 1590
+  polity: ming
+  fields: [literature, history]
+  prominence: 54
+  summary: 独主文坛二十年的博学大家。 | The polymath who ruled literary taste for twenty years.
+  relations: {ruler: [wanli], friend: [qi_jiguang, wang_daokun]}
 
 - id: li_zhi_ming
   name: 李贽 | Li Zhi
@@ -1003,6 +2512,74 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: red, age: mature, build: sturdy, beard: three_strand, object: spear, background: waves, expression: stern}
   relations: {ruler: [jiajing, ming_muzong, wanli], patron: [zhang_juzheng], lord: [hu_zongxian, tan_lun], associate: [yu_dayou], friend: [wang_daokun]}
 
+- id: deng_zilong
+  name: 邓子龙 | Deng Zilong
+  gender: male
+  birth: c. 1528
+  death: 1598
+  polity: ming
+  fields: [military]
+  prominence: 36
+  summary: 年近七十，战死于露梁海战。 | A veteran near seventy, killed in the last sea fight of the Korean war.
+  relations: {ruler: [wanli], lord: [chen_lin_ming]}
+
+- id: chen_lin_ming
+  name: 陈璘 | Chen Lin
+  gender: male
+  birth: c. 1532
+  death: 1607
+  polity: ming
+  fields: [military]
+  prominence: 38
+  summary: 与李舜臣在露梁海峡合击日军的水师提督。 | The admiral who fought beside Yi Sun-sin at Noryang.
+  relations: {ruler: [wanli]}
+
+- id: yuan_liaofan
+  name: 袁了凡 | Yuan Liaofan
+  birthName: [袁黄]
+  gender: male
+  birth: 1533
+  death: 1606
+  polity: ming
+  fields: [philosophy, religion]
+  prominence: 46
+  summary: 以自身经历劝人行善改命。 | He taught from his own life that good deeds can rewrite fate.
+  relations: {teacher: [wang_ji_ming]}
+
+- id: cheng_dawei
+  name: 程大位 | Cheng Dawei
+  courtesy: [汝思]
+  gender: male
+  birth: 1533
+  death: 1606
+  polity: ming
+  fields: [science]
+  prominence: 44
+  summary: 商人出身，《算法统宗》使珠算通行天下。 | A merchant whose textbook taught East Asia the abacus.
+
+- id: shen_shixing
+  name: 申时行 | Shen Shixing
+  courtesy: [汝默]
+  gender: male
+  birth: 1535
+  death: 1614
+  polity: ming
+  fields: [politics]
+  prominence: 44
+  summary: 在皇帝与言官之间和稀泥的状元首辅。 | The conciliator caught between Wanli and his critics.
+  relations: {ruler: [wanli], patron: [zhang_juzheng]}
+
+- id: yunqi_zhuhong
+  name: 云栖祩宏 | Yunqi Zhuhong
+  aliases: [莲池大师]
+  gender: male
+  birth: 1535
+  death: 1615
+  polity: ming
+  fields: [religion]
+  prominence: 38
+  summary: 提倡念佛与戒杀放生的莲池大师。 | The abbot who popularised Pure Land prayer and freeing animals.
+
 - id: zhu_zaiyu
   name: 朱载堉 | Zhu Zaiyu
   courtesy: [伯勤]
@@ -1027,6 +2604,185 @@
     - 我最早算出了钢琴也在用的十二平均律。 | I first calculated the tuning that pianos use.
   portrait: {headdress: yishan_crown, garment: round_collar_robe, color: blue, age: mature, build: slim, beard: three_strand, object: flute, background: stars, expression: pensive}
   relations: {ancestor: [ming_renzong, zhu_yuanzhang]}
+
+- id: lu_kun_ming
+  name: 吕坤 | Lü Kun
+  courtesy: [叔简]
+  gender: male
+  birth: 1536
+  death: 1618
+  polity: ming
+  fields: [philosophy]
+  prominence: 36
+  summary: 《呻吟语》是他三十年的修身札记。 | His Groaning Words holds thirty years of moral reflection.
+  relations: {ruler: [wanli]}
+
+- id: ming_muzong
+  name: 明穆宗 | Longqing Emperor
+  birthName: [朱载坖]
+  temple: [穆宗]
+  aliases: [隆庆帝, 朱载垕]
+  gender: male
+  birth: 1537
+  death: 1572
+  polity: ming
+  fields: [ruler]
+  prominence: 52
+  summary: 在位六年，开放海禁，与俺答议和。 | In six years he reopened sea trade and made peace with the Mongols.
+  relations: {father: [jiajing]}
+
+- id: mo_shilong
+  name: 莫是龙 | Mo Shilong
+  courtesy: [云卿]
+  gender: male
+  birth: 1537
+  death: 1587
+  polity: ming
+  fields: [arts]
+  prominence: 22
+  summary: 松江书画家，《画说》署他的名。 | A Songjiang painter credited with an influential essay on art.
+
+- id: zhang_yuanbian
+  name: 张元忭 | Zhang Yuanbian
+  gender: male
+  birth: 1538
+  death: 1588
+  polity: ming
+  fields: [history]
+  prominence: 22
+  summary: 绍兴状元，出力把徐渭救出牢狱。 | The Shaoxing top graduate who got Xu Wei out of prison.
+  relations: {teacher: [wang_ji_ming]}
+
+- id: jiao_hong
+  name: 焦竑 | Jiao Hong
+  courtesy: [弱侯]
+  gender: male
+  birth: 1540
+  death: 1620
+  polity: ming
+  fields: [history, philosophy]
+  prominence: 38
+  summary: 博极群书的状元，编《国朝献征录》。 | A top graduate and bibliophile who gathered the lives of Ming notables.
+  relations: {teacher: [luo_rufang]}
+
+- id: pang_xian_ming
+  name: 庞宪 | Pang Xian
+  gender: male
+  floruit: 1570
+  polity: ming
+  fields: [science]
+  prominence: 12
+  summary: 随师采药行医的蕲州医生。 | The pupil who went herb gathering with Li Shizhen.
+  relations: {teacher: [li_shizhen]}
+
+- id: wang_honghui
+  name: 王弘诲 | Wang Honghui
+  gender: male
+  birth: 1541
+  death: 1617
+  polity: ming
+  fields: [politics]
+  prominence: 22
+  summary: 冒险探视狱中海瑞的海南同乡。 | The fellow Hainanese who dared visit Hai Rui in prison.
+  relations: {ruler: [wanli], friend: [matteo_ricci]}
+
+- id: chen_wenzhu
+  name: 陈文烛 | Chen Wenzhu
+  gender: male
+  floruit: 1572
+  polity: ming
+  fields: [literature]
+  prominence: 14
+  summary: 任淮安知府时与吴承恩论诗，为其遗集作序。 | The prefect who talked poetry with Wu Cheng'en and prefaced his works.
+
+- id: tu_long
+  name: 屠隆 | Tu Long
+  courtesy: [长卿]
+  gender: male
+  birth: 1543
+  death: 1605
+  polity: ming
+  fields: [literature]
+  prominence: 30
+  summary: 罢官后卖文为生，能亲自登场的戏曲家。 | A dismissed official who lived by his pen and acted in his own plays.
+
+- id: chen_zhenlong
+  name: 陈振龙 | Chen Zhenlong
+  gender: male
+  birth: c. 1543
+  death: 1619
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 38
+  summary: 把番薯藤从吕宋带回福建的商人。 | The trader who brought sweet potato vines from Luzon to Fujian.
+
+- id: zibo_zhenke
+  name: 紫柏真可 | Zibo Zhenke
+  art: [达观]
+  gender: male
+  birth: 1543
+  death: 1603
+  polity: ming
+  fields: [religion]
+  prominence: 34
+  summary: 发起刊刻方册藏经，因妖书案死于狱中。 | A fiery monk who began a new canon and died in prison.
+  relations: {friend: [hanshan_deqing]}
+
+- id: sonam_gyatso
+  name: 索南嘉措 | Sonam Gyatso
+  gender: male
+  birth: 1543
+  death: 1588
+  polity: ming
+  fields: [religion]
+  prominence: 42
+  summary: 与俺答汗会于青海，始得“达赖喇嘛”之号。 | The first to be called Dalai Lama, by the Mongol khan he converted.
+  relations: {patron: [altan_khan]}
+
+- id: li_taihou_ming
+  name: 孝定李太后 | Empress Dowager Li
+  aliases: [慈圣皇太后]
+  gender: female
+  birth: c. 1545
+  death: 1614
+  polity: ming
+  fields: [royal_family]
+  prominence: 40
+  summary: 严教万历帝，支持张居正的太后。 | Wanli's strict mother and Zhang Juzheng's backer.
+  relations: {consort_of: [ming_muzong]}
+
+- id: hanshan_deqing
+  name: 憨山德清 | Hanshan Deqing
+  gender: male
+  birth: 1546
+  death: 1623
+  polity: ming
+  fields: [religion]
+  prominence: 42
+  summary: 流放岭南，中兴了曹溪祖庭。 | Exiled south, he revived the Sixth Patriarch's monastery.
+  relations: {patron: [li_taihou_ming]}
+
+- id: ma_xianglan
+  name: 马湘兰 | Ma Xianglan
+  birthName: [马守真]
+  gender: female
+  birth: 1548
+  death: 1604
+  polity: ming
+  fields: [arts]
+  prominence: 38
+  summary: 豪爽任侠、以画兰得名的秦淮名妓。 | An open-handed Nanjing courtesan named for the orchids she painted.
+
+- id: li_rusong
+  name: 李如松 | Li Rusong
+  gender: male
+  birth: 1549
+  death: 1598
+  polity: ming
+  fields: [military]
+  prominence: 48
+  summary: 平定宁夏，又率军援朝收复平壤。 | He led the Ming army into Korea and retook Pyongyang.
+  relations: {father: [li_chengliang], ruler: [wanli]}
 
 - id: tang_xianzu
   name: 汤显祖 | Tang Xianzu
@@ -1103,6 +2859,41 @@
   portrait: {headdress: fur_hat, garment: steppe_robe, color: red, age: adult, build: average, beard: none, object: bow, background: steppe, expression: proud, accessory: earrings}
   relations: {spouse: [altan_khan], friend: [wu_dui]}
 
+- id: zhao_nanxing
+  name: 赵南星 | Zhao Nanxing
+  courtesy: [梦白]
+  gender: male
+  birth: 1550
+  death: 1627
+  polity: ming
+  fields: [politics, literature]
+  prominence: 36
+  summary: 铁面的吏部尚书，也写笑话集。 | A stern personnel minister who also wrote a joke book.
+  relations: {ruler: [wanli, ming_xizong]}
+
+- id: zou_yuanbiao
+  name: 邹元标 | Zou Yuanbiao
+  courtesy: [尔瞻]
+  gender: male
+  birth: 1551
+  death: 1624
+  polity: ming
+  fields: [politics]
+  prominence: 34
+  summary: 因劾张居正被打残，晚年却为他请求平反。 | Lamed for criticising Zhang Juzheng, he later pleaded for his rehabilitation.
+  relations: {ruler: [wanli]}
+
+- id: shen_jing
+  name: 沈璟 | Shen Jing
+  art: [词隐]
+  gender: male
+  birth: 1553
+  death: 1610
+  polity: ming
+  fields: [literature]
+  prominence: 30
+  summary: 严守音律，与汤显祖各执一端的曲家。 | The dramatist who put melody before words, against Tang Xianzu.
+
 - id: dong_qichang
   name: 董其昌 | Dong Qichang
   courtesy: [玄宰]
@@ -1128,6 +2919,81 @@
     - 我是提出山水画“南北宗”的明代书画家。 | I divided landscape painting into Northern and Southern schools.
   portrait: {headdress: wusha_cap, garment: round_collar_robe, color: purple, age: old, build: average, beard: three_strand, object: scroll, background: mountains, expression: proud}
   relations: {friend: [chen_jiru, mo_shilong], ruler: [wanli, ming_xizong]}
+
+- id: chen_shigong
+  name: 陈实功 | Chen Shigong
+  gender: male
+  birth: 1555
+  death: 1636
+  polity: ming
+  fields: [science]
+  prominence: 34
+  summary: 《外科正宗》记下了摘除鼻息肉等手术。 | His surgical manual describes operations such as removing nasal polyps.
+
+- id: liu_ting_ming
+  name: 刘綎 | Liu Ting
+  gender: male
+  birth: c. 1558
+  death: 1619
+  polity: ming
+  fields: [military]
+  prominence: 36
+  summary: 转战缅甸、朝鲜的“刘大刀”，殁于辽东。 | Big Sword Liu, who fought in Burma and Korea and fell in Manchuria.
+  relations: {ruler: [wanli], lord: [yang_hao_ming]}
+
+- id: chen_jiru
+  name: 陈继儒 | Chen Jiru
+  art: [眉公]
+  gender: male
+  birth: 1558
+  death: 1639
+  polity: ming
+  fields: [literature, arts]
+  prominence: 44
+  summary: 焚弃儒巾，却名动公卿的山人。 | A professional recluse whom everyone came to visit.
+
+- id: ye_xianggao
+  name: 叶向高 | Ye Xianggao
+  courtesy: [进卿]
+  gender: male
+  birth: 1559
+  death: 1627
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 独自支撑内阁七年，竭力调停党争。 | For seven years he was the whole cabinet, trying to calm the factions.
+  relations: {ruler: [wanli, ming_xizong]}
+
+- id: du_song
+  name: 杜松 | Du Song
+  gender: male
+  death: 1619
+  polity: ming
+  fields: [military]
+  prominence: 28
+  summary: 恃勇轻进，在萨尔浒全军覆没。 | A reckless fighter who rushed ahead at Sarhu and lost everything.
+  relations: {ruler: [wanli], lord: [yang_hao_ming]}
+
+- id: yuan_zongdao
+  name: 袁宗道 | Yuan Zongdao
+  courtesy: [伯修]
+  gender: male
+  birth: 1560
+  death: 1600
+  polity: ming
+  fields: [literature]
+  prominence: 32
+  summary: 三袁中的长兄，最先起来反对拟古。 | Eldest of three literary brothers and first to attack imitation.
+  relations: {friend: [li_zhi_ming]}
+
+- id: lanling_xiaoxiaosheng
+  name: 兰陵笑笑生 | Lanling Xiaoxiao Sheng
+  gender: male
+  floruit: 1590
+  polity: ming
+  fields: [literature]
+  prominence: 54
+  summary: 《金瓶梅》作者的化名，真身至今成谜。 | The unidentified author of The Plum in the Golden Vase.
 
 - id: xu_guangqi
   name: 徐光启 | Xu Guangqi
@@ -1157,6 +3023,29 @@
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: red, age: old, build: average, beard: three_strand, object: globe, background: stars, expression: pensive}
   relations: {ruler: [wanli, chongzhen], friend: [matteo_ricci, li_zhizao, yang_tingyun], teacher: [jiao_hong]}
 
+- id: gao_panlong
+  name: 高攀龙 | Gao Panlong
+  courtesy: [存之]
+  gender: male
+  birth: 1562
+  death: 1626
+  polity: ming
+  fields: [philosophy, politics]
+  prominence: 44
+  summary: 东林领袖，缇骑将至时从容投水。 | The Donglin leader who drowned himself before the police arrived.
+  relations: {ruler: [ming_xizong], teacher: [zhao_nanxing]}
+
+- id: yang_tingyun
+  name: 杨廷筠 | Yang Tingyun
+  courtesy: [仲坚]
+  gender: male
+  birth: c. 1562
+  death: 1627
+  polity: ming
+  fields: [religion]
+  prominence: 30
+  summary: 由佛入耶，在教案中庇护传教士。 | A Buddhist turned Catholic who sheltered the Jesuits.
+
 - id: wanli
   name: 万历帝 | Wanli Emperor
   birthName: [朱翊钧]
@@ -1181,7 +3070,83 @@
     - 我葬在十三陵的定陵。 | My tomb is the Dingling.
     - 我是张居正教出来、却多年不上朝的皇帝。 | Zhang Juzheng taught me, yet I shunned court for years.
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: mature, build: heavy, beard: goatee, object: wine_cup, background: palace, expression: pensive}
-  relations: {father: [ming_muzong], teacher: [zhang_juzheng], grandparent: [jiajing]}
+  relations: {father: [ming_muzong], teacher: [zhang_juzheng], grandparent: [jiajing], mother: [li_taihou_ming]}
+
+- id: sun_chengzong
+  name: 孙承宗 | Sun Chengzong
+  courtesy: [稚绳]
+  gender: male
+  birth: 1563
+  death: 1638
+  polity: ming
+  fields: [military, politics]
+  prominence: 53
+  summary: 筑起关宁防线，晚年率全家守高阳殉难。 | He built the Ningyuan line and died with his family defending their town.
+  relations: {ruler: [ming_xizong, chongzhen]}
+
+- id: zhang_jingyue
+  name: 张景岳 | Zhang Jingyue
+  birthName: [张介宾]
+  gender: male
+  birth: 1563
+  death: 1640
+  polity: ming
+  fields: [science]
+  prominence: 44
+  summary: 从军归来专心医道，是温补派的宗师。 | A former soldier who led the warming and tonifying school of medicine.
+
+- id: zheng_guifei
+  name: 郑贵妃 | Consort Zheng
+  gender: female
+  birth: c. 1565
+  death: 1630
+  polity: ming
+  fields: [royal_family]
+  prominence: 42
+  summary: 万历帝的宠妃，国本之争因她而起。 | Wanli's favourite, whose hopes for her son paralysed the court.
+  relations: {consort_of: [wanli]}
+
+- id: li_zhizao
+  name: 李之藻 | Li Zhizao
+  courtesy: [振之]
+  gender: male
+  birth: c. 1565
+  death: 1630
+  polity: ming
+  fields: [science]
+  prominence: 44
+  summary: 刊刻《坤舆万国全图》，译介西方算术。 | He printed Ricci's world map and translated European arithmetic.
+  relations: {friend: [matteo_ricci, yang_tingyun], ruler: [wanli]}
+
+- id: li_jianyuan
+  name: 李建元 | Li Jianyuan
+  gender: male
+  floruit: 1596
+  polity: ming
+  fields: [science]
+  prominence: 14
+  summary: 为父亲的药书绘图，并将它进呈朝廷。 | He helped illustrate his father's herbal and presented it to the throne.
+  relations: {father: [li_shizhen]}
+
+- id: madame_ke
+  name: 客氏 | Madame Ke
+  gender: female
+  death: 1627
+  polity: ming
+  fields: [politics]
+  prominence: 42
+  summary: 熹宗的乳母，与魏忠贤把持后宫。 | The emperor's wet nurse, who ruled the palace with Wei Zhongxian.
+  relations: {patron: [ming_xizong]}
+
+- id: cui_chengxiu
+  name: 崔呈秀 | Cui Chengxiu
+  gender: male
+  death: 1627
+  polity: ming
+  fields: [politics]
+  prominence: 24
+  summary: 认宦官为父，居阉党“五虎”之首。 | He called a eunuch father and drew up his blacklists.
+  relations: {patron: [wei_zhongxian]}
 
 - id: wei_zhongxian
   name: 魏忠贤 | Wei Zhongxian
@@ -1191,7 +3156,7 @@
   death: 1627
   polity: ming
   fields: [politics]
-  prominence: 83
+  prominence: 79
   offices:
     - 司礼监秉笔太监 | Eunuch Secretary of the Directorate of Ceremonial
   summary: 不识字却权倾天下的大宦官。 | The illiterate eunuch who ruled in an emperor's name.
@@ -1206,6 +3171,134 @@
     - 我是明末迫害东林党的大太监。 | I am the late Ming eunuch who persecuted the Donglin.
   portrait: {headdress: wusha_cap, garment: dragon_robe, color: crimson, age: mature, build: heavy, beard: none, object: whisk, background: palace, expression: proud}
   relations: {ruler: [ming_xizong], associate: [madame_ke]}
+
+- id: yuan_hongdao
+  name: 袁宏道 | Yuan Hongdao
+  courtesy: [中郎]
+  gender: male
+  birth: 1568
+  death: 1610
+  polity: ming
+  fields: [literature]
+  prominence: 54
+  summary: 公安派主将，主张独抒性灵、不拘格套。 | He told writers to speak their own minds and forget the rules.
+  relations: {sibling: [yuan_zongdao, yuan_zhongdao]}
+
+- id: yang_hao_ming
+  name: 杨镐 | Yang Hao
+  gender: male
+  death: 1629
+  polity: ming
+  fields: [military]
+  prominence: 34
+  summary: 先败于蔚山，再败于萨尔浒的经略。 | The commander who lost at Ulsan and again at Sarhu.
+  relations: {ruler: [wanli]}
+
+- id: xiong_tingbi
+  name: 熊廷弼 | Xiong Tingbi
+  courtesy: [飞百]
+  gender: male
+  birth: 1569
+  death: 1625
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 主守辽东而受掣肘，被杀后传首九边。 | His sound defence of Liaodong was overruled, and he was beheaded for the result.
+  relations: {ruler: [wanli, ming_xizong]}
+
+- id: man_gui
+  name: 满桂 | Man Gui
+  gender: male
+  death: 1630
+  polity: ming
+  fields: [military]
+  prominence: 30
+  summary: 蒙古族勇将，战死于北京永定门外。 | A Mongol-born general killed outside Beijing's walls.
+  relations: {ruler: [chongzhen]}
+
+- id: wang_chaopin
+  name: 王朝聘 | Wang Chaopin
+  gender: male
+  birth: c. 1570
+  death: 1647
+  polity: ming
+  fields: [philosophy]
+  prominence: 12
+  summary: 不肯行贿求官，归衡阳以《春秋》教子。 | He would not pay for a post and went home to teach his sons the classics.
+
+- id: yuan_zhongdao
+  name: 袁中道 | Yuan Zhongdao
+  courtesy: [小修]
+  gender: male
+  birth: 1570
+  death: c. 1626
+  polity: ming
+  fields: [literature]
+  prominence: 32
+  summary: 爱乘舟漫游，日记《游居柿录》清隽可读。 | The youngest Yuan brother, a boat-dwelling diarist.
+  relations: {friend: [li_zhi_ming]}
+
+- id: xu_zhonglin
+  name: 许仲琳 | Xu Zhonglin
+  gender: male
+  floruit: 1600
+  polity: ming
+  fields: [literature]
+  prominence: 46
+  summary: 明刊本《封神演义》所署的编者。 | The name on an early edition of Investiture of the Gods.
+
+- id: hong_yingming
+  name: 洪应明 | Hong Yingming
+  courtesy: [自诚]
+  gender: male
+  floruit: 1600
+  polity: ming
+  fields: [philosophy]
+  prominence: 38
+  summary: 融合三教写成处世格言《菜根谭》。 | He blended three faiths into the maxims of Vegetable Root Discourse.
+
+- id: shi_dabin
+  name: 时大彬 | Shi Dabin
+  gender: male
+  floruit: 1600
+  polity: ming
+  fields: [arts]
+  prominence: 32
+  summary: 把紫砂壶做成雅玩的宜兴名匠。 | The Yixing potter who made the teapot a collector's piece.
+
+- id: wang_zheng_ming
+  name: 王徵 | Wang Zheng
+  courtesy: [良甫]
+  gender: male
+  birth: 1571
+  death: 1644
+  polity: ming
+  fields: [science]
+  prominence: 32
+  summary: 与邓玉函合译第一部西方机械学著作。 | He co-wrote the first Chinese book on European machines.
+
+- id: yang_lian
+  name: 杨涟 | Yang Lian
+  courtesy: [文孺]
+  gender: male
+  birth: 1572
+  death: 1625
+  polity: ming
+  fields: [politics]
+  prominence: 52
+  summary: 弹劾魏忠贤二十四大罪，惨死诏狱。 | He listed Wei Zhongxian's twenty-four crimes and was tortured to death.
+  relations: {ruler: [ming_guangzong, ming_xizong], friend: [zuo_guangdou]}
+
+- id: wen_tiren
+  name: 温体仁 | Wen Tiren
+  gender: male
+  birth: 1573
+  death: 1638
+  polity: ming
+  fields: [politics]
+  prominence: 34
+  summary: 自居孤立无党，在崇祯朝任阁臣最久。 | By posing as a man of no faction he outlasted Chongzhen's other ministers.
+  relations: {ruler: [chongzhen]}
 
 - id: feng_menglong
   name: 冯梦龙 | Feng Menglong
@@ -1257,6 +3350,154 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: red, age: adult, build: sturdy, beard: none, object: spear, background: mountains, expression: proud}
   relations: {ruler: [wanli, ming_xizong, chongzhen]}
 
+- id: wen_zhenmeng
+  name: 文震孟 | Wen Zhenmeng
+  gender: male
+  birth: 1574
+  death: 1636
+  polity: ming
+  fields: [politics]
+  prominence: 28
+  summary: 十赴会试终中状元，入阁仅三月。 | He came first at his tenth attempt and lasted three months in the cabinet.
+  relations: {ancestor: [wen_zhengming], ruler: [chongzhen]}
+
+- id: zhong_xing
+  name: 钟惺 | Zhong Xing
+  courtesy: [伯敬]
+  gender: male
+  birth: 1574
+  death: c. 1625
+  polity: ming
+  fields: [literature]
+  prominence: 32
+  summary: 竟陵派领袖，追求幽深孤峭。 | He led a school of poets who prized the remote and strange.
+
+- id: zuo_guangdou
+  name: 左光斗 | Zuo Guangdou
+  courtesy: [遗直]
+  gender: male
+  birth: 1575
+  death: 1625
+  polity: ming
+  fields: [politics]
+  prominence: 50
+  summary: 受炮烙而不屈，在狱中怒逐来探望的门生。 | Burned and broken in jail, he drove off his visiting pupil to save him.
+  relations: {ruler: [ming_xizong]}
+
+- id: mao_wenlong
+  name: 毛文龙 | Mao Wenlong
+  gender: male
+  birth: 1576
+  death: 1629
+  polity: ming
+  fields: [military]
+  prominence: 48
+  summary: 据皮岛袭扰后金，被袁崇焕所斩。 | An island warlord who harried the Manchus until a colleague beheaded him.
+  relations: {ruler: [ming_xizong]}
+
+- id: gao_yingxiang
+  name: 高迎祥 | Gao Yingxiang
+  gender: male
+  death: 1636
+  polity: ming
+  fields: [military]
+  prominence: 44
+  summary: 第一代“闯王”，在黑水峪被俘。 | The first Dashing King, ambushed and taken in Shaanxi.
+
+- id: liu_zongzhou
+  name: 刘宗周 | Liu Zongzhou
+  art: [念台]
+  aliases: [蕺山先生]
+  gender: male
+  birth: 1578
+  death: 1645
+  polity: ming
+  fields: [philosophy]
+  prominence: 48
+  summary: 讲“慎独”的明儒殿军，国亡绝食而死。 | The last great Ming Confucian, who starved himself when Hangzhou fell.
+  relations: {ruler: [chongzhen]}
+
+- id: ling_mengchu
+  name: 凌濛初 | Ling Mengchu
+  art: [即空观主人]
+  gender: male
+  birth: 1580
+  death: 1644
+  polity: ming
+  fields: [literature]
+  prominence: 52
+  summary: 写“二拍”，又以套色刻书闻名。 | Author of Slapping the Table in Amazement and a fine colour printer.
+
+- id: sun_yuanhua
+  name: 孙元化 | Sun Yuanhua
+  gender: male
+  birth: c. 1581
+  death: 1632
+  polity: ming
+  fields: [military, science]
+  prominence: 36
+  summary: 西式火炮专家，因部下兵变被处死。 | An expert on European artillery, executed after his gunners mutinied.
+  relations: {teacher: [xu_guangqi], ruler: [chongzhen]}
+
+- id: ming_guangzong
+  name: 明光宗 | Taichang Emperor
+  birthName: [朱常洛]
+  temple: [光宗]
+  aliases: [泰昌帝]
+  gender: male
+  birth: 1582
+  death: 1620
+  polity: ming
+  fields: [ruler]
+  prominence: 48
+  summary: 苦等多年才登基，一个月后服红丸而死。 | He waited decades for the throne and died of a red pill within a month.
+  relations: {father: [wanli]}
+
+- id: qian_qianyi
+  name: 钱谦益 | Qian Qianyi
+  art: [牧斋]
+  gender: male
+  birth: 1582
+  death: 1664
+  polity: ming
+  fields: [literature, politics]
+  prominence: 54
+  summary: 文坛盟主，献城降清后又暗助复明。 | The leading poet who surrendered Nanjing and then plotted for the Ming.
+  relations: {ruler: [chongzhen, hongguang]}
+
+- id: ji_cheng
+  name: 计成 | Ji Cheng
+  courtesy: [无否]
+  gender: male
+  birth: 1582
+  polity: ming
+  fields: [arts, science]
+  prominence: 44
+  summary: 《园冶》主张“虽由人作，宛自天开”。 | His garden manual asks that the man-made seem heaven's work.
+  relations: {patron: [ruan_dacheng]}
+
+- id: wu_youxing
+  name: 吴有性 | Wu Youxing
+  courtesy: [又可]
+  aliases: [吴又可]
+  gender: male
+  birth: c. 1582
+  death: c. 1652
+  polity: ming
+  fields: [science]
+  prominence: 46
+  summary: 断言瘟疫由口鼻吸入的“戾气”引起。 | He argued that epidemics come from specific agents breathed in.
+
+- id: luo_rucai
+  name: 罗汝才 | Luo Rucai
+  gender: male
+  death: 1643
+  polity: ming
+  fields: [military]
+  prominence: 30
+  summary: 绰号“曹操”的义军首领，被盟友火并。 | A wily rebel nicknamed Cao Cao, murdered by his ally.
+  relations: {associate: [li_zicheng]}
+
 - id: yuan_chonghuan
   name: 袁崇焕 | Yuan Chonghuan
   courtesy: [元素]
@@ -1280,6 +3521,121 @@
     - 我是被崇祯凌迟的抗金名将。 | I am the frontier general whom Chongzhen had sliced to death.
   portrait: {headdress: wusha_cap, garment: armor_with_robe, color: blue, age: adult, build: slim, beard: goatee, object: sword, background: city_wall, expression: stern}
   relations: {ruler: [ming_xizong, chongzhen], lord: [sun_chengzong], associate: [man_gui]}
+
+- id: wu_xiang_ming
+  name: 吴襄 | Wu Xiang
+  gender: male
+  death: 1644
+  polity: ming
+  fields: [military]
+  prominence: 24
+  summary: 辽东总兵，因儿子降清被李自成处死。 | A general killed by Li Zicheng when his son joined the Qing.
+  relations: {ruler: [chongzhen]}
+
+- id: wang_chengen
+  name: 王承恩 | Wang Cheng'en
+  gender: male
+  death: 1644
+  polity: ming
+  fields: [politics]
+  prominence: 38
+  summary: 陪崇祯帝在煤山自缢的太监。 | The eunuch who hanged himself beside his emperor.
+  relations: {ruler: [chongzhen]}
+
+- id: huang_zunsu
+  name: 黄尊素 | Huang Zunsu
+  gender: male
+  birth: 1584
+  death: 1626
+  polity: ming
+  fields: [politics]
+  prominence: 30
+  summary: 有谋略的东林御史，死于阉党之狱。 | A shrewd Donglin censor killed in the eunuch's prison.
+  relations: {ruler: [ming_xizong], friend: [liu_zongzhou]}
+
+- id: wang_daiyu
+  name: 王岱舆 | Wang Daiyu
+  gender: male
+  birth: c. 1584
+  death: c. 1658
+  polity: ming
+  fields: [religion, philosophy]
+  prominence: 30
+  summary: 用儒家语言阐释伊斯兰教义的先驱。 | The first major writer to explain Islam in Confucian terms.
+
+- id: huang_daozhou
+  name: 黄道周 | Huang Daozhou
+  art: [石斋]
+  gender: male
+  birth: 1585
+  death: 1646
+  polity: ming
+  fields: [philosophy, arts, politics]
+  prominence: 50
+  summary: 直言敢谏的学者书家，募兵抗清被俘就义。 | A blunt scholar and calligrapher who raised an army and died for the Ming.
+  relations: {ruler: [chongzhen, longwu], friend: [ni_yuanlu]}
+
+- id: yan_yingyuan
+  name: 阎应元 | Yan Yingyuan
+  gender: male
+  death: 1645
+  polity: ming
+  fields: [military]
+  prominence: 44
+  summary: 一个典史，率江阴百姓守城八十一天。 | A county jailer who led Jiangyin's people through an eighty-one-day siege.
+
+- id: liu_zongmin
+  name: 刘宗敏 | Liu Zongmin
+  gender: male
+  death: 1645
+  polity: ming
+  fields: [military]
+  prominence: 42
+  summary: 铁匠出身的大顺首将，在北京拷掠百官。 | The blacksmith general who tortured Beijing's officials for silver.
+  relations: {ruler: [li_zicheng]}
+
+- id: lan_ying
+  name: 蓝瑛 | Lan Ying
+  courtesy: [田叔]
+  gender: male
+  birth: 1585
+  death: c. 1664
+  polity: ming
+  fields: [arts]
+  prominence: 30
+  summary: 杭州职业画家，善作没骨重彩山水。 | A Hangzhou professional known for landscapes in pure colour.
+
+- id: wen_zhenheng
+  name: 文震亨 | Wen Zhenheng
+  gender: male
+  birth: 1585
+  death: 1645
+  polity: ming
+  fields: [arts]
+  prominence: 36
+  summary: 《长物志》为文人居室定下雅俗标准。 | His Superfluous Things ruled on what was elegant and what vulgar.
+  relations: {sibling: [wen_zhenmeng], ancestor: [wen_zhengming]}
+
+- id: tu_shaokui
+  name: 涂绍煃 | Tu Shaokui
+  courtesy: [伯聚]
+  gender: male
+  death: 1645
+  polity: ming
+  fields: [politics]
+  prominence: 12
+  summary: 出资帮同窗刊行《天工开物》。 | He paid for the printing of his friend's encyclopedia of crafts.
+
+- id: zhu_changxun
+  name: 朱常洵 | Zhu Changxun
+  gender: male
+  birth: 1586
+  death: 1641
+  polity: ming
+  fields: [royal_family]
+  prominence: 36
+  summary: 富甲天下的福王，洛阳城破时被杀。 | The vastly rich Prince of Fu, killed when rebels took Luoyang.
+  relations: {father: [wanli], mother: [zheng_guifei]}
 
 - id: song_yingxing
   name: 宋应星 | Song Yingxing
@@ -1328,6 +3684,185 @@
   portrait: {headdress: straw_hat, garment: hemp_robe, color: teal, age: adult, build: slim, beard: goatee, object: staff, background: mountains, expression: serene, skin: tan}
   relations: {friend: [huang_daozhou, chen_jiru, qian_qianyi, mu_zeng, wen_zhenmeng]}
 
+- id: ruan_dacheng
+  name: 阮大铖 | Ruan Dacheng
+  art: [圆海]
+  gender: male
+  birth: 1587
+  death: 1646
+  polity: ming
+  fields: [politics, literature]
+  prominence: 44
+  summary: 人品为士林不齿，《燕子笺》却写得极好。 | A despised turncoat who wrote delightful plays.
+  relations: {ruler: [hongguang]}
+
+- id: liu_jingting
+  name: 柳敬亭 | Liu Jingting
+  gender: male
+  birth: 1587
+  death: c. 1670
+  polity: ming
+  fields: [arts]
+  prominence: 42
+  summary: 一脸麻子，说书倾倒南京城。 | The pockmarked storyteller who held all Nanjing spellbound.
+  relations: {lord: [zuo_liangyu]}
+
+- id: mu_zeng
+  name: 木增 | Mu Zeng
+  gender: male
+  birth: 1587
+  death: 1646
+  polity: ming
+  fields: [politics, literature]
+  prominence: 32
+  summary: 好诗文、刻藏经的丽江纳西族土司。 | The Naxi lord of Lijiang, a poet and printer of scriptures.
+
+- id: yang_sichang
+  name: 杨嗣昌 | Yang Sichang
+  courtesy: [文弱]
+  gender: male
+  birth: 1588
+  death: 1641
+  polity: ming
+  fields: [politics, military]
+  prominence: 40
+  summary: 布下“十面之网”剿寇，网破而死。 | His ten-sided net failed to catch the rebels, and he died in despair.
+  relations: {ruler: [chongzhen]}
+
+- id: qu_shisi
+  name: 瞿式耜 | Qu Shisi
+  courtesy: [起田]
+  gender: male
+  birth: 1590
+  death: 1651
+  polity: ming
+  fields: [politics]
+  prominence: 40
+  summary: 留守桂林，城破端坐待死。 | He held Guilin for the Ming and sat waiting when it fell.
+  relations: {ruler: [yongli], teacher: [qian_qianyi]}
+
+- id: shen_yixiu
+  name: 沈宜修 | Shen Yixiu
+  courtesy: [宛君]
+  gender: female
+  birth: 1590
+  death: 1635
+  polity: ming
+  fields: [literature]
+  prominence: 28
+  summary: 吴江才女，编选同时代女子诗作《伊人思》。 | A poet who anthologised the women writers of her day.
+  relations: {uncle: [shen_jing]}
+
+- id: ma_shiying
+  name: 马士英 | Ma Shiying
+  gender: male
+  birth: c. 1591
+  death: 1646
+  polity: ming
+  fields: [politics]
+  prominence: 40
+  summary: 拥立福王，把持弘光朝政。 | The kingmaker who dominated the short-lived Nanjing court.
+  relations: {ruler: [hongguang], friend: [ruan_dacheng]}
+
+- id: he_tengjiao
+  name: 何腾蛟 | He Tengjiao
+  gender: male
+  birth: 1592
+  death: 1649
+  polity: ming
+  fields: [military]
+  prominence: 32
+  summary: 联合大顺余部在湖南抗清。 | He allied with former rebels to hold Hunan against the Qing.
+  relations: {ruler: [longwu, yongli]}
+
+- id: niu_jinxing
+  name: 牛金星 | Niu Jinxing
+  gender: male
+  death: c. 1652
+  polity: ming
+  fields: [politics]
+  prominence: 36
+  summary: 投奔义军的举人，做了大顺丞相。 | A disgraced graduate who became the rebels' chancellor.
+  relations: {ruler: [li_zicheng]}
+
+- id: yinyuan
+  name: 隐元隆琦 | Yinyuan Longqi
+  aliases: [隐元, Ingen]
+  gender: male
+  birth: 1592
+  death: 1673
+  polity: ming
+  fields: [religion]
+  prominence: 42
+  summary: 六十三岁东渡，开创日本黄檗宗。 | He sailed to Japan in his sixties and founded Obaku Zen.
+
+- id: sun_chuanting
+  name: 孙传庭 | Sun Chuanting
+  courtesy: [伯雅]
+  gender: male
+  birth: 1593
+  death: 1643
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 被催促出关而败，史称他一死明朝就亡了。 | Forced to attack too soon, he died with the Ming's last army.
+  relations: {ruler: [chongzhen]}
+
+- id: zhou_yanru
+  name: 周延儒 | Zhou Yanru
+  gender: male
+  birth: 1593
+  death: 1644
+  polity: ming
+  fields: [politics]
+  prominence: 34
+  summary: 两任首辅，因谎报军功被赐死。 | Twice chief minister, he was ordered to die for inventing victories.
+  relations: {ruler: [chongzhen]}
+
+- id: ni_yuanlu
+  name: 倪元璐 | Ni Yuanlu
+  art: [鸿宝]
+  gender: male
+  birth: c. 1593
+  death: 1644
+  polity: ming
+  fields: [arts, politics]
+  prominence: 38
+  summary: 书风奇崛的户部尚书，京城陷落时自缢。 | A daring calligrapher and finance minister who died with the capital.
+  relations: {ruler: [chongzhen]}
+
+- id: tan_qian
+  name: 谈迁 | Tan Qian
+  courtesy: [孺木]
+  gender: male
+  birth: 1594
+  death: c. 1657
+  polity: ming
+  fields: [history]
+  prominence: 46
+  summary: 《国榷》手稿被盗，五十多岁从头重写。 | When his history of the Ming was stolen, he wrote it all again.
+
+- id: mao_yuanyi
+  name: 茅元仪 | Mao Yuanyi
+  gender: male
+  birth: 1594
+  death: 1640
+  polity: ming
+  fields: [military]
+  prominence: 34
+  summary: 所编《武备志》保存了郑和航海图。 | His military encyclopedia preserves Zheng He's sea charts.
+  relations: {grandparent: [mao_kun], lord: [sun_chengzong]}
+
+- id: zu_dashou
+  name: 祖大寿 | Zu Dashou
+  gender: male
+  death: 1656
+  polity: ming
+  fields: [military]
+  prominence: 44
+  summary: 两度被围至粮尽，两度降清的辽东宿将。 | Twice starved out in sieges, he twice surrendered to the Qing.
+  relations: {ruler: [chongzhen, hong_taiji], lord: [yuan_chonghuan]}
+
 - id: zhang_dai
   name: 张岱 | Zhang Dai
   courtesy: [宗子]
@@ -1351,6 +3886,84 @@
     - 我写了《湖心亭看雪》。 | I wrote of viewing snow from the pavilion in West Lake.
   portrait: {headdress: square_cap, garment: crane_cloak, color: white, age: mature, build: slim, beard: goatee, object: tea_bowl, background: moon, expression: pensive}
   relations: {friend: [qi_biaojia, chen_hongshou, liu_jingting]}
+
+- id: chen_hongshou
+  name: 陈洪绶 | Chen Hongshou
+  art: [老莲]
+  gender: male
+  birth: c. 1598
+  death: 1652
+  polity: ming
+  fields: [arts]
+  prominence: 52
+  summary: 人物高古奇崛，《水浒叶子》风行一时。 | His strange, antique figures adorned scrolls and playing cards alike.
+  relations: {teacher: [liu_zongzhou, lan_ying]}
+
+- id: zuo_liangyu
+  name: 左良玉 | Zuo Liangyu
+  gender: male
+  birth: 1599
+  death: 1645
+  polity: ming
+  fields: [military]
+  prominence: 42
+  summary: 拥兵武昌，以“清君侧”东下途中病死。 | A warlord who marched on his own court as the Qing closed in.
+  relations: {ruler: [chongzhen, hongguang]}
+
+- id: mao_jin
+  name: 毛晋 | Mao Jin
+  courtesy: [子晋]
+  gender: male
+  birth: 1599
+  death: 1659
+  polity: ming
+  fields: [history]
+  prominence: 36
+  summary: 汲古阁主人，论页高价收购宋版书。 | A publisher who bought Song editions by the page.
+  relations: {teacher: [qian_qianyi]}
+
+- id: ouyi_zhixu
+  name: 蕅益智旭 | Ouyi Zhixu
+  gender: male
+  birth: 1599
+  death: 1655
+  polity: ming
+  fields: [religion]
+  prominence: 32
+  summary: 少年辟佛，后来以禅解《周易》。 | He attacked Buddhism as a boy and became one of its great commentators.
+
+- id: lu_xiangsheng
+  name: 卢象升 | Lu Xiangsheng
+  courtesy: [建斗]
+  gender: male
+  birth: 1600
+  death: 1639
+  polity: ming
+  fields: [military]
+  prominence: 50
+  summary: 进士统兵，孤军战死于巨鹿。 | A scholar general left unsupported to die at Julu.
+  relations: {ruler: [chongzhen]}
+
+- id: sun_kewang
+  name: 孙可望 | Sun Kewang
+  gender: male
+  death: 1660
+  polity: ming
+  fields: [military]
+  prominence: 38
+  summary: 经营云贵，因内讧失败而降清。 | He built a base in the southwest, turned on his ally and defected.
+  relations: {adoptive_parent: [zhang_xianzhong], ruler: [yongli]}
+
+- id: zhu_shunshui
+  name: 朱舜水 | Zhu Shunshui
+  birthName: [朱之瑜]
+  gender: male
+  birth: 1600
+  death: 1682
+  polity: ming
+  fields: [philosophy]
+  prominence: 46
+  summary: 复明无望而东渡，成为水户藩的宾师。 | A Ming exile who became teacher to a Japanese lord.
 
 - id: shi_kefa
   name: 史可法 | Shi Kefa
@@ -1378,6 +3991,80 @@
     - 我是死守扬州的抗清忠臣。 | I died defending Yangzhou against the Qing.
   portrait: {headdress: wusha_cap, garment: rank_badge_robe, color: red, age: adult, build: slim, beard: goatee, object: sword, background: plum_blossom, expression: stern, skin: tan}
   relations: {teacher: [zuo_guangdou], ruler: [chongzhen, hongguang]}
+
+- id: longwu
+  name: 隆武帝 | Longwu Emperor
+  birthName: [朱聿键]
+  temple: [绍宗]
+  gender: male
+  birth: 1602
+  death: 1646
+  polity: ming
+  fields: [ruler]
+  prominence: 42
+  summary: 有志恢复，却受制于郑芝龙。 | An earnest Ming claimant in Fujian, at the mercy of a sea lord.
+  relations: {ancestor: [zhu_yuanzhang]}
+
+- id: qi_biaojia
+  name: 祁彪佳 | Qi Biaojia
+  gender: male
+  birth: 1602
+  death: 1645
+  polity: ming
+  fields: [politics, literature]
+  prominence: 36
+  summary: 造园评曲的名士，拒清聘而自沉池中。 | A garden maker and drama critic who drowned himself rather than serve the Qing.
+  relations: {ruler: [chongzhen, hongguang], spouse: [shang_jinglan]}
+
+- id: zhang_pu
+  name: 张溥 | Zhang Pu
+  courtesy: [天如]
+  gender: male
+  birth: 1602
+  death: 1641
+  polity: ming
+  fields: [literature]
+  prominence: 46
+  summary: 复社领袖，写下《五人墓碑记》。 | Leader of the Restoration Society and eulogist of five Suzhou rioters.
+  relations: {teacher: [xu_guangqi]}
+
+- id: zheng_zhilong
+  name: 郑芝龙 | Zheng Zhilong
+  aliases: [Nicholas Iquan]
+  gender: male
+  birth: 1604
+  death: 1661
+  polity: ming
+  fields: [commerce_exploration, military]
+  prominence: 54
+  summary: 称霸东亚海面的海商，降清后被杀。 | The merchant pirate who ruled the China seas and fatally trusted the Qing.
+  relations: {ruler: [chongzhen, longwu]}
+
+- id: ming_xizong
+  name: 明熹宗 | Tianqi Emperor
+  birthName: [朱由校]
+  temple: [熹宗]
+  aliases: [天启帝]
+  gender: male
+  birth: 1605
+  death: 1627
+  polity: ming
+  fields: [ruler]
+  prominence: 54
+  summary: 醉心木工，把朝政交给了魏忠贤。 | He loved carpentry and left the empire to a eunuch.
+  relations: {father: [ming_guangzong]}
+
+- id: shang_jinglan
+  name: 商景兰 | Shang Jinglan
+  courtesy: [媚生]
+  gender: female
+  birth: 1605
+  death: c. 1676
+  polity: ming
+  fields: [literature]
+  prominence: 26
+  summary: 寡居后带领女儿、儿媳结社吟诗。 | A loyalist's widow who made her household a circle of women poets.
+  relations: {friend: [huang_yuanjie]}
 
 - id: li_zicheng
   name: 李自成 | Li Zicheng
@@ -1430,6 +4117,31 @@
   portrait: {headdress: headcloth, garment: lamellar_armor, color: ochre, age: adult, build: sturdy, beard: bristling, object: spear, background: river, expression: fierce}
   relations: {associate: [luo_rucai]}
 
+- id: hongguang
+  name: 弘光帝 | Hongguang Emperor
+  birthName: [朱由崧]
+  temple: [安宗]
+  gender: male
+  birth: 1607
+  death: 1646
+  polity: ming
+  fields: [ruler]
+  prominence: 48
+  summary: 南明首位皇帝，在南京只坐了一年。 | The first Southern Ming emperor, who lasted a year at Nanjing.
+  relations: {father: [zhu_changxun], grandparent: [wanli]}
+
+- id: chen_zilong
+  name: 陈子龙 | Chen Zilong
+  courtesy: [卧子]
+  gender: male
+  birth: 1608
+  death: 1647
+  polity: ming
+  fields: [literature]
+  prominence: 50
+  summary: 云间派盟主，抗清被捕后投水。 | The last great Ming poet, who leapt from his captors' boat.
+  relations: {teacher: [huang_daozhou], friend: [zhang_pu]}
+
 - id: chongzhen
   name: 崇祯帝 | Chongzhen Emperor
   birthName: [朱由检]
@@ -1456,6 +4168,52 @@
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: adult, build: slim, beard: mustache, object: sword, background: pine, expression: pensive}
   relations: {father: [ming_guangzong], sibling: [ming_xizong]}
 
+- id: fang_yizhi
+  name: 方以智 | Fang Yizhi
+  courtesy: [密之]
+  gender: male
+  birth: 1611
+  death: 1671
+  polity: ming
+  fields: [philosophy, science]
+  prominence: 48
+  summary: 著《物理小识》的贵公子，国变后为僧。 | A brilliant student of nature who became a monk after the conquest.
+  relations: {friend: [mao_xiang, hou_fangyu]}
+
+- id: mao_xiang
+  name: 冒襄 | Mao Xiang
+  courtesy: [辟疆]
+  aliases: [冒辟疆]
+  gender: male
+  birth: 1611
+  death: 1693
+  polity: ming
+  fields: [literature]
+  prominence: 44
+  summary: 明末四公子之一，入清隐居水绘园。 | A late Ming dandy who retired to his garden rather than serve.
+  relations: {friend: [hou_fangyu]}
+
+- id: song_xiance
+  name: 宋献策 | Song Xiance
+  gender: male
+  floruit: 1644
+  polity: ming
+  fields: [strategy]
+  prominence: 32
+  summary: 献“十八子主神器”谶语的卜者军师。 | The fortune teller who prophesied a throne for a man named Li.
+  relations: {ruler: [li_zicheng]}
+
+- id: ye_xiaoluan
+  name: 叶小鸾 | Ye Xiaoluan
+  gender: female
+  birth: 1616
+  death: 1632
+  polity: ming
+  fields: [literature]
+  prominence: 28
+  summary: 婚前五日夭亡的少女诗人。 | A girl poet who died five days before her wedding.
+  relations: {mother: [shen_yixiu]}
+
 - id: liu_rushi
   name: 柳如是 | Liu Rushi
   birthName: [杨爱]
@@ -1481,6 +4239,61 @@
   portrait: {headdress: high_bun, garment: beizi, color: teal, age: young, build: slim, beard: none, object: brush, background: willow, expression: proud}
   relations: {consort_of: [qian_qianyi], friend: [chen_zilong, huang_yuanjie]}
 
+- id: zhu_yihai
+  name: 朱以海 | Zhu Yihai
+  aliases: [鲁王, 鲁监国]
+  gender: male
+  birth: 1618
+  death: 1662
+  polity: ming
+  fields: [royal_family]
+  prominence: 32
+  summary: 在绍兴监国，后漂泊海上，卒于金门。 | A Ming regent at Shaoxing who ended a refugee on Jinmen.
+
+- id: hou_fangyu
+  name: 侯方域 | Hou Fangyu
+  courtesy: [朝宗]
+  gender: male
+  birth: 1618
+  death: 1655
+  polity: ming
+  fields: [literature]
+  prominence: 46
+  summary: 复社公子，以“壮悔”名堂的古文家。 | An essayist who named his study for the regrets of his prime.
+
+- id: zhang_huangyan
+  name: 张煌言 | Zhang Huangyan
+  art: [苍水]
+  gender: male
+  birth: 1620
+  death: 1664
+  polity: ming
+  fields: [military, literature]
+  prominence: 52
+  summary: 在浙东海上抗清十九年，就义于杭州。 | He fought the Qing from the islands for nineteen years.
+  relations: {ruler: [zhu_yihai, yongli]}
+
+- id: huang_yuanjie
+  name: 黄媛介 | Huang Yuanjie
+  courtesy: [皆令]
+  gender: female
+  floruit: 1650
+  polity: ming
+  fields: [literature, arts]
+  prominence: 26
+  summary: 乱世中靠卖诗画、做闺塾师养家。 | She supported her family by teaching girls and selling poems and pictures.
+
+- id: li_dingguo
+  name: 李定国 | Li Dingguo
+  gender: male
+  birth: 1621
+  death: 1662
+  polity: ming
+  fields: [military]
+  prominence: 54
+  summary: 两蹶名王，为南明战至最后的大西旧将。 | A former rebel who killed two Qing princes and never gave up on the Ming.
+  relations: {adoptive_parent: [zhang_xianzhong], ruler: [yongli]}
+
 - id: chen_yuanyuan
   name: 陈圆圆 | Chen Yuanyuan
   birthName: [邢沅]
@@ -1502,6 +4315,19 @@
     - 吴三桂“冲冠一怒”据说就是为了我。 | Wu Sangui's famous rage is said to have been for me.
   portrait: {headdress: flower_bun, garment: beizi, color: pink, age: young, build: slim, beard: none, object: pipa, background: moon, expression: pensive, accessory: earrings}
   relations: {consort_of: [wu_sangui], friend: [mao_xiang]}
+
+- id: yongli
+  name: 永历帝 | Yongli Emperor
+  birthName: [朱由榔]
+  temple: [昭宗]
+  gender: male
+  birth: 1623
+  death: 1662
+  polity: ming
+  fields: [ruler]
+  prominence: 52
+  summary: 流亡西南十六年，最后从缅甸被押回处死。 | The last Ming claimant, hunted into Burma and strangled.
+  relations: {grandparent: [wanli]}
 
 - id: zheng_chenggong
   name: 郑成功 | Zheng Chenggong
@@ -1530,3 +4356,91 @@
     - 我赶走荷兰人，收复了台湾。 | I drove the Dutch from Taiwan.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: teal, age: adult, build: average, beard: mustache, object: sword, background: waves, expression: proud}
   relations: {father: [zheng_zhilong], teacher: [qian_qianyi], ruler: [longwu, yongli], associate: [zhang_huangyan]}
+
+- id: li_xiangjun
+  name: 李香君 | Li Xiangjun
+  gender: female
+  birth: c. 1624
+  death: c. 1654
+  polity: ming
+  fields: [arts]
+  prominence: 52
+  summary: 劝情人拒绝权奸，是《桃花扇》女主角的原型。 | The principled singer behind the heroine of The Peach Blossom Fan.
+  relations: {friend: [hou_fangyu]}
+
+- id: dong_xiaowan
+  name: 董小宛 | Dong Xiaowan
+  birthName: [董白]
+  gender: female
+  birth: 1624
+  death: 1651
+  polity: ming
+  fields: [arts]
+  prominence: 48
+  summary: 精于茶香饮馔，活在《影梅庵忆语》里。 | A courtesan of exquisite taste, mourned in a famous memoir.
+  relations: {consort_of: [mao_xiang]}
+
+- id: changping_gongzhu
+  name: 长平公主 | Princess Changping
+  gender: female
+  birth: c. 1630
+  death: 1646
+  polity: ming
+  fields: [royal_family]
+  prominence: 42
+  summary: 城破之夜被父亲砍断左臂的公主。 | The princess whose father cut off her arm as Beijing fell.
+  relations: {father: [chongzhen]}
+
+- id: xia_wanchun
+  name: 夏完淳 | Xia Wanchun
+  courtesy: [存古]
+  gender: male
+  birth: 1631
+  death: 1647
+  polity: ming
+  fields: [literature]
+  prominence: 50
+  summary: 十七岁就义的抗清少年诗人。 | A boy poet of the resistance, executed at sixteen.
+  relations: {teacher: [chen_zilong]}
+
+- id: he_bin_ming
+  name: 何斌 | He Bin
+  gender: male
+  floruit: 1661
+  polity: ming
+  fields: [commerce_exploration]
+  prominence: 24
+  summary: 为荷兰人做通事，后向郑军献图引航。 | The Dutch company's interpreter who showed Koxinga the way in.
+  relations: {lord: [zheng_chenggong]}
+
+- id: yang_ying_ming
+  name: 杨英 | Yang Ying
+  gender: male
+  floruit: 1661
+  polity: ming
+  fields: [history]
+  prominence: 18
+  summary: 掌管郑军粮饷，留下《从征实录》。 | Koxinga's quartermaster, who kept a record of his campaigns.
+  relations: {lord: [zheng_chenggong]}
+
+- id: chen_yonghua
+  name: 陈永华 | Chen Yonghua
+  gender: male
+  birth: 1634
+  death: 1680
+  polity: ming
+  fields: [politics, strategy]
+  prominence: 40
+  summary: 在台湾屯田、晒盐、建孔庙的总制。 | The minister who gave Taiwan farms, salt pans and its first Confucian school.
+  relations: {lord: [zheng_chenggong, zheng_jing]}
+
+- id: zheng_jing
+  name: 郑经 | Zheng Jing
+  gender: male
+  birth: 1642
+  death: 1681
+  polity: ming
+  fields: [ruler]
+  prominence: 46
+  summary: 继父经营台湾，趁三藩之乱西渡。 | Koxinga's heir in Taiwan, who invaded Fujian during the great revolt.
+  relations: {father: [zheng_chenggong]}
