@@ -134,21 +134,6 @@
   sources:
     - 《汉书·武五子传》 | Book of Han, Biographies of Emperor Wu's Five Sons
 
-- id: salt_and_iron_debate
-  title: 盐铁会议 | Debate on Salt and Iron
-  year: -81
-  civilization: china
-  prominence: 64
-  summary: 朝臣与民间儒生就国家专营展开大辩论。 | Ministers and provincial scholars argued over the state's place in the economy.
-  cause: 武帝的专卖政策充实了军费，也带来铁器质次价高等弊端。辅政的霍光想调整政策，并借机压制桑弘羊。 | Emperor Wu's monopolies had funded his wars but produced dear, shoddy tools. The regent Huo Guang wanted a change of course and a check on Sang Hongyang.
-  course: 六十多位贤良、文学应召入京，指责官府与民争利。桑弘羊反驳说，没有这些收入便无法守边。 | Some sixty scholars were called to the capital and accused the state of competing with its people. Sang Hongyang answered that the frontier could not be held without the revenue.
-  result: 朝廷取消了酒类专卖和关内的铁官。盐铁专营的主体保留下来。 | The liquor monopoly and the iron offices near the capital were abolished. The core of the system survived.
-  impact: 桓宽后来把辩论整理成《盐铁论》。其中的义利之争，在历代财政改革中一再重演。 | Huan Kuan later wrote the exchanges up as the Discourses on Salt and Iron. Its clash of morality and revenue recurred in every later fiscal reform.
-  participants: [sang_hongyang, huo_guang, han_zhaodi, tian_qianqiu]
-  sources:
-    - 桓宽《盐铁论》 | Huan Kuan, Discourses on Salt and Iron
-    - 《汉书·昭帝纪》 | Book of Han, Annals of Emperor Zhao
-
 - id: western_protectorate_founded
   title: 设置西域都护 | Founding of the Western Protectorate
   year: -60
