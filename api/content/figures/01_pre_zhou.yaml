@@ -19,6 +19,16 @@
     - 我推翻夏桀，建立了商朝。 | I toppled the last Xia king and founded the next dynasty.
   portrait: {headdress: mianguan, garment: imperial_robe, color: white, age: mature, build: sturdy, beard: full, object: none, background: clouds, expression: kind}
 
+- id: zhong_hui_shang
+  name: 仲虺 | Zhong Hui
+  gender: male
+  floruit: -1600
+  polity: shang
+  fields: [politics]
+  prominence: 24
+  summary: 商汤的左相，相传曾作诰为伐桀正名。 | Tang's minister of the left, said to have justified the war on Xia.
+  relations: {ruler: [shang_tang]}
+
 - id: yi_yin
   name: 伊尹 | Yi Yin
   birthName: [伊挚]
@@ -43,6 +53,189 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: ochre, age: old, build: slim, beard: long, object: herb, background: river, expression: pensive}
   relations: {ruler: [shang_tang, wai_bing, zhong_ren, tai_jia], associate: [zhong_hui_shang]}
 
+- id: wai_bing
+  name: 外丙 | Wai Bing
+  aliases: [卜丙]
+  gender: male
+  floruit: -1585
+  polity: shang
+  fields: [ruler]
+  prominence: 16
+  summary: 汤的儿子，据《史记》在位仅三年。 | A son of the founder, who reigned only three years in Sima Qian's account.
+  relations: {father: [shang_tang]}
+
+- id: zhong_ren
+  name: 仲壬 | Zhong Ren
+  aliases: [中壬]
+  gender: male
+  floruit: -1582
+  polity: shang
+  fields: [ruler]
+  prominence: 14
+  summary: 史书中继外丙为王，甲骨文里却未见其名。 | A king in the histories who has not been found in the oracle bones.
+  relations: {father: [shang_tang], sibling: [wai_bing]}
+
+- id: tai_jia
+  name: 太甲 | Tai Jia
+  temple: [太宗]
+  gender: male
+  floruit: -1575
+  polity: shang
+  fields: [ruler]
+  prominence: 38
+  summary: 被放逐桐宫，悔过之后成为贤君。 | Banished by his own minister, he repented and ruled well.
+  relations: {grandparent: [shang_tang]}
+
+- id: wo_ding
+  name: 沃丁 | Wo Ding
+  gender: male
+  floruit: -1555
+  polity: shang
+  fields: [ruler]
+  prominence: 14
+  summary: 相传伊尹死于其在位时，被葬在亳。 | The king in whose reign Yi Yin is said to have been buried at Bo.
+  relations: {father: [tai_jia]}
+
+- id: tai_geng
+  name: 太庚 | Tai Geng
+  gender: male
+  floruit: -1535
+  polity: shang
+  fields: [ruler]
+  prominence: 13
+  summary: 卜辞称大庚，是受隆重祭祀的直系先王。 | An early king of the direct line, much honoured in later sacrifices.
+  relations: {father: [tai_jia], sibling: [wo_ding]}
+
+- id: xiao_jia
+  name: 小甲 | Xiao Jia
+  gender: male
+  floruit: -1515
+  polity: shang
+  fields: [ruler]
+  prominence: 11
+  summary: 商代早期的旁系君王，只留下名号与世次。 | An early collateral king, known only by name and order of reign.
+  relations: {relative: [tai_geng]}
+
+- id: yong_ji
+  name: 雍己 | Yong Ji
+  gender: male
+  floruit: -1500
+  polity: shang
+  fields: [ruler]
+  prominence: 12
+  summary: 在位时国势转弱，有的诸侯不再来朝。 | In his reign some vassals stopped coming to court.
+  relations: {sibling: [tai_wu]}
+
+- id: tai_wu
+  name: 太戊 | Tai Wu
+  gender: male
+  floruit: -1480
+  polity: shang
+  fields: [ruler]
+  prominence: 24
+  summary: 见朝堂生出怪树而修德，使商朝复兴。 | A freak tree in his courtyard is said to have scared him into good rule.
+  relations: {father: [tai_geng]}
+
+- id: wu_xian_shang
+  name: 巫咸 | Wu Xian
+  gender: male
+  floruit: -1480
+  polity: shang
+  fields: [religion, science]
+  prominence: 28
+  summary: 太戊的辅臣，后世奉为神巫与星占之祖。 | A royal counsellor later revered as the first shaman and star reader.
+  relations: {ruler: [tai_wu]}
+
+- id: zhong_ding
+  name: 仲丁 | Zhong Ding
+  gender: male
+  floruit: -1440
+  polity: shang
+  fields: [ruler]
+  prominence: 15
+  summary: 迁都于隞，身后开始了九世的王位之乱。 | He moved the capital to Ao, and nine reigns of strife followed.
+  relations: {father: [tai_wu]}
+
+- id: wai_ren
+  name: 外壬 | Wai Ren
+  gender: male
+  floruit: -1425
+  polity: shang
+  fields: [ruler]
+  prominence: 11
+  summary: 兄终弟及，相传在位时有方国叛离。 | He followed his brother and reportedly faced revolts of vassal peoples.
+  relations: {father: [tai_wu], sibling: [zhong_ding]}
+
+- id: he_dan_jia
+  name: 河亶甲 | He Dan Jia
+  gender: male
+  floruit: -1410
+  polity: shang
+  fields: [ruler]
+  prominence: 13
+  summary: 把都城迁到相，仍未止住衰势。 | His move of the capital to Xiang did not halt the decline.
+  relations: {father: [tai_wu], sibling: [wai_ren]}
+
+- id: zu_yi
+  name: 祖乙 | Zu Yi
+  gender: male
+  floruit: -1395
+  polity: shang
+  fields: [ruler]
+  prominence: 20
+  summary: 任用巫贤，再度迁都，带来一段中兴。 | With the minister Wu Xian the Younger he brought a spell of revival.
+  relations: {ancestor: [tai_wu]}
+
+- id: zu_xin
+  name: 祖辛 | Zu Xin
+  gender: male
+  floruit: -1375
+  polity: shang
+  fields: [ruler]
+  prominence: 11
+  summary: 商代中期的直系先王，常见于祭祀卜辞。 | A mid-dynasty king often named in sacrificial divinations.
+  relations: {father: [zu_yi]}
+
+- id: wo_jia
+  name: 沃甲 | Wo Jia
+  gender: male
+  floruit: -1360
+  polity: shang
+  fields: [ruler]
+  prominence: 11
+  summary: 甲骨文称羌甲，死后王位回到兄长一系。 | Called Qiang Jia in the oracle bones, he was followed by his nephew.
+  relations: {father: [zu_yi], sibling: [zu_xin]}
+
+- id: zu_ding
+  name: 祖丁 | Zu Ding
+  gender: male
+  floruit: -1345
+  polity: shang
+  fields: [ruler]
+  prominence: 13
+  summary: 四个儿子先后做了商王。 | Four of his sons became king in turn.
+  relations: {father: [zu_xin]}
+
+- id: nan_geng
+  name: 南庚 | Nan Geng
+  gender: male
+  floruit: -1330
+  polity: shang
+  fields: [ruler]
+  prominence: 12
+  summary: 继堂兄为王，相传迁都于奄。 | He succeeded a cousin and is said to have moved the court to Yan.
+  relations: {father: [wo_jia], cousin: [zu_ding]}
+
+- id: yang_jia
+  name: 阳甲 | Yang Jia
+  gender: male
+  floruit: -1315
+  polity: shang
+  fields: [ruler]
+  prominence: 13
+  summary: 迁殷前的最后一王，其时王室已很衰弱。 | The last king before the move to Yin, when the house was at its weakest.
+  relations: {father: [zu_ding]}
+
 - id: pan_geng
   name: 盘庚 | Pan Geng
   birthName: [子旬]
@@ -64,6 +257,46 @@
     - 我把商朝的都城迁到了殷。 | I moved the Shang capital to Yin.
   portrait: {headdress: mianguan, garment: imperial_robe, color: brown, age: mature, build: average, beard: short, object: staff, background: river, expression: stern}
   relations: {ancestor: [shang_tang], father: [zu_ding], sibling: [yang_jia, xiao_xin, xiao_yi_shang]}
+
+- id: xiao_xin
+  name: 小辛 | Xiao Xin
+  gender: male
+  floruit: -1280
+  polity: shang
+  fields: [ruler]
+  prominence: 12
+  summary: 继盘庚而立，治绩不佳，百姓思念前王。 | His poor rule made the people miss his brother Pan Geng.
+  relations: {father: [zu_ding]}
+
+- id: xiao_yi_shang
+  name: 小乙 | Xiao Yi
+  gender: male
+  floruit: -1265
+  polity: shang
+  fields: [ruler]
+  prominence: 14
+  summary: 相传让儿子武丁到民间劳作历练。 | He is said to have sent his son Wu Ding to work among commoners.
+  relations: {father: [zu_ding], sibling: [xiao_xin]}
+
+- id: gan_pan
+  name: 甘盘 | Gan Pan
+  gender: male
+  floruit: -1245
+  polity: shang
+  fields: [politics]
+  prominence: 16
+  summary: 《尚书》称许的武丁朝贤臣。 | A minister of Wu Ding praised in the Book of Documents.
+  relations: {ruler: [wu_ding]}
+
+- id: fu_yue
+  name: 傅说 | Fu Yue
+  gender: male
+  floruit: -1240
+  polity: shang
+  fields: [politics]
+  prominence: 50
+  summary: 从版筑工地被举为相的贤臣。 | The wall builder raised to be chief minister.
+  relations: {ruler: [wu_ding]}
 
 - id: fu_hao
   name: 妇好 | Fu Hao
@@ -111,6 +344,119 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: adult, build: sturdy, beard: short, object: scepter, background: stars, expression: proud}
   relations: {father: [xiao_yi_shang], uncle: [pan_geng], ancestor: [shang_tang]}
 
+- id: fu_jing
+  name: 妇妌 | Fu Jing
+  gender: female
+  floruit: -1220
+  polity: shang
+  fields: [royal_family]
+  prominence: 22
+  summary: 武丁的王后之一，卜辞常记她主管农事。 | A queen of Wu Ding whom the oracle bones link with the millet harvest.
+  relations: {spouse: [wu_ding]}
+
+- id: zu_geng
+  name: 祖庚 | Zu Geng
+  gender: male
+  floruit: -1188
+  polity: shang
+  fields: [ruler]
+  prominence: 16
+  summary: 继承武丁的基业，为父亲立庙。 | He inherited Wu Ding's realm and raised a temple to him.
+  relations: {father: [wu_ding]}
+
+- id: zu_jia
+  name: 祖甲 | Zu Jia
+  gender: male
+  floruit: -1175
+  polity: shang
+  fields: [ruler]
+  prominence: 20
+  summary: 整顿祀典，使祭祖按固定周期进行。 | He put ancestral sacrifices on a fixed cycle.
+  relations: {father: [wu_ding], sibling: [zu_geng]}
+
+- id: gugong_danfu
+  name: 古公亶父 | Gugong Danfu
+  aliases: [周太王]
+  gender: male
+  floruit: -1160
+  polity: shang
+  fields: [ruler]
+  prominence: 42
+  summary: 率周人从豳迁到岐山之下。 | He led the Zhou people from Bin to the foot of Mount Qi.
+
+- id: lin_xin
+  name: 廪辛 | Lin Xin
+  gender: male
+  floruit: -1157
+  polity: shang
+  fields: [ruler]
+  prominence: 11
+  summary: 见于《史记》世系，是否即位尚有争议。 | Listed as king by Sima Qian, though scholars doubt that he reigned.
+  relations: {father: [zu_jia]}
+
+- id: geng_ding
+  name: 庚丁 | Geng Ding
+  aliases: [康丁]
+  gender: male
+  floruit: -1152
+  polity: shang
+  fields: [ruler]
+  prominence: 12
+  summary: 卜辞称康丁，在位时屡与羌方作战。 | Kang Ding of the oracle bones, who often fought the Qiang.
+  relations: {father: [zu_jia]}
+
+- id: wu_yi_shang
+  name: 武乙 | Wu Yi
+  gender: male
+  death: c. -1113
+  polity: shang
+  fields: [ruler]
+  prominence: 26
+  summary: 相传悬血囊“射天”，后来被雷击死。 | He is said to have shot at Heaven and been killed by lightning.
+  relations: {father: [geng_ding]}
+
+- id: tai_ren
+  name: 太任 | Tai Ren
+  gender: female
+  floruit: -1140
+  polity: shang
+  fields: [royal_family]
+  prominence: 26
+  summary: 文王之母，相传最早讲究胎教。 | King Wen's mother, said to have begun his education in the womb.
+  relations: {spouse: [ji_li]}
+
+- id: tai_bo
+  name: 泰伯 | Taibo
+  aliases: [太伯, 吴太伯]
+  gender: male
+  floruit: -1135
+  polity: shang
+  fields: [ruler]
+  prominence: 46
+  summary: 让位于弟而南奔，被尊为吴国始祖。 | He left the succession to a brother and by tradition founded Wu.
+  relations: {father: [gugong_danfu]}
+
+- id: wen_ding
+  name: 文丁 | Wen Ding
+  gender: male
+  death: c. -1102
+  polity: shang
+  fields: [ruler]
+  prominence: 18
+  summary: 忌惮周人壮大，据说杀了季历。 | Wary of the rising Zhou, he reportedly killed their chief Jili.
+  relations: {father: [wu_yi_shang]}
+
+- id: zhong_yong
+  name: 仲雍 | Zhongyong
+  aliases: [虞仲]
+  gender: male
+  floruit: -1130
+  polity: shang
+  fields: [ruler]
+  prominence: 26
+  summary: 随兄南下，断发文身，继为吴地之君。 | He followed Taibo south, took on local ways and ruled after him.
+  relations: {father: [gugong_danfu], sibling: [tai_bo]}
+
 - id: zhou_wenwang
   name: 周文王 | King Wen of Zhou
   birthName: [姬昌]
@@ -135,6 +481,36 @@
     - 我在渭水边请回了钓鱼的姜太公。 | I recruited an old fisherman on the bank of the Wei.
   portrait: {headdress: mianguan, garment: imperial_robe, color: ochre, age: old, build: average, beard: long, object: bamboo_slips, background: stars, expression: kind}
   relations: {father: [ji_li], mother: [tai_ren], spouse: [tai_si], grandparent: [gugong_danfu]}
+
+- id: ji_li
+  name: 季历 | Jili
+  aliases: [王季]
+  gender: male
+  floruit: -1120
+  polity: shang
+  fields: [ruler, military]
+  prominence: 34
+  summary: 屡败戎狄，使周成为商朝西方的强邦。 | His frontier victories made the Zhou the Shang's strongest western vassal.
+  relations: {father: [gugong_danfu], sibling: [tai_bo], ruler: [wu_yi_shang, wen_ding]}
+
+- id: di_yi
+  name: 帝乙 | Di Yi
+  gender: male
+  death: c. -1076
+  polity: shang
+  fields: [ruler]
+  prominence: 24
+  summary: 征伐东方的人方，把王位传给了纣。 | He fought the Renfang in the east and left the throne to its last king.
+  relations: {father: [wen_ding]}
+
+- id: tai_si
+  name: 太姒 | Tai Si
+  gender: female
+  floruit: -1090
+  polity: shang
+  fields: [royal_family]
+  prominence: 30
+  summary: 武王与周公的母亲，被尊为“文母”。 | Mother of King Wu and the Duke of Zhou, and a model for queens.
 
 - id: bi_gan
   name: 比干 | Bi Gan
@@ -201,3 +577,75 @@
     - 《封神演义》说我是九尾狐狸精。 | A famous novel makes me a nine-tailed fox.
   portrait: {headdress: high_bun, garment: cross_collar_robe, color: purple, age: young, build: slim, beard: none, object: wine_cup, background: moon, expression: proud}
   relations: {consort_of: [shang_zhouwang]}
+
+- id: e_lai
+  name: 恶来 | Elai
+  gender: male
+  death: c. -1046
+  polity: shang
+  fields: [military]
+  prominence: 28
+  summary: 纣王手下的大力士，秦国王室的远祖。 | The last Shang king's strongman and a forefather of the house of Qin.
+  relations: {ruler: [shang_zhouwang], father: [fei_lian]}
+
+- id: bo_yikao
+  name: 伯邑考 | Bo Yikao
+  gender: male
+  floruit: -1075
+  polity: shang
+  fields: [royal_family]
+  prominence: 34
+  summary: 文王早逝的长子，被烹之说出于后世。 | King Wen's eldest son, whose death in a cauldron is a later story.
+  relations: {father: [zhou_wenwang], mother: [tai_si]}
+
+- id: yu_xiong
+  name: 鬻熊 | Yu Xiong
+  gender: male
+  floruit: -1070
+  polity: shang
+  fields: [politics]
+  prominence: 24
+  summary: 投奔周文王的楚人先祖。 | The ancestor of Chu's kings who entered King Wen's service.
+  relations: {ruler: [zhou_wenwang]}
+
+- id: fei_lian
+  name: 飞廉 | Feilian
+  aliases: [蜚廉]
+  gender: male
+  floruit: -1060
+  polity: shang
+  fields: [military]
+  prominence: 22
+  summary: 以善跑侍奉纣王，秦、赵同出其后。 | A famed runner at the Shang court, ancestor of both Qin and Zhao.
+  relations: {ruler: [shang_zhouwang]}
+
+- id: san_yisheng
+  name: 散宜生 | San Yisheng
+  gender: male
+  floruit: -1060
+  polity: shang
+  fields: [politics]
+  prominence: 24
+  summary: 搜罗珍宝献给纣王，赎出了文王。 | He helped buy King Wen's freedom with gifts for the tyrant.
+  relations: {ruler: [zhou_wenwang, zhou_wuwang]}
+
+- id: shang_rong
+  name: 商容 | Shang Rong
+  gender: male
+  floruit: -1055
+  polity: shang
+  fields: [politics]
+  prominence: 20
+  summary: 受百姓爱戴却遭罢黜，武王曾表彰其里门。 | A popular worthy dismissed by the Shang and honoured by their conqueror.
+  relations: {ruler: [shang_zhouwang]}
+
+- id: ji_zi
+  name: 箕子 | Jizi
+  birthName: [胥余]
+  gender: male
+  floruit: -1050
+  polity: shang
+  fields: [politics, philosophy]
+  prominence: 52
+  summary: 佯狂避祸的殷商王族，相传东走朝鲜。 | The Shang prince who feigned madness and in legend went to Korea.
+  relations: {ruler: [shang_zhouwang]}

@@ -19,6 +19,49 @@
   portrait: {headdress: mianguan, garment: armor_with_robe, color: red, age: adult, build: sturdy, beard: short, object: sword, background: banners, expression: stern}
   relations: {father: [zhou_wenwang], mother: [tai_si], spouse: [yi_jiang]}
 
+- id: wu_geng
+  name: 武庚 | Wu Geng
+  aliases: [禄父]
+  gender: male
+  death: c. -1040
+  polity: western_zhou
+  fields: [royal_family]
+  prominence: 34
+  summary: 纣王之子，起兵复商而败亡。 | The Shang heir who died trying to restore his dynasty.
+  relations: {father: [shang_zhouwang]}
+
+- id: guan_shu
+  name: 管叔 | Guan Shu
+  birthName: [姬鲜]
+  gender: male
+  death: c. -1040
+  polity: western_zhou
+  fields: [royal_family]
+  prominence: 32
+  summary: 奉命监视殷民，却联合武庚反对周公。 | Set to watch the Shang, he joined them against his brother the regent.
+  relations: {father: [zhou_wenwang], sibling: [zhou_gong], associate: [wu_geng]}
+
+- id: zhou_chengwang
+  name: 周成王 | King Cheng of Zhou
+  birthName: [姬诵]
+  gender: male
+  death: c. -1021
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 54
+  summary: 幼年即位，营建成周，开启成康之治。 | A boy king who grew up to build the eastern capital and rule in peace.
+  relations: {father: [zhou_wuwang], mother: [yi_jiang], uncle: [zhou_gong]}
+
+- id: yi_jiang
+  name: 邑姜 | Yi Jiang
+  gender: female
+  floruit: -1050
+  polity: western_zhou
+  fields: [royal_family]
+  prominence: 24
+  summary: 武王的王后，相传是姜太公之女。 | King Wu's queen, by tradition Jiang Ziya's daughter.
+  relations: {father: [jiang_ziya]}
+
 - id: jiang_ziya
   name: 姜子牙 | Jiang Ziya
   birthName: [姜尚, 吕尚]
@@ -62,6 +105,37 @@
     - 我和弟弟叔齐宁可饿死也不食周粟。 | My brother Shuqi and I starved rather than eat the grain of Zhou.
   portrait: {headdress: topknot, garment: hemp_robe, color: white, age: old, build: slim, beard: long, object: herb, background: mountains, expression: pensive}
   relations: {sibling: [shu_qi]}
+
+- id: shu_qi
+  name: 叔齐 | Shuqi
+  gender: male
+  floruit: -1046
+  polity: shang
+  fields: [royal_family]
+  prominence: 50
+  summary: 不肯越过兄长继位，与他同饿死首阳山。 | He would not reign ahead of his brother and starved beside him.
+
+- id: wei_zi
+  name: 微子 | Weizi
+  aliases: [微子启]
+  gender: male
+  floruit: -1045
+  polity: song_state
+  fields: [ruler]
+  prominence: 46
+  summary: 纣王的庶兄，降周后成为宋国始祖。 | The last Shang king's brother, who submitted and founded Song.
+  relations: {father: [di_yi], sibling: [shang_zhouwang], ruler: [zhou_chengwang]}
+
+- id: cai_shu
+  name: 蔡叔 | Cai Shu
+  birthName: [姬度]
+  gender: male
+  floruit: -1042
+  polity: western_zhou
+  fields: [royal_family]
+  prominence: 26
+  summary: 蔡国始封之君，因参与叛乱被流放。 | First lord of Cai, banished for joining the Three Guards' revolt.
+  relations: {father: [zhou_wenwang], sibling: [guan_shu]}
 
 - id: zhou_gong
   name: 周公 | Duke of Zhou
@@ -111,6 +185,100 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: green, age: old, build: average, beard: long, object: court_tablet, background: plum_blossom, expression: kind}
   relations: {ruler: [zhou_wuwang, zhou_chengwang, zhou_kangwang]}
 
+- id: kang_shu
+  name: 康叔 | Kang Shu
+  birthName: [姬封]
+  gender: male
+  floruit: -1035
+  polity: wey_state
+  fields: [ruler]
+  prominence: 32
+  summary: 受封殷商故地，奉《康诰》《酒诰》治卫。 | First lord of Wey, charged to punish carefully and curb drinking.
+  relations: {father: [zhou_wenwang], sibling: [zhou_gong], ruler: [zhou_chengwang]}
+
+- id: tang_shuyu
+  name: 唐叔虞 | Shu Yu of Tang
+  gender: male
+  floruit: -1033
+  polity: jin_state
+  fields: [ruler]
+  prominence: 36
+  summary: 晋国始祖，“桐叶封弟”故事里的弟弟。 | Founder of Jin, enfeoffed, the story goes, in a game with a leaf.
+  relations: {father: [zhou_wuwang], sibling: [zhou_chengwang]}
+
+- id: bo_qin
+  name: 伯禽 | Bo Qin
+  gender: male
+  death: c. -998
+  polity: lu_state
+  fields: [ruler]
+  prominence: 34
+  summary: 代父就封，把周礼带到了鲁国。 | He took up his father's fief and brought Zhou ritual to Lu.
+  relations: {father: [zhou_gong], ruler: [zhou_chengwang, zhou_kangwang]}
+
+- id: zhou_kangwang
+  name: 周康王 | King Kang of Zhou
+  birthName: [姬钊]
+  gender: male
+  death: c. -996
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 38
+  summary: 守成之君，史称刑罚四十余年不用。 | His age was so calm that punishments are said to have gone unused.
+  relations: {father: [zhou_chengwang]}
+
+- id: bi_gong
+  name: 毕公高 | Gao, Duke of Bi
+  gender: male
+  floruit: -1025
+  polity: western_zhou
+  fields: [politics]
+  prominence: 24
+  summary: 受成王顾命的重臣，魏国公室的远祖。 | A guardian of King Kang and forefather of the house of Wei.
+  relations: {ruler: [zhou_wuwang, zhou_chengwang, zhou_kangwang], associate: [shao_gong]}
+
+- id: xiong_yi
+  name: 熊绎 | Xiong Yi
+  gender: male
+  floruit: -1025
+  polity: chu_state
+  fields: [ruler]
+  prominence: 30
+  summary: 筚路蓝缕，在荆山开创楚国。 | In a brushwood cart and ragged clothes he opened the land of Chu.
+  relations: {ancestor: [yu_xiong], ruler: [zhou_chengwang, zhou_kangwang]}
+
+- id: lu_ji_qi
+  name: 齐丁公 | Duke Ding of Qi
+  birthName: [吕伋]
+  gender: male
+  floruit: -1015
+  polity: qi_state
+  fields: [ruler]
+  prominence: 18
+  summary: 太公之子，曾统领王室的虎贲卫士。 | Jiang Ziya's son, who commanded the king's guard.
+  relations: {father: [jiang_ziya], ruler: [zhou_kangwang]}
+
+- id: zhou_zhaowang
+  name: 周昭王 | King Zhao of Zhou
+  birthName: [姬瑕]
+  gender: male
+  death: c. -977
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 36
+  summary: 南征荆楚，死于汉水而不返。 | He marched south and never came back from the Han River.
+  relations: {father: [zhou_kangwang]}
+
+- id: zhaigong_moufu
+  name: 祭公谋父 | Moufu, Duke of Zhai
+  gender: male
+  floruit: -960
+  polity: western_zhou
+  fields: [politics]
+  prominence: 20
+  summary: 劝穆王“耀德不观兵”的老臣。 | He told King Mu to display virtue rather than arms.
+  relations: {ruler: [zhou_muwang]}
+
 - id: zhou_muwang
   name: 周穆王 | King Mu of Zhou
   birthName: [姬满]
@@ -133,6 +301,71 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: teal, age: mature, build: average, beard: three_strand, object: wine_cup, background: desert, expression: proud}
   relations: {father: [zhou_zhaowang]}
 
+- id: zao_fu
+  name: 造父 | Zaofu
+  gender: male
+  floruit: -950
+  polity: western_zhou
+  fields: [military]
+  prominence: 32
+  summary: 为穆王驾车的名御手，赵氏的始祖。 | King Mu's great charioteer, from whom the Zhao clan descends.
+  relations: {ruler: [zhou_muwang], ancestor: [fei_lian]}
+
+- id: zhou_gongwang
+  name: 周共王 | King Gong of Zhou
+  birthName: [姬繄扈]
+  gender: male
+  death: c. -900
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 20
+  summary: 攻灭密国，其时铜器已记有土地交易。 | He destroyed Mi, and bronzes of his day record deals in land.
+  relations: {father: [zhou_muwang]}
+
+- id: zhou_yiwang_jian
+  name: 周懿王 | King Yih of Zhou
+  birthName: [姬囏]
+  gender: male
+  death: c. -892
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 18
+  summary: 元年“天再旦”的记录成了断代的线索。 | A double dawn in his first year, perhaps an eclipse, helps date the age.
+  relations: {father: [zhou_gongwang]}
+
+- id: zhou_xiaowang
+  name: 周孝王 | King Xiao of Zhou
+  birthName: [姬辟方]
+  gender: male
+  death: c. -886
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 18
+  summary: 打破父死子继而即位，封非子于秦。 | He took the throne out of turn and gave Qin its first fief.
+  relations: {father: [zhou_muwang]}
+
+- id: zhou_yiwang_xie
+  name: 周夷王 | King Yi of Zhou
+  birthName: [姬燮]
+  gender: male
+  death: c. -878
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 18
+  summary: 听信谗言，烹杀了齐哀公。 | On a slander he had the duke of Qi boiled alive.
+  relations: {father: [zhou_yiwang_jian]}
+
+- id: fei_zi
+  name: 非子 | Feizi
+  aliases: [秦非子]
+  gender: male
+  death: c. -858
+  polity: qin_state
+  fields: [ruler]
+  prominence: 32
+  summary: 因善于养马得到封邑，秦国由此发端。 | The horse breeder whose small fief grew into Qin.
+  relations: {ruler: [zhou_xiaowang], ancestor: [e_lai]}
+
 - id: zhou_liwang
   name: 周厉王 | King Li of Zhou
   birthName: [姬胡]
@@ -154,6 +387,129 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: mature, build: heavy, beard: full, object: none, background: city_wall, expression: fierce}
   relations: {father: [zhou_yiwang_xie]}
 
+- id: qin_zhong
+  name: 秦仲 | Qin Zhong
+  gender: male
+  death: -822
+  polity: qin_state
+  fields: [ruler]
+  prominence: 18
+  summary: 受命为大夫讨伐西戎，战死沙场。 | Made a royal officer, he died fighting the western Rong.
+  relations: {ruler: [zhou_xuanwang], ancestor: [fei_zi]}
+
+- id: rong_yigong
+  name: 荣夷公 | Duke Yi of Rong
+  gender: male
+  floruit: -850
+  polity: western_zhou
+  fields: [politics]
+  prominence: 20
+  summary: 替厉王垄断山泽之利的宠臣。 | The favourite who ran King Li's hated monopolies.
+  relations: {ruler: [zhou_liwang]}
+
+- id: gongbo_he
+  name: 共伯和 | He of Gong
+  gender: male
+  floruit: -841
+  polity: western_zhou
+  fields: [politics]
+  prominence: 30
+  summary: 据《竹书纪年》，厉王出奔后由他摄政。 | Regent during King Li's exile, according to the Bamboo Annals.
+
+- id: shao_mugong
+  name: 召穆公 | Duke Mu of Shao
+  birthName: [召虎]
+  gender: male
+  floruit: -835
+  polity: western_zhou
+  fields: [politics, military]
+  prominence: 38
+  summary: 谏止弭谤，舍子救下太子，又平定淮夷。 | He warned against silencing critics and gave his son to save the heir.
+  relations: {ruler: [zhou_liwang, zhou_xuanwang], ancestor: [shao_gong]}
+
+- id: yin_jifu
+  name: 尹吉甫 | Yin Jifu
+  aliases: [兮甲]
+  gender: male
+  floruit: -820
+  polity: western_zhou
+  fields: [military, literature]
+  prominence: 36
+  summary: 北伐猃狁，也是《诗经》里留名的作者。 | A general against the Xianyun and one of the Odes' few named poets.
+  relations: {ruler: [zhou_xuanwang], friend: [zhong_shanfu]}
+
+- id: guoji_zibai
+  name: 虢季子白 | Guoji Zibai
+  gender: male
+  floruit: -816
+  polity: western_zhou
+  fields: [military]
+  prominence: 22
+  summary: 击败猃狁，铸大铜盘记功。 | He beat the Xianyun and cast a huge bronze basin to say so.
+  relations: {ruler: [zhou_xuanwang]}
+
+- id: zhong_shanfu
+  name: 仲山甫 | Zhong Shanfu
+  gender: male
+  floruit: -815
+  polity: western_zhou
+  fields: [politics]
+  prominence: 24
+  summary: 宣王的辅臣，《诗经》赞他“明哲保身”。 | King Xuan's minister, praised in the Odes as wise and prudent.
+  relations: {ruler: [zhou_xuanwang]}
+
+- id: zhou_xuanwang
+  name: 周宣王 | King Xuan of Zhou
+  birthName: [姬静]
+  gender: male
+  death: -782
+  polity: western_zhou
+  fields: [ruler]
+  prominence: 48
+  summary: 南征北伐一度中兴，晚年兵败千亩。 | His campaigns revived the dynasty until defeats darkened his last years.
+  relations: {father: [zhou_liwang]}
+
+- id: zheng_huangong
+  name: 郑桓公 | Duke Huan of Zheng
+  birthName: [姬友]
+  gender: male
+  death: -771
+  polity: zheng_state
+  fields: [ruler]
+  prominence: 30
+  summary: 郑国始封之君，预先把部族东迁。 | Zheng's founder, who moved his people east before the disaster.
+  relations: {sibling: [zhou_xuanwang], ruler: [zhou_youwang]}
+
+- id: wei_wugong
+  name: 卫武公 | Duke Wu of Wey
+  gender: male
+  death: -758
+  polity: wey_state
+  fields: [ruler, literature]
+  prominence: 28
+  summary: 年过九十仍请臣下规诫自己。 | Past ninety, he still asked his officers to correct him.
+  relations: {ruler: [zhou_pingwang], ancestor: [kang_shu]}
+
+- id: boyang_fu
+  name: 伯阳父 | Boyang Fu
+  gender: male
+  floruit: -780
+  polity: western_zhou
+  fields: [history, philosophy]
+  prominence: 24
+  summary: 用阴阳解释地震，预言周朝将亡。 | He explained an earthquake by yin and yang and foretold the Zhou's fall.
+  relations: {ruler: [zhou_youwang]}
+
+- id: shen_hou_queen
+  name: 申后 | Queen Shen
+  gender: female
+  floruit: -780
+  polity: western_zhou
+  fields: [royal_family]
+  prominence: 22
+  summary: 被幽王废黜的王后，平王之母。 | The queen King You cast off, and mother of the first eastern king.
+  relations: {father: [shen_hou_lord]}
+
 - id: bao_si
   name: 褒姒 | Bao Si
   gender: female
@@ -174,6 +530,15 @@
     - 我的儿子伯服夺走了太子之位。 | My son Bofu displaced the crown prince.
     - 我不爱笑，大王为我点燃了烽火。 | I seldom smiled, so the king lit the beacons for me.
   portrait: {headdress: high_bun, garment: cross_collar_robe, color: teal, age: young, build: slim, beard: none, object: none, background: city_wall, expression: pensive}
+
+- id: shen_hou_lord
+  name: 申侯 | Marquis of Shen
+  gender: male
+  floruit: -771
+  polity: western_zhou
+  fields: [military]
+  prominence: 30
+  summary: 为被废的女儿和外孙，引犬戎攻周。 | For his deposed daughter and grandson he brought the Quanrong against Zhou.
 
 - id: zhou_youwang
   name: 周幽王 | King You of Zhou
