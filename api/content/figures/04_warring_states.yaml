@@ -1,3 +1,79 @@
+- id: zhi_yao
+  name: 智瑶 | Zhi Yao
+  aliases: [智伯, 荀瑶]
+  gender: male
+  death: -453
+  polity: jin_state
+  fields: [politics, military]
+  prominence: 44
+  summary: 才高而贪，水灌晋阳反遭灭族。 | Gifted and greedy, he flooded Jinyang and was destroyed by his own allies.
+
+- id: wei_huanzi
+  name: 魏桓子 | Wei Huanzi
+  birthName: [魏驹]
+  gender: male
+  death: c. -446
+  polity: jin_state
+  fields: [politics]
+  prominence: 22
+  summary: 先割地骄敌，再倒戈共灭智氏。 | He ceded land to feed Zhi Yao's pride, then helped destroy him.
+  relations: {ancestor: [wei_jiang]}
+
+- id: zhao_xiangzi
+  name: 赵襄子 | Zhao Xiangzi
+  birthName: [赵无恤]
+  gender: male
+  death: -425
+  polity: jin_state
+  fields: [politics, military]
+  prominence: 42
+  summary: 死守晋阳，联合韩、魏灭掉智氏。 | He held Jinyang and turned his besiegers against each other.
+  relations: {father: [zhao_jianzi], associate: [wei_huanzi, han_kangzi]}
+
+- id: han_kangzi
+  name: 韩康子 | Han Kangzi
+  birthName: [韩虎]
+  gender: male
+  death: c. -425
+  polity: jin_state
+  fields: [politics]
+  prominence: 20
+  summary: 在晋阳城下倒戈，分得智氏之地。 | He changed sides at Jinyang and took a share of the spoils.
+  relations: {ancestor: [han_jue]}
+
+- id: yu_rang
+  name: 豫让 | Yu Rang
+  gender: male
+  floruit: -453
+  polity: jin_state
+  fields: [military]
+  prominence: 46
+  summary: 漆身吞炭，为知己者死的刺客。 | He lacquered his skin and swallowed charcoal to avenge the lord who knew him.
+  relations: {lord: [zhi_yao]}
+
+- id: zi_si
+  name: 子思 | Zisi
+  birthName: [孔伋]
+  gender: male
+  birth: c. -483
+  death: c. -402
+  polity: lu_state
+  fields: [philosophy]
+  prominence: 54
+  summary: 孔子之孙，相传作《中庸》。 | Confucius's grandson, credited with the Doctrine of the Mean.
+  relations: {father: [kong_li], grandparent: [confucius], teacher: [zengzi], patron: [lu_mugong]}
+
+- id: zeng_hou_yi
+  name: 曾侯乙 | Marquis Yi of Zeng
+  gender: male
+  birth: c. -475
+  death: c. -433
+  polity: eastern_zhou
+  fields: [ruler, arts]
+  prominence: 50
+  summary: 史书无载，因墓中六十五件编钟闻名。 | Unknown to the histories, famous for the 65 bells in his tomb.
+  relations: {patron: [chu_huiwang]}
+
 - id: mozi
   name: 墨子 | Mozi
   birthName: [墨翟]
@@ -19,6 +95,56 @@
     - 我解下腰带当城墙，赢了鲁班。 | With my belt for a city wall, I outfought Lu Ban.
     - 我主张“兼爱”“非攻”。 | I taught universal love and no wars of attack.
   portrait: {headdress: headcloth, garment: hemp_robe, color: black, age: mature, build: slim, beard: short, object: staff, background: city_wall, expression: stern, skin: tan}
+
+- id: qin_guli
+  name: 禽滑厘 | Qin Guli
+  gender: male
+  floruit: -440
+  polity: song_state
+  fields: [philosophy, military]
+  prominence: 30
+  summary: 墨子的大弟子，率三百人替宋守城。 | Mozi's chief disciple, who manned Song's walls with three hundred men.
+  relations: {teacher: [mozi, zi_xia]}
+
+- id: zhou_weiliewang
+  name: 周威烈王 | King Weilie of Zhou
+  birthName: [姬午]
+  gender: male
+  death: -402
+  polity: eastern_zhou
+  fields: [ruler]
+  prominence: 26
+  summary: 册命韩、赵、魏三家为诸侯。 | The king who recognised the three usurpers of Jin as lords.
+
+- id: zeng_shen_lu
+  name: 曾申 | Zeng Shen (Zixi)
+  gender: male
+  floruit: -430
+  polity: lu_state
+  fields: [philosophy]
+  prominence: 16
+  summary: 曾子之子，相传传授《诗》与《左传》。 | Zengzi's son, said to have taught the Odes and the Zuo Tradition.
+  relations: {father: [zengzi], teacher: [zi_xia]}
+
+- id: zhao_liehou
+  name: 赵烈侯 | Marquis Lie of Zhao
+  birthName: [赵籍]
+  gender: male
+  death: -400
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 20
+  summary: 赵国首位诸侯，听劝而不再赏田给歌者。 | Zhao's first recognised lord, talked out of giving estates to singers.
+  relations: {ancestor: [zhao_jianzi]}
+
+- id: nie_zheng
+  name: 聂政 | Nie Zheng
+  gender: male
+  death: -397
+  polity: han_state
+  fields: [military]
+  prominence: 42
+  summary: 刺杀韩相后毁容自尽，以免连累姐姐。 | He killed Han's chancellor, then cut off his own face to protect his sister.
 
 - id: wei_wenhou
   name: 魏文侯 | Marquis Wen of Wei
@@ -64,6 +190,107 @@
     - 我在魏国主持变法，编了《法经》。 | I led the reforms in Wei and compiled the Canon of Laws.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: brown, age: mature, build: average, beard: goatee, object: bamboo_slips, background: study, expression: stern}
   relations: {ruler: [wei_wenhou]}
+
+- id: gongyang_gao
+  name: 公羊高 | Gongyang Gao
+  gender: male
+  floruit: -420
+  polity: qi_state
+  fields: [philosophy, history]
+  prominence: 34
+  summary: 相传《春秋公羊传》由他口授传下。 | The reputed source of the Gongyang commentary on the Annals.
+  relations: {teacher: [zi_xia]}
+
+- id: tian_zifang
+  name: 田子方 | Tian Zifang
+  gender: male
+  floruit: -420
+  polity: wei_state
+  fields: [philosophy]
+  prominence: 24
+  summary: 告诉太子，只有贫贱者才有资格骄傲。 | He told a prince that only the poor can afford to be proud.
+  relations: {teacher: [zi_gong]}
+
+- id: duangan_mu
+  name: 段干木 | Duangan Mu
+  gender: male
+  floruit: -420
+  polity: wei_state
+  fields: [philosophy]
+  prominence: 24
+  summary: 为躲避国君来访而翻墙的高士。 | The scholar who climbed a wall to avoid a visit from his ruler.
+  relations: {teacher: [zi_xia]}
+
+- id: geng_zhu
+  name: 耕柱子 | Geng Zhuzi
+  gender: male
+  floruit: -420
+  polity: chu_state
+  fields: [philosophy]
+  prominence: 16
+  summary: 常受墨子责备，只因他是值得鞭策的良马。 | Mozi scolded him most because a good horse is worth the whip.
+  relations: {teacher: [mozi]}
+
+- id: gao_shizi
+  name: 高石子 | Gao Shizi
+  gender: male
+  floruit: -420
+  polity: wey_state
+  fields: [philosophy]
+  prominence: 12
+  summary: 进言不被采纳，便放弃厚禄的墨者。 | The Mohist who gave up a rich salary when his advice was ignored.
+  relations: {teacher: [mozi]}
+
+- id: gongshang_guo
+  name: 公尚过 | Gongshang Guo
+  gender: male
+  floruit: -420
+  polity: yue_state
+  fields: [philosophy]
+  prominence: 12
+  summary: 奉师命游说越王的墨家弟子。 | The disciple Mozi sent to preach to the king of Yue.
+  relations: {teacher: [mozi]}
+
+- id: hu_zi
+  name: 壶子 | Huzi
+  aliases: [壶丘子林]
+  gender: male
+  floruit: -420
+  polity: zheng_state
+  fields: [philosophy]
+  prominence: 14
+  summary: 《庄子》中让相面的神巫落荒而逃的高人。 | The master who, in the Zhuangzi, sends a face reader running.
+
+- id: tian_he
+  name: 田和 | Tian He
+  aliases: [齐太公田和]
+  gender: male
+  death: c. -384
+  polity: qi_state
+  fields: [ruler]
+  prominence: 32
+  summary: 放逐姜姓国君，正式取得齐国。 | He exiled the last duke of the old line and took Qi for the Tian.
+  relations: {ancestor: [tian_chang]}
+
+- id: meng_sheng
+  name: 孟胜 | Meng Sheng
+  gender: male
+  death: -381
+  polity: chu_state
+  fields: [philosophy]
+  prominence: 26
+  summary: 墨家钜子，为守信与一百八十名弟子同死。 | The Mohist leader who died with 180 followers to keep his word.
+
+- id: chu_daowang
+  name: 楚悼王 | King Dao of Chu
+  birthName: [熊疑]
+  gender: male
+  death: -381
+  polity: chu_state
+  fields: [ruler]
+  prominence: 28
+  summary: 任用吴起变法，身死而新政中断。 | He backed Wu Qi's reforms, which died with him.
+  relations: {ancestor: [chu_huiwang]}
 
 - id: wu_qi
   name: 吴起 | Wu Qi
@@ -113,6 +340,56 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: blue, age: adult, build: sturdy, beard: short, object: none, background: river, expression: stern}
   relations: {ruler: [wei_wenhou]}
 
+- id: guliang_chi
+  name: 穀梁赤 | Guliang Chi
+  gender: male
+  floruit: -410
+  polity: lu_state
+  fields: [philosophy, history]
+  prominence: 30
+  summary: 旧题《春秋穀梁传》的作者。 | The traditional author of the Guliang commentary.
+  relations: {teacher: [zi_xia]}
+
+- id: zhai_huang
+  name: 翟璜 | Zhai Huang
+  gender: male
+  floruit: -410
+  polity: wei_state
+  fields: [politics]
+  prominence: 22
+  summary: 为魏文侯荐举了多位名臣良将。 | He found Marquis Wen many of his best officers.
+  relations: {ruler: [wei_wenhou], associate: [ximen_bao]}
+
+- id: sheng_chuo
+  name: 胜绰 | Sheng Chuo
+  gender: male
+  floruit: -410
+  polity: qi_state
+  fields: [philosophy]
+  prominence: 10
+  summary: 三次随主将侵鲁，被墨子要求撤职。 | Mozi had this pupil recalled for joining three invasions of Lu.
+  relations: {teacher: [mozi]}
+
+- id: yue_yang
+  name: 乐羊 | Yue Yang
+  gender: male
+  floruit: -408
+  polity: wei_state
+  fields: [military]
+  prominence: 30
+  summary: 攻中山时喝下儿子的肉羹以示决心。 | Besieging Zhongshan, he drank a broth of his own son to show resolve.
+  relations: {ruler: [wei_wenhou], patron: [zhai_huang]}
+
+- id: lu_mugong
+  name: 鲁穆公 | Duke Mu of Lu
+  gender: male
+  death: c. -377
+  polity: lu_state
+  fields: [ruler]
+  prominence: 20
+  summary: 礼敬子思等贤者，仍难挽鲁国衰势。 | He honoured scholars but could not stop Lu's decline.
+  relations: {ancestor: [lu_aigong]}
+
 - id: liezi
   name: 列子 | Liezi
   birthName: [列御寇]
@@ -135,6 +412,47 @@
     - 《愚公移山》《杞人忧天》都出自以我命名的书。 | My book tells of the man who moved mountains and the man who feared the sky would fall.
   portrait: {headdress: topknot, garment: crane_cloak, color: white, age: adult, build: slim, beard: goatee, object: none, background: clouds, expression: serene}
   relations: {teacher: [hu_zi]}
+
+- id: wei_wuhou
+  name: 魏武侯 | Marquis Wu of Wei
+  birthName: [魏击]
+  gender: male
+  death: -370
+  polity: wei_state
+  fields: [ruler]
+  prominence: 28
+  summary: 延续魏国强势，却逼走了吴起。 | He kept Wei strong but let Wu Qi be driven away.
+  relations: {father: [wei_wenhou]}
+
+- id: qin_xiangong
+  name: 秦献公 | Duke Xian of Qin
+  birthName: [嬴师隰]
+  gender: male
+  birth: -424
+  death: -362
+  polity: qin_state
+  fields: [ruler]
+  prominence: 30
+  summary: 废止人殉、编制户籍，为变法开路。 | He banned human sacrifice and registered households, preparing for reform.
+
+- id: gongshu_cuo
+  name: 公叔痤 | Gongshu Cuo
+  gender: male
+  death: c. -361
+  polity: wei_state
+  fields: [politics]
+  prominence: 26
+  summary: 临终举荐商鞅，又劝魏王不用便杀。 | On his deathbed he told his king to employ Shang Yang or kill him.
+  relations: {ruler: [wei_huiwang]}
+
+- id: changsang_jun
+  name: 长桑君 | Changsang Jun
+  gender: male
+  floruit: -390
+  polity: eastern_zhou
+  fields: [science]
+  prominence: 18
+  summary: 传说把秘方传给扁鹊的异人。 | The stranger said to have given Bian Que his secret remedies.
 
 - id: bian_que
   name: 扁鹊 | Bian Que
@@ -229,6 +547,27 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: crimson, age: old, build: heavy, beard: long, object: none, background: palace, expression: pensive}
   relations: {father: [wei_wuhou], grandparent: [wei_wenhou]}
 
+- id: yang_zhu
+  name: 杨朱 | Yang Zhu
+  gender: male
+  floruit: -370
+  polity: wei_state
+  fields: [philosophy]
+  prominence: 48
+  summary: 主张贵己，不肯拔一毛以利天下。 | He prized the self and would not give one hair to profit the world.
+
+- id: tian_wu
+  name: 田齐桓公 | Duke Huan of Tian Qi
+  birthName: [田午]
+  gender: male
+  birth: -400
+  death: -357
+  polity: qi_state
+  fields: [ruler]
+  prominence: 30
+  summary: 相传创设稷下学宫，也是讳疾忌医的原型。 | Reputed founder of the Jixia Academy, and the patient who ignored Bian Que.
+  relations: {father: [tian_he]}
+
 - id: meng_mu
   name: 孟母 | Mother Meng
   aliases: [仉氏, 孟母仉氏]
@@ -248,6 +587,16 @@
     - 儿子逃学，我割断了正在织的布。 | When my son neglected school, I cut the cloth on my loom.
     - 为了给儿子找好邻居，我一再搬家。 | I kept moving house to find my son good neighbours.
   portrait: {headdress: low_bun, garment: quju, color: brown, age: mature, build: average, beard: none, object: none, background: study, expression: kind}
+
+- id: han_zhaohou
+  name: 韩昭侯 | Marquis Zhao of Han
+  gender: male
+  death: -333
+  polity: han_state
+  fields: [ruler]
+  prominence: 26
+  summary: 用申不害之术，连越职盖衣也要处罚。 | He punished even the servant who overstepped by covering him as he slept.
+  relations: {ancestor: [han_kangzi]}
 
 - id: shang_yang
   name: 商鞅 | Shang Yang
@@ -276,6 +625,111 @@
     - 我南门立木，在秦国主持变法。 | I set up a pole at the south gate and reformed Qin.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: black, age: adult, build: slim, beard: goatee, object: bamboo_slips, background: city_wall, expression: stern}
   relations: {ruler: [qin_xiaogong], lord: [gongshu_cuo], patron: [jing_jian], friend: [gongzi_ang], teacher: [shi_jiao]}
+
+- id: gan_de
+  name: 甘德 | Gan De
+  gender: male
+  floruit: -360
+  polity: qi_state
+  fields: [science]
+  prominence: 42
+  summary: 精于观测木星，与石申并称。 | A close observer of Jupiter, always paired with Shi Shen.
+
+- id: shi_jiao
+  name: 尸佼 | Shi Jiao
+  aliases: [尸子]
+  gender: male
+  birth: c. -390
+  death: c. -330
+  polity: qin_state
+  fields: [philosophy]
+  prominence: 26
+  summary: 商鞅的师友，以四方上下、往古来今释宇宙。 | Shang Yang's mentor, who defined the cosmos as all space and all time.
+
+- id: shen_dao
+  name: 慎到 | Shen Dao
+  aliases: [慎子]
+  gender: male
+  birth: c. -390
+  death: c. -315
+  polity: zhao_state
+  fields: [philosophy]
+  prominence: 40
+  summary: 认为治国靠权势与法度而非贤德。 | He held that position and law, not virtue, make rulers obeyed.
+  relations: {patron: [qi_xuanwang], associate: [tian_pian]}
+
+- id: zi_yang_physician
+  name: 子阳 | Ziyang
+  gender: male
+  floruit: -360
+  polity: qi_state
+  fields: [science]
+  prominence: 10
+  summary: 扁鹊的弟子，在救虢太子的故事里磨针施治。 | Bian Que's pupil, who works the needles in the tale of the prince of Guo.
+  relations: {teacher: [bian_que]}
+
+- id: zi_bao
+  name: 子豹 | Zibao
+  gender: male
+  floruit: -360
+  polity: qi_state
+  fields: [science]
+  prominence: 10
+  summary: 随扁鹊行医，以药熨之法助病人坐起。 | The pupil whose hot compresses complete Bian Que's most famous cure.
+  relations: {teacher: [bian_que]}
+
+- id: jing_jian
+  name: 景监 | Jing Jian
+  gender: male
+  floruit: -360
+  polity: qin_state
+  fields: [politics]
+  prominence: 18
+  summary: 再三把商鞅引见给秦孝公的近臣。 | The courtier who kept getting Shang Yang another audience.
+  relations: {ruler: [qin_xiaogong]}
+
+- id: chu_weiwang
+  name: 楚威王 | King Wei of Chu
+  birthName: [熊商]
+  gender: male
+  death: -329
+  polity: chu_state
+  fields: [ruler]
+  prominence: 24
+  summary: 败齐于徐州，相传曾礼聘庄子。 | He beat Qi at Xuzhou and is said to have tried to hire Zhuangzi.
+  relations: {grandparent: [chu_daowang]}
+
+- id: gan_long
+  name: 甘龙 | Gan Long
+  gender: male
+  floruit: -358
+  polity: qin_state
+  fields: [politics]
+  prominence: 22
+  summary: 在御前辩论中主张因循旧法。 | He argued before the duke for keeping the old laws.
+  relations: {ruler: [qin_xiaogong]}
+
+- id: chunyu_kun
+  name: 淳于髡 | Chunyu Kun
+  gender: male
+  birth: c. -386
+  death: c. -310
+  polity: qi_state
+  fields: [politics, literature]
+  prominence: 40
+  summary: 赘婿出身，以隐语笑谈进谏的稷下先生。 | A lowborn wit who advised kings in riddles.
+  relations: {ruler: [qi_weiwang]}
+
+- id: zhao_suhou
+  name: 赵肃侯 | Marquis Su of Zhao
+  birthName: [赵语]
+  gender: male
+  death: -326
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 18
+  summary: 与魏、齐连年交战，修筑赵南长城。 | He fought Wei and Qi for years and walled Zhao's southern border.
+  relations: {ancestor: [zhao_liehou]}
 
 - id: zou_ji
   name: 邹忌 | Zou Ji
@@ -323,6 +777,17 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: adult, build: average, beard: short, object: bamboo_slips, background: mountains, expression: stern}
   relations: {father: [qin_xiangong], ancestor: [qin_mugong]}
 
+- id: zhou_xianwang
+  name: 周显王 | King Xian of Zhou
+  birthName: [姬扁]
+  gender: male
+  death: -321
+  polity: eastern_zhou
+  fields: [ruler]
+  prominence: 16
+  summary: 在位四十八年，坐看诸侯纷纷称王。 | For 48 years he watched his vassals take the title of king.
+  relations: {grandparent: [zhou_weiliewang]}
+
 - id: sun_bin
   name: 孙膑 | Sun Bin
   gender: male
@@ -369,6 +834,33 @@
   portrait: {headdress: pheasant_cap, garment: armor_with_robe, color: purple, age: mature, build: sturdy, beard: full, object: bow, background: steppe, expression: proud}
   relations: {ruler: [qi_weiwang]}
 
+- id: bai_gui
+  name: 白圭 | Bai Gui
+  gender: male
+  floruit: -350
+  polity: wei_state
+  fields: [commerce_exploration]
+  prominence: 42
+  summary: 奉行“人弃我取”，被商人尊为祖师。 | The father of traders, who bought what others were throwing away.
+
+- id: shi_shen
+  name: 石申 | Shi Shen
+  gender: male
+  floruit: -350
+  polity: wei_state
+  fields: [science]
+  prominence: 42
+  summary: 测记恒星位置的魏国天文学家。 | The Wei astronomer credited with an early star catalogue.
+
+- id: guiguzi
+  name: 鬼谷子 | Guiguzi
+  gender: male
+  floruit: -350
+  polity: eastern_zhou
+  fields: [strategy, philosophy]
+  prominence: 54
+  summary: 传说中纵横家的老师，其人难以确考。 | The shadowy hermit whom tradition makes the teacher of great strategists.
+
 - id: qi_weiwang
   name: 齐威王 | King Wei of Qi
   birthName: [田因齐]
@@ -390,6 +882,36 @@
     - 田忌赛马赢的就是我。 | I am the king who lost the horse race to Tian Ji.
   portrait: {headdress: mianguan, garment: imperial_robe, color: purple, age: adult, build: sturdy, beard: short, object: qin_zither, background: palace, expression: proud}
   relations: {father: [tian_wu]}
+
+- id: gongzi_qian
+  name: 公子虔 | Prince Qian
+  gender: male
+  floruit: -345
+  polity: qin_state
+  fields: [royal_family]
+  prominence: 24
+  summary: 被商鞅割鼻，闭门八年后告他谋反。 | Shang Yang cut off his nose, and he waited years to denounce him.
+  relations: {ruler: [qin_xiaogong]}
+
+- id: yan_wang_kuai
+  name: 燕王哙 | Kuai, King of Yan
+  gender: male
+  death: -314
+  polity: yan_state
+  fields: [ruler]
+  prominence: 30
+  summary: 效法尧舜禅让，几乎使燕国灭亡。 | His sage-like abdication nearly destroyed Yan.
+  relations: {ancestor: [shao_gong]}
+
+- id: zi_zhi
+  name: 子之 | Zizhi
+  gender: male
+  death: -314
+  polity: yan_state
+  fields: [politics]
+  prominence: 24
+  summary: 受禅为燕王，三年而国中大乱。 | The chancellor who accepted the throne and reaped civil war.
+  relations: {ruler: [yan_wang_kuai], friend: [su_dai]}
 
 - id: mencius
   name: 孟子 | Mencius
@@ -418,6 +940,16 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: bamboo_slips, background: pine, expression: proud}
   relations: {mother: [meng_mu], ruler: [qi_xuanwang], patron: [wei_huiwang, teng_wengong]}
 
+- id: jin_shang
+  name: 靳尚 | Jin Shang
+  gender: male
+  death: c. -311
+  polity: chu_state
+  fields: [politics]
+  prominence: 22
+  summary: 收受好处、替张仪说情的楚王近臣。 | The courtier who pleaded for Zhang Yi at a price.
+  relations: {ruler: [chu_huaiwang], associate: [zhang_yi, zheng_xiu]}
+
 - id: hui_shi
   name: 惠施 | Hui Shi
   aliases: [惠子]
@@ -442,6 +974,25 @@
     - 我问庄子：“子非鱼，安知鱼之乐？” | I asked Zhuangzi how he, not being a fish, could know its joy.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: ochre, age: mature, build: average, beard: mustache, object: bamboo_slips, background: river, expression: proud}
   relations: {ruler: [wei_huiwang]}
+
+- id: gongzi_ang
+  name: 公子卬 | Prince Ang
+  gender: male
+  floruit: -340
+  polity: wei_state
+  fields: [military]
+  prominence: 20
+  summary: 轻信旧友商鞅，在酒宴上被擒。 | He trusted his old friend Shang Yang and was seized over drinks.
+  relations: {ruler: [wei_huiwang]}
+
+- id: gaozi
+  name: 告子 | Gaozi
+  gender: male
+  floruit: -340
+  polity: eastern_zhou
+  fields: [philosophy]
+  prominence: 32
+  summary: 与孟子辩论，认为人性无所谓善恶。 | He argued against Mencius that human nature is neither good nor bad.
 
 - id: zhuangzi
   name: 庄子 | Zhuangzi
@@ -492,6 +1043,28 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: black, age: mature, build: average, beard: mustache, object: court_tablet, background: palace, expression: proud}
   relations: {ruler: [qin_huiwenwang, wei_huiwang, wei_xiangwang, qin_wuwang], teacher: [guiguzi]}
 
+- id: qi_xuanwang
+  name: 齐宣王 | King Xuan of Qi
+  birthName: [田辟疆]
+  gender: male
+  death: -301
+  polity: qi_state
+  fields: [ruler]
+  prominence: 48
+  summary: 大兴稷下之学，也是滥竽充数故事里的国君。 | Patron of the Jixia scholars, and the king who liked three hundred pipers at once.
+  relations: {father: [qi_weiwang], spouse: [zhongli_chun]}
+
+- id: chuli_ji
+  name: 樗里疾 | Chuli Ji
+  aliases: [樗里子]
+  gender: male
+  death: -300
+  polity: qin_state
+  fields: [military, politics]
+  prominence: 32
+  summary: 号称“智囊”的秦国王弟与丞相。 | The royal brother and chancellor whom Qin called its bag of wisdom.
+  relations: {father: [qin_xiaogong], ruler: [qin_huiwenwang, qin_wuwang, qin_zhaoxiangwang]}
+
 - id: chu_huaiwang
   name: 楚怀王 | King Huai of Chu
   birthName: [熊槐]
@@ -512,6 +1085,141 @@
     - 我疏远屈原，最后死在秦国。 | I turned away from Qu Yuan and died in Qin.
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: mature, build: heavy, beard: three_strand, object: none, background: river, expression: pensive}
   relations: {father: [chu_weiwang]}
+
+- id: wei_xiangwang
+  name: 魏襄王 | King Xiang of Wei
+  birthName: [魏嗣]
+  gender: male
+  death: -296
+  polity: wei_state
+  fields: [ruler]
+  prominence: 22
+  summary: 孟子说他望去不像个国君。 | Mencius said he did not even look like a ruler.
+  relations: {father: [wei_huiwang]}
+
+- id: qin_huiwenwang
+  name: 秦惠文王 | King Huiwen of Qin
+  birthName: [嬴驷]
+  gender: male
+  birth: -356
+  death: -311
+  polity: qin_state
+  fields: [ruler]
+  prominence: 52
+  summary: 杀商鞅而用其法，称王并取巴蜀。 | He killed Shang Yang, kept his laws and annexed Sichuan.
+  relations: {father: [qin_xiaogong], teacher: [gongzi_qian]}
+
+- id: tian_ying
+  name: 田婴 | Tian Ying
+  aliases: [靖郭君]
+  gender: male
+  floruit: -325
+  polity: qi_state
+  fields: [politics]
+  prominence: 26
+  summary: 久任齐相，受封于薛。 | Long chancellor of Qi and first lord of Xue.
+  relations: {father: [qi_weiwang], ruler: [qi_weiwang, qi_xuanwang]}
+
+- id: fei_yi
+  name: 肥义 | Fei Yi
+  gender: male
+  death: -295
+  polity: zhao_state
+  fields: [politics]
+  prominence: 24
+  summary: 支持胡服骑射，在沙丘替幼主赴死。 | He backed the cavalry reform and died in the young king's place.
+  relations: {ruler: [zhao_suhou, zhao_wulingwang, zhao_huiwenwang]}
+
+- id: zhao_yang
+  name: 昭阳 | Zhao Yang
+  gender: male
+  floruit: -323
+  polity: chu_state
+  fields: [military]
+  prominence: 24
+  summary: 破魏得八城，被画蛇添足的故事劝退。 | The victorious general halted by the fable of adding feet to a snake.
+  relations: {ruler: [chu_huaiwang]}
+
+- id: teng_wengong
+  name: 滕文公 | Duke Wen of Teng
+  gender: male
+  floruit: -322
+  polity: eastern_zhou
+  fields: [ruler]
+  prominence: 26
+  summary: 诚心向孟子请教仁政的小国之君。 | The ruler of a tiny state who really tried Mencius's ideas.
+
+- id: gongsun_yan_wei
+  name: 公孙衍 | Gongsun Yan
+  aliases: [犀首]
+  gender: male
+  floruit: -320
+  polity: wei_state
+  fields: [strategy]
+  prominence: 38
+  summary: 首倡合纵，张仪真正的对手。 | Pioneer of the anti-Qin alliance and Zhang Yi's real rival.
+  relations: {ruler: [qin_huiwenwang, wei_huiwang, wei_xiangwang]}
+
+- id: song_xing
+  name: 宋钘 | Song Xing
+  aliases: [宋牼, 宋荣子]
+  gender: male
+  floruit: -320
+  polity: song_state
+  fields: [philosophy]
+  prominence: 26
+  summary: 宣扬寡欲、受辱不争，奔走止战。 | He preached few desires and no shame in insult, to stop all fighting.
+  relations: {associate: [yin_wen]}
+
+- id: xu_xing
+  name: 许行 | Xu Xing
+  gender: male
+  floruit: -320
+  polity: chu_state
+  fields: [philosophy]
+  prominence: 32
+  summary: 农家代表，主张国君也该亲自种田。 | The Agriculturalist who said rulers should grow their own food.
+  relations: {patron: [teng_wengong]}
+
+- id: song_kangwang
+  name: 宋康王 | King Kang of Song
+  aliases: [宋王偃]
+  gender: male
+  death: -286
+  polity: song_state
+  fields: [ruler]
+  prominence: 26
+  summary: 四面树敌，有“桀宋”之称的亡国之君。 | Song's last ruler, who made enemies on every side.
+
+- id: tian_pian
+  name: 田骈 | Tian Pian
+  gender: male
+  floruit: -315
+  polity: qi_state
+  fields: [philosophy]
+  prominence: 20
+  summary: 主张万物齐一的稷下辩士。 | A Jixia debater who taught that all things are equal.
+  relations: {patron: [qi_xuanwang]}
+
+- id: yuezheng_ke
+  name: 乐正克 | Yuezheng Ke
+  gender: male
+  floruit: -315
+  polity: lu_state
+  fields: [philosophy]
+  prominence: 16
+  summary: 听说他将主政，孟子高兴得睡不着。 | Mencius could not sleep for joy on hearing he would govern Lu.
+  relations: {teacher: [mencius]}
+
+- id: chen_zhen
+  name: 陈轸 | Chen Zhen
+  gender: male
+  floruit: -315
+  polity: chu_state
+  fields: [strategy]
+  prominence: 28
+  summary: 看穿张仪骗局，群臣皆贺而他独吊。 | He alone offered condolences when Chu accepted Zhang Yi's promise.
+  relations: {ruler: [qin_huiwenwang, chu_huaiwang]}
 
 - id: su_qin
   name: 苏秦 | Su Qin
@@ -535,6 +1243,27 @@
     - 我读书犯困，就用锥子扎大腿。 | I stabbed my thigh with an awl to keep studying.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: crimson, age: adult, build: slim, beard: goatee, object: seal, background: banners, expression: proud}
   relations: {ruler: [yan_zhaowang, qi_minwang], sibling: [su_dai, su_li], teacher: [guiguzi]}
+
+- id: qi_minwang
+  name: 齐湣王 | King Min of Qi
+  birthName: [田地]
+  gender: male
+  death: -284
+  polity: qi_state
+  fields: [ruler]
+  prominence: 36
+  summary: 称帝灭宋，骄横招来五国之兵。 | His arrogance and conquest of Song united five states against him.
+  relations: {father: [qi_xuanwang]}
+
+- id: zheng_xiu
+  name: 郑袖 | Zheng Xiu
+  gender: female
+  floruit: -311
+  polity: chu_state
+  fields: [royal_family]
+  prominence: 34
+  summary: 以掩鼻之计害人，又劝怀王放走张仪。 | The jealous favourite who got Zhang Yi released.
+  relations: {consort_of: [chu_huaiwang]}
 
 - id: zhao_wulingwang
   name: 赵武灵王 | King Wuling of Zhao
@@ -586,6 +1315,55 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: three_strand, object: herb, background: river, expression: pensive}
   relations: {ruler: [chu_huaiwang, chu_qingxiangwang], ancestor: [chu_wuwang, qu_xia]}
 
+- id: yin_wen
+  name: 尹文 | Yin Wen
+  gender: male
+  floruit: -310
+  polity: qi_state
+  fields: [philosophy]
+  prominence: 24
+  summary: 讨论名实关系的稷下学者。 | A Jixia scholar of how names fit realities.
+  relations: {patron: [qi_xuanwang]}
+
+- id: gongsun_chou
+  name: 公孙丑 | Gongsun Chou
+  gender: male
+  floruit: -310
+  polity: qi_state
+  fields: [philosophy]
+  prominence: 22
+  summary: 他的提问引出了“浩然之气”。 | His questions drew out Mencius on the flood-like spirit.
+  relations: {teacher: [mencius]}
+
+- id: lin_qie
+  name: 蔺且 | Lin Qie
+  gender: male
+  floruit: -310
+  polity: song_state
+  fields: [philosophy]
+  prominence: 10
+  summary: 《庄子》书中留下姓名的庄周弟子。 | The pupil of Zhuangzi whom the book calls by name.
+  relations: {teacher: [zhuangzi]}
+
+- id: zhongli_chun
+  name: 钟离春 | Zhongli Chun
+  aliases: [钟无艳, 无盐女]
+  gender: female
+  floruit: -310
+  polity: qi_state
+  fields: [royal_family, politics]
+  prominence: 42
+  summary: 传说貌丑而直陈国危，被立为王后。 | In legend, the plain woman whose blunt warning made her queen.
+
+- id: guo_wei_yan
+  name: 郭隗 | Guo Wei of Yan
+  gender: male
+  floruit: -310
+  polity: yan_state
+  fields: [strategy]
+  prominence: 36
+  summary: 劝燕王招贤，请先从自己开始。 | He told a king seeking talent to start with him.
+
 - id: yan_zhaowang
   name: 燕昭王 | King Zhao of Yan
   birthName: [姬职]
@@ -631,6 +1409,109 @@
     - 我靠“鸡鸣狗盗”逃出秦国。 | A cock-crower and a dog-thief got me out of Qin.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: purple, age: mature, build: slim, beard: mustache, object: wine_cup, background: city_wall, expression: kind}
   relations: {father: [tian_ying], ruler: [qi_minwang, qin_zhaoxiangwang], grandparent: [qi_weiwang]}
+
+- id: qi_jie
+  name: 骑劫 | Qi Jie
+  gender: male
+  death: -279
+  polity: yan_state
+  fields: [military]
+  prominence: 18
+  summary: 接替乐毅，死于火牛阵。 | Yue Yi's replacement, killed in the charge of the fire oxen.
+  relations: {ruler: [yan_huiwang]}
+
+- id: gan_mao
+  name: 甘茂 | Gan Mao
+  gender: male
+  floruit: -308
+  polity: qin_state
+  fields: [politics, military]
+  prominence: 30
+  summary: 先与秦王立息壤之盟，才去攻下宜阳。 | He made his king swear to ignore slander before he besieged Yiyang.
+  relations: {ruler: [qin_huiwenwang, qin_wuwang], patron: [zhang_yi]}
+
+- id: wei_zhaowang
+  name: 魏昭王 | King Zhao of Wei
+  birthName: [魏遫]
+  gender: male
+  death: -277
+  polity: wei_state
+  fields: [ruler]
+  prominence: 16
+  summary: 伊阙大败之后，接连向秦割地。 | After the rout at Yique he ceded one district after another to Qin.
+  relations: {father: [wei_xiangwang]}
+
+- id: kuang_zhang
+  name: 匡章 | Kuang Zhang
+  gender: male
+  floruit: -305
+  polity: qi_state
+  fields: [military]
+  prominence: 30
+  summary: 破燕、败楚、攻入函谷关的齐将。 | The Qi general who beat Yan, Chu and Qin in turn.
+  relations: {ruler: [qi_weiwang, qi_xuanwang, qi_minwang], friend: [mencius]}
+
+- id: sima_cuo
+  name: 司马错 | Sima Cuo
+  gender: male
+  floruit: -305
+  polity: qin_state
+  fields: [military, strategy]
+  prominence: 42
+  summary: 力主先取蜀地，并亲自率军灭蜀。 | He argued for taking Shu first and then took it.
+  relations: {ruler: [qin_huiwenwang, qin_zhaoxiangwang]}
+
+- id: yan_huiwang
+  name: 燕惠王 | King Hui of Yan
+  gender: male
+  death: -272
+  polity: yan_state
+  fields: [ruler]
+  prominence: 18
+  summary: 撤换乐毅，尽失所得齐地。 | By recalling Yue Yi he lost every conquest in Qi.
+  relations: {father: [yan_zhaowang]}
+
+- id: wan_zhang
+  name: 万章 | Wan Zhang
+  gender: male
+  floruit: -300
+  polity: qi_state
+  fields: [philosophy]
+  prominence: 22
+  summary: 善于追问，协助孟子著书的弟子。 | Mencius's most probing pupil and helper with his book.
+  relations: {teacher: [mencius], classmate: [gongsun_chou]}
+
+- id: gongzi_cheng
+  name: 公子成 | Prince Cheng of Zhao
+  gender: male
+  floruit: -300
+  polity: zhao_state
+  fields: [politics]
+  prominence: 22
+  summary: 起初反对胡服，后来围困沙丘宫。 | He first resisted nomad dress and later besieged its author.
+  relations: {sibling: [zhao_suhou], ruler: [zhao_wulingwang, zhao_huiwenwang]}
+
+- id: qin_wuwang
+  name: 秦武王 | King Wu of Qin
+  birthName: [嬴荡]
+  gender: male
+  birth: -329
+  death: -307
+  polity: qin_state
+  fields: [ruler]
+  prominence: 38
+  summary: 与力士比赛举鼎，折断胫骨而死。 | He died of a broken shin after a cauldron-lifting contest.
+  relations: {father: [qin_huiwenwang]}
+
+- id: zi_lan
+  name: 子兰 | Zilan
+  gender: male
+  floruit: -298
+  polity: chu_state
+  fields: [politics]
+  prominence: 24
+  summary: 劝父赴秦，又使人谗毁屈原。 | He urged his father into Qin's trap and had Qu Yuan slandered.
+  relations: {father: [chu_huaiwang], ruler: [chu_qingxiangwang]}
 
 - id: xuan_taihou
   name: 宣太后 | Queen Dowager Xuan
@@ -701,6 +1582,61 @@
   portrait: {headdress: high_bun, garment: empress_robe, color: indigo, age: mature, build: average, beard: none, object: none, background: palace, expression: stern}
   relations: {spouse: [zhao_huiwenwang]}
 
+- id: feng_xuan
+  name: 冯谖 | Feng Xuan
+  aliases: [冯驩]
+  gender: male
+  floruit: -295
+  polity: qi_state
+  fields: [strategy]
+  prominence: 44
+  summary: 弹铗而歌，为主人焚券买义的门客。 | The retainer who sang to his sword and burned his lord's debts for goodwill.
+  relations: {lord: [mengchang_jun]}
+
+- id: qi_xiangwang
+  name: 齐襄王 | King Xiang of Qi
+  birthName: [田法章]
+  gender: male
+  death: -265
+  polity: qi_state
+  fields: [ruler]
+  prominence: 20
+  summary: 国破时隐姓为佣，后在莒被拥立。 | He hid as a gardener during the invasion and was enthroned at Ju.
+  relations: {father: [qi_minwang], spouse: [jun_wanghou]}
+
+- id: wei_ran
+  name: 魏冉 | Wei Ran
+  aliases: [穰侯]
+  gender: male
+  death: c. -264
+  polity: qin_state
+  fields: [politics]
+  prominence: 40
+  summary: 拥立昭王、起用白起，富比王室。 | The kingmaker who promoted Bai Qi and grew richer than the crown.
+  relations: {ruler: [qin_zhaoxiangwang]}
+
+- id: chu_qingxiangwang
+  name: 楚顷襄王 | King Qingxiang of Chu
+  birthName: [熊横]
+  gender: male
+  death: -263
+  polity: chu_state
+  fields: [ruler]
+  prominence: 30
+  summary: 放逐屈原，丢掉郢都，东迁于陈。 | He banished Qu Yuan and lost the capital to Qin.
+  relations: {father: [chu_huaiwang]}
+
+- id: mi_rong
+  name: 芈戎 | Mi Rong
+  aliases: [华阳君]
+  gender: male
+  death: c. -262
+  polity: qin_state
+  fields: [politics]
+  prominence: 20
+  summary: 宣太后之弟，秦国“四贵”之一。 | The dowager's brother and one of Qin's four over-mighty nobles.
+  relations: {ruler: [qin_zhaoxiangwang]}
+
 - id: gongsun_long
   name: 公孙龙 | Gongsun Long
   aliases: [公孙龙子]
@@ -747,6 +1683,36 @@
   portrait: {headdress: pheasant_cap, garment: lamellar_armor, color: red, age: young, build: slim, beard: none, object: bamboo_slips, background: banners, expression: proud}
   relations: {father: [zhao_she], ruler: [zhao_xiaochengwang]}
 
+- id: feng_ting
+  name: 冯亭 | Feng Ting
+  gender: male
+  death: -260
+  polity: han_state
+  fields: [politics]
+  prominence: 22
+  summary: 不肯降秦，把上党献给了赵国。 | He gave Shangdang to Zhao rather than surrender it to Qin.
+  relations: {ruler: [han_huanhuiwang, zhao_xiaochengwang]}
+
+- id: su_dai
+  name: 苏代 | Su Dai
+  gender: male
+  floruit: -290
+  polity: yan_state
+  fields: [strategy]
+  prominence: 30
+  summary: 以鹬蚌相争劝赵王罢兵的说客。 | The persuader who stopped a war with the fable of the snipe and the clam.
+  relations: {ruler: [yan_wang_kuai, yan_zhaowang]}
+
+- id: qin_kai
+  name: 秦开 | Qin Kai
+  gender: male
+  floruit: -290
+  polity: yan_state
+  fields: [military]
+  prominence: 28
+  summary: 曾在东胡为质，归来后却敌千余里。 | Once a hostage of the Donghu, he drove them back a thousand li.
+  relations: {ruler: [yan_zhaowang]}
+
 - id: bai_qi
   name: 白起 | Bai Qi
   aliases: [公孙起, 武安君]
@@ -771,6 +1737,47 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: black, age: mature, build: sturdy, beard: short, object: sword, background: banners, expression: fierce}
   relations: {ruler: [qin_zhaoxiangwang], patron: [wei_ran], associate: [wang_he_qin, sima_cuo, sima_jin, hu_yang]}
 
+- id: hou_ying
+  name: 侯嬴 | Hou Ying
+  gender: male
+  death: -257
+  polity: wei_state
+  fields: [strategy]
+  prominence: 36
+  summary: 献窃符之计的七旬守门人。 | The old gatekeeper who planned the theft of the tally.
+  relations: {friend: [zhu_hai]}
+
+- id: jin_bi
+  name: 晋鄙 | Jin Bi
+  gender: male
+  death: -257
+  polity: wei_state
+  fields: [military]
+  prominence: 20
+  summary: 怀疑兵符有诈，被当场击杀的老将。 | The veteran who doubted the tally and was killed on the spot.
+  relations: {ruler: [wei_anxiwang]}
+
+- id: sima_jin
+  name: 司马靳 | Sima Jin
+  gender: male
+  death: -257
+  polity: qin_state
+  fields: [military]
+  prominence: 14
+  summary: 白起的部将，与他一同被赐死。 | Bai Qi's officer, ordered to die along with him.
+  relations: {grandparent: [sima_cuo], ruler: [qin_zhaoxiangwang]}
+
+- id: zhou_nanwang
+  name: 周赧王 | King Nan of Zhou
+  birthName: [姬延]
+  gender: male
+  death: -256
+  polity: eastern_zhou
+  fields: [ruler]
+  prominence: 38
+  summary: 周朝末代天子，留下债台高筑的传说。 | The last Zhou king, said to have hidden from creditors on a terrace.
+  relations: {grandparent: [zhou_xianwang]}
+
 - id: fan_ju
   name: 范雎 | Fan Ju
   aliases: [范睢, 张禄, 应侯]
@@ -793,6 +1800,16 @@
     - 我向秦王提出“远交近攻”。 | I told Qin to befriend the distant and attack the near.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: indigo, age: mature, build: slim, beard: goatee, object: court_tablet, background: palace, expression: stern}
   relations: {ruler: [qin_zhaoxiangwang], friend: [zheng_anping], lord: [xu_gu]}
+
+- id: zheng_anping
+  name: 郑安平 | Zheng Anping
+  gender: male
+  death: c. -255
+  polity: qin_state
+  fields: [military]
+  prominence: 18
+  summary: 救过范雎，为将后却率两万人降赵。 | He saved Fan Ju, then ruined him by surrendering an army.
+  relations: {ruler: [qin_zhaoxiangwang]}
 
 - id: yue_yi
   name: 乐毅 | Yue Yi
@@ -843,6 +1860,26 @@
     - 我写《劝学》，说青出于蓝而胜于蓝。 | Urging study, I wrote that blue dye comes from indigo yet is bluer.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: indigo, age: old, build: average, beard: long, object: bamboo_slips, background: study, expression: stern}
   relations: {patron: [chunshen_jun], ruler: [qi_xiangwang]}
+
+- id: miao_xian
+  name: 缪贤 | Miao Xian
+  gender: male
+  floruit: -283
+  polity: zhao_state
+  fields: [politics]
+  prominence: 18
+  summary: 不惜自揭旧过，举荐门客蔺相如。 | The chief eunuch who confessed an old fault to recommend Lin Xiangru.
+  relations: {ruler: [zhao_huiwenwang]}
+
+- id: su_li
+  name: 苏厉 | Su Li
+  gender: male
+  floruit: -283
+  polity: eastern_zhou
+  fields: [strategy]
+  prominence: 18
+  summary: 苏氏兄弟之一，奔走于齐、赵、周之间。 | One of the Su brothers, a lobbyist at the courts of Qi, Zhao and Zhou.
+  relations: {sibling: [su_dai]}
 
 - id: pingyuan_jun
   name: 平原君 | Lord Pingyuan
@@ -913,6 +1950,47 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: blue, age: adult, build: slim, beard: three_strand, object: court_tablet, background: palace, expression: stern}
   relations: {ruler: [zhao_huiwenwang, zhao_xiaochengwang], patron: [miao_xian], associate: [zhao_she]}
 
+- id: jun_wanghou
+  name: 君王后 | Queen Jun
+  gender: female
+  death: -249
+  polity: qi_state
+  fields: [royal_family, politics]
+  prominence: 30
+  summary: 一锤解开玉连环，谨慎事秦保齐多年。 | She solved Qin's jade puzzle with a hammer and kept Qi out of war.
+
+- id: zhuang_qiao
+  name: 庄蹻 | Zhuang Qiao
+  gender: male
+  floruit: -279
+  polity: chu_state
+  fields: [military, commerce_exploration]
+  prominence: 32
+  summary: 远征到滇池，归路断绝便留下称王。 | Cut off after reaching Yunnan, he stayed and became king of Dian.
+  relations: {ruler: [chu_qingxiangwang]}
+
+- id: zhao_huiwenwang
+  name: 赵惠文王 | King Huiwen of Zhao
+  birthName: [赵何]
+  gender: male
+  birth: c. -309
+  death: -266
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 38
+  summary: 得和氏璧，有廉、蔺在朝而能抗秦。 | Owner of the famous jade, with ministers able to stand up to Qin.
+  relations: {father: [zhao_wulingwang]}
+
+- id: zhuang_xin
+  name: 庄辛 | Zhuang Xin
+  gender: male
+  floruit: -278
+  polity: chu_state
+  fields: [politics]
+  prominence: 26
+  summary: 以“亡羊补牢”劝楚王振作。 | He told his king it was not too late to mend the sheepfold.
+  relations: {ruler: [chu_qingxiangwang]}
+
 - id: zou_yan
   name: 邹衍 | Zou Yan
   aliases: [驺衍, 谈天衍]
@@ -934,6 +2012,38 @@
     - 我是战国阴阳家的代表人物。 | I was the leading thinker of the Yin-Yang school.
   portrait: {headdress: small_crown, garment: crane_cloak, color: indigo, age: mature, build: average, beard: three_strand, object: bamboo_slips, background: stars, expression: pensive}
   relations: {patron: [pingyuan_jun]}
+
+- id: lu_zhonglian
+  name: 鲁仲连 | Lu Zhonglian
+  gender: male
+  birth: c. -305
+  death: c. -245
+  polity: qi_state
+  fields: [strategy]
+  prominence: 44
+  summary: 义不帝秦，排难解纷而不受赏。 | He would not hail Qin as emperor, and settled crises for no reward.
+  relations: {friend: [pingyuan_jun]}
+
+- id: zhao_xiaochengwang
+  name: 赵孝成王 | King Xiaocheng of Zhao
+  birthName: [赵丹]
+  gender: male
+  death: -245
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 30
+  summary: 贪得上党，又临阵换将，酿成长平之败。 | He grabbed Shangdang, changed generals and lost Changping.
+  relations: {father: [zhao_huiwenwang], mother: [zhao_weihou]}
+
+- id: wang_he_qin
+  name: 王龁 | Wang He
+  gender: male
+  death: -244
+  polity: qin_state
+  fields: [military]
+  prominence: 24
+  summary: 长平之战前期的秦军主将。 | Qin's commander in the first phase at Changping.
+  relations: {ruler: [qin_zhaoxiangwang, qin_zhuangxiangwang]}
 
 - id: xinling_jun
   name: 信陵君 | Lord Xinling
@@ -960,6 +2070,51 @@
   portrait: {headdress: small_crown, garment: armor_with_robe, color: crimson, age: adult, build: average, beard: goatee, object: seal, background: banners, expression: kind}
   relations: {father: [wei_zhaowang], sibling: [wei_anxiwang], ruler: [wei_anxiwang], friend: [hou_ying, zhu_hai]}
 
+- id: wei_anxiwang
+  name: 魏安釐王 | King Anxi of Wei
+  birthName: [魏圉]
+  gender: male
+  death: -243
+  polity: wei_state
+  fields: [ruler]
+  prominence: 26
+  summary: 既靠弟弟信陵君抗秦，又处处提防他。 | He needed his brother Lord Xinling and feared him.
+  relations: {father: [wei_zhaowang]}
+
+- id: ju_xin
+  name: 剧辛 | Ju Xin
+  gender: male
+  death: -242
+  polity: yan_state
+  fields: [military]
+  prominence: 20
+  summary: 轻视老友庞煖，兵败被杀。 | He underrated his old friend Pang Nuan and died for it.
+  relations: {ruler: [yan_wang_xi], friend: [pang_nuan]}
+
+- id: hu_yang
+  name: 胡阳 | Hu Yang
+  aliases: [胡伤]
+  gender: male
+  floruit: -272
+  polity: qin_state
+  fields: [military]
+  prominence: 14
+  summary: 在华阳获胜，却在阏与败给赵奢。 | He shared the victory at Huayang and lost to Zhao She at Yuyu.
+  relations: {ruler: [qin_zhaoxiangwang]}
+
+- id: qin_xiaowenwang
+  name: 秦孝文王 | King Xiaowen of Qin
+  birthName: [嬴柱]
+  aliases: [安国君]
+  gender: male
+  birth: -302
+  death: -250
+  polity: qin_state
+  fields: [ruler]
+  prominence: 26
+  summary: 等到五十多岁，正式即位三天便去世。 | He waited into his fifties and died three days after his formal accession.
+  relations: {father: [qin_zhaoxiangwang], spouse: [huayang_furen]}
+
 - id: lian_po
   name: 廉颇 | Lian Po
   aliases: [信平君]
@@ -982,6 +2137,57 @@
     - 我向蔺相如负荆请罪。 | I bore thorns on my back to beg Lin Xiangru's pardon.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: brown, age: old, build: heavy, beard: full, object: spear, background: city_wall, expression: fierce}
   relations: {ruler: [zhao_huiwenwang, zhao_xiaochengwang], friend: [lin_xiangru], associate: [zhao_she, yue_cheng]}
+
+- id: xu_gu
+  name: 须贾 | Xu Gu
+  gender: male
+  floruit: -270
+  polity: wei_state
+  fields: [politics]
+  prominence: 22
+  summary: 诬告范雎，后因一件绨袍保住性命。 | He denounced Fan Ju and was later spared for the gift of a robe.
+  relations: {ruler: [wei_zhaowang, wei_anxiwang]}
+
+- id: meng_ao
+  name: 蒙骜 | Meng Ao
+  gender: male
+  death: -240
+  polity: qin_state
+  fields: [military]
+  prominence: 30
+  summary: 自齐入秦，攻取三晋数十城。 | An immigrant from Qi who took dozens of cities for Qin.
+  relations: {ruler: [qin_zhaoxiangwang, qin_zhuangxiangwang, qin_shi_huang]}
+
+- id: han_huanhuiwang
+  name: 韩桓惠王 | King Huanhui of Han
+  gender: male
+  death: -239
+  polity: han_state
+  fields: [ruler]
+  prominence: 18
+  summary: 想用修渠拖垮秦国，反使它更富强。 | His scheme to exhaust Qin with a canal only enriched it.
+  relations: {ancestor: [han_zhaohou]}
+
+- id: zhao_she
+  name: 赵奢 | Zhao She
+  aliases: [马服君]
+  gender: male
+  floruit: -269
+  polity: zhao_state
+  fields: [military]
+  prominence: 48
+  summary: 税吏出身，在阏与以“勇者胜”大破秦军。 | A tax collector who beat Qin at Yuyu, saying the braver wins in a narrow place.
+  relations: {ruler: [zhao_huiwenwang], patron: [pingyuan_jun]}
+
+- id: cheng_jiao
+  name: 成蟜 | Chengjiao
+  gender: male
+  death: c. -239
+  polity: qin_state
+  fields: [royal_family]
+  prominence: 22
+  summary: 秦王政之弟，出征途中在屯留反叛。 | The First Emperor's brother, who mutinied on campaign.
+  relations: {father: [qin_zhuangxiangwang], sibling: [qin_shi_huang]}
 
 - id: song_yu
   name: 宋玉 | Song Yu
@@ -1028,6 +2234,38 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: red, age: old, build: heavy, beard: long, object: seal, background: river, expression: proud}
   relations: {ruler: [chu_qingxiangwang, chu_kaoliewang]}
 
+- id: chu_kaoliewang
+  name: 楚考烈王 | King Kaolie of Chu
+  birthName: [熊完]
+  gender: male
+  death: -238
+  polity: chu_state
+  fields: [ruler]
+  prominence: 22
+  summary: 合纵攻秦失败后，迁都寿春。 | After the last league against Qin failed, he withdrew to Shouchun.
+  relations: {father: [chu_qingxiangwang]}
+
+- id: lao_ai
+  name: 嫪毐 | Lao Ai
+  gender: male
+  death: -238
+  polity: qin_state
+  fields: [politics]
+  prominence: 44
+  summary: 假扮宦官得宠于太后，叛乱被诛。 | The false eunuch who was the dowager's lover and died a rebel.
+  relations: {patron: [zhao_ji_qin], lord: [lu_buwei]}
+
+- id: zhao_daoxiangwang
+  name: 赵悼襄王 | King Daoxiang of Zhao
+  birthName: [赵偃]
+  gender: male
+  death: -236
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 18
+  summary: 逼走廉颇，又废长立幼。 | He drove out Lian Po and set aside his eldest son.
+  relations: {father: [zhao_xiaochengwang]}
+
 - id: lu_buwei
   name: 吕不韦 | Lü Buwei
   aliases: [文信侯]
@@ -1050,6 +2288,65 @@
     - 我是说“奇货可居”的商人，后来当了秦相。 | I am the merchant who saw a prince as rare goods and rose to govern Qin.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: ochre, age: mature, build: heavy, beard: three_strand, object: bamboo_slips, background: palace, expression: proud}
   relations: {ruler: [qin_zhuangxiangwang, qin_shi_huang], associate: [zhao_ji_qin]}
+
+- id: tang_le
+  name: 唐勒 | Tang Le
+  gender: male
+  floruit: -265
+  polity: chu_state
+  fields: [literature]
+  prominence: 16
+  summary: 继屈原而起的楚国赋家，作品几乎散尽。 | A Chu rhapsodist after Qu Yuan, nearly all of whose work is lost.
+  relations: {ruler: [chu_qingxiangwang]}
+
+- id: jing_cuo
+  name: 景差 | Jing Cuo
+  gender: male
+  floruit: -265
+  polity: chu_state
+  fields: [literature]
+  prominence: 16
+  summary: 楚辞作家，《大招》一说出自他手。 | A Chu poet sometimes credited with the Great Summons.
+  relations: {ruler: [chu_qingxiangwang]}
+
+- id: chu_long
+  name: 触龙 | Chu Long
+  gender: male
+  floruit: -265
+  polity: zhao_state
+  fields: [politics]
+  prominence: 40
+  summary: 从家常话说起，劝太后为爱子作长远打算。 | With small talk he led a queen to plan far ahead for her son.
+  relations: {ruler: [zhao_weihou]}
+
+- id: tang_ju
+  name: 唐雎 | Tang Ju
+  gender: male
+  floruit: -260
+  polity: wei_state
+  fields: [strategy]
+  prominence: 40
+  summary: 《战国策》里以布衣之怒折服秦王的使者。 | The envoy who, in a famous tale, cowed the king of Qin with a commoner's anger.
+  relations: {ruler: [wei_anxiwang]}
+
+- id: yu_qing
+  name: 虞卿 | Yu Qing
+  gender: male
+  floruit: -260
+  polity: zhao_state
+  fields: [strategy, history]
+  prominence: 26
+  summary: 为救朋友抛弃相印，穷愁著书。 | He gave up his seal of office for a friend and wrote in poverty.
+  relations: {ruler: [zhao_xiaochengwang]}
+
+- id: huayang_furen
+  name: 华阳夫人 | Lady Huayang
+  gender: female
+  death: -230
+  polity: qin_state
+  fields: [royal_family]
+  prominence: 32
+  summary: 无子而收异人为嗣，改变了秦的王统。 | Childless, she adopted the hostage prince and changed Qin's succession.
 
 - id: li_mu
   name: 李牧 | Li Mu
@@ -1139,6 +2436,54 @@
   portrait: {headdress: topknot, garment: cross_collar_robe, color: white, age: adult, build: sturdy, beard: short, object: scroll, background: river, expression: fierce}
   relations: {lord: [taizi_dan], friend: [gao_jianli, tian_guang], associate: [qin_wuyang, fan_wuqi]}
 
+- id: zhu_hai
+  name: 朱亥 | Zhu Hai
+  gender: male
+  floruit: -257
+  polity: wei_state
+  fields: [military]
+  prominence: 32
+  summary: 袖藏四十斤铁椎的屠夫力士。 | The butcher with a forty-pound hammer up his sleeve.
+
+- id: ru_ji
+  name: 如姬 | Lady Ru
+  gender: female
+  floruit: -257
+  polity: wei_state
+  fields: [royal_family]
+  prominence: 30
+  summary: 为报恩，从魏王卧室盗出虎符。 | To repay a debt she stole the tiger tally from the king's bedroom.
+  relations: {consort_of: [wei_anxiwang], associate: [xinling_jun]}
+
+- id: tian_guang
+  name: 田光 | Tian Guang
+  gender: male
+  death: c. -227
+  polity: yan_state
+  fields: [strategy]
+  prominence: 26
+  summary: 举荐荆轲后自刎，以示绝不泄密。 | He recommended Jing Ke and cut his own throat to seal the secret.
+
+- id: fan_wuqi
+  name: 樊於期 | Fan Wuqi
+  gender: male
+  death: -227
+  polity: yan_state
+  fields: [military]
+  prominence: 34
+  summary: 自献头颅，让荆轲得以接近秦王。 | The Qin defector who gave his head to get Jing Ke an audience.
+  relations: {patron: [taizi_dan]}
+
+- id: qin_wuyang
+  name: 秦舞阳 | Qin Wuyang
+  gender: male
+  death: c. -227
+  polity: yan_state
+  fields: [military]
+  prominence: 30
+  summary: 少年杀人，到了秦廷却吓得变色。 | A killer at thirteen, he lost his nerve in the Qin throne room.
+  relations: {grandparent: [qin_kai], lord: [taizi_dan]}
+
 - id: li_bing
   name: 李冰 | Li Bing
   gender: male
@@ -1183,6 +2528,68 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: white, age: young, build: slim, beard: mustache, object: wine_cup, background: river, expression: pensive}
   relations: {father: [yan_wang_xi], teacher: [ju_wu], friend: [qin_shi_huang]}
 
+- id: han_wang_an
+  name: 韩王安 | An, King of Han
+  gender: male
+  death: c. -226
+  polity: han_state
+  fields: [ruler]
+  prominence: 22
+  summary: 六国中第一个被秦俘虏的国君。 | The first of the six kings to be taken by Qin.
+  relations: {father: [han_huanhuiwang]}
+
+- id: cai_ze
+  name: 蔡泽 | Cai Ze
+  gender: male
+  floruit: -255
+  polity: qin_state
+  fields: [strategy]
+  prominence: 26
+  summary: 以功成身退之理说动范雎让出相位。 | He talked Fan Ju into retiring and took his place.
+  relations: {ruler: [qin_zhaoxiangwang, qin_shi_huang], patron: [fan_ju]}
+
+- id: xiang_yan
+  name: 项燕 | Xiang Yan
+  gender: male
+  death: c. -223
+  polity: chu_state
+  fields: [military]
+  prominence: 42
+  summary: 大破李信，终败于王翦的楚国末代名将。 | Chu's last great general, who beat Li Xin and fell to Wang Jian.
+
+- id: changping_jun
+  name: 昌平君 | Lord Changping
+  gender: male
+  death: -223
+  polity: chu_state
+  fields: [politics]
+  prominence: 30
+  summary: 曾为秦平定嫪毐，后被拥为楚王抗秦。 | He crushed a revolt for Qin, then died resisting it as king of Chu.
+  relations: {ruler: [qin_shi_huang], associate: [xiang_yan]}
+
+- id: qi_wang_jian
+  name: 齐王建 | Jian, King of Qi
+  birthName: [田建]
+  gender: male
+  death: c. -221
+  polity: qi_state
+  fields: [ruler]
+  prominence: 30
+  summary: 坐视五国灭亡，不战而降，饿死松柏间。 | He watched five states fall, surrendered and was left to starve.
+  relations: {father: [qi_xiangwang], mother: [jun_wanghou]}
+
+- id: qin_zhuangxiangwang
+  name: 秦庄襄王 | King Zhuangxiang of Qin
+  aliases: [异人, 子楚]
+  gender: male
+  birth: -281
+  death: -247
+  polity: qin_state
+  fields: [ruler]
+  prominence: 44
+  summary: 从落魄质子到秦王，在位仅三年。 | A neglected hostage who became king for three years.
+  relations: {father: [qin_xiaowenwang], adoptive_parent: [huayang_furen]}
+
 - id: han_fei
   name: 韩非 | Han Fei
   aliases: [韩非子]
@@ -1205,3 +2612,183 @@
     - 我是法家代表，写过守株待兔和自相矛盾。 | I am the Legalist who told of the farmer waiting for a hare and the spear and shield.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: goatee, object: brush, background: study, expression: pensive}
   relations: {teacher: [xunzi], classmate: [li_si], ruler: [han_wang_an, han_huanhuiwang], patron: [qin_shi_huang]}
+
+- id: yue_cheng
+  name: 乐乘 | Yue Cheng
+  gender: male
+  floruit: -248
+  polity: zhao_state
+  fields: [military]
+  prominence: 16
+  summary: 由燕入赵，奉命接替廉颇反遭其攻打。 | Sent to replace Lian Po, he was attacked by him.
+  relations: {relative: [yue_yi], ruler: [zhao_xiaochengwang, zhao_daoxiangwang]}
+
+- id: zheng_guo
+  name: 郑国 | Zheng Guo
+  gender: male
+  floruit: -246
+  polity: han_state
+  fields: [science]
+  prominence: 48
+  summary: 本为间谍，却替秦国修成了灌溉大渠。 | Sent as a saboteur, he built Qin a great irrigation canal.
+  relations: {ruler: [han_huanhuiwang, qin_shi_huang]}
+
+- id: pang_nuan
+  name: 庞煖 | Pang Nuan
+  gender: male
+  floruit: -241
+  polity: zhao_state
+  fields: [military]
+  prominence: 24
+  summary: 统率了战国最后一次合纵攻秦。 | He led the last allied attack on Qin.
+  relations: {ruler: [zhao_daoxiangwang]}
+
+- id: gan_luo
+  name: 甘罗 | Gan Luo
+  gender: male
+  floruit: -240
+  polity: qin_state
+  fields: [strategy]
+  prominence: 44
+  summary: 相传十二岁出使赵国，归来拜为上卿。 | The boy said to have won cities as an envoy at twelve.
+  relations: {grandparent: [gan_mao], lord: [lu_buwei], ruler: [qin_shi_huang]}
+
+- id: li_yuan_chu
+  name: 李园 | Li Yuan of Chu
+  gender: male
+  floruit: -238
+  polity: chu_state
+  fields: [politics]
+  prominence: 22
+  summary: 献妹得势，伏杀春申君。 | He rose through his sister and ambushed Lord Chunshen.
+  relations: {lord: [chunshen_jun]}
+
+- id: mao_jiao
+  name: 茅焦 | Mao Jiao
+  gender: male
+  floruit: -237
+  polity: qin_state
+  fields: [politics]
+  prominence: 20
+  summary: 冒死进谏，使秦王迎回母亲。 | He risked death to make the king take back his mother.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: wei_liao
+  name: 尉缭 | Wei Liao
+  gender: male
+  floruit: -237
+  polity: qin_state
+  fields: [strategy, military]
+  prominence: 42
+  summary: 建议以重金收买六国权臣的国尉。 | The strategist who told Qin to buy its enemies' ministers.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: guo_kai
+  name: 郭开 | Guo Kai
+  gender: male
+  floruit: -235
+  polity: zhao_state
+  fields: [politics]
+  prominence: 32
+  summary: 先后谗毁廉颇、李牧的赵王宠臣。 | The favourite whose lies undid both Lian Po and Li Mu.
+  relations: {ruler: [zhao_daoxiangwang, zhao_wang_qian]}
+
+- id: yan_wang_xi
+  name: 燕王喜 | Xi, King of Yan
+  gender: male
+  floruit: -235
+  polity: yan_state
+  fields: [ruler]
+  prominence: 22
+  summary: 杀子求和，仍在辽东被秦军俘获。 | He killed his son to appease Qin and was captured anyway.
+  relations: {ancestor: [yan_zhaowang]}
+
+- id: huan_yi
+  name: 桓齮 | Huan Yi
+  gender: male
+  floruit: -234
+  polity: qin_state
+  fields: [military]
+  prominence: 20
+  summary: 在平阳大破赵军，随后败于李牧。 | He won a bloody victory over Zhao and then met Li Mu.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: yao_jia
+  name: 姚贾 | Yao Jia
+  gender: male
+  floruit: -233
+  polity: qin_state
+  fields: [strategy]
+  prominence: 20
+  summary: 携重金拆散四国联盟，又谗害韩非。 | He bribed a four-state league apart and helped destroy Han Fei.
+  relations: {ruler: [qin_shi_huang], associate: [li_si]}
+
+- id: neishi_teng
+  name: 内史腾 | Neishi Teng
+  gender: male
+  floruit: -230
+  polity: qin_state
+  fields: [military, politics]
+  prominence: 22
+  summary: 率军灭韩，俘虏了韩王安。 | The official who conquered Han and captured its king.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: zhao_wang_qian
+  name: 赵王迁 | Qian, King of Zhao
+  aliases: [赵幽缪王]
+  gender: male
+  floruit: -229
+  polity: zhao_state
+  fields: [ruler]
+  prominence: 22
+  summary: 冤杀李牧，随即国破被俘。 | He killed Li Mu and promptly lost his kingdom.
+  relations: {father: [zhao_daoxiangwang]}
+
+- id: sima_shang
+  name: 司马尚 | Sima Shang
+  gender: male
+  floruit: -229
+  polity: zhao_state
+  fields: [military]
+  prominence: 14
+  summary: 与李牧共拒秦军，同遭诬陷而被撤。 | Li Mu's fellow commander, dismissed on the same slander.
+  relations: {ruler: [zhao_wang_qian]}
+
+- id: yang_duanhe
+  name: 杨端和 | Yang Duanhe
+  gender: male
+  floruit: -229
+  polity: qin_state
+  fields: [military]
+  prominence: 14
+  summary: 灭赵之战中率河内兵围攻邯郸。 | He led the southern army against Handan in the conquest of Zhao.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: ju_wu
+  name: 鞠武 | Ju Wu
+  gender: male
+  floruit: -228
+  polity: yan_state
+  fields: [politics]
+  prominence: 14
+  summary: 劝太子丹联合各国，不要触怒秦王。 | The tutor who advised Prince Dan to seek allies and not provoke Qin.
+  relations: {friend: [tian_guang]}
+
+- id: xia_wuju
+  name: 夏无且 | Xia Wuju
+  gender: male
+  floruit: -227
+  polity: qin_state
+  fields: [science]
+  prominence: 20
+  summary: 用药囊掷向荆轲的秦王侍医。 | The court doctor who threw his medicine bag at Jing Ke.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: gao_jianli
+  name: 高渐离 | Gao Jianli
+  gender: male
+  floruit: -225
+  polity: yan_state
+  fields: [arts]
+  prominence: 44
+  summary: 被弄瞎双眼，仍举灌铅的筑扑向始皇。 | Blinded, he still swung a lead-filled lute at the First Emperor.

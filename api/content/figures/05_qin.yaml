@@ -23,6 +23,16 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: mature, build: slim, beard: three_strand, object: brush, background: palace, expression: pensive}
   relations: {teacher: [xunzi], ruler: [qin_shi_huang, qin_ershi], patron: [lu_buwei], associate: [zhao_gao]}
 
+- id: tu_sui
+  name: 屠睢 | Tu Sui
+  gender: male
+  death: c. -214
+  polity: qin
+  fields: [military]
+  prominence: 22
+  summary: 南征百越的主帅，遭夜袭阵亡。 | Commander of the southern invasion, killed in a night attack.
+  relations: {ruler: [qin_shi_huang]}
+
 - id: meng_tian
   name: 蒙恬 | Meng Tian
   gender: male
@@ -69,6 +79,26 @@
     - 我是秦始皇的长子，被假诏书逼死。 | I was the First Emperor's eldest son, undone by a false edict.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: white, age: young, build: slim, beard: none, object: sword, background: city_wall, expression: kind}
   relations: {father: [qin_shi_huang], sibling: [qin_ershi]}
+
+- id: meng_yi
+  name: 蒙毅 | Meng Yi
+  gender: male
+  death: c. -210
+  polity: qin
+  fields: [politics]
+  prominence: 38
+  summary: 始皇最亲信的上卿，被赵高报复杀害。 | The First Emperor's closest aide, killed in Zhao Gao's revenge.
+  relations: {father: [meng_wu], ruler: [qin_shi_huang]}
+
+- id: ge_ying
+  name: 葛婴 | Ge Ying
+  gender: male
+  death: -209
+  polity: qin
+  fields: [military]
+  prominence: 14
+  summary: 因擅立楚王，被陈胜处死的部将。 | A rebel captain executed for crowning a king of his own.
+  relations: {ruler: [chen_sheng]}
 
 - id: chen_sheng
   name: 陈胜 | Chen Sheng
@@ -141,6 +171,56 @@
   portrait: {headdress: pheasant_cap, garment: armor_with_robe, color: red, age: mature, build: sturdy, beard: full, object: sword, background: river, expression: proud}
   relations: {father: [xiang_yan]}
 
+- id: feng_quji
+  name: 冯去疾 | Feng Quji
+  gender: male
+  death: -208
+  polity: qin
+  fields: [politics]
+  prominence: 20
+  summary: 请求停建阿房宫而获罪，不受辱自杀。 | Charged for asking to halt the Epang Palace, he chose suicide.
+  relations: {ruler: [qin_shi_huang, qin_ershi], associate: [li_si]}
+
+- id: li_you_qin
+  name: 李由 | Li You
+  gender: male
+  death: -208
+  polity: qin
+  fields: [military]
+  prominence: 20
+  summary: 李斯长子，守住荥阳，后战死雍丘。 | Li Si's son, who held Xingyang and fell at Yongqiu.
+  relations: {father: [li_si], ruler: [qin_ershi]}
+
+- id: zhou_wen_qin
+  name: 周文 | Zhou Wen
+  aliases: [周章]
+  gender: male
+  death: -208
+  polity: qin
+  fields: [military]
+  prominence: 24
+  summary: 率义军攻入函谷关，败于章邯。 | He led the rebels through Hangu Pass before Zhang Han beat him.
+  relations: {ruler: [chen_sheng]}
+
+- id: wu_chen_zhao
+  name: 武臣 | Wu Chen
+  gender: male
+  death: -208
+  polity: qin
+  fields: [military]
+  prominence: 20
+  summary: 奉命攻取赵地，自立为赵王。 | Sent to take Zhao for Chen Sheng, he made himself its king.
+  relations: {ruler: [chen_sheng]}
+
+- id: tian_dan_qin
+  name: 田儋 | Tian Dan (King of Qi)
+  gender: male
+  death: -208
+  polity: qin
+  fields: [ruler]
+  prominence: 20
+  summary: 杀县令复建齐国，救魏时战死。 | He revived the kingdom of Qi and died going to Wei's aid.
+
 - id: zhao_gao
   name: 赵高 | Zhao Gao
   gender: male
@@ -165,6 +245,49 @@
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: purple, age: mature, build: slim, beard: none, object: seal, background: palace, expression: proud}
   relations: {ruler: [qin_shi_huang, qin_ershi]}
 
+- id: song_yi_chu
+  name: 宋义 | Song Yi
+  aliases: [卿子冠军]
+  gender: male
+  death: -207
+  polity: qin
+  fields: [military]
+  prominence: 28
+  summary: 救赵时按兵不动，被项羽斩于帐中。 | He stalled the relief of Zhao and was beheaded in his tent.
+  relations: {ruler: [chu_yidi]}
+
+- id: ren_xiao
+  name: 任嚣 | Ren Xiao
+  gender: male
+  death: c. -206
+  polity: qin
+  fields: [military, politics]
+  prominence: 28
+  summary: 首任南海尉，临终嘱赵佗据险自立。 | The dying governor who told Zhao Tuo to make the south his own.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: zi_ying
+  name: 子婴 | Ziying
+  aliases: [秦王子婴, 秦三世]
+  gender: male
+  death: -206
+  polity: qin
+  fields: [ruler]
+  prominence: 50
+  summary: 诛赵高，在位四十六天便向刘邦投降。 | Qin's last ruler killed Zhao Gao and surrendered after 46 days.
+  relations: {relative: [qin_ershi]}
+
+- id: chu_yidi
+  name: 楚义帝 | Emperor Yi of Chu
+  birthName: [熊心]
+  gender: male
+  death: c. -206
+  polity: western_chu
+  fields: [ruler]
+  prominence: 42
+  summary: 从牧羊人被立为王，约定先入关者为王。 | The shepherd made king, who promised Qin's heartland to the first man in.
+  relations: {grandparent: [chu_huaiwang]}
+
 - id: zhang_han_qin
   name: 章邯 | Zhang Han
   aliases: [雍王]
@@ -188,6 +311,38 @@
     - 我是巨鹿之战后向项羽投降的秦军主帅。 | I am the Qin commander who surrendered to Xiang Yu after Julu.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: gray, age: mature, build: average, beard: short, object: sword, background: city_wall, expression: pensive}
   relations: {ruler: [qin_ershi, xiang_yu]}
+
+- id: kong_fu
+  name: 孔鲋 | Kong Fu
+  gender: male
+  birth: c. -264
+  death: -208
+  polity: qin
+  fields: [philosophy]
+  prominence: 24
+  summary: 孔子后裔，抱着礼器投奔陈胜。 | A descendant of Confucius who joined the rebels with the family's ritual vessels.
+  relations: {ancestor: [confucius], ruler: [chen_sheng]}
+
+- id: sima_xin
+  name: 司马欣 | Sima Xin
+  gender: male
+  death: -203
+  polity: western_chu
+  fields: [military]
+  prominence: 22
+  summary: 劝章邯降楚，受封塞王。 | He persuaded Zhang Han to surrender and was made King of Sai.
+  relations: {lord: [zhang_han_qin], ruler: [xiang_yu]}
+
+- id: xi_qin_clerk
+  name: 喜 | Xi the Clerk
+  gender: male
+  birth: -262
+  death: c. -217
+  polity: qin
+  fields: [politics]
+  prominence: 30
+  summary: 基层小吏，随葬的睡虎地秦简再现秦律。 | The county clerk whose grave at Shuihudi preserved the laws of Qin.
+  relations: {ruler: [qin_shi_huang]}
 
 - id: qin_shi_huang
   name: 秦始皇 | Qin Shi Huang
@@ -256,6 +411,56 @@
   portrait: {headdress: low_bun, garment: quju, color: crimson, age: mature, build: average, beard: none, object: none, background: mountains, expression: proud}
   relations: {patron: [qin_shi_huang]}
 
+- id: li_xin_qin
+  name: 李信 | Li Xin
+  gender: male
+  floruit: -225
+  polity: qin
+  fields: [military]
+  prominence: 38
+  summary: 夸口二十万人可灭楚，结果大败。 | He promised to take Chu with 200,000 men and was routed.
+  relations: {ruler: [qin_shi_huang], associate: [meng_tian]}
+
+- id: meng_wu
+  name: 蒙武 | Meng Wu
+  gender: male
+  floruit: -224
+  polity: qin
+  fields: [military]
+  prominence: 24
+  summary: 随王翦灭楚，俘获楚王。 | Wang Jian's second in the conquest of Chu.
+  relations: {father: [meng_ao], ruler: [qin_shi_huang]}
+
+- id: wang_ben
+  name: 王贲 | Wang Ben
+  gender: male
+  floruit: -223
+  polity: qin
+  fields: [military]
+  prominence: 40
+  summary: 水灌大梁灭魏，又平定燕、齐。 | He drowned Wei's capital and finished off Yan and Qi.
+  relations: {father: [wang_jian_qin], ruler: [qin_shi_huang]}
+
+- id: wang_wan
+  name: 王绾 | Wang Wan
+  gender: male
+  floruit: -221
+  polity: qin
+  fields: [politics]
+  prominence: 24
+  summary: 参与议定帝号，主张分封皇子。 | The chancellor who helped choose the imperial title and favoured fiefs.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: wuzhi_luo
+  name: 乌氏倮 | Wuzhi Luo
+  gender: male
+  floruit: -220
+  polity: qin
+  fields: [commerce_exploration]
+  prominence: 22
+  summary: 以丝绸换牛马，牲畜多到用山谷计数。 | A frontier trader who counted his herds by the valley.
+  relations: {patron: [qin_shi_huang]}
+
 - id: xu_fu
   name: 徐福 | Xu Fu
   aliases: [徐巿]
@@ -276,6 +481,87 @@
     - 秦始皇派我去找长生不老药。 | The First Emperor sent me to find the elixir of life.
   portrait: {headdress: topknot, garment: crane_cloak, color: blue, age: mature, build: slim, beard: three_strand, object: herb, background: waves, expression: serene}
   relations: {ruler: [qin_shi_huang]}
+
+- id: shi_lu
+  name: 史禄 | Shi Lu
+  aliases: [监禄]
+  gender: male
+  floruit: -216
+  polity: qin
+  fields: [science]
+  prominence: 32
+  summary: 开凿灵渠，沟通湘江与漓江。 | He dug the Lingqu Canal between the Yangtze and Pearl river systems.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: cheng_miao
+  name: 程邈 | Cheng Miao
+  gender: male
+  floruit: -215
+  polity: qin
+  fields: [arts]
+  prominence: 32
+  summary: 相传在狱中整理出隶书。 | The prisoner credited with devising clerical script.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: huangshi_gong
+  name: 黄石公 | Huangshi Gong
+  aliases: [圯上老人]
+  gender: male
+  floruit: -215
+  polity: qin
+  fields: [strategy]
+  prominence: 42
+  summary: 传说在桥上三试张良、授以兵书的老人。 | The old man of legend who tested Zhang Liang and gave him a book of war.
+
+- id: chunyu_yue
+  name: 淳于越 | Chunyu Yue
+  gender: male
+  floruit: -213
+  polity: qin
+  fields: [philosophy]
+  prominence: 28
+  summary: 一番师古之论，引出了焚书令。 | His plea to follow antiquity provoked the burning of books.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: lu_sheng_qin
+  name: 卢生 | Master Lu
+  gender: male
+  floruit: -213
+  polity: qin
+  fields: [religion]
+  prominence: 26
+  summary: 求仙不得而逃亡，引发坑儒之祸。 | The elixir seeker whose flight set off the killing of scholars.
+  relations: {ruler: [qin_shi_huang]}
+
+- id: you_zhan
+  name: 优旃 | You Zhan
+  gender: male
+  floruit: -212
+  polity: qin
+  fields: [arts]
+  prominence: 20
+  summary: 用反话劝止扩苑、漆城的侏儒艺人。 | The dwarf jester whose mock praise stopped two imperial follies.
+  relations: {ruler: [qin_shi_huang, qin_ershi]}
+
+- id: wang_li_qin
+  name: 王离 | Wang Li
+  gender: male
+  floruit: -208
+  polity: qin
+  fields: [military]
+  prominence: 28
+  summary: 将门第三代，在巨鹿被项羽俘虏。 | Third in a line of generals, he was captured at Julu.
+  relations: {father: [wang_ben], grandparent: [wang_jian_qin], ruler: [qin_ershi]}
+
+- id: yan_le
+  name: 阎乐 | Yan Le
+  gender: male
+  floruit: -207
+  polity: qin
+  fields: [politics]
+  prominence: 18
+  summary: 带兵闯宫，逼秦二世自杀。 | He stormed the palace and forced the Second Emperor's suicide.
+  relations: {parent_in_law: [zhao_gao], lord: [zhao_gao]}
 
 - id: qin_ershi
   name: 秦二世 | Qin Er Shi
