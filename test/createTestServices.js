@@ -1,6 +1,9 @@
+import { createUpdateClient } from '../App/data/updateClient.js';
 import { createFakeBilling } from '../dev/standIns/fakeBilling.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { createTestDataStore } from './createTestDataStore.js';
+
+const HOST_URL = 'https://host.test';
 
 /** Returns in-memory services over the sample dataset. `overrides` replaces any of them. */
 export function createTestServices(overrides) {
@@ -11,7 +14,11 @@ export function createTestServices(overrides) {
     deviceLocale: { getLanguageTags: () => ['en-US'] },
     haptics: { trigger: jest.fn() },
     launchScreen: { hide: jest.fn() },
-    hostUrl: 'https://host.test',
+    hostUrl: HOST_URL,
+    updateClient: createUpdateClient({
+      hostUrl: HOST_URL,
+      fetch: () => Promise.reject(new TypeError('Network request failed')),
+    }),
     billing: createFakeBilling({ storage: createMemoryStorage(), getOutcome: () => 'purchased' }),
     ...overrides,
   };

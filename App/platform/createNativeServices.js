@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
+import { createUpdateClient } from '../data/updateClient.js';
 import { bundledAssets } from './bundledAssets.js';
 import { haptics } from './haptics.js';
 import { openDataStore } from './openDataStore.js';
@@ -13,6 +14,7 @@ export function createNativeServices({ hostUrl, billing }) {
     openDataStore,
     bundledAssets,
     haptics,
+    updateClient: createUpdateClient({ hostUrl, fetch }),
     userStorage: createAsyncStorage('userRecords'),
     deviceLocale: { getLanguageTags: () => getLocales().map(locale => locale.languageTag) },
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },

@@ -1,3 +1,4 @@
+import { createUpdateClient } from '../../App/data/updateClient.js';
 import { createFakeBilling } from '../standIns/fakeBilling.js';
 import { openBrowserDataStore } from './browserDataStore.js';
 import { browserStorage } from './browserStorage.js';
@@ -13,6 +14,7 @@ export function createBrowserServices() {
     haptics: { trigger() {} },
     launchScreen: { hide() {} },
     hostUrl: location.origin,
+    updateClient: createUpdateClient({ hostUrl: location.origin, fetch }),
     billing: createFakeBilling({ storage: browserStorage, getOutcome: () => getSwitch('purchase') }),
   };
 }

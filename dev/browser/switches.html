@@ -20,6 +20,7 @@
   <body>
     <h1>Dev switches</h1>
     <p>A change applies at once to the <a href="/">preview</a> in any tab.</p>
+    <p>The host's faults, which also apply to phones, are on <a href="/dev/host">its own page</a>.</p>
     <script type="module" src="/switchesPage.js"></script>
   </body>
 </html>

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
-const HOST_URL = `http://127.0.0.1:${process.env.HOST_PORT ?? 8787}`;
+
 // Libraries ship `.web.*` files; the app has none.
 const EXTENSIONS = [
   '.web.mjs',
@@ -53,7 +53,7 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    server: { port: 5173, strictPort: true, proxy: { '^/(manifest\\.json|delta-|sets/)': HOST_URL } },
+    server: { port: 5173, strictPort: true },
     build: {
       outDir: path.join(PROJECT_ROOT, 'build/preview'),
       emptyOutDir: true,

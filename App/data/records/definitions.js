@@ -1,3 +1,4 @@
+import { DATA_VERSION_RECORD } from './dataVersion.js';
 import { GALLERY_RECORDS } from './gallery.js';
 import { GAME_RECORDS } from './games.js';
 import { RECENT_SEARCHES_RECORD } from './recentSearches.js';
@@ -9,6 +10,7 @@ export const RECORD_DEFINITIONS = [
   SETTINGS_RECORD,
   TIMELINE_POSITION_RECORD,
   RECENT_SEARCHES_RECORD,
+  DATA_VERSION_RECORD,
   ...GAME_RECORDS,
   ...GALLERY_RECORDS,
 ];

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { DECADE, getDecadeReadout, getFullestDecade, summarizeRecords } from '../../domain/density.js';
 import { formatYear, formatYearRange } from '../../domain/yearText.js';
 import { Card } from '../../ui/Card.jsx';
-import { Icon } from '../../ui/Icon.jsx';
+import { IconParagraph } from '../../ui/IconParagraph.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { Sheet } from '../../ui/Sheet.jsx';
 import { Text } from '../../ui/Text.jsx';
@@ -89,13 +89,12 @@ export function DensityNote({ initialYear, onClose }) {
       {Object.entries(EXPLANATIONS).map(([group, icons]) => (
         <Section key={group} title={t(`${group}.title`)} style={styles.section}>
           {Object.entries(icons).map(([key, icon]) => (
-            <View key={key} style={styles.explanation}>
-              <Icon icon={icon} color="chinaSeries" />
-              <View style={styles.explanationText}>
-                <Text isBold>{t(`${group}.${key}.title`)}</Text>
-                <Text color="textSecondary">{t(`${group}.${key}.text`, values)}</Text>
-              </View>
-            </View>
+            <IconParagraph
+              key={key}
+              icon={icon}
+              title={t(`${group}.${key}.title`)}
+              text={t(`${group}.${key}.text`, values)}
+            />
           ))}
         </Section>
       ))}
@@ -109,6 +108,4 @@ const styles = StyleSheet.create({
   ticks: { height: 22 },
   tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2, textAlign: 'center' },
   section: { marginTop: SPACING.sm },
-  explanation: { flexDirection: 'row', gap: SPACING.md },
-  explanationText: { flex: 1 },
 });
