@@ -21,6 +21,50 @@
   portrait: {headdress: straw_hat, garment: hemp_robe, color: gray, age: old, build: slim, beard: long, object: staff, background: river, expression: serene}
   relations: {classmate: [liu_xiu], friend: [hou_ba]}
 
+- id: liu_yan_bosheng
+  name: 刘縯 | Liu Yan
+  courtesy: [伯升]
+  gender: male
+  death: 23
+  polity: eastern_han
+  fields: [military, royal_family]
+  prominence: 44
+  summary: 率舂陵子弟起兵，因威名太盛被更始帝杀害。 | He led the family revolt and was killed for outshining his emperor.
+  relations: {ruler: [liu_xuan]}
+
+- id: peng_chong
+  name: 彭宠 | Peng Chong
+  courtesy: [伯通]
+  gender: male
+  death: 29
+  polity: eastern_han
+  fields: [military]
+  prominence: 24
+  summary: 自恃功高而反，被家奴绑杀。 | An ally who rebelled over scant rewards and was murdered by his slaves.
+  relations: {ruler: [liu_xiu]}
+
+- id: zhai_zun
+  name: 祭遵 | Zhai Zun
+  courtesy: [弟孙]
+  gender: male
+  death: 33
+  polity: eastern_han
+  fields: [military]
+  prominence: 32
+  summary: 克己奉公的儒将，军中也雅歌投壶。 | A selfless general who kept up music and ritual games in camp.
+  relations: {ruler: [liu_xiu]}
+
+- id: wei_xiao
+  name: 隗嚣 | Wei Xiao
+  courtesy: [季孟]
+  gender: male
+  death: 33
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 38
+  summary: 割据陇右，在汉与蜀之间摇摆至死。 | The lord of Longyou, who wavered between two emperors until he died.
+  relations: {ruler: [liu_xuan, gongsun_shu]}
+
 - id: feng_yi
   name: 冯异 | Feng Yi
   courtesy: [公孙]
@@ -47,6 +91,94 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: green, age: adult, build: average, beard: short, object: sword, background: pine, expression: serene}
   relations: {ruler: [liu_xiu]}
 
+- id: yao_qi
+  name: 铫期 | Yao Qi
+  courtesy: [次况]
+  gender: male
+  death: 34
+  polity: eastern_han
+  fields: [military]
+  prominence: 30
+  summary: 持戟喝道护刘秀出蓟城，敢于犯颜直谏。 | His bellow cleared Liu Xiu's way out of Ji, and he spoke as boldly at court.
+  relations: {ruler: [liu_xiu], patron: [feng_yi]}
+
+- id: cen_peng
+  name: 岑彭 | Cen Peng
+  courtesy: [君然]
+  gender: male
+  death: 35
+  polity: eastern_han
+  fields: [military]
+  prominence: 38
+  summary: 溯江伐蜀势如风雨，功成前夕遇刺。 | He swept up the Yangtze into Shu and was murdered on the eve of victory.
+  relations: {ruler: [liu_xiu], lord: [liu_yan_bosheng]}
+
+- id: lai_xi
+  name: 来歙 | Lai Xi
+  courtesy: [君叔]
+  gender: male
+  death: 35
+  polity: eastern_han
+  fields: [military]
+  prominence: 30
+  summary: 奇袭略阳；遇刺后写完遗表才拔刀而绝。 | Stabbed by an assassin, he finished his last report before pulling out the blade.
+  relations: {ruler: [liu_xiu], friend: [wei_xiao, ma_yuan]}
+
+- id: kou_xun
+  name: 寇恂 | Kou Xun
+  courtesy: [子翼]
+  gender: male
+  death: 36
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 38
+  summary: 守河内供军粮，颍川百姓拦路请求再借他一年。 | So good a governor that the people begged to borrow him another year.
+  relations: {ruler: [liu_xiu], friend: [deng_yu, jia_fu]}
+
+- id: wang_chang_han
+  name: 王常 | Wang Chang
+  courtesy: [颜卿]
+  gender: male
+  death: 36
+  polity: eastern_han
+  fields: [military]
+  prominence: 25
+  summary: 下江兵首领，力主与刘氏兄弟合兵。 | The outlaw chief who brought his band over to the Liu brothers.
+  relations: {ruler: [liu_xiu], associate: [liu_yan_bosheng]}
+
+- id: gongsun_shu
+  name: 公孙述 | Gongsun Shu
+  courtesy: [子阳]
+  gender: male
+  death: 36
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 44
+  summary: 据蜀称帝十二年，白帝城因他得名。 | Self-styled White Emperor of Sichuan for twelve years.
+
+- id: hou_ba
+  name: 侯霸 | Hou Ba
+  courtesy: [君房]
+  gender: male
+  death: 37
+  polity: eastern_han
+  fields: [politics]
+  prominence: 24
+  summary: 熟悉旧典，为新朝廷重建制度。 | His memory of old precedents rebuilt the restored court's procedures.
+  relations: {ruler: [liu_xiu]}
+
+- id: huan_tan
+  name: 桓谭 | Huan Tan
+  courtesy: [君山]
+  gender: male
+  birth: c. -23
+  death: c. 56
+  polity: eastern_han
+  fields: [philosophy, arts]
+  prominence: 44
+  summary: 当面反对谶纬险被处斩，以烛火喻形神。 | He nearly lost his head for telling the emperor that prophecies were nonsense.
+  relations: {ruler: [liu_xiu]}
+
 - id: du_shi
   name: 杜诗 | Du Shi
   gender: male
@@ -67,6 +199,51 @@
     - “父母官”里的“母”，最初说的是我。 | I am the mother in the phrase father-and-mother official.
     - 我发明了用水力鼓风冶铁的水排。 | I invented the water-powered bellows for smelting iron.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: adult, build: average, beard: goatee, object: compass, background: river, expression: kind}
+  relations: {ruler: [liu_xiu]}
+
+- id: gai_yan
+  name: 盖延 | Gai Yan
+  courtesy: [巨卿]
+  gender: male
+  death: 39
+  polity: eastern_han
+  fields: [military]
+  prominence: 22
+  summary: 能挽三百斤弓的渔阳猛将，讨平刘永。 | A frontier strongman with a mighty bow, who defeated Liu Yong.
+  relations: {ruler: [liu_xiu], associate: [wu_han]}
+
+- id: li_tong_han
+  name: 李通 | Li Tong
+  courtesy: [次元]
+  gender: male
+  death: 42
+  polity: eastern_han
+  fields: [politics]
+  prominence: 27
+  summary: 以“刘氏复兴”的谶语说动刘秀起兵。 | He talked Liu Xiu into rebellion with a prophecy of Han's return.
+  relations: {ruler: [liu_xiu]}
+
+- id: wu_han
+  name: 吴汉 | Wu Han
+  courtesy: [子颜]
+  gender: male
+  death: 44
+  polity: eastern_han
+  fields: [military]
+  prominence: 46
+  summary: 贩马出身的大司马，灭公孙述后纵兵屠成都。 | A horse dealer turned marshal who conquered Shu and sacked Chengdu.
+  relations: {ruler: [liu_xiu]}
+
+- id: dou_rong
+  name: 窦融 | Dou Rong
+  courtesy: [周公]
+  gender: male
+  birth: -16
+  death: 62
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 42
+  summary: 保全河西五郡，审时度势归附东汉。 | He kept the Gansu corridor safe through the wars and delivered it to the Han.
   relations: {ruler: [liu_xiu]}
 
 - id: ma_yuan
@@ -95,6 +272,27 @@
     - 我是伏波将军，立志“马革裹尸”。 | I am the Wave-Calming General who asked for a horsehide shroud.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: brown, age: old, build: sturdy, beard: long, object: spear, background: waves, expression: proud}
   relations: {ruler: [liu_xiu], lord: [wei_xiao], friend: [gongsun_shu]}
+
+- id: zhu_hu
+  name: 朱祐 | Zhu You
+  courtesy: [仲先]
+  gender: male
+  death: 48
+  polity: eastern_han
+  fields: [military]
+  prominence: 21
+  summary: 与刘秀同在长安求学，攻城以受降为本。 | Liu Xiu's fellow student, a general who preferred surrenders to body counts.
+  relations: {ruler: [liu_xiu], classmate: [liu_xiu]}
+
+- id: guo_shengtong
+  name: 郭圣通 | Guo Shengtong
+  gender: female
+  death: 52
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 42
+  summary: 光武帝的第一位皇后，被废后仍得善终。 | Guangwu's first empress, deposed but allowed an honoured retirement.
+  relations: {spouse: [liu_xiu]}
 
 - id: liu_xiu
   name: 刘秀 | Liu Xiu
@@ -125,6 +323,83 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: adult, build: average, beard: full, object: sword, background: palace, expression: kind}
   relations: {ancestor: [liu_bang], sibling: [liu_yan_bosheng], lord: [liu_xuan]}
 
+- id: jia_fu
+  name: 贾复 | Jia Fu
+  courtesy: [君文]
+  gender: male
+  death: 55
+  polity: eastern_han
+  fields: [military]
+  prominence: 34
+  summary: 身被十二创的勇将，从不自夸战功。 | A twelve-times-wounded champion who never spoke of his exploits.
+  relations: {ruler: [liu_xiu]}
+
+- id: song_hong
+  name: 宋弘 | Song Hong
+  courtesy: [仲子]
+  gender: male
+  floruit: 26
+  polity: eastern_han
+  fields: [politics]
+  prominence: 42
+  summary: 以“糟糠之妻不下堂”回绝了公主的婚事。 | He refused a princess rather than leave the wife who had shared his poverty.
+  relations: {ruler: [liu_xiu], friend: [huan_tan]}
+
+- id: zang_gong
+  name: 臧宫 | Zang Gong
+  courtesy: [君翁]
+  gender: male
+  death: 58
+  polity: eastern_han
+  fields: [military]
+  prominence: 22
+  summary: 让车辆整夜往返，以虚张声势稳住越人。 | He ran carts through a gate all night to fake reinforcements.
+  relations: {ruler: [liu_xiu]}
+
+- id: wang_ba
+  name: 王霸 | Wang Ba
+  courtesy: [元伯]
+  gender: male
+  death: 59
+  polity: eastern_han
+  fields: [military]
+  prominence: 27
+  summary: 谎报滹沱河已结冰以安军心，后守上谷二十余年。 | He calmed fleeing troops by claiming a river had frozen, and it had.
+  relations: {ruler: [liu_xiu]}
+
+- id: huan_rong
+  name: 桓荣 | Huan Rong
+  courtesy: [春卿]
+  gender: male
+  death: c. 59
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 29
+  summary: 六十多岁才显达的帝师，自称得力于稽古。 | An emperor's tutor, who credited his late fortune to studying antiquity.
+  relations: {ruler: [liu_xiu]}
+
+- id: huyang_gongzhu
+  name: 湖阳公主 | Princess Huyang
+  birthName: [刘黄]
+  gender: female
+  floruit: 30
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 30
+  summary: 想嫁宋弘被拒，庇护家奴又碰上强项令。 | Guangwu's sister, refused by Song Hong and defied by Dong Xuan.
+  relations: {sibling: [liu_xiu]}
+
+- id: ma_wu
+  name: 马武 | Ma Wu
+  courtesy: [子张]
+  gender: male
+  death: 61
+  polity: eastern_han
+  fields: [military]
+  prominence: 30
+  summary: 绿林出身的云台将，嗜酒敢言。 | A hard-drinking former outlaw among the Cloud Terrace generals.
+  relations: {ruler: [liu_xiu, han_mingdi]}
+
 - id: deng_yu
   name: 邓禹 | Deng Yu
   courtesy: [仲华]
@@ -151,6 +426,30 @@
   portrait: {headdress: jinxian_cap, garment: armor_with_robe, color: indigo, age: young, build: average, beard: mustache, object: staff, background: banners, expression: serene}
   relations: {ruler: [liu_xiu, han_mingdi], classmate: [liu_xiu]}
 
+- id: geng_yan
+  name: 耿弇 | Geng Yan
+  courtesy: [伯昭]
+  gender: male
+  birth: 3
+  death: 58
+  polity: eastern_han
+  fields: [military]
+  prominence: 47
+  summary: 平定齐地，光武帝赞他“有志者事竟成”。 | His conquest of Qi drew the remark that where there's a will there's a way.
+  relations: {ruler: [liu_xiu]}
+
+- id: ban_biao
+  name: 班彪 | Ban Biao
+  courtesy: [叔皮]
+  gender: male
+  birth: 3
+  death: 54
+  polity: eastern_han
+  fields: [history]
+  prominence: 46
+  summary: 续写《史记》数十篇，为《汉书》打下基础。 | His sequel to Sima Qian was the seed of the Book of Han.
+  relations: {lord: [dou_rong, wei_xiao], ruler: [liu_xiu]}
+
 - id: yin_lihua
   name: 阴丽华 | Yin Lihua
   posthumous: [光烈皇后]
@@ -175,6 +474,50 @@
     - 刘秀说“娶妻当得”的那个人就是我。 | Liu Xiu said that if he could marry anyone, it would be me.
   portrait: {headdress: high_bun, garment: empress_robe, color: crimson, age: adult, build: slim, beard: none, object: flower, background: palace, expression: kind}
   relations: {spouse: [liu_xiu]}
+
+- id: liu_ying_chu
+  name: 刘英 | Liu Ying
+  aliases: [楚王英]
+  gender: male
+  death: 71
+  polity: eastern_han
+  fields: [royal_family, religion]
+  prominence: 32
+  summary: 最早见于记载的奉佛贵族，因谋反案自杀。 | China's first recorded Buddhist noble, a suicide after a treason charge.
+  relations: {father: [liu_xiu], sibling: [han_mingdi]}
+
+- id: dong_xuan
+  name: 董宣 | Dong Xuan
+  courtesy: [少平]
+  gender: male
+  floruit: 43
+  polity: eastern_han
+  fields: [politics]
+  prominence: 43
+  summary: 处死公主家奴，宁死不肯低头的强项令。 | The stiff-necked magistrate who would not bow to a princess.
+  relations: {ruler: [liu_xiu], patron: [hou_ba]}
+
+- id: liu_cang
+  name: 刘苍 | Liu Cang
+  gender: male
+  death: 83
+  polity: eastern_han
+  fields: [royal_family, politics]
+  prominence: 26
+  summary: 辅佐明帝制礼作乐，自言为善最乐。 | The prince who designed court ritual and said doing good was his chief joy.
+  relations: {father: [liu_xiu], mother: [yin_lihua], ruler: [han_mingdi]}
+
+- id: zheng_zhong
+  name: 郑众 | Zheng Zhong
+  courtesy: [仲师]
+  aliases: [郑司农]
+  gender: male
+  death: 83
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 26
+  summary: 出使匈奴不肯下拜的经学家，世称先郑。 | A classicist who, as envoy, refused to bow to the Xiongnu ruler.
+  relations: {ruler: [han_mingdi, han_zhangdi]}
 
 - id: wang_chong
   name: 王充 | Wang Chong
@@ -225,6 +568,72 @@
     - 相传我梦见金人，于是洛阳有了白马寺。 | They say my dream of a golden man gave Luoyang its White Horse Temple.
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: adult, build: average, beard: goatee, object: bamboo_slips, background: pagoda, expression: stern}
   relations: {father: [liu_xiu], mother: [yin_lihua], teacher: [huan_rong]}
+
+- id: dou_gu
+  name: 窦固 | Dou Gu
+  courtesy: [孟孙]
+  gender: male
+  death: 88
+  polity: eastern_han
+  fields: [military]
+  prominence: 35
+  summary: 出天山击匈奴，并派班超出使西域。 | He beat the Xiongnu in the Tianshan and sent Ban Chao on his mission.
+  relations: {uncle: [dou_rong], ruler: [han_mingdi], parent_in_law: [liu_xiu]}
+
+- id: jia_kui_han
+  name: 贾逵 | Jia Kui
+  courtesy: [景伯]
+  gender: male
+  birth: 30
+  death: 101
+  polity: eastern_han
+  fields: [philosophy, science]
+  prominence: 39
+  summary: 为古文经争得地位，又倡导按黄道测日月。 | He won standing for the Old Text classics and improved astronomy.
+  relations: {ruler: [han_zhangdi, han_mingdi], associate: [ban_gu]}
+
+- id: fu_yi_han
+  name: 傅毅 | Fu Yi
+  courtesy: [武仲]
+  gender: male
+  death: c. 90
+  polity: eastern_han
+  fields: [literature]
+  prominence: 27
+  summary: 《舞赋》作者，文名与班固在伯仲之间。 | Author of the Rhapsody on Dance and Ban Gu's closest rival.
+  relations: {lord: [dou_xian], classmate: [ban_gu], ruler: [han_zhangdi]}
+
+- id: fan_shi_han
+  name: 范式 | Fan Shi
+  courtesy: [巨卿]
+  gender: male
+  floruit: 60
+  polity: eastern_han
+  fields: [politics]
+  prominence: 32
+  summary: 千里赴两年前之约，成为守信的典范。 | He travelled a thousand li to keep a date made two years before.
+  relations: {friend: [zhang_shao_han]}
+
+- id: zhang_shao_han
+  name: 张劭 | Zhang Shao
+  courtesy: [元伯]
+  gender: male
+  floruit: 60
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 22
+  summary: 相传他的灵柩直到挚友赶来才肯前行。 | His coffin, they say, would not move until his best friend arrived.
+
+- id: geng_bing
+  name: 耿秉 | Geng Bing
+  courtesy: [伯初]
+  gender: male
+  death: 91
+  polity: eastern_han
+  fields: [military]
+  prominence: 27
+  summary: 力主以战去战，两度远征北匈奴。 | An advocate of ending war by war, he twice marched on the Xiongnu.
+  relations: {uncle: [geng_yan], ruler: [han_mingdi, han_hedi], associate: [dou_xian], cousin: [geng_gong]}
 
 - id: ban_gu
   name: 班固 | Ban Gu
@@ -299,6 +708,39 @@
   portrait: {headdress: pheasant_cap, garment: armor_with_robe, color: purple, age: adult, build: heavy, beard: short, object: sword, background: steppe, expression: proud}
   relations: {ruler: [han_hedi, han_zhangdi], ancestor: [dou_rong], sibling: [zhangde_dou_huanghou]}
 
+- id: yuan_an
+  name: 袁安 | Yuan An
+  courtesy: [邵公]
+  gender: male
+  death: 92
+  polity: eastern_han
+  fields: [politics]
+  prominence: 42
+  summary: 大雪中宁可僵卧也不求人，汝南袁氏由他而兴。 | He lay snowed in rather than beg, and founded the great Yuan family.
+  relations: {ruler: [han_mingdi, han_zhangdi, han_hedi]}
+
+- id: cui_yin
+  name: 崔骃 | Cui Yin
+  courtesy: [亭伯]
+  gender: male
+  death: 92
+  polity: eastern_han
+  fields: [literature]
+  prominence: 23
+  summary: 屡次规劝窦宪而被疏远的文士。 | A writer dropped by Dou Xian for too much good advice.
+  relations: {lord: [dou_xian], classmate: [ban_gu]}
+
+- id: huan_yu
+  name: 桓郁 | Huan Yu
+  courtesy: [仲恩]
+  gender: male
+  death: 93
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 17
+  summary: 传父亲的《尚书》学，教过两位皇帝。 | He inherited his father's learning and taught two emperors.
+  relations: {father: [huan_rong], ruler: [han_zhangdi, han_hedi]}
+
 - id: zhang_daoling
   name: 张道陵 | Zhang Daoling
   birthName: [张陵]
@@ -320,6 +762,48 @@
     - 入我门下，要交五斗米。 | Joining me cost five pecks of rice.
     - 我是道教的第一代天师。 | I was the first Celestial Master of Daoism.
   portrait: {headdress: daoist_crown, garment: daoist_robe, color: yellow, age: old, build: sturdy, beard: bristling, object: sword, background: clouds, expression: stern}
+
+- id: zhangde_dou_huanghou
+  name: 章德窦皇后 | Empress Zhangde
+  gender: female
+  death: 97
+  polity: eastern_han
+  fields: [royal_family, politics]
+  prominence: 34
+  summary: 夺养和帝而临朝，开东汉外戚专权之端。 | She took a rival's son as her own and began the rule of imperial in-laws.
+  relations: {ancestor: [dou_rong]}
+
+- id: she_moteng
+  name: 摄摩腾 | Kasyapa Matanga
+  aliases: [迦叶摩腾]
+  gender: male
+  floruit: 67
+  polity: eastern_han
+  fields: [religion]
+  prominence: 38
+  summary: 相传以白马驮经来到洛阳的天竺僧人。 | The Indian monk said to have brought sutras to Luoyang on a white horse.
+  relations: {patron: [han_mingdi], associate: [zhu_falan]}
+
+- id: zhu_falan
+  name: 竺法兰 | Dharmaratna
+  gender: male
+  floruit: 67
+  polity: eastern_han
+  fields: [religion]
+  prominence: 33
+  summary: 传说中《四十二章经》的译者之一。 | By tradition a translator of the Sutra of Forty-Two Sections.
+  relations: {patron: [han_mingdi]}
+
+- id: wang_jing_han
+  name: 王景 | Wang Jing
+  courtesy: [仲通]
+  gender: male
+  floruit: 69
+  polity: eastern_han
+  fields: [science]
+  prominence: 46
+  summary: 率数十万人修堤千里，使黄河长期安流。 | His thousand li of dykes kept the Yellow River in place for centuries.
+  relations: {ruler: [han_mingdi, han_zhangdi]}
 
 - id: mingde_huanghou
   name: 明德马皇后 | Empress Mingde
@@ -344,6 +828,18 @@
     - 我是伏波将军的女儿、汉明帝的妻子。 | I was the Wave-Calming General's daughter and Emperor Ming's wife.
   portrait: {headdress: high_bun, garment: quju, color: gray, age: adult, build: slim, beard: none, object: bamboo_slips, background: palace, expression: serene}
   relations: {spouse: [han_mingdi], father: [ma_yuan]}
+
+- id: deng_xun
+  name: 邓训 | Deng Xun
+  courtesy: [平叔]
+  gender: male
+  birth: 40
+  death: 92
+  polity: eastern_han
+  fields: [military, politics]
+  prominence: 24
+  summary: 以恩信安抚羌胡，死后家家为他立祠。 | A frontier commander so fair that the tribes built shrines to him.
+  relations: {father: [deng_yu], ruler: [han_zhangdi]}
 
 - id: geng_gong
   name: 耿恭 | Geng Gong
@@ -412,6 +908,61 @@
   portrait: {headdress: low_bun, garment: hemp_robe, color: brown, age: adult, build: sturdy, beard: none, object: none, background: mountains, expression: kind, skin: tan}
   relations: {spouse: [liang_hong]}
 
+- id: diwu_lun
+  name: 第五伦 | Diwu Lun
+  courtesy: [伯鱼]
+  gender: male
+  floruit: 75
+  polity: eastern_han
+  fields: [politics]
+  prominence: 33
+  summary: 以无私著称，却坦承自己也有私心。 | Famed for impartiality, he confessed that even he had his partialities.
+  relations: {ruler: [liu_xiu, han_mingdi, han_zhangdi]}
+
+- id: xie_yiwu
+  name: 谢夷吾 | Xie Yiwu
+  courtesy: [尧卿]
+  gender: male
+  floruit: 75
+  polity: eastern_han
+  fields: [politics]
+  prominence: 15
+  summary: 善占候的循吏，曾上书推荐王充。 | A governor and diviner who recommended Wang Chong to the throne.
+  relations: {patron: [diwu_lun], ruler: [han_zhangdi]}
+
+- id: liang_hong
+  name: 梁鸿 | Liang Hong
+  courtesy: [伯鸾]
+  gender: male
+  floruit: 78
+  polity: eastern_han
+  fields: [literature]
+  prominence: 43
+  summary: 作《五噫歌》讥刺宫室，避居吴地为人舂米。 | His Five Sighs angered the court, so he hid and pounded rice for hire.
+
+- id: zhao_ye
+  name: 赵晔 | Zhao Ye
+  courtesy: [长君]
+  gender: male
+  floruit: 80
+  polity: eastern_han
+  fields: [history]
+  prominence: 28
+  summary: 《吴越春秋》的作者，笔法介于史与小说之间。 | His Annals of Wu and Yue hover between history and romance.
+
+- id: han_zhangdi
+  name: 汉章帝 | Emperor Zhang of Han
+  birthName: [刘炟]
+  temple: [肃宗]
+  gender: male
+  birth: c. 57
+  death: 88
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 52
+  summary: 为政宽厚，在白虎观召集群儒论定经义。 | A lenient ruler who convened the White Tiger Hall debate on the classics.
+  relations: {father: [han_mingdi], adoptive_parent: [mingde_huanghou], spouse: [zhangde_dou_huanghou]}
+
 - id: xu_shen
   name: 许慎 | Xu Shen
   courtesy: [叔重]
@@ -436,6 +987,17 @@
     - 我编写了《说文解字》。 | I compiled the Shuowen Jiezi.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: long, object: brush, background: study, expression: kind}
   relations: {teacher: [jia_kui_han], friend: [ma_rong], ruler: [han_hedi, han_andi]}
+
+- id: deng_zhi
+  name: 邓骘 | Deng Zhi
+  courtesy: [昭伯]
+  gender: male
+  death: 121
+  polity: eastern_han
+  fields: [politics]
+  prominence: 29
+  summary: 谦退荐贤的外戚，太后死后被诬绝食而亡。 | A modest imperial in-law who starved himself when slandered.
+  relations: {father: [deng_xun], sibling: [deng_sui], ruler: [han_andi]}
 
 - id: cai_lun
   name: 蔡伦 | Cai Lun
@@ -487,6 +1049,27 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: old, build: slim, beard: long, object: court_tablet, background: moon, expression: stern}
   relations: {ruler: [han_andi], patron: [deng_zhi], teacher: [huan_yu]}
 
+- id: liu_yi_beixiang
+  name: 北乡侯 | Marquess of Beixiang
+  birthName: [刘懿]
+  gender: male
+  death: 125
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 20
+  summary: 被阎太后扶上帝位，约二百天后病死。 | A child enthroned by Empress Yan, he died some two hundred days later.
+  relations: {grandparent: [han_zhangdi], cousin: [han_andi]}
+
+- id: yan_ji
+  name: 阎姬 | Yan Ji
+  posthumous: [安思皇后]
+  gender: female
+  death: 126
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 28
+  summary: 废太子、立幼主，临朝数月即被宦官推翻。 | She ousted the heir and ruled for months before eunuchs toppled her.
+
 - id: gan_ying
   name: 甘英 | Gan Ying
   gender: male
@@ -506,6 +1089,61 @@
     - 班超派我出使大秦，也就是罗马。 | Ban Chao sent me as envoy to Rome.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: ochre, age: adult, build: average, beard: short, object: staff, background: waves, expression: pensive, skin: tan}
   relations: {lord: [ban_chao], ruler: [han_hedi]}
+
+- id: huang_xiang
+  name: 黄香 | Huang Xiang
+  courtesy: [文强]
+  gender: male
+  birth: c. 68
+  death: c. 122
+  polity: eastern_han
+  fields: [politics, literature]
+  prominence: 49
+  summary: 相传九岁为父扇枕温席，号称江夏无双。 | The boy said to have warmed his father's bed, later head of the secretariat.
+  relations: {ruler: [han_zhangdi, han_hedi]}
+
+- id: guo_yu_physician
+  name: 郭玉 | Guo Yu
+  gender: male
+  floruit: 100
+  polity: eastern_han
+  fields: [science]
+  prominence: 26
+  summary: 针术高明的太医，坦言给贵人治病有四难。 | A court acupuncturist who explained why the great are harder to cure.
+  relations: {ruler: [han_hedi]}
+
+- id: sun_cheng
+  name: 孙程 | Sun Cheng
+  gender: male
+  death: 132
+  polity: eastern_han
+  fields: [politics]
+  prominence: 24
+  summary: 率十八名宦官发动政变，拥立顺帝。 | He led eighteen fellow eunuchs in the coup that enthroned Emperor Shun.
+  relations: {ruler: [han_shundi]}
+
+- id: cui_yuan
+  name: 崔瑗 | Cui Yuan
+  courtesy: [子玉]
+  gender: male
+  birth: c. 77
+  death: c. 142
+  polity: eastern_han
+  fields: [arts, literature]
+  prominence: 34
+  summary: 草书名家，写下最早的《座右铭》。 | A master of cursive who wrote the first motto to keep by one's seat.
+  relations: {father: [cui_yin], teacher: [jia_kui_han], friend: [ma_rong]}
+
+- id: yu_xu
+  name: 虞诩 | Yu Xu
+  courtesy: [升卿]
+  gender: male
+  death: c. 137
+  polity: eastern_han
+  fields: [military, politics]
+  prominence: 39
+  summary: 以增灶之计迷惑羌军，为官九次遭谴而不改。 | He fooled the Qiang by adding campfires and never stopped offending the powerful.
+  relations: {ruler: [han_andi, han_shundi]}
 
 - id: zhang_heng
   name: 张衡 | Zhang Heng
@@ -533,6 +1171,41 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: globe, background: stars, expression: pensive}
   relations: {ruler: [han_andi, han_shundi], friend: [cui_yuan, ma_rong, wang_fu_han]}
 
+- id: zuo_xiong
+  name: 左雄 | Zuo Xiong
+  courtesy: [伯豪]
+  gender: male
+  death: 138
+  polity: eastern_han
+  fields: [politics]
+  prominence: 25
+  summary: 改革察举，让孝廉必须通过考试。 | He made nominees for office sit an examination.
+  relations: {ruler: [han_shundi], patron: [yu_xu]}
+
+- id: han_hedi
+  name: 汉和帝 | Emperor He of Han
+  birthName: [刘肇]
+  gender: male
+  birth: 79
+  death: 106
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 48
+  summary: 十四岁铲除窦氏，在位时东汉国力达到顶峰。 | He overthrew the Dou clan as a boy and reigned over the dynasty's peak.
+  relations: {father: [han_zhangdi], adoptive_parent: [zhangde_dou_huanghou]}
+
+- id: ma_rong
+  name: 马融 | Ma Rong
+  courtesy: [季长]
+  gender: male
+  birth: 79
+  death: 166
+  polity: eastern_han
+  fields: [philosophy, literature]
+  prominence: 52
+  summary: 设绛帐授徒的通儒，前列生徒，后列女乐。 | A great classicist who lectured with musicians behind a red curtain.
+  relations: {teacher: [ban_zhao], relative: [ma_yuan], lord: [deng_zhi, liang_ji]}
+
 - id: deng_sui
   name: 邓绥 | Deng Sui
   posthumous: [和熹皇后]
@@ -558,6 +1231,143 @@
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: adult, build: slim, beard: none, object: seal, background: palace, expression: stern}
   relations: {spouse: [han_hedi], grandparent: [deng_yu], father: [deng_xun], teacher: [ban_zhao]}
 
+- id: liang_shang
+  name: 梁商 | Liang Shang
+  courtesy: [伯夏]
+  gender: male
+  death: 141
+  polity: eastern_han
+  fields: [politics]
+  prominence: 23
+  summary: 谦和好士的国丈，却养出了跋扈的儿子。 | A gentle imperial father-in-law who raised a monster.
+  relations: {ruler: [han_shundi]}
+
+- id: xun_shu
+  name: 荀淑 | Xun Shu
+  courtesy: [季和]
+  gender: male
+  birth: 83
+  death: 149
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 25
+  summary: 颍川名士，八个儿子号称八龙。 | A Yingchuan worthy whose sons were called the Eight Dragons.
+
+- id: wang_fu_han
+  name: 王符 | Wang Fu
+  courtesy: [节信]
+  gender: male
+  birth: c. 85
+  death: c. 163
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 39
+  summary: 终身不仕，著《潜夫论》指摘时弊。 | He never held office and dissected his age in Comments of a Recluse.
+  relations: {friend: [ma_rong, cui_yuan, huangfu_gui]}
+
+- id: huang_qiong
+  name: 黄琼 | Huang Qiong
+  courtesy: [世英]
+  gender: male
+  birth: 86
+  death: 164
+  polity: eastern_han
+  fields: [politics]
+  prominence: 26
+  summary: 不附梁冀的三公，曾被告诫盛名难副。 | Warned that fame is hard to live up to, he did so by defying Liang Ji.
+  relations: {father: [huang_xiang], friend: [li_gu_han], ruler: [han_huandi]}
+
+- id: du_qiao
+  name: 杜乔 | Du Qiao
+  courtesy: [叔荣]
+  gender: male
+  death: 147
+  polity: eastern_han
+  fields: [politics]
+  prominence: 23
+  summary: 不肯屈从梁冀的太尉，与李固一同暴尸。 | A Grand Commandant whose corpse was exposed beside Li Gu's.
+  relations: {ruler: [han_huandi]}
+
+- id: wang_yi_han
+  name: 王逸 | Wang Yi
+  courtesy: [叔师]
+  gender: male
+  floruit: 120
+  polity: eastern_han
+  fields: [literature]
+  prominence: 32
+  summary: 所著《楚辞章句》是现存最早的楚辞全注。 | He wrote the oldest surviving commentary on the Songs of Chu.
+  relations: {ruler: [han_shundi]}
+
+- id: hu_guang_han
+  name: 胡广 | Hu Guang
+  courtesy: [伯始]
+  gender: male
+  birth: 91
+  death: 172
+  polity: eastern_han
+  fields: [politics]
+  prominence: 27
+  summary: 历事六帝的不倒翁，人称天下中庸。 | A supple minister who outlasted six emperors.
+  relations: {ruler: [han_shundi, han_huandi, han_lingdi]}
+
+- id: xu_chong
+  name: 许冲 | Xu Chong
+  gender: male
+  floruit: 121
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 14
+  summary: 121年代病中的父亲献上《说文解字》。 | In 121 he presented the Shuowen Jiezi for his ailing father.
+  relations: {father: [xu_shen]}
+
+- id: ban_yong
+  name: 班勇 | Ban Yong
+  courtesy: [宜僚]
+  gender: male
+  floruit: 123
+  polity: eastern_han
+  fields: [military, commerce_exploration]
+  prominence: 37
+  summary: 继承父业再通西域，并记下各国风土。 | He regained his father's Western Regions and wrote an account of them.
+  relations: {father: [ban_chao], ruler: [han_andi, han_shundi], uncle: [ban_gu, ban_zhao]}
+
+- id: han_andi
+  name: 汉安帝 | Emperor An of Han
+  birthName: [刘祜]
+  gender: male
+  birth: 94
+  death: 125
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 38
+  summary: 久在邓太后羽翼下，亲政后宠信乳母与宦官。 | Long overshadowed by a regent, he then let his nurse and eunuchs rule.
+  relations: {grandparent: [han_zhangdi], spouse: [yan_ji]}
+
+- id: li_gu_han
+  name: 李固 | Li Gu
+  courtesy: [子坚]
+  gender: male
+  birth: 94
+  death: 147
+  polity: eastern_han
+  fields: [politics]
+  prominence: 39
+  summary: 两度力争立年长之君，被梁冀杀害。 | Killed by Liang Ji for twice insisting on a grown emperor.
+  relations: {ruler: [han_shundi, han_zhidi], lord: [liang_shang], associate: [du_qiao]}
+
+- id: xu_zhi_han
+  name: 徐稚 | Xu Zhi
+  courtesy: [孺子]
+  gender: male
+  birth: 97
+  death: 168
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 37
+  summary: 屡征不就、自耕而食的南州高士。 | The southern recluse who ate only what he grew.
+  relations: {teacher: [huang_qiong]}
+
 - id: liang_ji
   name: 梁冀 | Liang Ji
   courtesy: [伯卓]
@@ -582,6 +1392,76 @@
   portrait: {headdress: pheasant_cap, garment: cross_collar_robe, color: purple, age: mature, build: heavy, beard: short, object: seal, background: palace, expression: fierce}
   relations: {father: [liang_shang], sibling: [liang_na], spouse: [sun_shou], ruler: [han_shundi, han_huandi]}
 
+- id: sun_shou
+  name: 孙寿 | Sun Shou
+  gender: female
+  death: 159
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 30
+  summary: 以啼妆、堕马髻引领京城时尚，连梁冀也怕她。 | She set Luoyang's fashions and frightened even her husband Liang Ji.
+
+- id: cui_shi
+  name: 崔寔 | Cui Shi
+  courtesy: [子真]
+  gender: male
+  birth: c. 103
+  death: c. 170
+  polity: eastern_han
+  fields: [science, philosophy]
+  prominence: 36
+  summary: 《四民月令》逐月记下田庄的农事与生活。 | His almanac records a country estate's work month by month.
+  relations: {father: [cui_yuan], ruler: [han_huandi]}
+
+- id: chen_shi_han
+  name: 陈寔 | Chen Shi
+  courtesy: [仲弓]
+  aliases: [陈太丘]
+  gender: male
+  birth: 104
+  death: 187
+  polity: eastern_han
+  fields: [politics]
+  prominence: 44
+  summary: 称小偷为“梁上君子”，以德行感化乡里。 | He reformed a burglar by calling him the gentleman on the beam.
+  relations: {friend: [xun_shu]}
+
+- id: huangfu_gui
+  name: 皇甫规 | Huangfu Gui
+  courtesy: [威明]
+  gender: male
+  birth: 104
+  death: 174
+  polity: eastern_han
+  fields: [military]
+  prominence: 30
+  summary: 招抚羌人的名将，以未列党人为耻。 | A conciliator of the Qiang, ashamed to be left off the list of partisans.
+  relations: {ruler: [han_huandi], friend: [zhang_huan]}
+
+- id: zhang_huan
+  name: 张奂 | Zhang Huan
+  courtesy: [然明]
+  gender: male
+  birth: 104
+  death: 181
+  polity: eastern_han
+  fields: [military]
+  prominence: 30
+  summary: 退还羌人金马的廉将，悔恨曾受宦官利用。 | An incorruptible general who never forgave himself for aiding the eunuchs.
+  relations: {ruler: [han_huandi, han_lingdi]}
+
+- id: han_shangdi
+  name: 汉殇帝 | Emperor Shang of Han
+  birthName: [刘隆]
+  gender: male
+  birth: 105
+  death: 106
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 34
+  summary: 出生百余日即位，不满周岁便夭折。 | Enthroned at a hundred days old, he died before his first birthday.
+  relations: {father: [han_hedi]}
+
 - id: chen_fan
   name: 陈蕃 | Chen Fan
   courtesy: [仲举]
@@ -605,6 +1485,41 @@
     - 我说大丈夫当扫除天下，何必打扫一间屋子。 | I asked why a man who would sweep the world should sweep one room.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: crimson, age: old, build: average, beard: long, object: sword, background: palace, expression: fierce}
   relations: {ruler: [han_huandi, han_lingdi], friend: [xu_zhi_han], associate: [dou_wu]}
+
+- id: zhao_qi
+  name: 赵岐 | Zhao Qi
+  courtesy: [邠卿]
+  gender: male
+  birth: c. 108
+  death: 201
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 33
+  summary: 逃亡时卖饼藏身，留下最早的《孟子》注本。 | A fugitive cake seller who wrote the oldest surviving Mencius commentary.
+  relations: {relative: [ma_rong], ruler: [han_xiandi]}
+
+- id: zhang_gang
+  name: 张纲 | Zhang Gang
+  courtesy: [文纪]
+  gender: male
+  birth: c. 108
+  death: 143
+  polity: eastern_han
+  fields: [politics]
+  prominence: 30
+  summary: "埋轮都亭，说豺狼当路何必去问狐狸。 | He buried his wheels: why chase foxes when wolves hold the road?"
+  relations: {ruler: [han_shundi]}
+
+- id: dou_wu
+  name: 窦武 | Dou Wu
+  courtesy: [游平]
+  gender: male
+  death: 168
+  polity: eastern_han
+  fields: [politics]
+  prominence: 41
+  summary: 与士人联手谋诛宦官的外戚，兵败自杀。 | An imperial in-law who sided with the scholars and died fighting the eunuchs.
+  relations: {ruler: [han_huandi, han_lingdi]}
 
 - id: li_ying
   name: 李膺 | Li Ying
@@ -631,6 +1546,156 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: mature, build: average, beard: three_strand, object: court_tablet, background: pine, expression: stern}
   relations: {ruler: [han_huandi], friend: [guo_tai, xun_shu], associate: [chen_fan]}
 
+- id: qiao_xuan
+  name: 桥玄 | Qiao Xuan
+  courtesy: [公祖]
+  gender: male
+  birth: 110
+  death: 184
+  polity: eastern_han
+  fields: [politics]
+  prominence: 34
+  summary: 不向绑匪妥协的太尉，最早赏识曹操。 | He would not bargain with his son's kidnappers, and first saw Cao Cao's promise.
+  relations: {ruler: [han_lingdi], friend: [cao_cao]}
+
+- id: dou_miao
+  name: 窦妙 | Dou Miao
+  gender: female
+  death: 172
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 28
+  summary: 迎立灵帝的太后，父亲败亡后遭幽禁。 | The dowager who chose Emperor Ling and was confined after her father fell.
+  relations: {father: [dou_wu]}
+
+- id: wang_chang_daoist
+  name: 王长 | Wang Zhang
+  gender: male
+  floruit: 142
+  polity: eastern_han
+  fields: [religion]
+  prominence: 12
+  summary: 道教传记中随张陵入蜀炼丹的大弟子。 | In Daoist lives, the senior disciple who followed Zhang Ling to Shu.
+  relations: {teacher: [zhang_daoling]}
+
+- id: zhao_sheng_daoist
+  name: 赵升 | Zhao Sheng
+  gender: male
+  floruit: 142
+  polity: eastern_han
+  fields: [religion]
+  prominence: 14
+  summary: 传说通过七次考验才得天师真传。 | The disciple who, in legend, passed the Celestial Master's seven trials.
+  relations: {teacher: [zhang_daoling], classmate: [wang_chang_daoist]}
+
+- id: han_shundi
+  name: 汉顺帝 | Emperor Shun of Han
+  birthName: [刘保]
+  gender: male
+  birth: 115
+  death: 144
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 37
+  summary: 靠十九名宦官夺回帝位，又把大权交给梁氏。 | Nineteen eunuchs won him the throne; he handed its power to the Liangs.
+  relations: {father: [han_andi], spouse: [liang_na]}
+
+- id: zhang_jian_han
+  name: 张俭 | Zhang Jian
+  courtesy: [元节]
+  gender: male
+  birth: 115
+  death: 198
+  polity: eastern_han
+  fields: [politics]
+  prominence: 35
+  summary: 望门投止的逃亡党人，许多人家因收留他而破灭。 | A fugitive partisan whom whole families died to shelter.
+  relations: {associate: [liu_biao], friend: [kong_rong]}
+
+- id: liang_na
+  name: 梁妠 | Liang Na
+  posthumous: [顺烈皇后]
+  gender: female
+  birth: c. 116
+  death: 150
+  polity: eastern_han
+  fields: [royal_family, politics]
+  prominence: 32
+  summary: 为三位幼帝临朝，却无力约束兄长梁冀。 | Regent for three boy emperors, she could not restrain her brother.
+  relations: {father: [liang_shang]}
+
+- id: cao_teng
+  name: 曹腾 | Cao Teng
+  courtesy: [季兴]
+  gender: male
+  floruit: 146
+  polity: eastern_han
+  fields: [politics]
+  prominence: 39
+  summary: 历事四帝的宦官，后被魏朝追尊为皇帝。 | The only eunuch to be named an emperor, posthumously, by his heirs.
+  relations: {ruler: [han_shundi, han_huandi]}
+
+- id: an_shigao
+  name: 安世高 | An Shigao
+  gender: male
+  floruit: 148
+  polity: eastern_han
+  fields: [religion]
+  prominence: 43
+  summary: 来自安息，第一位可考的汉译佛经大家。 | A Parthian, the first known major translator of Buddhist texts into Chinese.
+
+- id: zhang_heng_tianshi
+  name: 张衡（嗣天师） | Zhang Heng the Celestial Master
+  gender: male
+  death: c. 179
+  polity: eastern_han
+  fields: [religion]
+  prominence: 20
+  summary: 道教所尊的第二代天师，与天文学家同名。 | The second Celestial Master, a namesake of the astronomer.
+  relations: {father: [zhang_daoling]}
+
+- id: duan_jiong
+  name: 段颎 | Duan Jiong
+  courtesy: [纪明]
+  gender: male
+  death: 179
+  polity: eastern_han
+  fields: [military]
+  prominence: 33
+  summary: 一百八十战剿平东羌，晚年依附宦官。 | He crushed the Qiang in 180 battles, then threw in with the eunuchs.
+  relations: {ruler: [han_huandi, han_lingdi]}
+
+- id: wei_boyang
+  name: 魏伯阳 | Wei Boyang
+  gender: male
+  floruit: 150
+  polity: eastern_han
+  fields: [religion, science]
+  prominence: 40
+  summary: 相传著《周易参同契》，被奉为丹经之祖。 | Reputed author of the oldest classic of Chinese alchemy.
+
+- id: yin_zhen
+  name: 尹珍 | Yin Zhen
+  courtesy: [道真]
+  gender: male
+  floruit: 150
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 24
+  summary: 从牂牁远赴中原求学，回乡开南中教育之先。 | He studied in the heartland and brought schooling home to Guizhou.
+  relations: {teacher: [xu_shen]}
+
+- id: cao_jie_eunuch
+  name: 曹节（宦官） | Cao Jie the Eunuch
+  courtesy: [汉丰]
+  gender: male
+  death: 181
+  polity: eastern_han
+  fields: [politics]
+  prominence: 26
+  summary: 矫诏诛杀窦武、陈蕃，掀起第二次党锢。 | He forged the order against Dou Wu and launched the second purge.
+  relations: {ruler: [han_lingdi]}
+
 - id: zhang_jue
   name: 张角 | Zhang Jue
   aliases: [大贤良师, 天公将军, Zhang Jiao]
@@ -651,6 +1716,45 @@
     - 我领导了黄巾起义。 | I led the Yellow Turban Rebellion.
   portrait: {headdress: headcloth, garment: daoist_robe, color: yellow, age: mature, build: slim, beard: long, object: staff, background: clouds, expression: fierce}
   relations: {sibling: [zhang_bao_han, zhang_liang_han]}
+
+- id: zhang_bao_han
+  name: 张宝 | Zhang Bao
+  gender: male
+  death: 184
+  polity: eastern_han
+  fields: [military, religion]
+  prominence: 33
+  summary: 黄巾军的地公将军，战死于下曲阳。 | The Yellow Turbans' General of Earth, killed at Xiaquyang.
+  relations: {sibling: [zhang_liang_han]}
+
+- id: zhang_liang_han
+  name: 张梁 | Zhang Liang
+  gender: male
+  death: 184
+  polity: eastern_han
+  fields: [military, religion]
+  prominence: 32
+  summary: 黄巾军的人公将军，兄长死后死守广宗。 | The General of Mankind, who defended Guangzong after his brother died.
+
+- id: ma_yuanyi
+  name: 马元义 | Ma Yuanyi
+  gender: male
+  death: 184
+  polity: eastern_han
+  fields: [religion]
+  prominence: 21
+  summary: 在洛阳联络内应的太平道大方，被告发后车裂。 | The sect's organiser in Luoyang, betrayed and torn apart by chariots.
+  relations: {lord: [zhang_jue]}
+
+- id: zhang_mancheng
+  name: 张曼成 | Zhang Mancheng
+  gender: male
+  death: 184
+  polity: eastern_han
+  fields: [military]
+  prominence: 16
+  summary: 自称神上使，率南阳黄巾杀死太守。 | As Divine Envoy he led the Nanyang rising and killed its governor.
+  relations: {lord: [zhang_jue]}
 
 - id: zheng_xuan
   name: 郑玄 | Zheng Xuan
@@ -674,6 +1778,234 @@
     - 我是高密人，为三《礼》和《毛诗》作注的东汉大儒。 | I am the Han master from Gaomi who annotated the Rites and the Odes.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: old, build: average, beard: long, object: bamboo_slips, background: study, expression: kind}
   relations: {teacher: [ma_rong], friend: [kong_rong], classmate: [lu_zhi_han]}
+
+- id: guo_tai
+  name: 郭泰 | Guo Tai
+  courtesy: [林宗]
+  gender: male
+  birth: 128
+  death: 169
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 41
+  summary: 善于识人的太学领袖，连头巾折角也被人模仿。 | A student leader so admired that men copied the rain-bent corner of his cap.
+  relations: {friend: [cai_yong, xu_zhi_han]}
+
+- id: xun_shuang
+  name: 荀爽 | Xun Shuang
+  courtesy: [慈明]
+  gender: male
+  birth: 128
+  death: 190
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 28
+  summary: 易学名家，从平民到三公只用了九十五天。 | A scholar of the Changes, raised from commoner to the top in ninety-five days.
+  relations: {father: [xun_shu], friend: [li_ying], associate: [wang_yun]}
+
+- id: he_taihou
+  name: 何太后 | Empress Dowager He
+  posthumous: [灵思皇后]
+  gender: female
+  death: 189
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 屠户之女，因袒护宦官而招来大祸。 | A butcher's daughter whose shielding of the eunuchs brought ruin.
+  relations: {sibling: [he_jin]}
+
+- id: dong_taihou
+  name: 董太后 | Empress Dowager Dong
+  posthumous: [孝仁皇后]
+  gender: female
+  death: 189
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 28
+  summary: 灵帝之母，抚养献帝，败于与儿媳的争权。 | She raised the future Emperor Xian and lost a feud with her daughter-in-law.
+
+- id: he_xiu
+  name: 何休 | He Xiu
+  courtesy: [邵公]
+  gender: male
+  birth: 129
+  death: 182
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 34
+  summary: 闭门十七年注《公羊传》的今文经学家。 | He spent seventeen years indoors annotating the Gongyang Tradition.
+  relations: {patron: [chen_fan]}
+
+- id: liu_hong_astronomer
+  name: 刘洪 | Liu Hong
+  courtesy: [元卓]
+  gender: male
+  birth: c. 129
+  death: c. 210
+  polity: eastern_han
+  fields: [science]
+  prominence: 39
+  summary: 所造《乾象历》首次计入月行的快慢。 | His calendar was the first to allow for the moon's uneven speed.
+  relations: {associate: [cai_yong], ruler: [han_lingdi]}
+
+- id: bi_lan
+  name: 毕岚 | Bi Lan
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [science]
+  prominence: 24
+  summary: 造翻车、渴乌汲水洒路的宦官巧匠。 | A eunuch engineer who built pumps and siphons to water Luoyang's streets.
+  relations: {ruler: [han_lingdi]}
+
+- id: chen_ji_han
+  name: 陈纪 | Chen Ji
+  courtesy: [元方]
+  aliases: [陈元方]
+  gender: male
+  birth: 129
+  death: 199
+  polity: eastern_han
+  fields: [politics]
+  prominence: 39
+  summary: 七岁时驳倒失约又无礼的客人，即陈元方。 | At seven he rebuked a guest who came late and insulted his father.
+  relations: {father: [chen_shi_han], friend: [kong_rong]}
+
+- id: zhang_rang
+  name: 张让 | Zhang Rang
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [politics]
+  prominence: 46
+  summary: 十常侍之首，杀何进后投黄河而死。 | Chief of the Ten Attendants, he killed He Jin and drowned himself.
+  relations: {ruler: [han_lingdi], associate: [zhao_zhong]}
+
+- id: zhao_zhong
+  name: 赵忠 | Zhao Zhong
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [politics]
+  prominence: 28
+  summary: 被灵帝称作母亲的宦官，宅第比拟宫室。 | The eunuch Emperor Ling called mother, whose house rivalled the palace.
+  relations: {ruler: [han_lingdi, han_huandi]}
+
+- id: jian_shuo
+  name: 蹇硕 | Jian Shuo
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [military]
+  prominence: 25
+  summary: 统领西园八校尉的宦官，谋杀何进不成。 | The eunuch who commanded the Western Garden army and failed to kill He Jin.
+  relations: {ruler: [han_lingdi]}
+
+- id: he_jin
+  name: 何进 | He Jin
+  courtesy: [遂高]
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [politics]
+  prominence: 52
+  summary: 屠户出身的大将军，召董卓入京而自己先被杀。 | A butcher turned regent who summoned Dong Zhuo and was killed before he came.
+  relations: {ruler: [han_lingdi, liu_bian]}
+
+- id: ding_yuan
+  name: 丁原 | Ding Yuan
+  courtesy: [建阳]
+  gender: male
+  death: 189
+  polity: eastern_han
+  fields: [military]
+  prominence: 36
+  summary: 提拔吕布为主簿，反死于其手。 | He promoted Lü Bu and was murdered by him.
+  relations: {lord: [he_jin]}
+
+- id: wang_yanshou
+  name: 王延寿 | Wang Yanshou
+  courtesy: [文考]
+  gender: male
+  floruit: 160
+  polity: eastern_han
+  fields: [literature]
+  prominence: 21
+  summary: 一篇《鲁灵光殿赋》令蔡邕搁笔，二十余岁溺亡。 | His palace rhapsody made Cai Yong give up his own; he drowned young.
+  relations: {father: [wang_yi_han]}
+
+- id: qin_jia
+  name: 秦嘉 | Qin Jia
+  courtesy: [士会]
+  gender: male
+  floruit: 160
+  polity: eastern_han
+  fields: [literature]
+  prominence: 24
+  summary: 赴洛前写给病妻的赠诗，是早期五言佳作。 | His farewell poems to his sick wife are early gems of five-character verse.
+  relations: {spouse: [xu_shu_poet]}
+
+- id: xu_shu_poet
+  name: 徐淑 | Xu Shu
+  gender: female
+  floruit: 160
+  polity: eastern_han
+  fields: [literature]
+  prominence: 25
+  summary: 与远行的丈夫以诗文往还，寡居后誓不再嫁。 | She answered her absent husband in verse and refused to remarry.
+
+- id: he_yong
+  name: 何颙 | He Yong
+  courtesy: [伯求]
+  gender: male
+  death: c. 190
+  polity: eastern_han
+  fields: [politics]
+  prominence: 24
+  summary: 奔走营救党人，以善于鉴人闻名。 | He ran an escape network for partisans and had an eye for future greatness.
+  relations: {friend: [yuan_shao, guo_tai], associate: [xun_you]}
+
+- id: cao_e
+  name: 曹娥 | Cao E
+  gender: female
+  birth: 130
+  death: 143
+  polity: eastern_han
+  fields: [religion]
+  prominence: 42
+  summary: 为寻父尸投江的少女，后被立庙奉祀。 | The girl who drowned seeking her father's body and became a river goddess.
+
+- id: liu_chong_han
+  name: 刘宠 | Liu Chong
+  courtesy: [祖荣]
+  gender: male
+  floruit: 160
+  polity: eastern_han
+  fields: [politics]
+  prominence: 27
+  summary: 离任时只收父老一枚钱的“一钱太守”。 | The governor who accepted a single coin as his parting gift.
+  relations: {ruler: [han_huandi, han_lingdi]}
+
+- id: hua_xiong
+  name: 华雄 | Hua Xiong
+  gender: male
+  death: 191
+  polity: eastern_han
+  fields: [military]
+  prominence: 42
+  summary: 败死于孙坚之手，小说却把功劳给了关羽。 | Killed by Sun Jian's army, though the novel gives Guan Yu the credit.
+  relations: {lord: [dong_zhuo]}
+
+- id: han_fu
+  name: 韩馥 | Han Fu
+  courtesy: [文节]
+  gender: male
+  death: c. 191
+  polity: eastern_han
+  fields: [politics]
+  prominence: 28
+  summary: 把冀州拱手让给袁绍，最终疑惧自杀。 | He handed Ji Province to Yuan Shao and killed himself in fear.
+  relations: {associate: [yuan_shao]}
 
 - id: dong_zhuo
   name: 董卓 | Dong Zhuo
@@ -721,6 +2053,51 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: goatee, object: brush, background: lotus, expression: serene}
   relations: {father: [zhang_huan]}
 
+- id: han_huandi
+  name: 汉桓帝 | Emperor Huan of Han
+  birthName: [刘志]
+  gender: male
+  birth: 132
+  death: 168
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 50
+  summary: 借宦官诛梁冀，又兴起第一次党锢。 | He used eunuchs to destroy Liang Ji, then let them purge the scholars.
+  relations: {ancestor: [han_zhangdi], spouse: [dou_miao]}
+
+- id: lu_zhi_han
+  name: 卢植 | Lu Zhi
+  courtesy: [子干]
+  gender: male
+  death: 192
+  polity: eastern_han
+  fields: [philosophy, military]
+  prominence: 50
+  summary: 文武兼备的大儒，独自当廷反对董卓废帝。 | A scholar-general, the only man to oppose Dong Zhuo's deposition to his face.
+  relations: {teacher: [ma_rong], ruler: [han_lingdi], friend: [cai_yong]}
+
+- id: xu_rong
+  name: 徐荣 | Xu Rong
+  gender: male
+  death: 192
+  polity: eastern_han
+  fields: [military]
+  prominence: 26
+  summary: 先后击败过曹操与孙坚的董卓部将。 | Dong Zhuo's general, who beat both Cao Cao and Sun Jian.
+  relations: {lord: [dong_zhuo]}
+
+- id: tao_qian
+  name: 陶谦 | Tao Qian
+  courtesy: [恭祖]
+  gender: male
+  birth: 132
+  death: 194
+  polity: eastern_han
+  fields: [politics]
+  prominence: 45
+  summary: 遭曹操屠城的徐州牧，临终把州让给刘备。 | Ravaged by Cao Cao, he bequeathed Xu Province to Liu Bei.
+  relations: {ruler: [han_xiandi], associate: [liu_bei]}
+
 - id: cai_yong
   name: 蔡邕 | Cai Yong
   courtesy: [伯喈]
@@ -746,6 +2123,82 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: teal, age: mature, build: average, beard: three_strand, object: qin_zither, background: study, expression: pensive}
   relations: {teacher: [hu_guang_han], ruler: [han_lingdi], lord: [dong_zhuo]}
 
+- id: cao_song
+  name: 曹嵩 | Cao Song
+  courtesy: [巨高]
+  gender: male
+  death: 193
+  polity: eastern_han
+  fields: [politics]
+  prominence: 38
+  summary: 花一亿钱买来太尉，他的遇害引发徐州之屠。 | He bought the top office, and his murder brought slaughter on Xu Province.
+  relations: {adoptive_parent: [cao_teng], ruler: [han_lingdi]}
+
+- id: liu_yu_han
+  name: 刘虞 | Liu Yu
+  courtesy: [伯安]
+  gender: male
+  death: 193
+  polity: eastern_han
+  fields: [politics]
+  prominence: 37
+  summary: 深得胡汉人心的幽州牧，拒绝被拥立为帝。 | A beloved northern governor who refused to be made emperor.
+  relations: {ruler: [han_lingdi, han_xiandi]}
+
+- id: liu_yan_yizhou
+  name: 刘焉 | Liu Yan
+  courtesy: [君郎]
+  gender: male
+  death: 194
+  polity: eastern_han
+  fields: [politics]
+  prominence: 39
+  summary: 建议设置州牧，自己借机割据益州。 | He proposed all-powerful governors and took Sichuan for himself.
+  relations: {ruler: [han_lingdi]}
+
+- id: huangfu_song
+  name: 皇甫嵩 | Huangfu Song
+  courtesy: [义真]
+  gender: male
+  death: 195
+  polity: eastern_han
+  fields: [military]
+  prominence: 48
+  summary: 平定黄巾的首功之将，拒绝拥兵自立。 | He crushed the Yellow Turbans and refused to seize power himself.
+  relations: {uncle: [huangfu_gui], ruler: [han_lingdi], associate: [zhu_jun]}
+
+- id: zhu_jun
+  name: 朱儁 | Zhu Jun
+  courtesy: [公伟]
+  gender: male
+  death: 195
+  polity: eastern_han
+  fields: [military]
+  prominence: 37
+  summary: 寒门出身，攻克黄巾据守的宛城。 | A self-made general who took Wan from the Yellow Turbans.
+  relations: {ruler: [han_lingdi, han_xiandi]}
+
+- id: zhang_miao
+  name: 张邈 | Zhang Miao
+  courtesy: [孟卓]
+  gender: male
+  death: 195
+  polity: eastern_han
+  fields: [politics]
+  prominence: 30
+  summary: 曹操可托付家小的挚友，却举兖州反叛。 | Cao Cao's dearest friend, until he handed his province to Lü Bu.
+  relations: {friend: [cao_cao, yuan_shao], associate: [lu_bu]}
+
+- id: ze_rong
+  name: 笮融 | Ze Rong
+  gender: male
+  death: 195
+  polity: eastern_han
+  fields: [religion, military]
+  prominence: 26
+  summary: 大建佛寺、广设斋饭，却屡杀收留他的人。 | He built a vast Buddhist temple and murdered one host after another.
+  relations: {lord: [tao_qian]}
+
 - id: wang_yun
   name: 王允 | Wang Yun
   courtesy: [子师]
@@ -769,6 +2222,74 @@
     - 小说里我用貂蝉设下连环计。 | In the novel I use Diaochan to trap a tyrant.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: purple, age: old, build: slim, beard: long, object: court_tablet, background: moon, expression: pensive}
   relations: {ruler: [han_xiandi, han_lingdi], friend: [guo_tai]}
+
+- id: fan_pang
+  name: 范滂 | Fan Pang
+  courtesy: [孟博]
+  gender: male
+  birth: 137
+  death: 169
+  polity: eastern_han
+  fields: [politics]
+  prominence: 45
+  summary: 登车揽辔志在澄清天下，别母从容赴死。 | He set out to purify the empire and went to his death with his mother's blessing.
+  relations: {associate: [li_ying], lord: [huang_qiong]}
+
+- id: guo_si
+  name: 郭汜 | Guo Si
+  gender: male
+  death: 197
+  polity: eastern_han
+  fields: [military]
+  prominence: 36
+  summary: 扣押公卿，与李傕在长安城中混战。 | He held the ministers hostage and fought Li Jue in the capital's streets.
+  relations: {lord: [dong_zhuo]}
+
+- id: shi_xie
+  name: 士燮 | Shi Xie
+  courtesy: [威彦]
+  gender: male
+  birth: 137
+  death: 226
+  polity: eastern_han
+  fields: [politics, philosophy]
+  prominence: 42
+  summary: 治交趾四十年，在越南被尊为士王。 | He ruled Jiaozhi for forty years and is honoured in Vietnam as King Si.
+  relations: {lord: [sun_quan]}
+
+- id: han_zhidi
+  name: 汉质帝 | Emperor Zhi of Han
+  birthName: [刘缵]
+  gender: male
+  birth: 138
+  death: 146
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 35
+  summary: 只因说了一句“跋扈将军”，九岁被毒死。 | The child poisoned for calling his regent a bully.
+  relations: {ancestor: [han_zhangdi]}
+
+- id: li_jue
+  name: 李傕 | Li Jue
+  courtesy: [稚然]
+  gender: male
+  death: 198
+  polity: eastern_han
+  fields: [military]
+  prominence: 42
+  summary: 为董卓复仇攻陷长安，劫持献帝。 | He stormed Chang'an to avenge Dong Zhuo and kidnapped the emperor.
+  relations: {lord: [dong_zhuo], associate: [guo_si]}
+
+- id: zhang_yang_han
+  name: 张杨 | Zhang Yang
+  courtesy: [稚叔]
+  gender: male
+  death: 198
+  polity: eastern_han
+  fields: [military]
+  prominence: 22
+  summary: 据守河内，为东归的献帝供粮修宫。 | The lord of Henei, who fed and housed the fugitive emperor.
+  relations: {ruler: [han_xiandi]}
 
 - id: lu_bu
   name: 吕布 | Lü Bu
@@ -844,6 +2365,107 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: white, age: adult, build: sturdy, beard: mustache, object: bow, background: steppe, expression: proud}
   relations: {teacher: [lu_zhi_han], lord: [liu_yu_han]}
 
+- id: chen_gong
+  name: 陈宫 | Chen Gong
+  courtesy: [公台]
+  gender: male
+  death: 199
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 51
+  summary: 叛曹迎吕布，被擒后从容就刑。 | He betrayed Cao Cao for Lü Bu and walked calmly to his execution.
+  relations: {lord: [cao_cao, lu_bu], associate: [zhang_miao]}
+
+- id: gao_shun
+  name: 高顺 | Gao Shun
+  gender: male
+  death: 199
+  polity: eastern_han
+  fields: [military]
+  prominence: 39
+  summary: 统领陷阵营，不饮酒、不受礼，至死忠于吕布。 | The sober, loyal commander of Lü Bu's shock troops.
+  relations: {lord: [lu_bu]}
+
+- id: yu_ji_daoist
+  name: 于吉 | Yu Ji
+  aliases: [干吉]
+  gender: male
+  death: c. 200
+  polity: eastern_han
+  fields: [religion]
+  prominence: 40
+  summary: 以符水治病的道士，据说因太得人心被孙策所杀。 | A Daoist healer said to have been killed by Sun Ce for his popularity.
+
+- id: zhang_bozu
+  name: 张伯祖 | Zhang Bozu
+  gender: male
+  floruit: 170
+  polity: eastern_han
+  fields: [science]
+  prominence: 15
+  summary: 南阳医家，后世医史称他是张仲景的老师。 | The Nanyang doctor named by later writers as Zhang Zhongjing's master.
+
+- id: yan_liang
+  name: 颜良 | Yan Liang
+  gender: male
+  death: 200
+  polity: eastern_han
+  fields: [military]
+  prominence: 47
+  summary: 河北名将，在白马被关羽刺于麾盖之下。 | Yuan Shao's champion, cut down by Guan Yu beneath his own canopy.
+  relations: {lord: [yuan_shao]}
+
+- id: wen_chou
+  name: 文丑 | Wen Chou
+  gender: male
+  death: 200
+  polity: eastern_han
+  fields: [military]
+  prominence: 45
+  summary: 在延津中了曹操的辎重诱敌之计而阵亡。 | He died at Yanjin when his riders stopped to loot a baited baggage train.
+  relations: {lord: [yuan_shao]}
+
+- id: tian_feng
+  name: 田丰 | Tian Feng
+  courtesy: [元皓]
+  gender: male
+  death: 200
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 44
+  summary: 因谏阻南征下狱，又因言中而被杀。 | Jailed for predicting defeat and executed for being right.
+  relations: {lord: [yuan_shao, han_fu]}
+
+- id: ju_shou
+  name: 沮授 | Ju Shou
+  gender: male
+  death: 200
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 43
+  summary: 最早劝袁绍迎天子，被俘后不降而死。 | He told Yuan Shao to secure the emperor, and died rather than change sides.
+  relations: {lord: [yuan_shao, han_fu]}
+
+- id: dong_cheng
+  name: 董承 | Dong Cheng
+  gender: male
+  death: 200
+  polity: eastern_han
+  fields: [politics]
+  prominence: 38
+  summary: 自称受衣带诏谋诛曹操，事泄被杀。 | He claimed a secret edict to kill Cao Cao and died when the plot leaked.
+  relations: {ruler: [han_xiandi], associate: [liu_bei]}
+
+- id: liu_desheng
+  name: 刘德升 | Liu Desheng
+  courtesy: [君嗣]
+  gender: male
+  floruit: 170
+  polity: eastern_han
+  fields: [arts]
+  prominence: 24
+  summary: 相传创制行书，钟繇、胡昭都学他的笔法。 | The reputed inventor of running script.
+
 - id: yuan_shao
   name: 袁绍 | Yuan Shao
   courtesy: [本初]
@@ -893,6 +2515,74 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: teal, age: old, build: average, beard: three_strand, object: scroll, background: river, expression: serene}
   relations: {ruler: [han_xiandi], lord: [he_jin], spouse: [cai_furen]}
 
+- id: yang_biao
+  name: 杨彪 | Yang Biao
+  courtesy: [文先]
+  gender: male
+  birth: 142
+  death: 225
+  polity: eastern_han
+  fields: [politics]
+  prominence: 35
+  summary: 护持献帝的老臣，丧子后自言舐犊情深。 | A faithful Han minister who mourned his son like an old ox licking its calf.
+  relations: {ancestor: [yang_zhen], ruler: [han_xiandi], friend: [kong_rong]}
+
+- id: han_chongdi
+  name: 汉冲帝 | Emperor Chong of Han
+  birthName: [刘炳]
+  gender: male
+  birth: 143
+  death: 145
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 25
+  summary: 两岁登基，在位不到半年。 | A toddler who reigned for less than half a year.
+  relations: {father: [han_shundi]}
+
+- id: ying_shao
+  name: 应劭 | Ying Shao
+  courtesy: [仲远]
+  gender: male
+  death: c. 204
+  polity: eastern_han
+  fields: [history]
+  prominence: 35
+  summary: 著《风俗通义》，记录并辨正汉代民俗。 | His Comprehensive Meaning of Customs records and corrects Han folklore.
+  relations: {lord: [yuan_shao]}
+
+- id: xu_you
+  name: 许攸 | Xu You
+  courtesy: [子远]
+  gender: male
+  death: 204
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 46
+  summary: 献计火烧乌巢，后因居功狂妄被杀。 | His defection won Guandu, and his boasting about it got him killed.
+  relations: {lord: [yuan_shao], friend: [cao_cao]}
+
+- id: shen_pei
+  name: 审配 | Shen Pei
+  courtesy: [正南]
+  gender: male
+  death: 204
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 33
+  summary: 死守邺城半年，临刑要求面向北方的主君。 | He held Ye for half a year and asked to die facing his lord.
+  relations: {lord: [yuan_shao, yuan_shang]}
+
+- id: gongsun_du
+  name: 公孙度 | Gongsun Du
+  courtesy: [升济]
+  gender: male
+  death: 204
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 31
+  summary: 自立为辽东侯，开创三代割据。 | He made Liaodong a private kingdom that lasted three generations.
+  relations: {patron: [xu_rong]}
+
 - id: hua_tuo
   name: 华佗 | Hua Tuo
   courtesy: [元化]
@@ -916,6 +2606,134 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: pine, expression: kind}
   relations: {lord: [cao_cao], friend: [chen_deng]}
 
+- id: guo_tu
+  name: 郭图 | Guo Tu
+  courtesy: [公则]
+  gender: male
+  death: 205
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 28
+  summary: 诿过张郃，又挑动袁氏兄弟相攻。 | He shifted blame at Guandu and then set the Yuan brothers at war.
+  relations: {lord: [yuan_shao, yuan_tan]}
+
+- id: yuan_tan
+  name: 袁谭 | Yuan Tan
+  courtesy: [显思]
+  gender: male
+  death: 205
+  polity: eastern_han
+  fields: [military]
+  prominence: 33
+  summary: 为争位引曹操攻弟，最终败死南皮。 | He called in Cao Cao against his brother and was destroyed in turn.
+  relations: {father: [yuan_shao], sibling: [yuan_shang]}
+
+- id: zhang_xiu
+  name: 张绣 | Zhang Xiu
+  gender: male
+  death: 207
+  polity: eastern_han
+  fields: [military]
+  prominence: 42
+  summary: 在宛城降而复叛，使曹操痛失长子与典韦。 | His surprise revolt cost Cao Cao a son and a bodyguard.
+  relations: {lord: [cao_cao], associate: [liu_biao]}
+
+- id: yuan_xi
+  name: 袁熙 | Yuan Xi
+  gender: male
+  death: 207
+  polity: eastern_han
+  fields: [military]
+  prominence: 27
+  summary: 镇守幽州的袁家次子，甄氏的前夫。 | Yuan Shao's middle son and Lady Zhen's first husband.
+  relations: {father: [yuan_shao], sibling: [yuan_shang]}
+
+- id: yuan_shang
+  name: 袁尚 | Yuan Shang
+  courtesy: [显甫]
+  gender: male
+  death: 207
+  polity: eastern_han
+  fields: [military]
+  prominence: 32
+  summary: 因貌美得宠而继位，逃到辽东被斩。 | The handsome favourite son, beheaded where he sought refuge.
+  relations: {father: [yuan_shao]}
+
+- id: xun_yue
+  name: 荀悦 | Xun Yue
+  courtesy: [仲豫]
+  gender: male
+  birth: 148
+  death: 209
+  polity: eastern_han
+  fields: [history, philosophy]
+  prominence: 36
+  summary: 把《汉书》改编成编年体的《汉纪》。 | He recast the Book of Han as a year-by-year chronicle.
+  relations: {cousin: [xun_yu], ruler: [han_xiandi], grandparent: [xun_shu], friend: [kong_rong]}
+
+- id: zhao_yi_han
+  name: 赵壹 | Zhao Yi
+  courtesy: [元叔]
+  gender: male
+  floruit: 178
+  polity: eastern_han
+  fields: [literature]
+  prominence: 29
+  summary: 以《刺世疾邪赋》痛骂世道的狂士。 | A proud poet whose rhapsody lashes a corrupt age.
+  relations: {friend: [huangfu_gui]}
+
+- id: huang_zu
+  name: 黄祖 | Huang Zu
+  gender: male
+  death: 208
+  polity: eastern_han
+  fields: [military]
+  prominence: 35
+  summary: 部下射杀孙坚，他因此被孙氏攻打十余年。 | His men shot Sun Jian, and the Suns hunted him for years.
+  relations: {lord: [liu_biao]}
+
+- id: sima_hui
+  name: 司马徽 | Sima Hui
+  courtesy: [德操]
+  art: [水镜]
+  gender: male
+  death: 208
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 48
+  summary: 人称水镜，向刘备点出伏龙与凤雏。 | Master Water Mirror, who told Liu Bei of the Dragon and the Phoenix.
+  relations: {friend: [pang_degong, zhuge_liang]}
+
+- id: lokaksema
+  name: 支娄迦谶 | Lokaksema
+  aliases: [支谶]
+  gender: male
+  floruit: 179
+  polity: eastern_han
+  fields: [religion]
+  prominence: 36
+  summary: 月氏僧人，最早把大乘经典译成汉文。 | The Kushan monk who first put Mahayana scriptures into Chinese.
+
+- id: liu_qi_jingzhou
+  name: 刘琦 | Liu Qi
+  gender: male
+  death: 209
+  polity: eastern_han
+  fields: [politics]
+  prominence: 34
+  summary: 上楼去梯向诸葛亮求计，出守江夏避祸。 | He stranded Zhuge Liang upstairs until told how to escape his stepmother.
+  relations: {father: [liu_biao], associate: [liu_bei]}
+
+- id: zhao_e
+  name: 赵娥 | Zhao E
+  aliases: [庞娥亲]
+  gender: female
+  floruit: 179
+  polity: eastern_han
+  fields: [military]
+  prominence: 27
+  summary: 白日手刃杀父仇人，随后到县衙自首。 | She killed her father's murderer in broad daylight and turned herself in.
+
 - id: zhang_zhongjing
   name: 张仲景 | Zhang Zhongjing
   birthName: [张机]
@@ -937,7 +2755,40 @@
     - 民间说冬至吃饺子是为了纪念我。 | Folklore says midwinter dumplings are eaten in my memory.
     - 我写了《伤寒杂病论》。 | I wrote the Treatise on Cold Damage and Miscellaneous Diseases.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: green, age: old, build: average, beard: long, object: herb, background: study, expression: kind}
-  relations: {teacher: [zhang_bozu], friend: [he_yong]}
+  relations: {teacher: [zhang_bozu], friend: [he_yong, wang_can]}
+
+- id: xu_shao
+  name: 许劭 | Xu Shao
+  courtesy: [子将]
+  gender: male
+  birth: 150
+  death: 195
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 42
+  summary: 主持月旦评，一句品题便能定人身价。 | His monthly verdicts on character made and broke careers.
+  relations: {cousin: [xu_jing], lord: [liu_yao_han]}
+
+- id: yan_fotiao
+  name: 严佛调 | Yan Fotiao
+  gender: male
+  floruit: 181
+  polity: eastern_han
+  fields: [religion]
+  prominence: 20
+  summary: 参与译经，常被视为最早出家的汉人。 | A translator often counted as the first Chinese monk.
+  relations: {teacher: [an_shigao]}
+
+- id: ma_teng
+  name: 马腾 | Ma Teng
+  courtesy: [寿成]
+  gender: male
+  death: 212
+  polity: eastern_han
+  fields: [military]
+  prominence: 44
+  summary: 凉州军阀，入朝后因儿子起兵而被灭族。 | A northwestern warlord executed when his son rebelled.
+  relations: {ancestor: [ma_yuan], associate: [han_sui]}
 
 - id: kong_rong
   name: 孔融 | Kong Rong
@@ -964,6 +2815,47 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: green, age: mature, build: average, beard: three_strand, object: wine_cup, background: study, expression: proud}
   relations: {ancestor: [kong_zi], ruler: [han_xiandi], friend: [mi_heng, cai_yong, yang_xiu]}
 
+- id: fu_shou
+  name: 伏寿 | Fu Shou
+  aliases: [伏皇后]
+  gender: female
+  death: 214
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 42
+  summary: 密信求父除曹操，事发被从夹壁中拖出。 | The empress dragged from inside a wall for plotting against Cao Cao.
+
+- id: tang_zhou
+  name: 唐周 | Tang Zhou
+  gender: male
+  floruit: 184
+  polity: eastern_han
+  fields: [religion]
+  prominence: 14
+  summary: 向朝廷告密，迫使黄巾仓促起事。 | The informer who forced the Yellow Turbans to rise too soon.
+  relations: {teacher: [zhang_jue]}
+
+- id: kuai_yue
+  name: 蒯越 | Kuai Yue
+  courtesy: [异度]
+  gender: male
+  death: 214
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 28
+  summary: 曹操说得到他比得到荆州还高兴。 | Cao Cao said he was gladder to gain this man than the province.
+  relations: {lord: [liu_biao, cao_cao]}
+
+- id: han_sui
+  name: 韩遂 | Han Sui
+  courtesy: [文约]
+  gender: male
+  death: 215
+  polity: eastern_han
+  fields: [military]
+  prominence: 40
+  summary: 在凉州拥兵三十余年的老军阀。 | For thirty years the great survivor among the northwestern rebels.
+
 - id: han_lingdi
   name: 汉灵帝 | Emperor Ling of Han
   birthName: [刘宏]
@@ -989,6 +2881,132 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: young, build: heavy, beard: mustache, object: wine_cup, background: palace, expression: proud}
   relations: {mother: [dong_taihou], spouse: [he_taihou]}
 
+- id: zhang_lu
+  name: 张鲁 | Zhang Lu
+  courtesy: [公祺]
+  gender: male
+  death: 216
+  polity: eastern_han
+  fields: [religion, politics]
+  prominence: 53
+  summary: 以五斗米道治汉中近三十年，设义舍供人食宿。 | He ran Hanzhong as a Daoist theocracy with free inns for travellers.
+  relations: {grandparent: [zhang_daoling], father: [zhang_heng_tianshi], lord: [liu_yan_yizhou, cao_cao]}
+
+- id: liu_yao_han
+  name: 刘繇 | Liu Yao
+  courtesy: [正礼]
+  gender: male
+  birth: 156
+  death: 197
+  polity: eastern_han
+  fields: [politics]
+  prominence: 28
+  summary: 朝廷任命的扬州牧，被孙策逐出江东。 | The lawful governor whom Sun Ce drove from the southeast.
+  relations: {ruler: [han_xiandi]}
+
+- id: li_ru
+  name: 李儒 | Li Ru
+  gender: male
+  floruit: 190
+  polity: eastern_han
+  fields: [politics]
+  prominence: 34
+  summary: 奉命毒杀少帝，小说把他写成董卓的谋主。 | He poisoned the deposed emperor; the novel makes him Dong Zhuo's mastermind.
+  relations: {lord: [dong_zhuo]}
+
+- id: liu_zhang_yizhou
+  name: 刘璋 | Liu Zhang
+  courtesy: [季玉]
+  gender: male
+  death: c. 220
+  polity: eastern_han
+  fields: [politics]
+  prominence: 48
+  summary: 引刘备入蜀，不忍百姓再战而开城。 | He invited Liu Bei in, then surrendered to spare his people.
+  relations: {father: [liu_yan_yizhou]}
+
+- id: wei_zhongdao
+  name: 卫仲道 | Wei Zhongdao
+  gender: male
+  floruit: 192
+  polity: eastern_han
+  fields: [literature]
+  prominence: 16
+  summary: 蔡琰的第一位丈夫，婚后早逝。 | Cai Yan's first husband, who died soon after the wedding.
+  relations: {parent_in_law: [cai_yong]}
+
+- id: zhang_yan_heishan
+  name: 张燕 | Zhang Yan
+  gender: male
+  floruit: 193
+  polity: eastern_han
+  fields: [military]
+  prominence: 28
+  summary: 号称飞燕的黑山军首领，最终归降曹操。 | The Flying Swallow, chief of the Black Mountain bands.
+  relations: {lord: [cao_cao], associate: [gongsun_zan]}
+
+- id: chen_deng
+  name: 陈登 | Chen Deng
+  courtesy: [元龙]
+  gender: male
+  floruit: 198
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 39
+  summary: 豪气不除的广陵太守，因嗜生鱼而得病。 | A bold governor who outwitted Lü Bu and died of his taste for raw fish.
+  relations: {lord: [tao_qian, liu_bei, cao_cao]}
+
+- id: liu_xi_han
+  name: 刘熙 | Liu Xi
+  courtesy: [成国]
+  gender: male
+  floruit: 200
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 27
+  summary: 著《释名》，用读音推求事物得名的缘由。 | His Shiming explains why things are called what they are.
+
+- id: xu_yue
+  name: 徐岳 | Xu Yue
+  gender: male
+  floruit: 200
+  polity: eastern_han
+  fields: [science]
+  prominence: 26
+  summary: 旧题他著的《数术记遗》最早提到珠算。 | The book ascribed to him has the first mention of reckoning with beads.
+  relations: {teacher: [liu_hong_astronomer]}
+
+- id: pang_degong
+  name: 庞德公 | Pang Degong
+  gender: male
+  floruit: 200
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 35
+  summary: 从不进城的襄阳隐士，卧龙之号出自他口。 | The Xiangyang hermit who coined the name Sleeping Dragon.
+  relations: {friend: [zhuge_liang]}
+
+- id: zuo_bo
+  name: 左伯 | Zuo Bo
+  courtesy: [子邑]
+  gender: male
+  floruit: 200
+  polity: eastern_han
+  fields: [science, arts]
+  prominence: 22
+  summary: 所造的纸光洁精美，人称左伯纸。 | A calligrapher whose fine, glossy paper bore his name.
+
+- id: xin_ping
+  name: 辛评 | Xin Ping
+  courtesy: [仲治]
+  gender: male
+  floruit: 202
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 17
+  summary: 拥护袁谭的谋士，家属被审配所杀。 | An adviser to Yuan Tan whose family was killed by the rival faction.
+  relations: {lord: [yuan_shao, yuan_tan], sibling: [xin_pi]}
+
 - id: mi_heng
   name: 祢衡 | Mi Heng
   courtesy: [正平]
@@ -1010,6 +3028,38 @@
     - 京剧《击鼓骂曹》演的就是我。 | In the opera I beat a drum and curse Cao Cao.
   portrait: {headdress: loose_hair, garment: hemp_robe, color: white, age: young, build: slim, beard: none, object: brush, background: river, expression: fierce}
   relations: {lord: [liu_biao, huang_zu]}
+
+- id: huang_chengyan
+  name: 黄承彦 | Huang Chengyan
+  gender: male
+  floruit: 205
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 28
+  summary: 沔南名士，主动把女儿许给诸葛亮。 | The gentleman who offered Zhuge Liang his plain, clever daughter.
+  relations: {relative: [cai_mao]}
+
+- id: cui_zhouping
+  name: 崔州平 | Cui Zhouping
+  gender: male
+  floruit: 205
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 24
+  summary: 少数相信诸葛亮可比管乐的朋友之一。 | One of the few friends who took young Zhuge Liang's ambitions seriously.
+  relations: {friend: [zhuge_liang, xu_shu]}
+
+- id: liu_bian
+  name: 刘辩 | Liu Bian
+  aliases: [汉少帝, 弘农王]
+  gender: male
+  birth: c. 176
+  death: 190
+  polity: eastern_han
+  fields: [ruler]
+  prominence: 40
+  summary: 在位仅数月，被董卓废黜并毒杀。 | Emperor for a few months before Dong Zhuo deposed and poisoned him.
+  relations: {father: [han_lingdi], mother: [he_taihou]}
 
 - id: cai_wenji
   name: 蔡文姬 | Cai Wenji
@@ -1033,6 +3083,120 @@
     - 曹操用金璧把我从匈奴赎回。 | Cao Cao ransomed me from the Xiongnu with gold and jade.
   portrait: {headdress: low_bun, garment: quju, color: white, age: adult, build: slim, beard: none, object: qin_zither, background: steppe, expression: pensive}
   relations: {father: [cai_yong], spouse: [dong_si, wei_zhongdao], patron: [cao_cao]}
+
+- id: gongsun_kang
+  name: 公孙康 | Gongsun Kang
+  gender: male
+  floruit: 207
+  polity: eastern_han
+  fields: [politics, military]
+  prominence: 26
+  summary: 斩送袁氏兄弟首级，又设带方郡。 | He sent Cao Cao the Yuan brothers' heads and expanded into Korea.
+  relations: {father: [gongsun_du]}
+
+- id: liu_cong_jingzhou
+  name: 刘琮 | Liu Cong
+  gender: male
+  floruit: 208
+  polity: eastern_han
+  fields: [politics]
+  prominence: 33
+  summary: 继位不久便举荆州降曹。 | He inherited Jing Province and gave it up within weeks.
+  relations: {father: [liu_biao], sibling: [liu_qi_jingzhou], lord: [cao_cao]}
+
+- id: cai_furen
+  name: 蔡夫人 | Lady Cai
+  gender: female
+  floruit: 208
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 28
+  summary: 刘表后妻，排挤长子而扶立刘琮。 | Liu Biao's second wife, who steered the succession to the younger son.
+  relations: {sibling: [cai_mao]}
+
+- id: cai_mao
+  name: 蔡瑁 | Cai Mao
+  courtesy: [德珪]
+  gender: male
+  floruit: 208
+  polity: eastern_han
+  fields: [military]
+  prominence: 36
+  summary: 襄阳豪族；中反间计被杀只是小说情节。 | A Xiangyang magnate, executed through a forged letter only in the novel.
+  relations: {lord: [liu_biao], friend: [cao_cao]}
+
+- id: han_xuan
+  name: 韩玄 | Han Xuan
+  gender: male
+  floruit: 209
+  polity: eastern_han
+  fields: [politics]
+  prominence: 22
+  summary: 降于刘备的长沙太守，被小说写成暴吏。 | The Changsha governor who yielded to Liu Bei, a villain only in fiction.
+  relations: {lord: [liu_bei]}
+
+- id: zuo_ci
+  name: 左慈 | Zuo Ci
+  courtesy: [元放]
+  gender: male
+  floruit: 210
+  polity: eastern_han
+  fields: [religion]
+  prominence: 46
+  summary: 被曹操召到身边的方士，留下许多幻术传说。 | A magician kept at Cao Cao's court and the hero of many wonder tales.
+  relations: {patron: [cao_cao]}
+
+- id: zhongchang_tong
+  name: 仲长统 | Zhongchang Tong
+  courtesy: [公理]
+  gender: male
+  birth: 180
+  death: 220
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 33
+  summary: 人称狂生，主张人事为本、天道为末。 | An outspoken thinker who put human effort before Heaven's will.
+  relations: {patron: [xun_yu], lord: [cao_cao]}
+
+- id: wei_xun_physician
+  name: 卫汛 | Wei Xun
+  gender: male
+  floruit: 210
+  polity: eastern_han
+  fields: [science]
+  prominence: 13
+  summary: 相传师从张仲景，著有妇儿医书，今已失传。 | A reputed pupil of Zhang Zhongjing, whose books on mothers and infants are lost.
+  relations: {teacher: [zhang_zhongjing]}
+
+- id: du_du_physician
+  name: 杜度（医家） | Du Du the Physician
+  gender: male
+  floruit: 210
+  polity: eastern_han
+  fields: [science]
+  prominence: 11
+  summary: 后世医书所记的仲景弟子，淡泊而乐于救人。 | Later medical lives list him as Zhang Zhongjing's selfless disciple.
+  relations: {teacher: [zhang_zhongjing]}
+
+- id: fan_a
+  name: 樊阿 | Fan A
+  gender: male
+  floruit: 210
+  polity: eastern_han
+  fields: [science]
+  prominence: 21
+  summary: 华佗弟子，敢在胸背深刺而屡见奇效。 | Hua Tuo's pupil, who needled deeper than any other doctor dared.
+  relations: {teacher: [hua_tuo]}
+
+- id: dong_si
+  name: 董祀 | Dong Si
+  gender: male
+  floruit: 210
+  polity: eastern_han
+  fields: [politics]
+  prominence: 18
+  summary: 犯死罪的屯田都尉，靠妻子蔡琰求情得免。 | A farm officer saved from execution by his wife Cai Yan's plea.
+  relations: {lord: [cao_cao]}
 
 - id: han_xiandi
   name: 汉献帝 | Emperor Xian of Han
@@ -1059,3 +3223,44 @@
     - 曹操“挟天子以令诸侯”，那个天子就是我。 | I am the emperor whom Cao Cao held in order to command the lords.
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: young, build: slim, beard: none, object: seal, background: palace, expression: pensive}
   relations: {father: [han_lingdi], sibling: [liu_bian], spouse: [fu_shou, cao_jie_empress]}
+
+- id: zhang_wei_hanzhong
+  name: 张卫 | Zhang Wei
+  gender: male
+  floruit: 215
+  polity: eastern_han
+  fields: [military]
+  prominence: 15
+  summary: 不肯降曹，在阳平关据险抵抗。 | He refused to submit and held Yangping Pass against Cao Cao.
+  relations: {sibling: [zhang_lu], grandparent: [zhang_daoling]}
+
+- id: wu_pu
+  name: 吴普 | Wu Pu
+  gender: male
+  floruit: 220
+  polity: cao_wei
+  fields: [science]
+  prominence: 27
+  summary: 坚持练五禽戏，九十多岁仍耳聪齿全。 | He practised the Five Animals and kept his hearing and teeth past ninety.
+  relations: {teacher: [hua_tuo], classmate: [fan_a]}
+
+- id: li_dangzhi
+  name: 李当之 | Li Dangzhi
+  gender: male
+  floruit: 220
+  polity: cao_wei
+  fields: [science]
+  prominence: 14
+  summary: 精于药物的华佗门人，著有《药录》。 | A student of Hua Tuo who compiled a register of drugs.
+  relations: {teacher: [hua_tuo]}
+
+- id: cao_jie_empress
+  name: 曹节 | Cao Jie
+  posthumous: [献穆皇后]
+  gender: female
+  death: 260
+  polity: eastern_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 曹操之女，怒掷玺绶抗议兄长篡汉。 | Cao Cao's daughter, who flung down her seal when her brother took the throne.
+  relations: {father: [cao_cao], sibling: [cao_pi]}
