@@ -21,6 +21,39 @@
   portrait: {headdress: headcloth, garment: lamellar_armor, color: brown, age: adult, build: heavy, beard: bristling, object: spear, background: banners, expression: fierce, skin: tan}
   relations: {lord: [cao_cao, zhang_miao, xiahou_dun]}
 
+- id: cao_ang
+  name: 曹昂 | Cao Ang
+  courtesy: [子修]
+  gender: male
+  death: 197
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 37
+  summary: 在宛城把坐骑让给父亲，自己遇难。 | He gave his father his horse at Wancheng and was killed.
+  relations: {father: [cao_cao], adoptive_parent: [ding_furen]}
+
+- id: cheng_yu
+  name: 程昱 | Cheng Yu
+  courtesy: [仲德]
+  gender: male
+  birth: 141
+  death: 220
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 47
+  summary: 刚戾多谋，以七百兵守鄄城而不求增援。 | A hard, shrewd adviser who held a town with seven hundred and wanted no more.
+  relations: {lord: [cao_cao], associate: [xun_yu]}
+
+- id: wu_furen
+  name: 吴夫人 | Lady Wu
+  aliases: [武烈皇后]
+  gender: female
+  death: c. 202
+  polity: eastern_wu
+  fields: [royal_family, politics]
+  prominence: 37
+  summary: 曾以投井相逼救下贤士，又辅佐少年孙权。 | She threatened to jump down a well to stop one son, and guided the next.
+
 - id: jia_xu
   name: 贾诩 | Jia Xu
   courtesy: [文和]
@@ -47,6 +80,17 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: gray, age: old, build: slim, beard: goatee, object: bamboo_slips, background: city_wall, expression: pensive}
   relations: {ruler: [cao_pi], lord: [cao_cao, zhang_xiu, li_jue, dong_zhuo]}
 
+- id: sima_fang
+  name: 司马防 | Sima Fang
+  courtesy: [建公]
+  gender: male
+  birth: 149
+  death: 219
+  polity: eastern_han
+  fields: [politics]
+  prominence: 24
+  summary: 举荐曹操出仕，八个儿子号称八达。 | He gave Cao Cao his first post and raised eight distinguished sons.
+
 - id: zhong_yao
   name: 钟繇 | Zhong Yao
   courtesy: [元常]
@@ -72,7 +116,39 @@
     - 我的小儿子后来率军灭蜀。 | My youngest son led an army to conquer Shu.
     - 我是楷书鼻祖，与王羲之并称。 | Father of regular script, I am named in one breath with Wang Xizhi.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: old, build: average, beard: long, object: brush, background: study, expression: serene}
-  relations: {ruler: [han_xiandi, cao_pi, cao_rui], lord: [cao_cao], friend: [xun_you]}
+  relations: {ruler: [han_xiandi, cao_pi, cao_rui], lord: [cao_cao], friend: [xun_you], teacher: [liu_desheng]}
+
+- id: zhang_song
+  name: 张松 | Zhang Song
+  gender: male
+  death: c. 212
+  polity: eastern_han
+  fields: [strategy]
+  prominence: 40
+  summary: 受曹操冷遇后暗助刘备，被亲兄告发。 | Snubbed by Cao Cao, he plotted for Liu Bei until his brother informed on him.
+  relations: {lord: [liu_zhang_yizhou], associate: [liu_bei]}
+
+- id: zhang_ren
+  name: 张任 | Zhang Ren
+  gender: male
+  death: 213
+  polity: eastern_han
+  fields: [military]
+  prominence: 32
+  summary: 守雒城被擒，不肯事二主而死。 | Captured outside Luo, he died rather than serve a second master.
+  relations: {lord: [liu_zhang_yizhou]}
+
+- id: zhang_hong
+  name: 张纮 | Zhang Hong
+  courtesy: [子纲]
+  gender: male
+  birth: c. 153
+  death: c. 212
+  polity: eastern_wu
+  fields: [politics, literature]
+  prominence: 35
+  summary: 与张昭并称二张，建议定都秣陵。 | He first advised making the future Nanjing a capital.
+  relations: {lord: [sun_ce, sun_quan], friend: [chen_lin]}
 
 - id: cao_cao
   name: 曹操 | Cao Cao
@@ -156,6 +232,142 @@
     - 小说里说“外事不决问周瑜”，内事不决就问我。 | In the novel, foreign affairs go to Zhou Yu and home affairs to me.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: old, build: slim, beard: long, object: court_tablet, background: palace, expression: stern}
   relations: {ruler: [sun_quan], lord: [sun_ce], friend: [wang_lang, zhang_hong]}
+
+- id: dong_zhao
+  name: 董昭 | Dong Zhao
+  courtesy: [公仁]
+  gender: male
+  birth: 156
+  death: 236
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 30
+  summary: 迁都许县与曹操封公称王，都出自他的谋划。 | He engineered the move to Xu and Cao Cao's rise to king.
+  relations: {lord: [yuan_shao, cao_cao], ruler: [cao_pi]}
+
+- id: cui_yan
+  name: 崔琰 | Cui Yan
+  courtesy: [季珪]
+  gender: male
+  death: 216
+  polity: cao_wei
+  fields: [politics]
+  prominence: 38
+  summary: 仪表威重的选官名臣，因一封信被赐死。 | A stately judge of talent, forced to die over a phrase in a letter.
+  relations: {teacher: [zheng_xuan], lord: [yuan_shao, cao_cao], associate: [mao_jie]}
+
+- id: mao_jie
+  name: 毛玠 | Mao Jie
+  courtesy: [孝先]
+  gender: male
+  death: 216
+  polity: cao_wei
+  fields: [politics]
+  prominence: 30
+  summary: 提出奉天子、修耕植，用人崇尚清俭。 | He proposed backing the emperor and the plough, and promoted only the frugal.
+  relations: {lord: [cao_cao]}
+
+- id: xun_you
+  name: 荀攸 | Xun You
+  courtesy: [公达]
+  gender: male
+  birth: 157
+  death: 214
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 52
+  summary: 外愚内智的谋主，十二条奇策未能传世。 | Cao Cao's self-effacing tactician, whose twelve best plans died unrecorded.
+  relations: {lord: [cao_cao]}
+
+- id: hua_xin
+  name: 华歆 | Hua Xin
+  courtesy: [子鱼]
+  gender: male
+  birth: 157
+  death: 232
+  polity: cao_wei
+  fields: [politics]
+  prominence: 42
+  summary: 被管宁割席的同窗，后主持汉魏禅让。 | The schoolmate Guan Ning disowned, who later staged the Han abdication.
+  relations: {ruler: [cao_pi, cao_rui], classmate: [guan_ning], friend: [wang_lang]}
+
+- id: chen_lin
+  name: 陈琳 | Chen Lin
+  courtesy: [孔璋]
+  gender: male
+  death: 217
+  polity: cao_wei
+  fields: [literature]
+  prominence: 48
+  summary: 檄文骂及曹操三代，曹操仍爱才留用。 | His manifesto cursed Cao Cao's ancestors, and Cao Cao hired him anyway.
+  relations: {lord: [he_jin, yuan_shao, cao_cao], friend: [cao_pi]}
+
+- id: liu_zhen
+  name: 刘桢 | Liu Zhen
+  courtesy: [公干]
+  gender: male
+  death: 217
+  polity: cao_wei
+  fields: [literature]
+  prominence: 44
+  summary: 以松柏喻人的诗人，因平视甄夫人而获罪。 | The poet of the unbending pine, punished for looking straight at Lady Zhen.
+  relations: {lord: [cao_cao], friend: [cao_pi, cao_zhi]}
+
+- id: ying_yang
+  name: 应玚 | Ying Yang
+  courtesy: [德琏]
+  gender: male
+  death: 217
+  polity: cao_wei
+  fields: [literature]
+  prominence: 33
+  summary: 以孤雁自比的建安诗人，死于大疫。 | A Jian'an poet who likened himself to a stray goose and died in the plague.
+  relations: {uncle: [ying_shao], lord: [cao_cao], friend: [cao_pi, cao_zhi]}
+
+- id: yue_jin
+  name: 乐进 | Yue Jin
+  courtesy: [文谦]
+  gender: male
+  death: 218
+  polity: cao_wei
+  fields: [military]
+  prominence: 43
+  summary: 身材短小而每战先登。 | Small of stature and always first over the wall.
+  relations: {lord: [cao_cao], associate: [zhang_liao]}
+
+- id: guan_ning
+  name: 管宁 | Guan Ning
+  courtesy: [幼安]
+  gender: male
+  birth: 158
+  death: 241
+  polity: cao_wei
+  fields: [philosophy]
+  prominence: 45
+  summary: 割席断交的高士，避居辽东三十余年。 | He cut a mat in two to part from a worldly friend, and never took office.
+  relations: {friend: [bing_yuan]}
+
+- id: xiahou_yuan
+  name: 夏侯渊 | Xiahou Yuan
+  courtesy: [妙才]
+  gender: male
+  death: 219
+  polity: cao_wei
+  fields: [military]
+  prominence: 53
+  summary: 以急行军虎步关右，阵亡于定军山。 | A master of the forced march, killed at Mount Dingjun.
+  relations: {lord: [cao_cao]}
+
+- id: pang_de
+  name: 庞德 | Pang De
+  courtesy: [令明]
+  gender: male
+  death: 219
+  polity: cao_wei
+  fields: [military]
+  prominence: 47
+  summary: 骑白马射中关羽，被擒后不屈而死。 | He shot Guan Yu in the forehead and chose death over surrender.
+  relations: {lord: [ma_teng, ma_chao, cao_cao]}
 
 - id: guan_yu
   name: 关羽 | Guan Yu
@@ -261,6 +473,48 @@
   portrait: {headdress: high_bun, garment: empress_robe, color: brown, age: mature, build: average, beard: none, object: none, background: palace, expression: kind}
   relations: {spouse: [cao_cao]}
 
+- id: ding_yi
+  name: 丁仪 | Ding Yi
+  courtesy: [正礼]
+  gender: male
+  death: 220
+  polity: cao_wei
+  fields: [politics, literature]
+  prominence: 25
+  summary: 力挺曹植为嗣，曹丕继位后被杀。 | Cao Zhi's keenest backer, killed as soon as Cao Pi had power.
+  relations: {lord: [cao_cao], associate: [yang_xiu]}
+
+- id: liu_feng
+  name: 刘封 | Liu Feng
+  gender: male
+  death: 220
+  polity: shu_han
+  fields: [military]
+  prominence: 36
+  summary: 刘备养子，因不救关羽、丢失上庸被赐死。 | Liu Bei's adopted son, made to die after failing to help Guan Yu.
+  relations: {adoptive_parent: [liu_bei], associate: [meng_da]}
+
+- id: guan_ping
+  name: 关平 | Guan Ping
+  gender: male
+  death: 220
+  polity: shu_han
+  fields: [military]
+  prominence: 44
+  summary: 与父亲同死于临沮，小说把他改成了义子。 | Guan Yu's son, adopted only in the novel, who died at his side.
+  relations: {father: [guan_yu]}
+
+- id: jiang_qin
+  name: 蒋钦 | Jiang Qin
+  courtesy: [公奕]
+  gender: male
+  death: c. 220
+  polity: eastern_wu
+  fields: [military]
+  prominence: 30
+  summary: 与吕蒙一同折节读书，不计私怨举荐徐盛。 | He took up books with Lü Meng and praised a man who had wronged him.
+  relations: {lord: [sun_ce, sun_quan]}
+
 - id: liu_bei
   name: 刘备 | Liu Bei
   courtesy: [玄德]
@@ -316,6 +570,62 @@
   portrait: {headdress: headcloth, garment: lamellar_armor, color: black, age: adult, build: heavy, beard: bristling, object: spear, background: river, expression: fierce, skin: tan}
   relations: {ruler: [liu_bei]}
 
+- id: yu_jin
+  name: 于禁 | Yu Jin
+  courtesy: [文则]
+  gender: male
+  death: 221
+  polity: cao_wei
+  fields: [military]
+  prominence: 48
+  summary: 三十年的名将，因一次投降而羞愧至死。 | Thirty years of honour were undone by one surrender, and he died of shame.
+  relations: {lord: [cao_cao], ruler: [cao_pi]}
+
+- id: mi_zhu
+  name: 糜竺 | Mi Zhu
+  courtesy: [子仲]
+  gender: male
+  death: c. 221
+  polity: shu_han
+  fields: [commerce_exploration, politics]
+  prominence: 40
+  summary: 徐州巨商，倾家资助落难的刘备。 | A merchant prince who staked his fortune on the ruined Liu Bei.
+  relations: {lord: [tao_qian, liu_bei]}
+
+- id: lu_dai
+  name: 吕岱 | Lü Dai
+  courtesy: [定公]
+  gender: male
+  birth: 161
+  death: 256
+  polity: eastern_wu
+  fields: [military, politics]
+  prominence: 27
+  summary: 平定交州，遣使通南海诸国，八十岁仍能跃马。 | He secured the far south and could still vault onto a horse at eighty.
+  relations: {ruler: [sun_quan]}
+
+- id: xu_jing
+  name: 许靖 | Xu Jing
+  courtesy: [文休]
+  gender: male
+  death: 222
+  polity: shu_han
+  fields: [politics]
+  prominence: 28
+  summary: 流亡万里的名士，凭声望做了蜀汉司徒。 | A much-travelled celebrity, made Shu's top minister for his name.
+  relations: {ruler: [liu_bei], lord: [liu_zhang_yizhou], friend: [wang_lang, hua_xin]}
+
+- id: liu_ba
+  name: 刘巴 | Liu Ba
+  courtesy: [子初]
+  gender: male
+  death: 222
+  polity: shu_han
+  fields: [politics]
+  prominence: 29
+  summary: 铸大钱、平物价，数月便充实了府库。 | His new coinage filled Liu Bei's empty treasury in months.
+  relations: {ruler: [liu_bei], lord: [cao_cao]}
+
 - id: xun_yu
   name: 荀彧 | Xun Yu
   courtesy: [文若]
@@ -343,6 +653,75 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: indigo, age: adult, build: slim, beard: three_strand, object: court_tablet, background: palace, expression: serene}
   relations: {lord: [cao_cao, yuan_shao], ruler: [han_xiandi], uncle: [xun_shuang], relative: [xun_you]}
 
+- id: cao_zhang
+  name: 曹彰 | Cao Zhang
+  courtesy: [子文]
+  gender: male
+  death: 223
+  polity: cao_wei
+  fields: [military, royal_family]
+  prominence: 41
+  summary: 不爱读书只愿为将的黄须儿，北破乌桓。 | Cao Cao's yellow-bearded son, who scorned books and routed the Wuhuan.
+  relations: {father: [cao_cao], mother: [bian_furen], sibling: [cao_pi, cao_zhi]}
+
+- id: du_ji
+  name: 杜畿 | Du Ji
+  courtesy: [伯侯]
+  gender: male
+  birth: 163
+  death: 224
+  polity: cao_wei
+  fields: [politics]
+  prominence: 26
+  summary: 治河东十六年政绩第一，试船时溺亡。 | Wei's best governor, drowned while testing a ship.
+  relations: {patron: [xun_yu], ruler: [cao_pi]}
+
+- id: yu_fan
+  name: 虞翻 | Yu Fan
+  courtesy: [仲翔]
+  gender: male
+  birth: 164
+  death: 233
+  polity: eastern_wu
+  fields: [philosophy]
+  prominence: 37
+  summary: 狂直的易学家，被流放交州仍讲学不倦。 | A tactless scholar of the Changes who kept teaching in exile.
+  relations: {lord: [wang_lang, sun_ce], ruler: [sun_quan], friend: [lu_ji_wu]}
+
+- id: ge_xuan
+  name: 葛玄 | Ge Xuan
+  courtesy: [孝先]
+  gender: male
+  birth: 164
+  death: 244
+  polity: eastern_wu
+  fields: [religion]
+  prominence: 36
+  summary: 人称葛仙公，被灵宝派奉为祖师。 | The Immortal Elder whom the Lingbao Daoists claim as founder.
+  relations: {teacher: [zuo_ci], patron: [sun_quan]}
+
+- id: ruan_yu
+  name: 阮瑀 | Ruan Yu
+  courtesy: [元瑜]
+  gender: male
+  birth: c. 165
+  death: 212
+  polity: cao_wei
+  fields: [literature]
+  prominence: 42
+  summary: 建安七子之一，马背上草拟的书信一字难改。 | One of the Seven Masters, who drafted faultless letters in the saddle.
+  relations: {lord: [cao_cao], teacher: [cai_yong], friend: [cao_pi], associate: [chen_lin]}
+
+- id: yong_kai
+  name: 雍闿 | Yong Kai
+  gender: male
+  death: 225
+  polity: shu_han
+  fields: [military]
+  prominence: 20
+  summary: 趁刘备去世在南中起兵的大姓首领。 | A southern magnate who rebelled when Liu Bei died.
+  relations: {lord: [sun_quan]}
+
 - id: taishi_ci
   name: 太史慈 | Taishi Ci
   courtesy: [子义]
@@ -367,6 +746,148 @@
     - 我是复姓的东吴神射手，曾与小霸王酣斗。 | I am the Wu archer who duelled the Little Conqueror.
   portrait: {headdress: pheasant_cap, garment: lamellar_armor, color: blue, age: adult, build: sturdy, beard: long, object: bow, background: city_wall, expression: stern}
   relations: {lord: [sun_ce, sun_quan, liu_yao_han], patron: [kong_rong]}
+
+- id: zao_zhi
+  name: 枣祗 | Zao Zhi
+  gender: male
+  floruit: 196
+  polity: cao_wei
+  fields: [politics, science]
+  prominence: 27
+  summary: 首倡许下屯田，解决了曹军的粮荒。 | He devised the state farms that fed Cao Cao's armies.
+  relations: {lord: [cao_cao]}
+
+- id: mi_furen
+  name: 糜夫人 | Lady Mi
+  gender: female
+  floruit: 196
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 35
+  summary: 在刘备最困顿时嫁给他，投井之事出自小说。 | She married Liu Bei at his lowest; her leap into a well is fiction.
+  relations: {spouse: [liu_bei], sibling: [mi_zhu, mi_fang]}
+
+- id: qin_mi
+  name: 秦宓 | Qin Mi
+  courtesy: [子敕]
+  gender: male
+  death: 226
+  polity: shu_han
+  fields: [philosophy]
+  prominence: 28
+  summary: 以“天有头乎”的妙答折服吴使。 | He bested a Wu envoy in a duel of wit on whether Heaven has a head.
+  relations: {ruler: [liu_bei, liu_shan]}
+
+- id: han_dang
+  name: 韩当 | Han Dang
+  courtesy: [义公]
+  gender: male
+  death: c. 226
+  polity: eastern_wu
+  fields: [military]
+  prominence: 35
+  summary: 来自辽西的骑射好手，历事孙氏三代。 | A northern horse archer who served three Sun lords.
+  relations: {lord: [sun_jian, sun_ce, sun_quan]}
+
+- id: ding_furen
+  name: 丁夫人 | Lady Ding
+  gender: female
+  floruit: 197
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 31
+  summary: 因养子战死而与曹操决裂，至死不回头。 | She left Cao Cao over her foster son's death and never came back.
+  relations: {spouse: [cao_cao]}
+
+- id: xu_huang
+  name: 徐晃 | Xu Huang
+  courtesy: [公明]
+  gender: male
+  death: 227
+  polity: cao_wei
+  fields: [military]
+  prominence: 52
+  summary: 长驱直入解樊城之围，被赞有周亚夫之风。 | A strict disciplinarian who broke Guan Yu's siege of Fancheng.
+  relations: {lord: [cao_cao], ruler: [cao_pi]}
+
+- id: he_qi_wu
+  name: 贺齐 | He Qi
+  courtesy: [公苗]
+  gender: male
+  death: 227
+  polity: eastern_wu
+  fields: [military]
+  prominence: 24
+  summary: 平定山越，战船兵甲都极尽华丽。 | He subdued the hill peoples and loved gorgeous ships and armour.
+  relations: {lord: [sun_ce, sun_quan]}
+
+- id: cao_ren
+  name: 曹仁 | Cao Ren
+  courtesy: [子孝]
+  gender: male
+  birth: 168
+  death: 223
+  polity: cao_wei
+  fields: [military]
+  prominence: 52
+  summary: 善守的宗室大将，在洪水中保住樊城。 | Wei's great defender, who held flooded Fancheng against Guan Yu.
+  relations: {cousin: [cao_cao], lord: [cao_cao], ruler: [cao_pi]}
+
+- id: cao_xiu
+  name: 曹休 | Cao Xiu
+  courtesy: [文烈]
+  gender: male
+  death: 228
+  polity: cao_wei
+  fields: [military]
+  prominence: 36
+  summary: 曹家的千里驹，中诈降之计败于石亭。 | The family's thousand-li colt, lured to defeat at Shiting.
+  relations: {relative: [cao_cao], ruler: [cao_pi, cao_rui]}
+
+- id: wang_lang
+  name: 王朗 | Wang Lang
+  courtesy: [景兴]
+  gender: male
+  death: 228
+  polity: cao_wei
+  fields: [politics, philosophy]
+  prominence: 46
+  summary: 博学宽刑的司徒，被骂死阵前纯属虚构。 | A learned, merciful minister, scolded to death only in the novel.
+  relations: {ruler: [cao_pi, cao_rui], lord: [tao_qian]}
+
+- id: meng_da
+  name: 孟达 | Meng Da
+  courtesy: [子度]
+  gender: male
+  death: 228
+  polity: cao_wei
+  fields: [military]
+  prominence: 38
+  summary: 三易其主，再度反叛时被司马懿擒斩。 | He changed sides once too often and was caught by Sima Yi.
+  relations: {lord: [liu_zhang_yizhou, liu_bei], ruler: [cao_pi]}
+
+- id: lu_fan
+  name: 吕范 | Lü Fan
+  courtesy: [子衡]
+  gender: male
+  death: 228
+  polity: eastern_wu
+  fields: [politics, military]
+  prominence: 26
+  summary: 管账时不肯为少年孙权通融，反因此受信任。 | He refused to fiddle accounts for young Sun Quan, who trusted him for it.
+  relations: {lord: [sun_ce, sun_quan]}
+
+- id: gu_yong
+  name: 顾雍 | Gu Yong
+  courtesy: [元叹]
+  gender: male
+  birth: 168
+  death: 243
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 39
+  summary: 为相十九年，不饮酒，少言而言必有中。 | Chancellor for nineteen years, he seldom spoke and was seldom wrong.
+  relations: {teacher: [cai_yong], ruler: [sun_quan]}
 
 - id: zhao_yun
   name: 赵云 | Zhao Yun
@@ -490,6 +1011,49 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: blue, age: young, build: slim, beard: none, object: wine_cup, background: desert, expression: proud}
   relations: {lord: [cao_cao], patron: [xun_yu], associate: [xun_you, cheng_yu], friend: [xin_ping]}
 
+- id: huan_furen
+  name: 环夫人 | Lady Huan
+  gender: female
+  floruit: 200
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 20
+  summary: 曹操的侧室，神童曹冲的母亲。 | A consort of Cao Cao and mother of his prodigy son.
+  relations: {consort_of: [cao_cao]}
+
+- id: zang_ba
+  name: 臧霸 | Zang Ba
+  courtesy: [宣高]
+  gender: male
+  floruit: 200
+  polity: cao_wei
+  fields: [military]
+  prominence: 30
+  summary: 泰山豪帅，替曹操镇守青徐二州。 | A Mount Tai chieftain who kept the east coast for Cao Cao.
+  relations: {lord: [tao_qian, cao_cao], ruler: [cao_pi]}
+
+- id: bing_yuan
+  name: 邴原 | Bing Yuan
+  courtesy: [根矩]
+  gender: male
+  floruit: 200
+  polity: eastern_han
+  fields: [philosophy]
+  prominence: 24
+  summary: 幼时过学堂而哭，感动先生免费教他。 | An orphan whose tears outside a school won him free lessons.
+  relations: {lord: [cao_cao, kong_rong], friend: [hua_xin]}
+
+- id: sun_qian
+  name: 孙乾 | Sun Qian
+  courtesy: [公祐]
+  gender: male
+  floruit: 200
+  polity: shu_han
+  fields: [politics]
+  prominence: 29
+  summary: 替刘备奔走于袁绍、刘表之间的使者。 | The envoy who found Liu Bei refuge with one warlord after another.
+  relations: {lord: [liu_bei], patron: [zheng_xuan]}
+
 - id: zhang_he
   name: 张郃 | Zhang He
   courtesy: [儁乂]
@@ -538,6 +1102,51 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: teal, age: adult, build: average, beard: short, object: sword, background: waves, expression: stern, skin: tan}
   relations: {ruler: [sun_quan], associate: [zhuge_zhi]}
 
+- id: cao_zhen
+  name: 曹真 | Cao Zhen
+  courtesy: [子丹]
+  gender: male
+  death: 231
+  polity: cao_wei
+  fields: [military]
+  prominence: 44
+  summary: 预先加固陈仓，挡住诸葛亮最初两次北伐。 | He foresaw the attack on Chencang and parried Zhuge Liang's first campaigns.
+  relations: {adoptive_parent: [cao_cao], ruler: [cao_pi, cao_rui]}
+
+- id: xu_gan
+  name: 徐干 | Xu Gan
+  courtesy: [伟长]
+  gender: male
+  birth: c. 171
+  death: c. 217
+  polity: cao_wei
+  fields: [literature, philosophy]
+  prominence: 38
+  summary: 恬淡寡欲，著《中论》成一家之言。 | The quietest of the Seven Masters and author of Balanced Discourses.
+  relations: {lord: [cao_cao], friend: [cao_pi, cao_zhi, liu_zhen]}
+
+- id: sima_lang
+  name: 司马朗 | Sima Lang
+  courtesy: [伯达]
+  gender: male
+  birth: 171
+  death: 217
+  polity: cao_wei
+  fields: [politics]
+  prominence: 24
+  summary: 宽惠的刺史，亲自给染疫士兵送药而病死。 | A kindly governor who caught the plague handing out medicine.
+  relations: {father: [sima_fang], sibling: [sima_yi], lord: [cao_cao], friend: [cui_yan]}
+
+- id: zhuge_zhi
+  name: 诸葛直 | Zhuge Zhi
+  gender: male
+  death: 231
+  polity: eastern_wu
+  fields: [commerce_exploration]
+  prominence: 29
+  summary: 远航夷洲的两位将领之一，归国后同被处死。 | The second commander of the Yizhou voyage, executed on his return.
+  relations: {ruler: [sun_quan]}
+
 - id: lu_su
   name: 鲁肃 | Lu Su
   courtesy: [子敬]
@@ -563,6 +1172,29 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: ochre, age: adult, build: sturdy, beard: three_strand, object: scroll, background: river, expression: kind}
   relations: {lord: [sun_quan], friend: [lu_meng, zhuge_jin, liu_ye]}
 
+- id: cao_hong
+  name: 曹洪 | Cao Hong
+  courtesy: [子廉]
+  gender: male
+  death: 232
+  polity: cao_wei
+  fields: [military]
+  prominence: 42
+  summary: 舍马救曹操，却因吝啬险被曹丕处死。 | He gave Cao Cao his horse, but nearly died for refusing Cao Pi a loan.
+  relations: {cousin: [cao_cao], lord: [cao_cao], ruler: [cao_pi]}
+
+- id: wang_ling_wei
+  name: 王凌 | Wang Ling
+  courtesy: [彦云]
+  gender: male
+  birth: 172
+  death: 251
+  polity: cao_wei
+  fields: [military, politics]
+  prominence: 30
+  summary: 年近八十谋废幼主以抗司马懿，事败服毒。 | Near eighty, he plotted against Sima Yi and took poison when caught.
+  relations: {uncle: [wang_yun], ruler: [cao_fang], friend: [jia_kui_wei]}
+
 - id: wei_yan
   name: 魏延 | Wei Yan
   courtesy: [文长]
@@ -586,6 +1218,63 @@
     - 小说里诸葛亮说我脑后有反骨。 | In the novel Zhuge Liang sees a rebel's bone at the back of my head.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: crimson, age: mature, build: sturdy, beard: full, object: sword, background: mountains, expression: proud, skin: tan}
   relations: {ruler: [liu_bei, liu_shan], lord: [zhuge_liang]}
+
+- id: liu_ye
+  name: 刘晔 | Liu Ye
+  courtesy: [子扬]
+  gender: male
+  death: 234
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 38
+  summary: 料事屡中的汉室宗亲，因两面迎合而失宠。 | A Han kinsman whose forecasts were sound and whose flattery ruined him.
+  relations: {lord: [cao_cao], ruler: [cao_pi, cao_rui]}
+
+- id: jia_kui_wei
+  name: 贾逵（曹魏） | Jia Kui of Wei
+  courtesy: [梁道]
+  gender: male
+  birth: 174
+  death: 228
+  polity: cao_wei
+  fields: [politics, military]
+  prominence: 29
+  summary: 开运渠、救曹休的豫州刺史。 | A canal-building governor who rescued his enemy Cao Xiu.
+  relations: {lord: [cao_cao], ruler: [cao_pi, cao_rui]}
+
+- id: li_yan_shu
+  name: 李严 | Li Yan
+  courtesy: [正方]
+  gender: male
+  death: 234
+  polity: shu_han
+  fields: [politics, military]
+  prominence: 39
+  summary: 同受托孤，却因运粮不继又说谎被废。 | A co-regent dismissed for lying about a supply failure.
+  relations: {ruler: [liu_bei, liu_shan], lord: [liu_zhang_yizhou], friend: [meng_da]}
+
+- id: pan_zhang
+  name: 潘璋 | Pan Zhang
+  courtesy: [文珪]
+  gender: male
+  death: 234
+  polity: eastern_wu
+  fields: [military]
+  prominence: 31
+  summary: 截断关羽退路的吴将，勇猛而贪奢。 | The greedy, capable general whose men captured Guan Yu.
+  relations: {ruler: [sun_quan]}
+
+- id: zhuge_jin
+  name: 诸葛瑾 | Zhuge Jin
+  courtesy: [子瑜]
+  gender: male
+  birth: 174
+  death: 241
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 50
+  summary: 与弟弟各为其主，相见从不谈私事。 | He served Wu as his brother served Shu, and they never met in private.
+  relations: {ruler: [sun_quan], friend: [bu_zhi]}
 
 - id: yang_xiu
   name: 杨修 | Yang Xiu
@@ -664,6 +1353,17 @@
     - 我指挥火烧赤壁，小说里却叹“何生亮”。 | I burned the fleet at Red Cliffs, yet in the novel I envy Zhuge Liang.
   portrait: {headdress: lunjin, garment: armor_with_robe, color: red, age: young, build: slim, beard: none, object: qin_zither, background: river, expression: proud}
   relations: {lord: [sun_quan, sun_ce], friend: [lu_su]}
+
+- id: yang_yi_shu
+  name: 杨仪 | Yang Yi
+  courtesy: [威公]
+  gender: male
+  death: 235
+  polity: shu_han
+  fields: [politics]
+  prominence: 35
+  summary: 率军从五丈原全师而退，因怨言获罪自杀。 | He brought the army home from Wuzhang, then grumbled his way to ruin.
+  relations: {lord: [zhuge_liang], ruler: [liu_shan]}
 
 - id: ma_chao
   name: 马超 | Ma Chao
@@ -764,6 +1464,73 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: goatee, object: scroll, background: city_wall, expression: pensive}
   relations: {lord: [cao_cao, liu_biao], patron: [cai_yong]}
 
+- id: chen_qun
+  name: 陈群 | Chen Qun
+  courtesy: [长文]
+  gender: male
+  death: 237
+  polity: cao_wei
+  fields: [politics]
+  prominence: 49
+  summary: 创立九品中正制，影响选官三百余年。 | His nine-rank system governed appointments for three centuries.
+  relations: {father: [chen_ji_han], parent_in_law: [xun_yu], ruler: [cao_pi, cao_rui], friend: [kong_rong, sima_yi]}
+
+- id: wu_zhi
+  name: 吴质 | Wu Zhi
+  courtesy: [季重]
+  gender: male
+  birth: c. 177
+  death: 230
+  polity: cao_wei
+  fields: [literature, strategy]
+  prominence: 28
+  summary: 藏在竹筐里入府，替曹丕谋划夺嫡。 | He was smuggled in a basket to coach Cao Pi for the succession.
+  relations: {ruler: [cao_pi]}
+
+- id: gan_furen
+  name: 甘夫人 | Lady Gan
+  posthumous: [昭烈皇后]
+  gender: female
+  floruit: 207
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 随刘备颠沛流离，在长坂与幼子一同获救。 | She shared Liu Bei's wanderings and was rescued with her baby at Changban.
+  relations: {consort_of: [liu_bei]}
+
+- id: jingai_huanghou
+  name: 敬哀皇后 | Empress Jing'ai
+  gender: female
+  death: 237
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 20
+  summary: 张飞长女，刘禅的第一位皇后。 | Zhang Fei's elder daughter and Liu Shan's first empress.
+  relations: {father: [zhang_fei], spouse: [liu_shan]}
+
+- id: wu_yi_shu
+  name: 吴懿 | Wu Yi
+  courtesy: [子远]
+  gender: male
+  death: 237
+  polity: shu_han
+  fields: [military]
+  prominence: 24
+  summary: 蜀汉国舅，诸葛亮死后镇守汉中。 | The empress's brother, who held Hanzhong after Zhuge Liang.
+  relations: {ruler: [liu_bei, liu_shan]}
+
+- id: zhu_huan
+  name: 朱桓 | Zhu Huan
+  courtesy: [休穆]
+  gender: male
+  birth: 177
+  death: 238
+  polity: eastern_wu
+  fields: [military]
+  prominence: 27
+  summary: 以五千人在濡须击败曹仁。 | With five thousand men he beat Cao Ren at Ruxu.
+  relations: {ruler: [sun_quan]}
+
 - id: xu_shu
   name: 徐庶 | Xu Shu
   birthName: [徐福]
@@ -837,6 +1604,37 @@
     - 歇后语说周瑜打我——一个愿打，一个愿挨。 | In the saying, Zhou Yu is willing to beat me and I to be beaten.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: red, age: old, build: sturdy, beard: full, object: sword, background: waves, expression: fierce}
   relations: {lord: [sun_jian, sun_ce, sun_quan, zhou_yu]}
+
+- id: gongsun_yuan
+  name: 公孙渊 | Gongsun Yuan
+  gender: male
+  death: 238
+  polity: cao_wei
+  fields: [ruler]
+  prominence: 35
+  summary: 在魏吴之间反复，自立燕王一年即亡。 | He played Wei against Wu and lasted a year as King of Yan.
+  relations: {father: [gongsun_kang], ruler: [cao_rui]}
+
+- id: bu_lianshi
+  name: 步练师 | Bu Lianshi
+  gender: female
+  death: 238
+  polity: eastern_wu
+  fields: [royal_family]
+  prominence: 33
+  summary: 孙权最宠爱的夫人，死后才追封皇后。 | Sun Quan's best-loved consort, named empress only after death.
+  relations: {consort_of: [sun_quan], relative: [bu_zhi]}
+
+- id: cheng_pu
+  name: 程普 | Cheng Pu
+  courtesy: [德谋]
+  gender: male
+  floruit: 208
+  polity: eastern_wu
+  fields: [military]
+  prominence: 44
+  summary: 江东最年长的宿将，终为周瑜的气度折服。 | Wu's senior veteran, won over at last by Zhou Yu's grace.
+  relations: {lord: [sun_jian, sun_ce, sun_quan], friend: [zhou_yu]}
 
 - id: pang_tong
   name: 庞统 | Pang Tong
@@ -916,6 +1714,83 @@
     - 小说里东吴因我“赔了夫人又折兵”。 | I am the bride whom Wu loses, along with its soldiers, in the novel.
   portrait: {headdress: high_bun, garment: armor_with_robe, color: red, age: young, build: slim, beard: none, object: sword, background: river, expression: proud}
   relations: {spouse: [liu_bei], sibling: [sun_quan, sun_ce], father: [sun_jian]}
+
+- id: jiang_gan
+  name: 蒋干 | Jiang Gan
+  courtesy: [子翼]
+  gender: male
+  floruit: 209
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 42
+  summary: 游说周瑜未果的辩士，盗书是小说添的笑料。 | An orator who failed to turn Zhou Yu; the stolen letter is fiction.
+  relations: {lord: [cao_cao], friend: [zhou_yu]}
+
+- id: wei_dan
+  name: 韦诞 | Wei Dan
+  courtesy: [仲将]
+  gender: male
+  birth: 179
+  death: 253
+  polity: cao_wei
+  fields: [arts]
+  prominence: 28
+  summary: 善制墨的书家，相传悬空题匾吓白了头。 | An ink maker and calligrapher whose hair went white lettering a high tower.
+  relations: {ruler: [cao_rui], teacher: [zhang_zhi]}
+
+- id: xiahou_shi
+  name: 夏侯氏 | Lady Xiahou
+  gender: female
+  floruit: 210
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 少时打柴被张飞掳去为妻，两国因此有了姻亲。 | Seized by Zhang Fei while gathering wood, she linked two enemy houses.
+  relations: {spouse: [zhang_fei], relative: [xiahou_yuan, xiahou_ba]}
+
+- id: du_kui
+  name: 杜夔 | Du Kui
+  courtesy: [公良]
+  gender: male
+  floruit: 210
+  polity: cao_wei
+  fields: [arts]
+  prominence: 25
+  summary: 精通音律，为魏国恢复了失传的雅乐。 | The musician who recovered the lost ritual music for Wei.
+  relations: {lord: [liu_biao, cao_cao], ruler: [cao_pi]}
+
+- id: sima_fu
+  name: 司马孚 | Sima Fu
+  courtesy: [叔达]
+  gender: male
+  birth: 180
+  death: 272
+  polity: cao_wei
+  fields: [politics]
+  prominence: 35
+  summary: 身为晋室尊长，至死自称魏国的臣子。 | The Jin founder's great-uncle, who called himself a subject of Wei to the end.
+  relations: {father: [sima_fang], sibling: [sima_yi], ruler: [cao_rui, cao_mao]}
+
+- id: xiang_chong
+  name: 向宠 | Xiang Chong
+  gender: male
+  death: 240
+  polity: shu_han
+  fields: [military]
+  prominence: 37
+  summary: 《出师表》称他性行淑均、晓畅军事。 | The even-tempered officer commended in Zhuge Liang's memorial.
+  relations: {ruler: [liu_bei, liu_shan], patron: [zhuge_liang]}
+
+- id: huang_quan_shu
+  name: 黄权 | Huang Quan
+  courtesy: [公衡]
+  gender: male
+  death: 240
+  polity: shu_han
+  fields: [strategy, military]
+  prominence: 34
+  summary: 夷陵败后归路断绝而降魏，刘备不怪他。 | Cut off after Yiling, he went to Wei, and Liu Bei blamed only himself.
+  relations: {lord: [liu_zhang_yizhou], ruler: [liu_bei, cao_pi]}
 
 - id: zhuge_liang
   name: 诸葛亮 | Zhuge Liang
@@ -1002,6 +1877,29 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: purple, age: adult, build: sturdy, beard: full, object: sword, background: river, expression: proud, hair: brown}
   relations: {father: [sun_jian], mother: [wu_furen], sibling: [sun_ce]}
 
+- id: man_chong
+  name: 满宠 | Man Chong
+  courtesy: [伯宁]
+  gender: male
+  death: 242
+  polity: cao_wei
+  fields: [military]
+  prominence: 37
+  summary: 执法严酷，晚年筑合肥新城屡退孙权。 | A harsh judge who later built New Hefei and kept Sun Quan out.
+  relations: {lord: [cao_cao], ruler: [cao_pi, cao_rui]}
+
+- id: zhu_ran
+  name: 朱然 | Zhu Ran
+  courtesy: [义封]
+  gender: male
+  birth: 182
+  death: 249
+  polity: eastern_wu
+  fields: [military]
+  prominence: 36
+  summary: 孤守江陵半年，墓中出土了名片与漆器。 | He held Jiangling for six months; his tomb yielded lacquer and calling cards.
+  relations: {ruler: [sun_quan], classmate: [sun_quan]}
+
 - id: zhen_fei
   name: 甄夫人 | Lady Zhen
   posthumous: [文昭皇后]
@@ -1079,6 +1977,135 @@
   portrait: {headdress: headcloth, garment: lamellar_armor, color: crimson, age: adult, build: sturdy, beard: sideburns, object: bow, background: waves, expression: proud, skin: tan}
   relations: {lord: [sun_quan, huang_zu, liu_biao]}
 
+- id: yang_fu
+  name: 杨阜 | Yang Fu
+  courtesy: [义山]
+  gender: male
+  floruit: 213
+  polity: cao_wei
+  fields: [politics, military]
+  prominence: 27
+  summary: 起兵逐走马超，晚年屡谏明帝营建宫室。 | He drove Ma Chao from Longyou and later nagged an emperor about palaces.
+  relations: {lord: [cao_cao], ruler: [cao_rui]}
+
+- id: wang_yi_wei
+  name: 王异 | Wang Yi
+  gender: female
+  floruit: 213
+  polity: cao_wei
+  fields: [military, strategy]
+  prominence: 33
+  summary: 披甲守城，助丈夫以九条奇计对抗马超。 | She manned the walls and shared in nine stratagems against Ma Chao.
+  relations: {associate: [yang_fu]}
+
+- id: kan_ze
+  name: 阚泽 | Kan Ze
+  courtesy: [德润]
+  gender: male
+  death: 243
+  polity: eastern_wu
+  fields: [philosophy, science]
+  prominence: 34
+  summary: 替人抄书而成学者，通晓历法。 | A hired copyist who became a scholar of the calendar.
+  relations: {ruler: [sun_quan], teacher: [xu_yue]}
+
+- id: guo_nuwang
+  name: 郭女王 | Guo Nüwang
+  posthumous: [文德皇后]
+  gender: female
+  birth: 184
+  death: 235
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 34
+  summary: 为曹丕夺嫡出谋划策，后被立为皇后。 | Her advice helped Cao Pi win the succession, and he made her empress.
+  relations: {spouse: [cao_pi]}
+
+- id: pei_qian
+  name: 裴潜 | Pei Qian
+  courtesy: [文行]
+  gender: male
+  death: 244
+  polity: cao_wei
+  fields: [politics]
+  prominence: 18
+  summary: 单车赴任安抚代郡乌桓，居官清俭。 | He calmed the Wuhuan of Dai by arriving without an army.
+  relations: {lord: [cao_cao], ruler: [cao_rui], friend: [wang_can]}
+
+- id: jian_yong
+  name: 简雍 | Jian Yong
+  courtesy: [宪和]
+  gender: male
+  floruit: 214
+  polity: shu_han
+  fields: [politics]
+  prominence: 31
+  summary: 不拘礼节的老友，用一个笑话劝止了苛刻的酒禁。 | Liu Bei's lounging old friend, who ended a harsh liquor ban with a joke.
+  relations: {friend: [liu_bei], lord: [liu_bei]}
+
+- id: yan_yan_shu
+  name: 严颜 | Yan Yan
+  gender: male
+  floruit: 214
+  polity: shu_han
+  fields: [military]
+  prominence: 41
+  summary: 自称只有断头将军，没有投降将军。 | He said his province had generals who lost their heads but none who yielded.
+  relations: {lord: [liu_zhang_yizhou], friend: [zhang_fei]}
+
+- id: li_dian
+  name: 李典 | Li Dian
+  courtesy: [曼成]
+  gender: male
+  floruit: 215
+  polity: cao_wei
+  fields: [military]
+  prominence: 40
+  summary: 好学不争功，在合肥放下私怨共破孙权。 | A bookish general who set aside a feud to win at Hefei.
+  relations: {lord: [cao_cao], associate: [zhang_liao]}
+
+- id: wu_huanghou_shu
+  name: 穆皇后吴氏 | Empress Wu of Shu
+  gender: female
+  death: 245
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 刘备入蜀后所娶，以联结益州旧人。 | The widow Liu Bei married to bind Sichuan's old elite to him.
+  relations: {spouse: [liu_bei], sibling: [wu_yi_shu]}
+
+- id: zhang_bao_shu
+  name: 张苞 | Zhang Bao
+  gender: male
+  floruit: 215
+  polity: shu_han
+  fields: [military]
+  prominence: 33
+  summary: 史书只记他早夭，小说里却是一员虎将。 | History says only that he died early; the novel makes him a champion.
+  relations: {father: [zhang_fei]}
+
+- id: jiang_wan
+  name: 蒋琬 | Jiang Wan
+  courtesy: [公琰]
+  gender: male
+  death: 246
+  polity: shu_han
+  fields: [politics]
+  prominence: 49
+  summary: 诸葛亮指定的继任者，沉稳而有雅量。 | Zhuge Liang's chosen successor, steady and slow to take offence.
+  relations: {ruler: [liu_shan], patron: [zhuge_liang]}
+
+- id: dong_yun
+  name: 董允 | Dong Yun
+  courtesy: [休昭]
+  gender: male
+  death: 246
+  polity: shu_han
+  fields: [politics]
+  prominence: 42
+  summary: 他在世一日，黄皓便一日不敢为非。 | As long as he lived, the eunuch Huang Hao dared do no harm.
+  relations: {ruler: [liu_shan], patron: [zhuge_liang]}
+
 - id: cao_pi
   name: 曹丕 | Cao Pi
   courtesy: [子桓]
@@ -1106,6 +2133,162 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: adult, build: average, beard: mustache, object: brush, background: palace, expression: stern}
   relations: {father: [cao_cao], mother: [bian_furen], sibling: [cao_zhi, cao_chong], friend: [wang_can, wu_zhi]}
 
+- id: ma_liang_shu
+  name: 马良 | Ma Liang
+  courtesy: [季常]
+  gender: male
+  birth: 187
+  death: 222
+  polity: shu_han
+  fields: [politics]
+  prominence: 43
+  summary: 马氏五常，白眉最良，死于夷陵之役。 | The white-browed best of five brothers, killed in the Yiling campaign.
+  relations: {ruler: [liu_bei], friend: [zhuge_liang]}
+
+- id: zhou_tai
+  name: 周泰 | Zhou Tai
+  courtesy: [幼平]
+  gender: male
+  floruit: 217
+  polity: eastern_wu
+  fields: [military]
+  prominence: 41
+  summary: 为护孙权遍体鳞伤，孙权当众细数他的疤痕。 | Sun Quan had him show every scar he had earned protecting him.
+  relations: {lord: [sun_ce, sun_quan], associate: [jiang_qin]}
+
+- id: bu_zhi
+  name: 步骘 | Bu Zhi
+  courtesy: [子山]
+  gender: male
+  death: 247
+  polity: eastern_wu
+  fields: [politics, military]
+  prominence: 29
+  summary: 种瓜出身的丞相，曾为孙权收取交州。 | A melon grower who won the far south for Wu and became chancellor.
+  relations: {ruler: [sun_quan]}
+
+- id: wang_ping
+  name: 王平 | Wang Ping
+  courtesy: [子均]
+  gender: male
+  death: 248
+  polity: shu_han
+  fields: [military]
+  prominence: 42
+  summary: 识字不过十个，却在兴势挡住十万魏军。 | He knew ten characters at most, and stopped Wei's great invasion of 244.
+  relations: {ruler: [liu_bei, liu_shan], lord: [ma_su]}
+
+- id: lu_ji_wu
+  name: 陆绩 | Lu Ji
+  courtesy: [公纪]
+  gender: male
+  birth: 188
+  death: 219
+  polity: eastern_wu
+  fields: [philosophy, science]
+  prominence: 40
+  summary: 六岁怀橘遗母，长大后作《浑天图》。 | The boy who pocketed oranges for his mother grew up to chart the heavens.
+  relations: {lord: [sun_quan], relative: [lu_xun_wu], friend: [pang_tong]}
+
+- id: cao_shuang
+  name: 曹爽 | Cao Shuang
+  courtesy: [昭伯]
+  gender: male
+  death: 249
+  polity: cao_wei
+  fields: [politics]
+  prominence: 48
+  summary: 辅政十年，只想做个富家翁而被灭族。 | The regent who surrendered hoping to stay rich, and lost his whole clan.
+  relations: {father: [cao_zhen], ruler: [cao_fang, cao_rui]}
+
+- id: jiang_ji
+  name: 蒋济 | Jiang Ji
+  courtesy: [子通]
+  gender: male
+  death: 249
+  polity: cao_wei
+  fields: [strategy, politics]
+  prominence: 32
+  summary: 担保曹爽不死却被司马懿食言，不久病故。 | He vouched for Cao Shuang's life and died soon after the promise was broken.
+  relations: {ruler: [cao_pi, cao_rui], associate: [sima_yi]}
+
+- id: he_yan
+  name: 何晏 | He Yan
+  courtesy: [平叔]
+  gender: male
+  death: 249
+  polity: cao_wei
+  fields: [philosophy]
+  prominence: 52
+  summary: 倡玄学、服五石散的傅粉何郎。 | A pale dandy who launched both metaphysical talk and a drug craze.
+  relations: {grandparent: [he_jin], adoptive_parent: [cao_cao], lord: [cao_shuang]}
+
+- id: huan_fan
+  name: 桓范 | Huan Fan
+  courtesy: [元则]
+  gender: male
+  death: 249
+  polity: cao_wei
+  fields: [strategy]
+  prominence: 28
+  summary: 号称智囊，冒死出城却劝不动曹爽。 | The Bag of Wisdom, who slipped out of Luoyang but could not make Cao Shuang fight.
+  relations: {lord: [cao_shuang], ruler: [cao_fang]}
+
+- id: zhang_chunhua
+  name: 张春华 | Zhang Chunhua
+  gender: female
+  birth: 189
+  death: 247
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 40
+  summary: 为掩盖丈夫装病，亲手杀了知情的婢女。 | She killed a maid to keep her husband's feigned illness secret.
+  relations: {spouse: [sima_yi]}
+
+- id: mi_fang
+  name: 糜芳 | Mi Fang
+  courtesy: [子方]
+  gender: male
+  floruit: 219
+  polity: shu_han
+  fields: [military]
+  prominence: 33
+  summary: 与关羽不和，开江陵城投降东吴。 | At odds with Guan Yu, he opened Jiangling's gates to Wu.
+  relations: {sibling: [mi_zhu], lord: [liu_bei, guan_yu], ruler: [sun_quan]}
+
+- id: ma_zhong_shu
+  name: 马忠 | Ma Zhong
+  courtesy: [德信]
+  gender: male
+  death: 249
+  polity: shu_han
+  fields: [military]
+  prominence: 25
+  summary: 恩威并施，长期镇守南中。 | He kept the far south loyal with firmness and good humour.
+  relations: {ruler: [liu_bei, liu_shan]}
+
+- id: ling_tong
+  name: 凌统 | Ling Tong
+  courtesy: [公绩]
+  gender: male
+  birth: 189
+  polity: eastern_wu
+  fields: [military]
+  prominence: 39
+  summary: 在逍遥津率三百亲兵死战，护孙权脱险。 | His three hundred guards all died covering Sun Quan's escape.
+  relations: {lord: [sun_quan]}
+
+- id: quan_cong
+  name: 全琮 | Quan Cong
+  courtesy: [子璜]
+  gender: male
+  death: c. 249
+  polity: eastern_wu
+  fields: [military]
+  prominence: 27
+  summary: 把父亲让他贩卖的米全部散给了士人。 | Sent to sell his father's rice, he gave it all to needy gentlemen.
+  relations: {ruler: [sun_quan]}
+
 - id: ma_su
   name: 马谡 | Ma Su
   courtesy: [幼常]
@@ -1131,6 +2314,27 @@
   portrait: {headdress: small_crown, garment: armor_with_robe, color: blue, age: adult, build: slim, beard: mustache, object: bamboo_slips, background: mountains, expression: proud}
   relations: {ruler: [liu_shan], patron: [zhuge_liang], sibling: [ma_liang_shu]}
 
+- id: wen_ping
+  name: 文聘 | Wen Ping
+  courtesy: [仲业]
+  gender: male
+  floruit: 220
+  polity: cao_wei
+  fields: [military]
+  prominence: 30
+  summary: 为未能保全荆州而流泪，后守江夏数十年。 | He wept at losing Jing Province, then guarded Jiangxia for decades.
+  relations: {lord: [liu_biao, cao_cao], ruler: [cao_pi]}
+
+- id: handan_chun
+  name: 邯郸淳 | Handan Chun
+  gender: male
+  floruit: 220
+  polity: cao_wei
+  fields: [literature, arts]
+  prominence: 32
+  summary: 书法家，所编《笑林》是最早的笑话集。 | A calligrapher who compiled China's first joke book.
+  relations: {friend: [cao_zhi], ruler: [cao_pi]}
+
 - id: xin_xianying
   name: 辛宪英 | Xin Xianying
   gender: female
@@ -1151,6 +2355,17 @@
     - 我是辛毗的女儿，以智慧闻名魏晋。 | I was Xin Pi's daughter, famed for foresight.
   portrait: {headdress: low_bun, garment: ruqun, color: teal, age: mature, build: slim, beard: none, object: bamboo_slips, background: study, expression: pensive}
   relations: {father: [xin_pi], relative: [yang_hu_jin]}
+
+- id: deng_zhi_shu
+  name: 邓芝 | Deng Zhi
+  courtesy: [伯苗]
+  gender: male
+  death: 251
+  polity: shu_han
+  fields: [politics, military]
+  prominence: 37
+  summary: 以坦诚打动孙权，恢复吴蜀同盟。 | His frankness charmed Sun Quan into renewing the alliance.
+  relations: {ruler: [liu_shan], associate: [zhao_yun]}
 
 - id: cao_zhi
   name: 曹植 | Cao Zhi
@@ -1178,6 +2393,49 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: teal, age: young, build: slim, beard: none, object: brush, background: river, expression: pensive}
   relations: {father: [cao_cao], mother: [bian_furen], friend: [yang_xiu, wang_can, ding_yi]}
 
+- id: zhou_buyi
+  name: 周不疑 | Zhou Buyi
+  gender: male
+  birth: 192
+  death: 208
+  polity: eastern_han
+  fields: [literature]
+  prominence: 26
+  summary: 与曹冲齐名的神童，曹冲死后被曹操派人刺杀。 | A prodigy whom Cao Cao had killed once his own clever son was dead.
+
+- id: fei_yi_shu_han
+  name: 费祎 | Fei Yi
+  courtesy: [文伟]
+  gender: male
+  death: 253
+  polity: shu_han
+  fields: [politics]
+  prominence: 47
+  summary: 主张保境安民，在岁首宴会上被降人刺杀。 | A cautious regent, stabbed by a defector at a New Year feast.
+  relations: {ruler: [liu_shan], patron: [zhuge_liang], friend: [dong_yun]}
+
+- id: zhang_ni
+  name: 张嶷 | Zhang Ni
+  courtesy: [伯岐]
+  gender: male
+  death: 254
+  polity: shu_han
+  fields: [military]
+  prominence: 29
+  summary: 治越巂十五年，离任时各部落拦车哭送。 | The tribes he had governed for fifteen years wept to see him go.
+  relations: {ruler: [liu_shan], lord: [ma_zhong_shu]}
+
+- id: xu_sheng
+  name: 徐盛 | Xu Sheng
+  courtesy: [文向]
+  gender: male
+  floruit: 224
+  polity: eastern_wu
+  fields: [military]
+  prominence: 36
+  summary: 沿江搭起百里假城，吓退曹丕。 | His hundred li of fake walls scared off Cao Pi.
+  relations: {ruler: [sun_quan]}
+
 - id: meng_huo
   name: 孟获 | Meng Huo
   gender: male
@@ -1199,6 +2457,51 @@
     - 相传诸葛亮捉了我七次，又放了我七次。 | Zhuge Liang is said to have caught me and let me go seven times.
   portrait: {headdress: loose_hair, garment: lamellar_armor, color: brown, age: adult, build: heavy, beard: bristling, object: spear, background: bamboo, expression: fierce, skin: tan, accessory: earrings}
   relations: {ruler: [liu_shan], associate: [yong_kai]}
+
+- id: guo_huai
+  name: 郭淮 | Guo Huai
+  courtesy: [伯济]
+  gender: male
+  death: 255
+  polity: cao_wei
+  fields: [military]
+  prominence: 38
+  summary: 镇守关陇三十余年，是蜀军的老对手。 | For thirty years Shu's constant opponent in the northwest.
+  relations: {lord: [xiahou_yuan], ruler: [cao_pi, cao_rui, cao_fang]}
+
+- id: wang_su
+  name: 王肃 | Wang Su
+  courtesy: [子雍]
+  gender: male
+  birth: 195
+  death: 256
+  polity: cao_wei
+  fields: [philosophy]
+  prominence: 39
+  summary: 遍注群经，专与郑玄之学立异。 | He annotated all the classics in order to contradict Zheng Xuan.
+  relations: {father: [wang_lang], ruler: [cao_rui]}
+
+- id: guanqiu_jian
+  name: 毌丘俭 | Guanqiu Jian
+  courtesy: [仲恭]
+  gender: male
+  death: 255
+  polity: cao_wei
+  fields: [military]
+  prominence: 37
+  summary: 攻破高句丽都城，后在淮南起兵讨司马师。 | He sacked Goguryeo's capital and died rebelling against Sima Shi.
+  relations: {ruler: [cao_rui, cao_fang], associate: [wen_qin]}
+
+- id: guan_xing
+  name: 关兴 | Guan Xing
+  courtesy: [安国]
+  gender: male
+  floruit: 225
+  polity: shu_han
+  fields: [politics]
+  prominence: 35
+  summary: 深受诸葛亮器重，年纪轻轻便去世。 | A promising aide to Zhuge Liang who died young.
+  relations: {father: [guan_yu], ruler: [liu_shan]}
 
 - id: cao_chong
   name: 曹冲 | Cao Chong
@@ -1249,6 +2552,159 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: brown, age: old, build: average, beard: full, object: sword, background: mountains, expression: stern}
   relations: {patron: [sima_yi], lord: [sima_zhao], ruler: [cao_huan], friend: [shi_bao]}
 
+- id: hao_zhao
+  name: 郝昭 | Hao Zhao
+  courtesy: [伯道]
+  gender: male
+  floruit: 228
+  polity: cao_wei
+  fields: [military]
+  prominence: 37
+  summary: 以千余人守陈仓，顶住数万蜀军二十多天。 | With a thousand men he held Chencang against Zhuge Liang's army.
+  relations: {ruler: [cao_rui], lord: [cao_zhen]}
+
+- id: tian_yu
+  name: 田豫 | Tian Yu
+  courtesy: [国让]
+  gender: male
+  floruit: 228
+  polity: cao_wei
+  fields: [military]
+  prominence: 28
+  summary: 早年追随刘备，后为魏国威震北疆。 | An early follower of Liu Bei who became Wei's guardian of the north.
+  relations: {lord: [liu_bei, gongsun_zan], ruler: [cao_rui]}
+
+- id: du_shu
+  name: 杜恕 | Du Shu
+  courtesy: [务伯]
+  gender: male
+  birth: 198
+  death: 252
+  polity: cao_wei
+  fields: [politics, philosophy]
+  prominence: 18
+  summary: 不结党援的直臣，流放中写成《体论》。 | A friendless truth-teller who wrote his treatise in exile.
+  relations: {father: [du_ji], ruler: [cao_rui]}
+
+- id: wen_qin
+  name: 文钦 | Wen Qin
+  courtesy: [仲若]
+  gender: male
+  death: 258
+  polity: cao_wei
+  fields: [military]
+  prominence: 25
+  summary: 两度参与淮南起兵，在围城中被盟友所杀。 | Twice a rebel in Huainan, he was killed by his ally during the siege.
+  relations: {patron: [cao_shuang], associate: [zhuge_dan]}
+
+- id: zhuge_dan
+  name: 诸葛诞 | Zhuge Dan
+  courtesy: [公休]
+  gender: male
+  death: 258
+  polity: cao_wei
+  fields: [military]
+  prominence: 39
+  summary: 据寿春反司马昭，数百部下宁死不降。 | He held Shouchun against Sima Zhao, and his guards died to a man for him.
+  relations: {relative: [zhuge_liang], ruler: [cao_mao, cao_rui]}
+
+- id: zhou_fang
+  name: 周鲂 | Zhou Fang
+  courtesy: [子鱼]
+  gender: male
+  floruit: 228
+  polity: eastern_wu
+  fields: [strategy]
+  prominence: 29
+  summary: 断发诈降，把曹休诱入石亭。 | He cut off his hair to make a false defection convincing.
+  relations: {ruler: [sun_quan]}
+
+- id: lu_kai
+  name: 陆凯 | Lu Kai
+  courtesy: [敬风]
+  gender: male
+  birth: 198
+  death: 269
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 27
+  summary: 屡次犯颜直谏，连孙皓也不敢加害。 | A chancellor so blunt and so well connected that Sun Hao dared not touch him.
+  relations: {relative: [lu_xun_wu], ruler: [sun_hao]}
+
+- id: chen_tai
+  name: 陈泰 | Chen Tai
+  courtesy: [玄伯]
+  gender: male
+  death: 260
+  polity: cao_wei
+  fields: [military]
+  prominence: 29
+  summary: 解狄道之围，曹髦被弑后要求腰斩贾充。 | He relieved Didao and demanded Jia Chong's death for the regicide.
+  relations: {father: [chen_qun], ruler: [cao_mao], friend: [sima_zhao]}
+
+- id: liu_shao_wei
+  name: 刘劭 | Liu Shao
+  courtesy: [孔才]
+  gender: male
+  floruit: 230
+  polity: cao_wei
+  fields: [philosophy]
+  prominence: 35
+  summary: 著《人物志》，系统讨论如何识别人才。 | His Treatise on Personality is a manual for judging talent.
+  relations: {ruler: [cao_pi, cao_rui]}
+
+- id: zhao_shuang
+  name: 赵爽 | Zhao Shuang
+  courtesy: [君卿]
+  gender: male
+  floruit: 230
+  polity: eastern_wu
+  fields: [science]
+  prominence: 44
+  summary: 注《周髀算经》，用弦图证明勾股定理。 | His diagram gives China's earliest proof of the Pythagorean theorem.
+
+- id: pu_yuan
+  name: 蒲元 | Pu Yuan
+  gender: male
+  floruit: 230
+  polity: shu_han
+  fields: [science]
+  prominence: 24
+  summary: 相传能辨淬火用水的铸刀名匠。 | A swordsmith said to know one river's water from another by the quench.
+  relations: {lord: [zhuge_liang]}
+
+- id: zhi_qian
+  name: 支谦 | Zhi Qian
+  gender: male
+  floruit: 230
+  polity: eastern_wu
+  fields: [religion]
+  prominence: 29
+  summary: 通晓六国语言的居士，译经文辞雅丽。 | A layman with six languages who translated sutras into elegant prose.
+  relations: {patron: [sun_quan]}
+
+- id: dong_feng
+  name: 董奉 | Dong Feng
+  courtesy: [君异]
+  gender: male
+  floruit: 230
+  polity: eastern_wu
+  fields: [science]
+  prominence: 45
+  summary: 相传治病只要人种杏树，“杏林”由此而来。 | The doctor said to take his fee in apricot trees, now an emblem of medicine.
+
+- id: qiao_zhou
+  name: 谯周 | Qiao Zhou
+  courtesy: [允南]
+  gender: male
+  birth: c. 201
+  death: 270
+  polity: shu_han
+  fields: [history, philosophy]
+  prominence: 43
+  summary: 蜀中大儒，力劝刘禅降魏以保全百姓。 | Shu's leading scholar, who talked Liu Shan into surrender.
+  relations: {ruler: [liu_shan], teacher: [qin_mi]}
+
 - id: jiang_wei
   name: 姜维 | Jiang Wei
   courtesy: [伯约]
@@ -1274,6 +2730,103 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: green, age: mature, build: average, beard: goatee, object: spear, background: mountains, expression: stern}
   relations: {ruler: [liu_shan], patron: [zhuge_liang], lord: [jiang_wan, fei_yi], associate: [zhong_hui]}
 
+- id: lu_an
+  name: 吕安 | Lü An
+  courtesy: [仲悌]
+  gender: male
+  death: c. 262
+  polity: cao_wei
+  fields: [literature]
+  prominence: 26
+  summary: 一想念嵇康便千里命驾，被兄长诬告而同死。 | He would drive a thousand li to see Ji Kang, and died beside him.
+
+- id: zhu_shixing
+  name: 朱士行 | Zhu Shixing
+  gender: male
+  birth: 203
+  death: 282
+  polity: cao_wei
+  fields: [religion, commerce_exploration]
+  prominence: 35
+  summary: 第一位西行求法的汉僧，终老于阗。 | The first Chinese monk to go west for scriptures; he died in Khotan.
+
+- id: liu_chen
+  name: 刘谌 | Liu Chen
+  gender: male
+  death: 263
+  polity: shu_han
+  fields: [royal_family]
+  prominence: 35
+  summary: 反对投降，哭于祖庙后自杀殉国。 | He opposed surrender, wept at his grandfather's shrine and killed himself.
+  relations: {father: [liu_shan], grandparent: [liu_bei]}
+
+- id: zhuge_ke
+  name: 诸葛恪 | Zhuge Ke
+  courtesy: [元逊]
+  gender: male
+  birth: 203
+  death: 253
+  polity: eastern_wu
+  fields: [politics, military]
+  prominence: 46
+  summary: 少以机辩闻名，辅政后因骄愎败亡。 | A quick-witted boy who became an overconfident regent.
+  relations: {father: [zhuge_jin], uncle: [zhuge_liang], ruler: [sun_quan, sun_liang]}
+
+- id: xin_pi
+  name: 辛毗 | Xin Pi
+  courtesy: [佐治]
+  gender: male
+  floruit: 234
+  polity: cao_wei
+  fields: [politics]
+  prominence: 31
+  summary: 拉住皇帝衣襟进谏，又持节阻止司马懿出战。 | He tugged an emperor's robe to be heard and barred Sima Yi from battle.
+  relations: {ruler: [cao_pi, cao_rui], lord: [yuan_tan]}
+
+- id: ma_dai
+  name: 马岱 | Ma Dai
+  gender: male
+  floruit: 234
+  polity: shu_han
+  fields: [military]
+  prominence: 40
+  summary: 随马超归蜀，奉杨仪之命追斩魏延。 | Ma Chao's cousin, who hunted down Wei Yan.
+  relations: {ruler: [liu_shan], lord: [yang_yi_shu]}
+
+- id: liao_hua
+  name: 廖化 | Liao Hua
+  courtesy: [元俭]
+  gender: male
+  death: 264
+  polity: shu_han
+  fields: [military]
+  prominence: 45
+  summary: 诈死千里归蜀，从关羽时代一直战到亡国。 | He faked his death to return to Shu and served until its last day.
+  relations: {lord: [guan_yu], ruler: [liu_bei, liu_shan]}
+
+- id: zhang_yi_shu
+  name: 张翼 | Zhang Yi
+  courtesy: [伯恭]
+  gender: male
+  death: 264
+  polity: shu_han
+  fields: [military]
+  prominence: 27
+  summary: 当廷反对姜维黩武，却仍随他出征。 | He argued against Jiang Wei's wars and fought in them anyway.
+  relations: {ruler: [liu_shan], lord: [jiang_wei]}
+
+- id: wei_zhao
+  name: 韦昭 | Wei Zhao
+  courtesy: [弘嗣]
+  gender: male
+  birth: 204
+  death: 273
+  polity: eastern_wu
+  fields: [history]
+  prominence: 34
+  summary: 注《国语》、修《吴书》，因坚持史法被杀。 | A historian killed after refusing to write up the emperor's father as a sovereign.
+  relations: {ruler: [sun_hao, sun_xiu_wu]}
+
 - id: ma_jun
   name: 马钧 | Ma Jun
   courtesy: [德衡]
@@ -1296,6 +2849,18 @@
     - 我是三国发明家，改进了龙骨水车。 | I am the Three Kingdoms inventor of the dragon-bone water pump.
   portrait: {headdress: headcloth, garment: hemp_robe, color: ochre, age: adult, build: average, beard: short, object: compass, background: river, expression: pensive}
   relations: {ruler: [cao_rui], friend: [fu_xuan]}
+
+- id: shan_tao
+  name: 山涛 | Shan Tao
+  courtesy: [巨源]
+  gender: male
+  birth: 205
+  death: 283
+  polity: western_jin
+  fields: [politics]
+  prominence: 52
+  summary: 竹林七贤中的长者，掌选官十余年。 | Eldest of the Seven Sages and a famously fair chooser of officials.
+  relations: {ruler: [sima_yan], lord: [sima_zhao], friend: [xiang_xiu]}
 
 - id: cao_rui
   name: 曹叡 | Cao Rui
@@ -1351,6 +2916,64 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: adult, build: heavy, beard: mustache, object: wine_cup, background: palace, expression: kind}
   relations: {father: [liu_bei], mother: [gan_furen]}
 
+- id: sima_shi
+  name: 司马师 | Sima Shi
+  courtesy: [子元]
+  aliases: [晋景帝]
+  gender: male
+  birth: 208
+  death: 255
+  polity: cao_wei
+  fields: [politics, military]
+  prominence: 54
+  summary: 暗养三千死士助父政变，掌权后废黜魏帝。 | He raised three thousand secret retainers for the coup and later deposed an emperor.
+  relations: {father: [sima_yi], mother: [zhang_chunhua], ruler: [cao_fang], spouse: [yang_huiyu]}
+
+- id: cao_buxing
+  name: 曹不兴 | Cao Buxing
+  gender: male
+  floruit: 238
+  polity: eastern_wu
+  fields: [arts]
+  prominence: 40
+  summary: 把误落的墨点画成苍蝇，孙权伸手去赶。 | He turned an ink blot into a fly that Sun Quan tried to flick away.
+  relations: {patron: [sun_quan]}
+
+- id: xiahou_xuan
+  name: 夏侯玄 | Xiahou Xuan
+  courtesy: [太初]
+  gender: male
+  birth: 209
+  death: 254
+  polity: cao_wei
+  fields: [philosophy, politics]
+  prominence: 39
+  summary: 玄学名士，临刑神色不变。 | A leader of the new metaphysics who faced the axe without blinking.
+  relations: {cousin: [cao_shuang], friend: [he_yan, zhuge_dan, guanqiu_jian], ruler: [cao_fang]}
+
+- id: guan_lu
+  name: 管辂 | Guan Lu
+  courtesy: [公明]
+  gender: male
+  birth: 209
+  death: 256
+  polity: cao_wei
+  fields: [religion]
+  prominence: 40
+  summary: 以卜筮闻名，曾当面警告何晏盛极将衰。 | A famed diviner who warned He Yan of his fall to his face.
+
+- id: sun_deng_wu
+  name: 孙登（吴太子） | Sun Deng of Wu
+  courtesy: [子高]
+  gender: male
+  birth: 209
+  death: 241
+  polity: eastern_wu
+  fields: [royal_family]
+  prominence: 27
+  summary: 仁厚的太子，早逝引发了储位之争。 | A humane heir whose early death set off the succession feud.
+  relations: {father: [sun_quan], friend: [zhuge_ke]}
+
 - id: ruan_ji
   name: 阮籍 | Ruan Ji
   courtesy: [嗣宗]
@@ -1376,6 +2999,27 @@
     - 我是竹林七贤中会用青眼、白眼看人的那位。 | I am the Bamboo Grove sage who showed bores the whites of his eyes.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: mature, build: average, beard: three_strand, object: wine_cup, background: moon, expression: pensive}
   relations: {father: [ruan_yu], lord: [sima_yi, sima_zhao], friend: [shan_tao, liu_ling, wang_rong]}
+
+- id: luo_xian
+  name: 罗宪 | Luo Xian
+  courtesy: [令则]
+  gender: male
+  death: 270
+  polity: shu_han
+  fields: [military]
+  prominence: 26
+  summary: 蜀亡后以孤军守永安，挡住吴军半年。 | After Shu fell he held Yong'an against Wu for six months.
+  relations: {teacher: [qiao_zhou], ruler: [liu_shan, sima_yan]}
+
+- id: huang_xiang_wu
+  name: 皇象 | Huang Xiang
+  courtesy: [休明]
+  gender: male
+  floruit: 240
+  polity: eastern_wu
+  fields: [arts]
+  prominence: 27
+  summary: 章草名家，所书《急就章》传刻至今。 | A master of draft cursive whose primer is still copied.
 
 - id: sima_zhao
   name: 司马昭 | Sima Zhao
@@ -1405,6 +3049,145 @@
     - 俗话说，我的心思“路人皆知”。 | As the saying goes, everyone in the street knows what I am after.
   portrait: {headdress: tongtian_crown, garment: cross_collar_robe, color: black, age: mature, build: sturdy, beard: short, object: sword, background: palace, expression: proud}
   relations: {father: [sima_yi], mother: [zhang_chunhua], sibling: [sima_shi], ruler: [cao_mao, cao_huan]}
+
+- id: ding_feng
+  name: 丁奉 | Ding Feng
+  courtesy: [承渊]
+  gender: male
+  death: 271
+  polity: eastern_wu
+  fields: [military]
+  prominence: 38
+  summary: 雪中解甲持短兵，在东兴大破魏军。 | At Dongxing his men shed their armour in the snow and charged with knives.
+  relations: {ruler: [sun_quan, sun_liang, sun_xiu_wu]}
+
+- id: meng_zong
+  name: 孟宗 | Meng Zong
+  courtesy: [恭武]
+  gender: male
+  death: 271
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 35
+  summary: 官至司空，因哭竹生笋的传说名列二十四孝。 | The minister whose tears, in legend, made bamboo sprout for his mother.
+  relations: {ruler: [sun_quan, sun_hao]}
+
+- id: yang_huiyu
+  name: 羊徽瑜 | Yang Huiyu
+  posthumous: [景献皇后]
+  gender: female
+  birth: 214
+  death: 278
+  polity: western_jin
+  fields: [royal_family]
+  prominence: 24
+  summary: 司马师的继室，入晋后被尊为弘训太后。 | Sima Shi's widow, honoured as a dowager under the Jin.
+
+- id: kang_tai
+  name: 康泰 | Kang Tai
+  gender: male
+  floruit: 245
+  polity: eastern_wu
+  fields: [commerce_exploration]
+  prominence: 31
+  summary: 出使扶南，记下南海上百个国家的见闻。 | An envoy to Funan who gathered reports of a hundred southern lands.
+  relations: {ruler: [sun_quan], associate: [zhu_ying]}
+
+- id: zhu_ying
+  name: 朱应 | Zhu Ying
+  gender: male
+  floruit: 245
+  polity: eastern_wu
+  fields: [commerce_exploration]
+  prominence: 25
+  summary: 远使南海归来，著《扶南异物志》。 | He came back from the southern seas and wrote of Funan's curiosities.
+  relations: {ruler: [sun_quan]}
+
+- id: wang_yuanji
+  name: 王元姬 | Wang Yuanji
+  gender: female
+  birth: 217
+  death: 268
+  polity: western_jin
+  fields: [royal_family]
+  prominence: 38
+  summary: 预言钟会必反，做了太后仍亲自纺织。 | She predicted Zhong Hui's revolt and still spun her own thread as dowager.
+  relations: {spouse: [sima_zhao], father: [wang_su]}
+
+- id: cao_yu_wei
+  name: 曹宇 | Cao Yu
+  courtesy: [彭祖]
+  gender: male
+  death: 278
+  polity: cao_wei
+  fields: [royal_family]
+  prominence: 20
+  summary: 受命辅政四天即被撤换的燕王。 | The prince who was regent-designate for four days.
+  relations: {father: [cao_cao], mother: [huan_furen], parent_in_law: [zhang_lu]}
+
+- id: xiahou_ba
+  name: 夏侯霸 | Xiahou Ba
+  courtesy: [仲权]
+  gender: male
+  floruit: 249
+  polity: shu_han
+  fields: [military]
+  prominence: 35
+  summary: 为避司马氏，投奔有杀父之仇的蜀汉。 | Fearing the Simas, he fled to the state that had killed his father.
+  relations: {father: [xiahou_yuan], ruler: [cao_rui, liu_shan], associate: [jiang_wei]}
+
+- id: sun_jun
+  name: 孙峻 | Sun Jun
+  courtesy: [子远]
+  gender: male
+  birth: 219
+  death: 256
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 25
+  summary: 设宴刺杀诸葛恪，夺取吴国大权。 | He murdered Zhuge Ke at a banquet and took his place.
+  relations: {ruler: [sun_liang], cousin: [sun_chen]}
+
+- id: wang_shuhe
+  name: 王叔和 | Wang Shuhe
+  birthName: [王熙]
+  gender: male
+  floruit: 250
+  polity: western_jin
+  fields: [science]
+  prominence: 47
+  summary: 著《脉经》，又整理保存了《伤寒论》。 | He wrote the Pulse Classic and rescued Zhang Zhongjing's scattered work.
+
+- id: sun_luban
+  name: 孙鲁班 | Sun Luban
+  gender: female
+  floruit: 250
+  polity: eastern_wu
+  fields: [royal_family, politics]
+  prominence: 30
+  summary: 谗废太子、搅动朝局的全公主。 | The princess whose intrigues toppled an heir and killed her sister.
+  relations: {father: [sun_quan], mother: [bu_lianshi], spouse: [quan_cong]}
+
+- id: zhang_ti
+  name: 张悌 | Zhang Ti
+  courtesy: [巨先]
+  gender: male
+  death: 280
+  polity: eastern_wu
+  fields: [politics, military]
+  prominence: 24
+  summary: 吴国末任丞相，兵败后不肯逃走而战死。 | Wu's last chancellor, who would not leave the lost field.
+  relations: {ruler: [sun_hao]}
+
+- id: kang_senghui
+  name: 康僧会 | Kang Senghui
+  gender: male
+  death: 280
+  polity: eastern_wu
+  fields: [religion]
+  prominence: 36
+  summary: 从交趾到建业传法，孙权为他建了建初寺。 | A Sogdian from Jiaozhi for whom Sun Quan built his capital's first temple.
+  relations: {patron: [sun_quan]}
 
 - id: liu_ling
   name: 刘伶 | Liu Ling
@@ -1456,6 +3239,18 @@
   portrait: {headdress: loose_hair, garment: cross_collar_robe, color: white, age: adult, build: slim, beard: goatee, object: qin_zither, background: bamboo, expression: proud}
   relations: {friend: [ruan_ji, shan_tao, xiang_xiu, lu_an, liu_ling, wang_rong]}
 
+- id: sun_he
+  name: 孙和 | Sun He
+  courtesy: [子孝]
+  gender: male
+  birth: 224
+  death: 253
+  polity: eastern_wu
+  fields: [royal_family]
+  prominence: 27
+  summary: 在两宫之争中被废的太子。 | The crown prince brought down by the feud of the two palaces.
+  relations: {father: [sun_quan], teacher: [kan_ze]}
+
 - id: zhong_hui
   name: 钟会 | Zhong Hui
   courtesy: [士季]
@@ -1502,6 +3297,17 @@
     - 我比祖冲之更早，用割圆术算圆周率。 | Before Zu Chongzhi, I calculated pi by cutting the circle.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: blue, age: adult, build: slim, beard: goatee, object: compass, background: study, expression: pensive}
 
+- id: sun_deng_hermit
+  name: 孙登 | Sun Deng
+  courtesy: [公和]
+  gender: male
+  floruit: 255
+  polity: cao_wei
+  fields: [religion]
+  prominence: 28
+  summary: 善长啸的苏门山隐士，预言嵇康难以免祸。 | A whistling hermit who warned Ji Kang that talent would not save him.
+  relations: {friend: [ji_kang, ruan_ji]}
+
 - id: wang_bi
   name: 王弼 | Wang Bi
   courtesy: [辅嗣]
@@ -1525,6 +3331,124 @@
     - 我是注《老子》《周易》的玄学天才，二十四岁去世。 | I was the prodigy who explained the Laozi and the Changes and died at twenty-three.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: white, age: young, build: slim, beard: none, object: whisk, background: clouds, expression: proud}
   relations: {patron: [he_yan], relative: [wang_can]}
+
+- id: lu_kang
+  name: 陆抗 | Lu Kang
+  courtesy: [幼节]
+  gender: male
+  birth: 226
+  death: 274
+  polity: eastern_wu
+  fields: [military]
+  prominence: 49
+  summary: 吴国最后的名将，在西陵大败晋军。 | Wu's last great general and the victor of Xiling.
+  relations: {father: [lu_xun_wu], grandparent: [sun_ce], ruler: [sun_hao, sun_quan]}
+
+- id: xiang_xiu
+  name: 向秀 | Xiang Xiu
+  courtesy: [子期]
+  gender: male
+  birth: c. 227
+  death: 272
+  polity: cao_wei
+  fields: [philosophy, literature]
+  prominence: 48
+  summary: 注《庄子》，闻邻笛而作《思旧赋》。 | He annotated Zhuangzi and mourned his dead friends at the sound of a flute.
+  relations: {friend: [lu_an, ruan_ji]}
+
+- id: zhuge_zhan
+  name: 诸葛瞻 | Zhuge Zhan
+  courtesy: [思远]
+  gender: male
+  birth: 227
+  death: 263
+  polity: shu_han
+  fields: [military, politics]
+  prominence: 44
+  summary: 拒绝邓艾的招降，与儿子战死绵竹。 | He spurned Deng Ai's offer and fell with his son at Mianzhu.
+  relations: {father: [zhuge_liang], ruler: [liu_shan], parent_in_law: [liu_shan]}
+
+- id: wang_fan
+  name: 王蕃 | Wang Fan
+  courtesy: [永元]
+  gender: male
+  birth: 228
+  death: 266
+  polity: eastern_wu
+  fields: [science]
+  prominence: 24
+  summary: 改制浑仪的天文学家，在酒宴上被孙皓斩杀。 | An astronomer beheaded at one of Sun Hao's drinking parties.
+  relations: {ruler: [sun_hao, sun_xiu_wu]}
+
+- id: huang_hao
+  name: 黄皓 | Huang Hao
+  gender: male
+  floruit: 260
+  polity: shu_han
+  fields: [politics]
+  prominence: 38
+  summary: 蜀汉末年弄权的宦官，信巫而压下军情。 | The eunuch who trusted a shaman and buried warnings of invasion.
+  relations: {ruler: [liu_shan]}
+
+- id: sun_chen
+  name: 孙綝 | Sun Chen
+  courtesy: [子通]
+  gender: male
+  birth: 231
+  death: 259
+  polity: eastern_wu
+  fields: [politics]
+  prominence: 26
+  summary: 废立皇帝的年轻权臣，被自己所立之君诛杀。 | A young dictator executed by the emperor he had installed.
+  relations: {ruler: [sun_liang, sun_xiu_wu]}
+
+- id: cao_fang
+  name: 曹芳 | Cao Fang
+  courtesy: [兰卿]
+  gender: male
+  birth: 232
+  death: 274
+  polity: cao_wei
+  fields: [ruler]
+  prominence: 40
+  summary: 八岁即位，始终受制于权臣，终被司马师废黜。 | A child emperor ruled by regents until Sima Shi deposed him.
+  relations: {adoptive_parent: [cao_rui]}
+
+- id: ruan_xian
+  name: 阮咸 | Ruan Xian
+  courtesy: [仲容]
+  gender: male
+  floruit: 265
+  polity: western_jin
+  fields: [arts]
+  prominence: 47
+  summary: 妙解音律的竹林名士，有乐器以他命名。 | The Bamboo Grove musician after whom a lute is named.
+  relations: {uncle: [ruan_ji], friend: [ji_kang, shan_tao]}
+
+- id: sun_xiu_wu
+  name: 孙休 | Sun Xiu
+  courtesy: [子烈]
+  aliases: [吴景帝]
+  gender: male
+  birth: 235
+  death: 264
+  polity: eastern_wu
+  fields: [ruler]
+  prominence: 35
+  summary: 在腊宴上诛杀孙綝，平日只爱读书射雉。 | He killed the regent at a feast and went back to books and pheasants.
+  relations: {father: [sun_quan], sibling: [sun_liang]}
+
+- id: wen_yang
+  name: 文鸯 | Wen Yang
+  birthName: [文俶]
+  gender: male
+  birth: 238
+  death: 291
+  polity: western_jin
+  fields: [military]
+  prominence: 39
+  summary: 十八岁夜袭大营，惊得司马师眼伤迸裂。 | His night raid as a teenager burst the wound that killed Sima Shi.
+  relations: {father: [wen_qin], ruler: [sima_yan]}
 
 - id: cao_mao
   name: 曹髦 | Cao Mao
@@ -1577,3 +3501,38 @@
     - 我是东吴的最后一位皇帝。 | I was the last emperor of Eastern Wu.
   portrait: {headdress: mianguan, garment: imperial_robe, color: crimson, age: adult, build: heavy, beard: mustache, object: wine_cup, background: city_wall, expression: fierce}
   relations: {father: [sun_he], grandparent: [sun_quan]}
+
+- id: sun_liang
+  name: 孙亮 | Sun Liang
+  courtesy: [子明]
+  gender: male
+  birth: 243
+  death: 260
+  polity: eastern_wu
+  fields: [ruler]
+  prominence: 37
+  summary: 剖鼠屎断案的聪慧少帝，被权臣废黜。 | A boy emperor who solved a case by splitting a mouse dropping.
+  relations: {father: [sun_quan]}
+
+- id: cao_huan
+  name: 曹奂 | Cao Huan
+  courtesy: [景明]
+  aliases: [魏元帝]
+  gender: male
+  birth: 246
+  death: 302
+  polity: cao_wei
+  fields: [ruler]
+  prominence: 38
+  summary: 魏国末帝，禅位后又安然活了三十多年。 | Wei's last emperor, who lived on in peace for decades after abdicating.
+  relations: {father: [cao_yu_wei], grandparent: [cao_cao]}
+
+- id: chen_zhuo
+  name: 陈卓 | Chen Zhuo
+  gender: male
+  floruit: 280
+  polity: eastern_wu
+  fields: [science]
+  prominence: 28
+  summary: 汇总三家星官，定下二百八十三官的星图。 | He merged three star catalogues into China's standard 283 constellations.
+  relations: {ruler: [sima_yan]}
