@@ -17,8 +17,8 @@ async function encodeDownload(pixels) {
 
 /** For each output format, the function that encodes a portrait's RGBA pixels. */
 export const ENCODERS = {
-  full: pixels => openPixels(pixels).webp({ quality: 55, effort: 2 }).toBuffer(),
-  thumbnail: pixels => openPixels(pixels).resize(288, 360).webp({ quality: 66, effort: 2 }).toBuffer(),
+  full: pixels => openPixels(pixels).webp({ quality: 46, effort: 2 }).toBuffer(),
+  thumbnail: pixels => openPixels(pixels).resize(288, 360).webp({ quality: 58, effort: 2 }).toBuffer(),
   preview: pixels => openPixels(pixels).resize(480, 600).webp({ quality: 70 }).toBuffer(),
   download: encodeDownload,
 };
