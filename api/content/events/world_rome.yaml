@@ -45,21 +45,6 @@
     - 苏维托尼乌斯《罗马十二帝王传·恺撒传》 | Suetonius, Life of Julius Caesar
     - 普鲁塔克《布鲁图斯传》 | Plutarch, Life of Brutus
 
-- id: battle_of_actium
-  title: 亚克兴海战 | Battle of Actium
-  year: -31
-  civilization: world
-  prominence: 78
-  summary: 一场海战结束罗马内战，也断送了托勒密埃及。 | One sea battle ends Rome's civil wars and dooms Ptolemaic Egypt.
-  cause: 屋大维与安东尼分治东西，同盟逐渐破裂。屋大维公布安东尼的遗嘱，并向克娄巴特拉宣战。 | Octavian and Antony had divided the Roman world, and their pact was failing. Octavian publicised Antony's will and declared war on Cleopatra.
-  course: 阿格里帕切断补给，把对方困在希腊西岸的海湾。突围战中，克娄巴特拉率船队驶离，安东尼随之而去。 | Agrippa cut their supplies and trapped them in a gulf of western Greece. In the breakout Cleopatra's squadron sailed away, and Antony followed.
-  result: 余下的舰队与陆军相继投降。次年两人自尽，埃及成为罗马的行省。 | The remaining fleet and army surrendered. Both took their lives the next year, and Egypt became a Roman province.
-  impact: 屋大维再无对手，公元前27年获得“奥古斯都”尊号。罗马由共和转入帝制。 | Left without a rival, Octavian was named Augustus in 27 BCE. The Republic gave way to the Empire.
-  participants: [augustus, agrippa, mark_antony, cleopatra]
-  sources:
-    - 普鲁塔克《安东尼传》 | Plutarch, Life of Antony
-    - 卡西乌斯·狄奥《罗马史》第五十卷 | Cassius Dio, Roman History, book 50
-
 - id: eruption_of_vesuvius
   title: 维苏威火山掩埋庞贝 | Eruption of Vesuvius
   year: 79
