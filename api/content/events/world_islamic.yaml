@@ -12,35 +12,6 @@
   sources:
     - 伊本·希沙姆《先知传》 | Ibn Hisham, Life of the Prophet
 
-- id: abbasid_revolution
-  title: 阿拔斯革命 | Abbasid Revolution
-  year: 747
-  endYear: 750
-  civilization: world
-  prominence: 66
-  summary: 黑旗从呼罗珊举起，推翻了倭马亚王朝。 | Black banners rise in Khurasan and bring down the Umayyads.
-  cause: 非阿拉伯穆斯林不满低人一等的待遇，什叶派也敌视王室。倭马亚家族内斗，又削弱了自身。 | Non-Arab Muslims resented their second-class standing, and the Shia opposed the dynasty. The Umayyads had also weakened themselves by feuding.
-  course: 艾布·穆斯林在木鹿起兵，以拥戴先知家族为号召向西推进。750年，起义军在大扎卜河击溃马尔万二世。 | Abu Muslim rose at Merv in the name of the Prophet's family and swept west. In 750 the rebels routed Marwan II on the Great Zab.
-  result: 阿拔斯家族取得哈里发之位，中国史书称之为黑衣大食。倭马亚宗室几乎被杀尽，一名幸存者逃到西班牙立国。 | The Abbasids took the caliphate, known to the Chinese as the Black-Robed Arabs. The Umayyads were nearly wiped out, though one escaped to rule in Spain.
-  impact: 帝国重心东移，新都巴格达于762年动工。波斯官僚与学者的地位大为提高。 | The empire's centre moved east, and Baghdad was founded in 762. Persian officials and scholars rose to the fore.
-  participants: [abu_muslim, al_saffah, marwan_ii, al_mansur]
-  sources:
-    - 塔巴里《历代先知与帝王史》 | Al-Tabari, History of the Prophets and Kings
-
-- id: saladin_takes_jerusalem
-  title: 萨拉丁收复耶路撒冷 | Saladin Takes Jerusalem
-  year: 1187
-  civilization: world
-  prominence: 70
-  summary: 哈丁一战之后，圣城重归穆斯林之手。 | After the battle of Hattin the holy city returns to Muslim rule.
-  cause: 萨拉丁统一了埃及与叙利亚，耶路撒冷王国却陷于内争。十字军领主袭击商队，破坏了停战。 | Saladin had united Egypt and Syria while the crusader kingdom quarrelled. A crusader lord's attack on a caravan broke the truce.
-  course: 十字军在酷暑中行军，断水后被围歼于哈丁。萨拉丁连下沿海诸城，九月围攻耶路撒冷。 | Marching without water in the summer heat, the crusader army was surrounded and destroyed at Hattin. Saladin took the coastal towns and besieged Jerusalem in September.
-  result: 巴利安于十月议降。居民可缴赎金离城，无力缴纳者有许多沦为奴隶。 | Balian surrendered on terms in October. Those who could pay a ransom left, and many who could not were enslaved.
-  impact: 欧洲为此发动第三次十字军，却未能夺回圣城。萨拉丁的克制为他在东西方都赢得声誉。 | Europe answered with the Third Crusade but did not regain the city. Saladin's restraint won him a name in both East and West.
-  participants: [saladin, guy_of_lusignan, balian_of_ibelin]
-  sources:
-    - 伊本·艾西尔《历史大全》 | Ibn al-Athir, The Complete History
-
 - id: siege_of_baghdad
   title: 蒙古攻陷巴格达 | Mongol Sack of Baghdad
   year: 1258
