@@ -30,20 +30,6 @@
     - 《人权和公民权宣言》 | Declaration of the Rights of Man and of the Citizen
     - 托克维尔《旧制度与大革命》 | Tocqueville, The Old Regime and the Revolution
 
-- id: french_invasion_of_russia
-  title: 拿破仑远征俄国 | Napoleon's Invasion of Russia
-  year: 1812
-  civilization: world
-  prominence: 76
-  summary: 数十万大军进入俄国，生还者寥寥。 | Hundreds of thousands march into Russia, and few come back.
-  cause: 俄国退出针对英国的大陆封锁，两国又为波兰问题交恶。拿破仑想以一场速胜迫使沙皇就范。 | Russia had left the blockade of Britain, and the two empires were at odds over Poland. Napoleon expected one quick victory to bring the tsar to heel.
-  course: 俄军不断后撤，在博罗季诺血战后放弃莫斯科。法军在大火后的空城里等不到求和，十月开始撤退。 | The Russians kept retreating and gave up Moscow after the slaughter at Borodino. No peace offer came to the burned city, and in October the French turned back.
-  result: 疾病、饥饿、严寒与追击摧毁了大军。主力渡过别列津纳河后只剩数万人。 | Disease, hunger, cold and pursuit destroyed the army. Only some tens of thousands of the main force got beyond the Berezina.
-  impact: 普鲁士与奥地利相继倒戈，联军于1814年进入巴黎。托尔斯泰以这场战争写成《战争与和平》。 | Prussia and Austria changed sides, and the allies entered Paris in 1814. Tolstoy made the campaign the heart of War and Peace.
-  participants: [napoleon, kutuzov, alexander_i_of_russia, michel_ney]
-  sources:
-    - 克劳塞维茨《1812年俄国战役》 | Clausewitz, The Campaign of 1812 in Russia
-
 - id: battle_of_waterloo
   title: 滑铁卢战役 | Battle of Waterloo
   year: 1815
@@ -57,22 +43,6 @@
   participants: [napoleon, duke_of_wellington, blucher, michel_ney]
   sources:
     - 威灵顿《滑铁卢战报》 | Wellington, Waterloo Dispatch
-
-- id: revolutions_of_1848
-  title: 1848年欧洲革命 | Revolutions of 1848
-  year: 1848
-  endYear: 1849
-  civilization: world
-  prominence: 74
-  summary: 革命之火数周内烧遍欧洲，又在一年多里熄灭。 | Revolution sweeps Europe in weeks and is put out in little over a year.
-  cause: 歉收与失业加深了民怨。自由派要求宪法，各民族则要求统一或自治。 | Failed harvests and unemployment sharpened discontent. Liberals wanted constitutions, and nationalists wanted unity or self-rule.
-  course: 巴黎二月起义推翻国王，维也纳、柏林、米兰与佩斯随即响应。革命阵营因阶级和民族分歧而分裂，君主们乘机反攻。 | Paris overthrew its king in February, and Vienna, Berlin, Milan and Pest followed. The revolutionaries split by class and nation, and the monarchs struck back.
-  result: 各地革命相继失败，匈牙利被俄奥联军镇压。奥地利的农奴义务被废除，法国实行了男子普选。 | One by one the risings failed, Hungary's crushed by Austria and Russia together. Serf obligations stayed abolished in Austria, and France had tried manhood suffrage.
-  impact: 德意志与意大利的统一此后改由王朝和军队完成。同年发表的《共产党宣言》影响日益深远。 | German and Italian unity were left to kings and armies. The Communist Manifesto, published that year, grew steadily in influence.
-  participants: [metternich, kossuth, mazzini, karl_marx, napoleon_iii, petofi]
-  sources:
-    - 托克维尔《回忆录》 | Tocqueville, Recollections
-    - 马克思《1848年至1850年的法兰西阶级斗争》 | Marx, The Class Struggles in France
 
 - id: publication_of_the_origin_of_species
   title: 《物种起源》出版 | Publication of the Origin of Species
