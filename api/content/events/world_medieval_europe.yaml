@@ -1,18 +1,3 @@
-- id: codification_of_justinian
-  title: 查士丁尼编纂法典 | Justinian's Codification
-  year: 528
-  endYear: 534
-  civilization: world
-  prominence: 70
-  summary: 千年罗马法被整理成一套传世的法律全书。 | A thousand years of Roman law are gathered into one lasting body.
-  cause: 历代敕令与法学著作卷帙浩繁，彼此矛盾。查士丁尼想以统一的法律重振帝国。 | Centuries of edicts and legal writing were vast and contradictory. Justinian wanted one law for a restored empire.
-  course: 编纂委员会先整理皇帝敕令，编成《法典》。特里波尼安又用三年摘编法学家著作为《学说汇纂》，并主持编写教材《法学阶梯》。 | A commission first arranged imperial enactments in the Code. Tribonian then condensed the jurists into the Digest in three years and oversaw a textbook, the Institutes.
-  result: 三部文献都获得法律效力。它们与后来的《新律》合称《民法大全》。 | All three were given the force of law. With the later Novels they form the Corpus Juris Civilis.
-  impact: 十一世纪末，博洛尼亚的学者重新研读这些文本。欧洲大陆及许多国家的民法由此发源。 | Scholars at Bologna took up the texts again in the late eleventh century. The civil law of continental Europe and much of the world descends from them.
-  participants: [justinian_i, tribonian]
-  sources:
-    - 《民法大全》 | Corpus Juris Civilis
-
 - id: coronation_of_charlemagne
   title: 查理曼加冕 | Coronation of Charlemagne
   year: 800
