@@ -89,6 +89,10 @@ export const TABLES = {
       match_group: INTEGER,
     },
   },
+  title_keys: {
+    primaryKey: ['kind', 'search_key', 'target_id'],
+    columns: { kind: TEXT, search_key: TEXT, target_id: TEXT, is_whole: INTEGER },
+  },
   relations: {
     primaryKey: ['figure_id', 'other_id', 'role'],
     columns: { figure_id: FIGURE_ID, other_id: FIGURE_ID, role: TEXT },

@@ -29,5 +29,8 @@ export function formatPinyin(storedPinyin) {
     .replace(/(^| )\S/g, wordStart => wordStart.toUpperCase());
 }
 
+/** Removes the parenthesis that tells homonyms apart: "贾逵（曹魏）". */
+export const removeQualifier = name => name.replace(/(?<=\S)\s*[(（].*[)）]$/, '');
+
 /** Returns the characters that a quiz player spells for `name`: the name without its punctuation. */
-export const getQuizAnswer = name => name.replace(/[^\p{L}]/gu, '');
+export const getQuizAnswer = name => removeQualifier(name).replace(/[^\p{L}]/gu, '');

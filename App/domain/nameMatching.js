@@ -1,5 +1,5 @@
 // Which texts of a figure are searchable. The build indexes them, and the app finds the one that a query matched.
-import { formatPinyin, getSurname, NAME_KINDS, splitSyllables } from './chineseNames.js';
+import { formatPinyin, getSurname, NAME_KINDS, removeQualifier, splitSyllables } from './chineseNames.js';
 import { containsHan, foldText, getSourceRange, listMatchOffsets } from './searchKeys.js';
 
 /** Result groups, best first. A key has its group when a query equals it, and `partial` when a query starts it. */
@@ -19,7 +19,7 @@ const createEntry = (field, text, group, matchesInside) => ({
   text,
   group,
   matchesInside,
-  key: foldText(text),
+  key: foldText(removeQualifier(text)),
 });
 
 function* listNameEntries({ name, names }, civilization) {
@@ -62,7 +62,7 @@ function listLatinEntries(figure) {
   return figure.prefersEnglish ? [english, ...pinyinEntries] : [...pinyinEntries, english];
 }
 
-const listOffsets = entry => (entry.matchesInside ? listMatchOffsets(entry.text) : [0]);
+const listOffsets = entry => (entry.matchesInside ? listMatchOffsets(removeQualifier(entry.text)) : [0]);
 
 /** Returns a Map from each index key of a `SearchableFigure` to its best match group. */
 export function getSearchKeys(figure) {

@@ -6,7 +6,7 @@ export const MAX_QUERY_LENGTH = 40;
 
 // Variants that OpenCC keeps apart, and Latin letters that Unicode does not decompose.
 const VARIANTS =
-  '锺 钟|甯 宁|徳 德|徵 征|著 着|祕 秘|昇 升|喆 哲|淩 凌|濬 浚|璿 璇|邨 村|ß ss|æ ae|œ oe|ø o|ł l|đ d|ð d|þ th|ı i';
+  '锺 钟|甯 宁|徳 德|徵 征|著 着|祕 秘|昇 升|喆 哲|淩 凌|濬 浚|璿 璇|邨 村|钜 巨|麋 糜|祩 袾|ß ss|æ ae|œ oe|ø o|ł l|đ d|ð d|þ th|ı i';
 const UNSEARCHABLE_CHARACTERS = /[^\p{L}\p{N}]|[ʻʼʾʿ]/gu;
 
 const parseDictionary = dictionary => dictionary.split('|').map(entry => entry.split(' '));
@@ -69,3 +69,6 @@ export function listMatchOffsets(text) {
   }
   return offsets;
 }
+
+/** Returns the inclusive bounds of the keys that start with `queryKey`. No key holds the last code point. */
+export const getKeyRange = queryKey => [queryKey, `${queryKey}\u{10ffff}`];

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { buildFreePortraits } from '../portraits/buildPortraits.js';
 import { buildDatabase } from './buildDatabase.js';
 import { listCatalogFiles, listPortraitRecords } from './catalog/loadCatalog.js';
 import { DataError } from './DataError.js';
@@ -99,6 +100,12 @@ export async function buildAssets({
   const { info, characters, portraitRecords } = await refreshDatabase({ ...directories, log });
   const fontDirectory = path.join(outputDirectory, 'fonts');
   await buildFonts({ contentCharacters: characters, outputDirectory: fontDirectory, cacheDirectory, log });
+  await buildFreePortraits({
+    figures: portraitRecords,
+    outputDirectory: path.join(outputDirectory, 'portraits'),
+    cacheDirectory: path.join(cacheDirectory, 'portraits'),
+    log,
+  });
   log(`Data version ${info.version}: ${info.figureCount} figures, ${(info.byteLength / 1e6).toFixed(1)} MB`);
   return { ...info, portraitRecords };
 }

@@ -134,18 +134,19 @@ export function findSnapshotDirectory(environment = process.env) {
 export const listSnapshotFiles = directory =>
   directory ? FILE_NAMES.map(name => path.join(directory, name)) : [];
 
+export async function readManifest(directory) {
+  const manifestPath = path.join(directory, 'manifest.json');
+  return parseRecord(Manifest, await readFile(manifestPath, 'utf8'), manifestPath);
+}
+
 /**
  * Returns `{isDevelopmentOnly, sources, figures, relations, warnings}`, all empty for a null `directory`.
  * A figure with impossible years is reported in `warnings` and left out.
  */
 export async function loadSnapshot(directory, taxonomy) {
   if (!directory) return { isDevelopmentOnly: false, sources: [], figures: [], relations: [], warnings: [] };
-  const [manifestPath, figuresPath, relationsPath] = listSnapshotFiles(directory);
-  const { isDevelopmentOnly, sources } = parseRecord(
-    Manifest,
-    await readFile(manifestPath, 'utf8'),
-    manifestPath,
-  );
+  const [, figuresPath, relationsPath] = listSnapshotFiles(directory);
+  const { isDevelopmentOnly, sources } = await readManifest(directory);
   const figuresById = new Map();
   const warnings = [];
   for (const record of await readJsonLines(figuresPath, createFigureSchema(taxonomy, sources))) {

@@ -2,8 +2,8 @@ import { encodeFilter, getCategoryPeriod, getCategoryPolity, listCategoryFields 
 import { memoize } from './context.js';
 import { listSummaries } from './figureSummaries.js';
 
-/** Up to this many matches, sorting them is faster than walking a sorted index past all other figures. */
-const MAX_SORTED_MATCH_COUNT = 1500;
+/** Up to this share of all figures, sorting the matches is faster than walking a sorted index past the others. */
+const MAX_SORTED_SHARE = 1 / 30;
 
 const SORT_ORDERS = {
   prominence: { indexName: 'figures_by_rank', columns: ['rank'] },
@@ -41,7 +41,7 @@ export function createBrowseQueries(context) {
   }
 
   function selectMatches(filter, counts, indexName) {
-    if (sumCounts(counts) <= MAX_SORTED_MATCH_COUNT) {
+    if (sumCounts(counts) <= sumCounts(getCategoryCounts()) * MAX_SORTED_SHARE) {
       return {
         clauses: 'INDEXED BY figures_by_category WHERE category IN (SELECT value FROM json_each(?))',
         params: [JSON.stringify(counts.map(({ category }) => category))],

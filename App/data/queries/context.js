@@ -1,4 +1,4 @@
-import { readTaxonomy } from './taxonomy.js';
+import { readFields, readPeriods, readPolities, readReignEras } from './taxonomy.js';
 
 const COLUMN_SELECTORS = {
   'zh-Hans': column => `${column}_hans`,
@@ -12,7 +12,7 @@ export function memoize(computeValue) {
   return () => (value ??= computeValue());
 }
 
-export const indexById = entries => new Map(entries.map(entry => [entry.id, entry]));
+const indexById = entries => new Map(entries.map(entry => [entry.id, entry]));
 
 /** Returns what every query module of one reader shares. A reader's data never changes, so values may be memoized. */
 export function createQueryContext(driver, language) {
@@ -33,9 +33,17 @@ export function createQueryContext(driver, language) {
     localize: COLUMN_SELECTORS[language],
     /** The same for Chinese text, which English readers get in simplified characters. */
     localizeChinese: COLUMN_SELECTORS[language === 'en' ? 'zh-Hans' : language],
-    getTaxonomy: memoize(() => readTaxonomy(context)),
-    getPolitiesById: memoize(() => indexById(context.getTaxonomy().polities)),
-    getFieldsById: memoize(() => indexById(context.getTaxonomy().fields)),
+    getPeriods: memoize(() => readPeriods(context)),
+    getPolities: memoize(() => readPolities(context)),
+    getFields: memoize(() => readFields(context)),
+    getPolitiesById: memoize(() => indexById(context.getPolities())),
+    getFieldsById: memoize(() => indexById(context.getFields())),
+    getTaxonomy: memoize(() => ({
+      periods: context.getPeriods(),
+      polities: context.getPolities(),
+      fields: context.getFields(),
+      reignEras: readReignEras(context),
+    })),
   };
   return context;
 }

@@ -11,6 +11,11 @@ export function createGameQueries(context) {
   return {
     countQuizItems: memoize(() => query('SELECT count(*) AS itemCount FROM quiz_items')[0].itemCount),
 
+    /** Returns the figure id of each level, in level order. */
+    listQuizFigureIds: memoize(() =>
+      query('SELECT figure_id FROM quiz_items ORDER BY level').map(row => row.figure_id),
+    ),
+
     /** `level` starts at 1. Returns null for a level that does not exist. */
     getQuizItem(level) {
       const [row] = query(

@@ -1,17 +1,9 @@
 import { describeMatch, MATCH_GROUPS } from '../../domain/nameMatching.js';
-import { createJumpFinder, getTitleKeys, matchesTitle } from '../../domain/searchJumps.js';
-import { foldText, MAX_QUERY_LENGTH } from '../../domain/searchKeys.js';
-import { memoize } from './context.js';
-import { selectEventSummary } from './events.js';
+import { foldText, getKeyRange, MAX_QUERY_LENGTH } from '../../domain/searchKeys.js';
 import { parseSummary, selectSummary } from './figureSummaries.js';
+import { findEvents, findJumps } from './titleSearch.js';
 
 const DEFAULT_LIMIT = 30;
-const MAX_EVENT_COUNT = 5;
-/** Sorts after every character of a key, so that `key < prefix + LAST_CODE_POINT` ends a prefix range. */
-const LAST_CODE_POINT = '\u{10ffff}';
-
-/** Folding makes the traditional text redundant. */
-const selectAllLanguages = column => `json_array(${column}_hans, ${column}_en)`;
 
 /** Returns a Map from the rank of each of the best `limit` figures to its match group, in result order. */
 function findMatches({ query }, queryKey, limit) {
@@ -24,9 +16,9 @@ function findMatches({ query }, queryKey, limit) {
   // One tier at a time: a short query fills its page without reading the long tail.
   for (let tier = 1; tier <= 3 && groupByRank.size < limit; tier++) {
     const partialRows = query(
-      `SELECT DISTINCT rank FROM search_keys WHERE tier = ? AND search_key >= ? AND search_key < ?
+      `SELECT DISTINCT rank FROM search_keys WHERE tier = ? AND search_key BETWEEN ? AND ?
        ORDER BY rank LIMIT ?`,
-      [tier, queryKey, queryKey + LAST_CODE_POINT, limit],
+      [tier, ...getKeyRange(queryKey), limit],
     );
     for (const { rank } of partialRows) {
       if (groupByRank.size < limit && !groupByRank.has(rank)) groupByRank.set(rank, MATCH_GROUPS.partial);
@@ -66,43 +58,17 @@ function searchFigures(context, queryKey, limit) {
   });
 }
 
-function readJumpTargets({ readTable, getTaxonomy }) {
-  const addAllNames = (entries, tableName, order) => {
-    const rows = readTable(tableName, { allNames: selectAllLanguages('name') }, order);
-    return entries.map((entry, index) => ({ ...entry, ...rows[index] }));
-  };
-  const { periods, polities, reignEras } = getTaxonomy();
-  return {
-    periods: addAllNames(periods, 'periods', 'start_year'),
-    polities: addAllNames(polities, 'polities', 'sort_order'),
-    reignEras: addAllNames(reignEras, 'reign_eras', 'sort_order'),
-  };
-}
-
-function readEventTitles({ readTable }) {
-  const rows = readTable('events', { id: 'id', titles: selectAllLanguages('title') }, 'prominence DESC, id');
-  return rows.map(({ id, titles }) => ({ id, titleKeys: getTitleKeys(titles) }));
-}
-
-function readEventSummary(context, eventId) {
-  return context.query(`SELECT ${selectEventSummary(context)} FROM events WHERE id = ?`, [eventId])[0];
-}
-
 export function createSearchQueries(context) {
-  const getJumpFinder = memoize(() => createJumpFinder(readJumpTargets(context), context.language));
-  const getEventTitles = memoize(() => readEventTitles(context));
-
   return {
     search(queryText, { limit = DEFAULT_LIMIT } = {}) {
       const queryKey = foldText(queryText);
       if (queryKey === '' || [...queryText.trim()].length > MAX_QUERY_LENGTH) {
         return { figures: [], events: [], jumps: [] };
       }
-      const matchingTitles = getEventTitles().filter(({ titleKeys }) => matchesTitle(titleKeys, queryKey));
       return {
         figures: searchFigures(context, queryKey, limit),
-        events: matchingTitles.slice(0, MAX_EVENT_COUNT).map(({ id }) => readEventSummary(context, id)),
-        jumps: getJumpFinder()(queryText),
+        events: findEvents(context, queryKey),
+        jumps: findJumps(context, queryText, queryKey),
       };
     },
   };

@@ -1,17 +1,29 @@
 const YEAR_RANGE = { startYear: 'start_year', endYear: 'end_year' };
 
-export function readTaxonomy({ readTable, localize, localizeChinese }) {
-  const name = localize('name');
-  const dynasty = { id: 'id', name, chineseName: localizeChinese('name'), ...YEAR_RANGE, color: 'color' };
-  const reignEra = { name, polityId: 'polity_id', ...YEAR_RANGE, firstRegnalYear: 'first_regnal_year' };
-  return {
-    periods: readTable('periods', dynasty, 'start_year'),
-    polities: readTable(
-      'polities',
-      { ...dynasty, civilization: 'civilization', periodId: 'period_id' },
-      'sort_order',
-    ),
-    fields: readTable('fields', { id: 'id', name }, 'sort_order'),
-    reignEras: readTable('reign_eras', reignEra, 'sort_order'),
+const selectDynasty = ({ localize, localizeChinese }) => ({
+  id: 'id',
+  name: localize('name'),
+  chineseName: localizeChinese('name'),
+  ...YEAR_RANGE,
+  color: 'color',
+});
+
+export const readPeriods = context => context.readTable('periods', selectDynasty(context), 'start_year');
+
+export function readPolities(context) {
+  const columns = { ...selectDynasty(context), civilization: 'civilization', periodId: 'period_id' };
+  return context.readTable('polities', columns, 'sort_order');
+}
+
+export const readFields = ({ readTable, localize }) =>
+  readTable('fields', { id: 'id', name: localize('name') }, 'sort_order');
+
+export function readReignEras({ readTable, localize }) {
+  const columns = {
+    name: localize('name'),
+    polityId: 'polity_id',
+    ...YEAR_RANGE,
+    firstRegnalYear: 'first_regnal_year',
   };
+  return readTable('reign_eras', columns, 'sort_order');
 }

@@ -5,12 +5,10 @@ import {
   getIdentifyingKeys,
   getLifespanGap,
   haveCompatibleGender,
+  haveEqualDates,
   indexFigures,
 } from '../merge/compareFigures.js';
 import { createProblem } from './problems.js';
-
-const haveEqualDates = (first, second) =>
-  ['birth', 'death'].every(key => first[key] && first[key].year === second[key]?.year);
 
 function isSamePerson(first, second, sharedKey) {
   // Two Wikidata ids are how the catalog states that two close homonyms are different people.

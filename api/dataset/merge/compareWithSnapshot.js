@@ -23,9 +23,15 @@ function describeImport({ id, name, birth, death, polityId, summary }) {
 export function compareWithSnapshot(catalog, snapshot) {
   const figureByImportedId = matchFigures(catalog.figures, snapshot.figures, catalog.taxonomy.polities);
   const mergedFigures = new Set(figureByImportedId.values());
+  // Chinese polities are so populous that equal dates alone say nothing.
+  const worldPolityIds = new Set(
+    catalog.taxonomy.polities.filter(polity => polity.civilization === 'world').map(({ id }) => id),
+  );
   const getKeys = figure => [
     ...getFullNameKeys(figure),
-    ...(figure.birth && figure.death ? [`${figure.polityId} ${figure.birth.year} ${figure.death.year}`] : []),
+    ...(figure.birth && figure.death && worldPolityIds.has(figure.polityId)
+      ? [`${figure.polityId} ${figure.birth.year} ${figure.death.year}`]
+      : []),
   ];
   const catalogIndex = indexFigures(catalog.figures, getKeys);
   const yearDifferences = [];

@@ -7,76 +7,114 @@ import {
   getLifespanGap,
   getNameFragments,
   haveCompatibleGender,
+  haveEqualDates,
   indexFigures,
 } from './compareFigures.js';
 
 // Kinds of evidence, strongest first. Only the first two may add a second import to a catalog figure.
 const EVIDENCE = {
   wikidataId: 0,
-  fullNameAndDate: 1,
+  strongName: 1,
   nameAndDate: 2,
   nameAndEra: 3,
-  datesAndNameFragment: 4,
+  nameFragmentAndDates: 4,
   nameAndPolity: 5,
+  nameWithTitle: 6,
 };
 /** How far apart two records of one name and polity may be, when one of them has only an estimate. */
 const MAX_ESTIMATE_GAP = 150;
 
-const getDatesKey = ({ birth, death }) => (birth && death ? [`${birth.year} ${death.year}`] : []);
+const getDatesKeys = ({ birth, death }) => (birth && death ? [`${birth.year} ${death.year}`] : []);
 
 const hasFirmDate = ({ birth, death }) => [birth, death].some(date => date?.precision === 'year');
 
-function getNameEvidence(figure, imported, sharedKeys, isSameCivilization) {
+const intersects = (first, second) => [...first].some(item => [...second].includes(item));
+
+/** Judges a pair that shares the identifying names `sharedKeys`. Returns a value of `EVIDENCE`, or null. */
+function getNameEvidence({ figure, imported, isSameCivilization, isSamePolity }, sharedKeys) {
   const years = compareYears(figure, imported);
-  const importedFullNames = getFullNameKeys(imported);
-  const sharesFullName = getFullNameKeys(figure).some(key => importedFullNames.includes(key));
+  const sharesFullName = intersects(getFullNameKeys(figure), getFullNameKeys(imported));
+  const isSameGender = haveCompatibleGender(figure, imported);
   if (years === 'agree') {
-    if (sharesFullName) return EVIDENCE.fullNameAndDate;
-    return isSameCivilization && haveCompatibleGender(figure, imported) ? EVIDENCE.nameAndDate : null;
+    if (sharesFullName || haveEqualDates(figure, imported)) return EVIDENCE.strongName;
+    return isSameCivilization && isSameGender ? EVIDENCE.nameAndDate : null;
   }
-  // Without a date to compare, a shared romanization or a pair of aliases is too weak.
-  const isDisplayName = key => [figure, imported].some(({ name }) => foldText(name.zh) === key);
-  const sharesName = sharesFullName || sharedKeys.some(key => containsHan(key) && isDisplayName(key));
-  if (!sharesName || !haveCompatibleGender(figure, imported)) return null;
-  if (years === 'plausible' && (isSameCivilization || sharesFullName)) return EVIDENCE.nameAndEra;
+  // Imported genders have errors, so a full name in the same polity outweighs one.
+  if (!isSameGender && !(sharesFullName && isSamePolity)) return null;
+  if (years === 'plausible') {
+    // A traveller is often recorded once in each civilization.
+    if (!isSameCivilization && sharesFullName && figure.name.en === imported.name.en)
+      return EVIDENCE.strongName;
+    // Without a date to compare, a shared romanization or a pair of aliases is too weak.
+    const displayNames = [figure, imported].map(({ name }) => foldText(name.zh));
+    return sharesFullName || (isSameCivilization && intersects(sharedKeys, displayNames))
+      ? EVIDENCE.nameAndEra
+      : null;
+  }
   const isEstimate = !hasFirmDate(figure) || !hasFirmDate(imported);
-  const isNear = getLifespanGap(figure, imported) <= (isEstimate ? MAX_ESTIMATE_GAP : -1);
-  return sharesFullName && figure.polityId === imported.polityId && isNear ? EVIDENCE.nameAndPolity : null;
+  const gap = getLifespanGap(figure, imported);
+  if (sharesFullName && isSamePolity)
+    return gap < (isEstimate ? MAX_ESTIMATE_GAP : 0) ? EVIDENCE.nameAndPolity : null;
+  return sharesFullName && isSameCivilization && isEstimate && gap < 0 ? EVIDENCE.nameAndPolity : null;
+}
+
+/** Foreign names have many transliterations: 尤利乌斯·凯撒 and 恺撒 share only the English "Caesar". */
+function getFragmentEvidence({ figure, imported, isSameCivilization }) {
+  const isMatch =
+    isSameCivilization &&
+    haveCompatibleGender(figure, imported) &&
+    intersects(getNameFragments(figure), getNameFragments(imported));
+  return isMatch ? EVIDENCE.nameFragmentAndDates : null;
+}
+
+/** Returns a Chinese display name without one or two leading characters, which may be a title: 申公巫臣, 元泰定帝. */
+function listNameEndings({ name }) {
+  const characters = [...foldText(name.zh)];
+  return [1, 2]
+    .map(start => characters.slice(start).join(''))
+    .filter(ending => containsHan(ending) && ending.length > 1);
+}
+
+function getTitleEvidence({ figure, imported, isSameCivilization }) {
+  const isSameYear = ['birth', 'death', 'floruitYear'].some(
+    key => figure[key] && (figure[key].year ?? figure[key]) === (imported[key]?.year ?? imported[key]),
+  );
+  const isMatch = isSameCivilization && isSameYear && haveCompatibleGender(figure, imported);
+  return isMatch && compareYears(figure, imported) !== 'conflict' ? EVIDENCE.nameWithTitle : null;
 }
 
 function* listCandidates(catalogFigures, importedFigures, polities) {
   const civilizationByPolityId = new Map(polities.map(polity => [polity.id, polity.civilization]));
-  const isSameCivilization = (...figures) =>
-    new Set(figures.map(figure => civilizationByPolityId.get(figure.polityId))).size === 1;
-  const byWikidataId = indexFigures(catalogFigures, figure => (figure.wikidataId ? [figure.wikidataId] : []));
-  const byName = indexFigures(catalogFigures, getIdentifyingKeys);
-  const byDates = indexFigures(catalogFigures, getDatesKey);
-
-  for (const imported of importedFigures) {
-    for (const figure of byWikidataId.get(imported.id) ?? [])
-      yield { figure, imported, evidence: EVIDENCE.wikidataId };
-
-    const keys = [...getIdentifyingKeys(imported)].filter(key => byName.has(key));
-    for (const figure of new Set(keys.flatMap(key => byName.get(key)))) {
-      const sharedKeys = keys.filter(key => byName.get(key).includes(figure));
-      const evidence = getNameEvidence(figure, imported, sharedKeys, isSameCivilization(figure, imported));
-      if (evidence !== null) yield { figure, imported, evidence };
-    }
-
-    // Foreign names have many transliterations: 尤利乌斯·凯撒 and 恺撒 share only the English "Caesar".
-    for (const figure of byDates.get(getDatesKey(imported)[0]) ?? []) {
-      const fragments = getNameFragments(figure);
-      const isMatch =
-        civilizationByPolityId.get(imported.polityId) === 'world' &&
-        isSameCivilization(figure, imported) &&
-        haveCompatibleGender(figure, imported) &&
-        [...getNameFragments(imported)].some(fragment => fragments.has(fragment));
-      if (isMatch) yield { figure, imported, evidence: EVIDENCE.datesAndNameFragment };
+  const getDisplayKeys = ({ name }) => [foldText(name.zh)];
+  // Each rule looks an import's keys up in an index of the catalog, and judges the pairs that it finds.
+  const rules = [
+    [figure => [figure.wikidataId].filter(Boolean), imported => [imported.id], () => EVIDENCE.wikidataId],
+    [getIdentifyingKeys, getIdentifyingKeys, getNameEvidence],
+    [getDatesKeys, getDatesKeys, getFragmentEvidence],
+    [listNameEndings, getDisplayKeys, getTitleEvidence],
+    [getDisplayKeys, listNameEndings, getTitleEvidence],
+  ];
+  for (const [getCatalogKeys, getImportKeys, getEvidence] of rules) {
+    const index = indexFigures(catalogFigures, getCatalogKeys);
+    for (const imported of importedFigures) {
+      const keys = [...getImportKeys(imported)].filter(key => index.has(key));
+      for (const figure of new Set(keys.flatMap(key => index.get(key)))) {
+        const pair = {
+          figure,
+          imported,
+          isSamePolity: figure.polityId === imported.polityId,
+          isSameCivilization:
+            civilizationByPolityId.get(figure.polityId) === civilizationByPolityId.get(imported.polityId),
+        };
+        const evidence = getEvidence(
+          pair,
+          keys.filter(key => index.get(key).includes(figure)),
+        );
+        if (evidence !== null) yield { ...pair, evidence };
+      }
     }
   }
 }
-
-const isSamePolity = ({ figure, imported }) => Number(figure.polityId === imported.polityId);
 
 /**
  * Returns a Map from an imported figure's id to the catalog figure that is the same person. Entries are in order of
@@ -86,7 +124,7 @@ export function matchFigures(catalogFigures, importedFigures, polities) {
   const candidates = [...listCandidates(catalogFigures, importedFigures, polities)].sort(
     (first, second) =>
       first.evidence - second.evidence ||
-      isSamePolity(second) - isSamePolity(first) ||
+      second.isSamePolity - first.isSamePolity ||
       second.imported.percentile - first.imported.percentile ||
       second.figure.prominence - first.figure.prominence ||
       compareStrings(first.imported.id, second.imported.id),
@@ -97,7 +135,7 @@ export function matchFigures(catalogFigures, importedFigures, polities) {
     const namesAnotherItem =
       figure.wikidataId && /^Q\d+$/.test(imported.id) && figure.wikidataId !== imported.id;
     if (namesAnotherItem || figureByImportedId.has(imported.id)) continue;
-    if (matchedFigures.has(figure) && evidence > EVIDENCE.fullNameAndDate) continue;
+    if (matchedFigures.has(figure) && evidence > EVIDENCE.strongName) continue;
     figureByImportedId.set(imported.id, figure);
     matchedFigures.add(figure);
   }

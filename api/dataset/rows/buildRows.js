@@ -6,6 +6,7 @@ import { buildFigureRow, buildImageRows, buildSearchKeyRows } from './figureRows
 import { createLocalizer, toColumns } from './localizedColumns.js';
 import { buildQuizRows } from './quizRows.js';
 import { buildRelationRows } from './relationRows.js';
+import { buildTitleKeyRows } from './titleKeyRows.js';
 
 const toYearColumns = ({ startYear, endYear }) => ({ start_year: startYear, end_year: endYear });
 
@@ -93,6 +94,8 @@ export function buildRows(records) {
   const localizer = createLocalizer(createTextConverter(listProtectedNames(records.figures)));
   const figures = deriveFigures(records.figures, records.taxonomy);
   const relationRows = buildRelationRows(records.relations);
+  const taxonomyRows = buildTaxonomyRows(records, localizer);
+  const eventRows = buildEventRows(records.events, localizer);
   const metadata = {
     version: records.version,
     schemaVersion: SCHEMA_VERSION,
@@ -103,14 +106,15 @@ export function buildRows(records) {
   };
   return {
     metadata: Object.entries(metadata).map(([name, value]) => ({ name, value: JSON.stringify(value) })),
-    ...buildTaxonomyRows(records, localizer),
+    ...taxonomyRows,
     figures: figures.map(figure => buildFigureRow(figure, localizer)),
     merged_ids: figures.flatMap(({ id, mergedIds }) =>
       mergedIds.map(mergedId => ({ id: mergedId, figure_id: id })),
     ),
     search_keys: figures.flatMap(buildSearchKeyRows),
+    title_keys: buildTitleKeyRows({ ...taxonomyRows, ...eventRows }),
     relations: relationRows,
-    ...buildEventRows(records.events, localizer),
+    ...eventRows,
     ...buildCollectionRows(records.collections, localizer),
     quiz_items: buildQuizRows(figures, localizer),
     year_counts: buildYearCountRows(figures),

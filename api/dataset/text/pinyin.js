@@ -1,5 +1,5 @@
 import { pinyin, polyphonic } from 'pinyin-pro';
-import { formatPinyin, getSurname } from '../../../App/domain/chineseNames.js';
+import { formatPinyin, getSurname, removeQualifier } from '../../../App/domain/chineseNames.js';
 import { containsHan, foldText } from '../../../App/domain/searchKeys.js';
 
 const NAME_PART_SEPARATOR = /[^\p{L}\p{N}]+/u;
@@ -28,7 +28,7 @@ function getFirstWordLength(name) {
  * readings of a character (刘禅, Liu Shan).
  */
 export function getPinyin(name, { isChinese, englishName }) {
-  const parts = name.split(NAME_PART_SEPARATOR).filter(Boolean);
+  const parts = removeQualifier(name).split(NAME_PART_SEPARATOR).filter(Boolean);
   const words = parts.flatMap((part, partIndex) => {
     if (!containsHan(part)) return [[part]];
     const hasSurname = isChinese && partIndex === 0;
