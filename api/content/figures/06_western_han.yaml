@@ -23,6 +23,103 @@
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: gray, age: old, build: slim, beard: long, object: staff, background: banners, expression: stern}
   relations: {ruler: [xiang_yu], lord: [xiang_liang]}
 
+- id: touman_chanyu
+  name: 头曼单于 | Touman Chanyu
+  gender: male
+  death: -209
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 30
+  summary: 首位见于记载的单于，死于儿子的鸣镝。 | The first recorded Xiongnu ruler, shot on his son's whistling signal.
+
+- id: han_wang_cheng
+  name: 韩王成 | Cheng, King of Han
+  gender: male
+  death: -206
+  polity: western_chu
+  fields: [ruler]
+  prominence: 18
+  summary: 由张良扶立的韩国后裔，被项羽杀害。 | The old royal heir whom Zhang Liang restored and Xiang Yu killed.
+
+- id: tian_rong
+  name: 田荣 | Tian Rong
+  gender: male
+  death: -205
+  polity: western_chu
+  fields: [ruler]
+  prominence: 22
+  summary: 第一个起兵反对项羽分封的人。 | The first to take up arms against Xiang Yu's settlement.
+  relations: {cousin: [tian_dan_qin]}
+
+- id: wei_bao
+  name: 魏豹 | Wei Bao
+  gender: male
+  death: -204
+  polity: western_chu
+  fields: [ruler]
+  prominence: 26
+  summary: 在楚汉之间反复，被韩信渡河擒获。 | He wavered between Chu and Han until Han Xin captured him.
+  relations: {ruler: [xiang_yu, liu_bang]}
+
+- id: chen_yu_zhao
+  name: 陈馀 | Chen Yu
+  gender: male
+  death: -204
+  polity: western_chu
+  fields: [military]
+  prominence: 32
+  summary: 自称义兵不用诈谋，在井陉败给韩信。 | He scorned trickery and lost to Han Xin at Jingxing.
+  relations: {ruler: [chen_sheng, wu_chen_zhao]}
+
+- id: ji_xin
+  name: 纪信 | Ji Xin
+  gender: male
+  death: -204
+  polity: western_han
+  fields: [military]
+  prominence: 34
+  summary: 假扮刘邦出降，被项羽烧死。 | He posed as Liu Bang to cover an escape and was burned alive.
+  relations: {ruler: [liu_bang]}
+
+- id: long_ju
+  name: 龙且 | Long Ju
+  gender: male
+  death: -203
+  polity: western_chu
+  fields: [military]
+  prominence: 34
+  summary: 轻视韩信，在潍水中计败亡。 | He despised Han Xin and was caught mid-river at the Wei.
+  relations: {ruler: [xiang_yu]}
+
+- id: cao_jiu
+  name: 曹咎 | Cao Jiu
+  gender: male
+  death: -203
+  polity: western_chu
+  fields: [military]
+  prominence: 18
+  summary: 受不了辱骂而出战，丢掉了成皋。 | Goaded by insults into battle, he lost Chenggao.
+  relations: {ruler: [xiang_yu]}
+
+- id: li_yiji
+  name: 郦食其 | Li Yiji
+  gender: male
+  death: -203
+  polity: western_han
+  fields: [strategy]
+  prominence: 44
+  summary: 自称高阳酒徒，说降齐国后却遭烹杀。 | The old drinker who talked Qi into surrender and was boiled for it.
+  relations: {ruler: [liu_bang], sibling: [li_shang]}
+
+- id: lu_gong_han
+  name: 吕公 | Lü Gong
+  gender: male
+  death: c. -203
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 一见刘邦的面相，便把女儿许给他。 | One look at Liu Bang's face and he offered him his daughter.
+
 - id: yu_ji
   name: 虞姬 | Consort Yu
   aliases: [虞美人]
@@ -44,6 +141,57 @@
     - 《霸王别姬》里告别的就是我。 | I am the heroine of the opera Farewell My Concubine.
   portrait: {headdress: low_bun, garment: quju, color: red, age: young, build: slim, beard: none, object: sword, background: moon, expression: pensive}
   relations: {consort_of: [xiang_yu]}
+
+- id: zhang_er
+  name: 张耳 | Zhang Er
+  gender: male
+  death: -202
+  polity: western_han
+  fields: [politics]
+  prominence: 38
+  summary: 与陈馀由刎颈之交变为死敌，后封赵王。 | His sworn friend became his mortal foe, and he ended as King of Zhao.
+  relations: {ruler: [chen_sheng, liu_bang], friend: [chen_yu_zhao], patron: [xinling_jun]}
+
+- id: tian_heng
+  name: 田横 | Tian Heng
+  gender: male
+  death: -202
+  polity: western_chu
+  fields: [ruler]
+  prominence: 44
+  summary: 耻于称臣而自刎，五百部属随之赴死。 | He died rather than bow to Liu Bang, and five hundred followers did the same.
+  relations: {sibling: [tian_rong]}
+
+- id: zang_tu
+  name: 臧荼 | Zang Tu
+  gender: male
+  death: -202
+  polity: western_han
+  fields: [military]
+  prominence: 18
+  summary: 汉初最早起兵反叛的异姓王之一。 | The King of Yan, among the first allies to rebel against the new dynasty.
+  relations: {ruler: [xiang_yu, liu_bang]}
+
+- id: zhongli_mo
+  name: 钟离眜 | Zhongli Mo
+  aliases: [钟离昧]
+  gender: male
+  death: -201
+  polity: western_chu
+  fields: [military]
+  prominence: 32
+  summary: 楚亡后投靠韩信，被迫自刎。 | A Chu general who sought refuge with Han Xin and was given up.
+  relations: {ruler: [xiang_yu]}
+
+- id: wu_rui
+  name: 吴芮 | Wu Rui
+  gender: male
+  death: c. -201
+  polity: western_han
+  fields: [politics]
+  prominence: 30
+  summary: 率越人反秦，是唯一传国数代的异姓王。 | King of Changsha, the one ally whose house kept its throne for generations.
+  relations: {ruler: [xiang_yu, liu_bang]}
 
 - id: fu_sheng
   name: 伏生 | Fu Sheng
@@ -68,6 +216,16 @@
     - 秦始皇焚书时，我把《尚书》藏进墙里。 | I hid the Book of Documents in a wall during the burning of books.
   portrait: {headdress: headcloth, garment: hemp_robe, color: white, age: old, build: slim, beard: long, object: bamboo_slips, background: study, expression: kind}
   relations: {ruler: [qin_shi_huang]}
+
+- id: lu_ze
+  name: 吕泽 | Lü Ze
+  gender: male
+  death: -199
+  polity: western_han
+  fields: [military]
+  prominence: 20
+  summary: 吕后长兄，彭城败后接应刘邦。 | Empress Lü's brother, whose troops sheltered Liu Bang after Pengcheng.
+  relations: {father: [lu_gong_han], sibling: [lu_hou], ruler: [liu_bang]}
 
 - id: xiao_he
   name: 萧何 | Xiao He
@@ -95,6 +253,15 @@
     - 我月下追韩信。 | I rode after Han Xin by moonlight.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: mature, build: average, beard: three_strand, object: bamboo_slips, background: moon, expression: kind}
   relations: {ruler: [liu_bang, han_huidi], friend: [cao_shen], associate: [zhang_liang]}
+
+- id: liu_taigong
+  name: 刘太公 | Liu Taigong
+  gender: male
+  death: -197
+  polity: western_han
+  fields: [royal_family]
+  prominence: 34
+  summary: 险些被项羽烹杀的农夫，后成太上皇。 | The farmer whom Xiang Yu threatened to boil, later the emperor's honoured father.
 
 - id: liu_bang
   name: 刘邦 | Liu Bang
@@ -150,6 +317,27 @@
   portrait: {headdress: headcloth, garment: lamellar_armor, color: green, age: mature, build: sturdy, beard: short, object: spear, background: river, expression: stern}
   relations: {ruler: [liu_bang], friend: [luan_bu]}
 
+- id: lu_wan
+  name: 卢绾 | Lu Wan
+  gender: male
+  birth: c. -256
+  death: c. -194
+  polity: western_han
+  fields: [military]
+  prominence: 32
+  summary: 与刘邦同日生的密友，最终逃入匈奴。 | Born the same day as Liu Bang, his closest friend died an exile on the steppe.
+  relations: {ruler: [liu_bang], friend: [liu_bang]}
+
+- id: han_wang_xin
+  name: 韩王信 | Xin, King of Han
+  gender: male
+  death: -196
+  polity: western_han
+  fields: [military]
+  prominence: 28
+  summary: 守边被疑，献马邑投降匈奴。 | Suspected by his emperor, he handed Mayi to the Xiongnu.
+  relations: {ruler: [liu_bang, modu_chanyu]}
+
 - id: ying_bu
   name: 英布 | Ying Bu
   aliases: [黥布]
@@ -174,6 +362,16 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: indigo, age: adult, build: sturdy, beard: bristling, object: spear, background: banners, expression: fierce, skin: tan}
   relations: {ruler: [xiang_yu, liu_bang], parent_in_law: [wu_rui]}
 
+- id: chen_xi_han
+  name: 陈豨 | Chen Xi
+  gender: male
+  death: -195
+  polity: western_han
+  fields: [military]
+  prominence: 22
+  summary: 在代地反叛，牵连韩信、彭越丧命。 | His revolt in the north brought down Han Xin and Peng Yue.
+  relations: {ruler: [liu_bang], associate: [han_xin]}
+
 - id: qi_furen
   name: 戚夫人 | Lady Qi
   aliases: [戚姬]
@@ -194,6 +392,59 @@
     - 我是刘邦的宠妃，被吕后害成“人彘”。 | I was Liu Bang's favourite, whom Empress Lü made the human swine.
   portrait: {headdress: low_bun, garment: quju, color: pink, age: young, build: slim, beard: none, object: none, background: willow, expression: pensive}
   relations: {consort_of: [liu_bang]}
+
+- id: zhang_cang
+  name: 张苍 | Zhang Cang
+  gender: male
+  birth: c. -253
+  death: -152
+  polity: western_han
+  fields: [science, politics]
+  prominence: 46
+  summary: 订历法、定度量，相传删补《九章算术》。 | A chancellor who set the calendar and reputedly edited the Nine Chapters.
+  relations: {ruler: [liu_bang, han_wendi], teacher: [xunzi]}
+
+- id: liu_xi_dai
+  name: 刘喜 | Liu Xi
+  aliases: [刘仲]
+  gender: male
+  death: -193
+  polity: western_han
+  fields: [royal_family]
+  prominence: 16
+  summary: 刘邦善于治产的二哥，弃国逃回。 | Liu Bang's hard-working brother, who ran from his kingdom when attacked.
+  relations: {father: [liu_taigong], sibling: [liu_bang]}
+
+- id: xiang_bo
+  name: 项伯 | Xiang Bo
+  birthName: [项缠]
+  gender: male
+  death: -192
+  polity: western_chu
+  fields: [politics]
+  prominence: 44
+  summary: 夜访张良报信，在鸿门以身护住刘邦。 | He warned the enemy by night and shielded Liu Bang at the banquet.
+  relations: {ruler: [xiang_yu, liu_bang]}
+
+- id: yong_chi
+  name: 雍齿 | Yong Chi
+  gender: male
+  death: -192
+  polity: western_han
+  fields: [military]
+  prominence: 24
+  summary: 刘邦最恨的人，他一封侯众将便安了心。 | When this man Liu Bang hated got a fief, all the others relaxed.
+  relations: {ruler: [liu_bang]}
+
+- id: zhou_chang
+  name: 周昌 | Zhou Chang
+  gender: male
+  death: c. -191
+  polity: western_han
+  fields: [politics]
+  prominence: 32
+  summary: 口吃而敢言，“期期”不肯奉诏废太子。 | He stammered out his refusal to let the heir be deposed.
+  relations: {ruler: [liu_bang], lord: [liu_ruyi]}
 
 - id: zhang_liang
   name: 张良 | Zhang Liang
@@ -249,6 +500,57 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: gray, age: old, build: sturdy, beard: full, object: wine_cup, background: palace, expression: serene}
   relations: {ruler: [liu_bang, han_huidi], lord: [han_xin], teacher: [ge_gong]}
 
+- id: liu_fei_qi
+  name: 刘肥 | Liu Fei
+  gender: male
+  death: -189
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 刘邦庶长子，献出一郡才逃过毒酒。 | Liu Bang's eldest, who gave up a commandery after a near poisoning.
+  relations: {father: [liu_bang]}
+
+- id: luyuan_gongzhu
+  name: 鲁元公主 | Princess Yuan of Lu
+  gender: female
+  death: -187
+  polity: western_han
+  fields: [royal_family]
+  prominence: 26
+  summary: 刘邦长女，靠母亲哭求才免嫁匈奴。 | Liu Bang's daughter, saved from a Xiongnu marriage by her mother's tears.
+  relations: {father: [liu_bang], mother: [lu_hou], spouse: [zhang_ao]}
+
+- id: li_cang
+  name: 利苍 | Li Cang
+  aliases: [轪侯]
+  gender: male
+  death: -186
+  polity: western_han
+  fields: [politics]
+  prominence: 28
+  summary: 长沙国丞相，马王堆二号墓的主人。 | Chancellor of Changsha and occupant of the second Mawangdui tomb.
+  relations: {ruler: [han_huidi]}
+
+- id: fuqiu_bo
+  name: 浮丘伯 | Fuqiu Bo
+  gender: male
+  floruit: -215
+  polity: western_han
+  fields: [philosophy]
+  prominence: 18
+  summary: 把荀子的《诗》学带入汉代。 | He carried Xunzi's teaching of the Odes into the Han.
+  relations: {teacher: [xunzi]}
+
+- id: han_qian_shaodi
+  name: 汉前少帝 | First Young Emperor of Han
+  gender: male
+  death: -184
+  polity: western_han
+  fields: [ruler]
+  prominence: 24
+  summary: 得知生母被害而口出怨言，遭废杀。 | The child emperor killed for vowing to avenge his real mother.
+  relations: {father: [han_huidi], grandparent: [lu_hou]}
+
 - id: fan_kuai
   name: 樊哙 | Fan Kuai
   posthumous: [武]
@@ -274,6 +576,16 @@
     - 我闯进鸿门宴，在盾牌上切生猪腿吃。 | I crashed the Hongmen banquet and ate raw pork off my shield.
   portrait: {headdress: headcloth, garment: lamellar_armor, color: brown, age: adult, build: heavy, beard: bristling, object: sword, background: banners, expression: fierce}
   relations: {ruler: [liu_bang], spouse: [lu_xu_han], relative: [lu_hou], associate: [zhou_bo]}
+
+- id: zhang_ao
+  name: 张敖 | Zhang Ao
+  gender: male
+  death: -182
+  polity: western_han
+  fields: [royal_family]
+  prominence: 20
+  summary: 因臣下谋刺岳父，由赵王降为侯。 | He lost his kingdom when his ministers plotted against his father-in-law.
+  relations: {father: [zhang_er], parent_in_law: [liu_bang]}
 
 - id: lu_hou
   name: 吕后 | Empress Lü
@@ -301,6 +613,16 @@
     - 我是刘邦的妻子，他死后由我掌权。 | I was Liu Bang's wife and ruled after his death.
   portrait: {headdress: high_bun, garment: empress_robe, color: black, age: mature, build: average, beard: none, object: seal, background: palace, expression: stern}
   relations: {father: [lu_gong_han]}
+
+- id: wang_ling_han
+  name: 王陵 | Wang Ling
+  gender: male
+  death: c. -181
+  polity: western_han
+  fields: [politics]
+  prominence: 30
+  summary: 据白马之盟，当面反对吕后封诸吕为王。 | He told Empress Lü to her face that only a Liu could be king.
+  relations: {ruler: [liu_bang, han_huidi]}
 
 - id: lu_jia
   name: 陆贾 | Lu Jia
@@ -351,6 +673,67 @@
   portrait: {headdress: topknot, garment: imperial_robe, color: teal, age: old, build: sturdy, beard: long, object: seal, background: waves, expression: proud}
   relations: {ruler: [qin_shi_huang, liu_bang, han_wendi], lord: [ren_xiao]}
 
+- id: li_shang
+  name: 郦商 | Li Shang
+  gender: male
+  death: -180
+  polity: western_han
+  fields: [military]
+  prominence: 22
+  summary: 率四千人投奔刘邦，屡从平叛。 | He brought Liu Bang four thousand men and fought in every revolt after.
+  relations: {ruler: [liu_bang]}
+
+- id: lu_xu_han
+  name: 吕媭 | Lü Xu
+  gender: female
+  death: -180
+  polity: western_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 以女子之身封侯，早料到吕氏将亡。 | A marquis in her own right, she saw her clan's ruin coming.
+  relations: {father: [lu_gong_han], sibling: [lu_hou]}
+
+- id: lu_chan
+  name: 吕产 | Lü Chan
+  gender: male
+  death: -180
+  polity: western_han
+  fields: [politics]
+  prominence: 24
+  summary: 掌管南军，政变中被杀于宫内。 | Commander of the Southern Army, he was killed in the palace in the coup.
+  relations: {father: [lu_ze], uncle: [lu_hou], ruler: [lu_hou]}
+
+- id: lu_lu
+  name: 吕禄 | Lü Lu
+  gender: male
+  death: -180
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 听信朋友交出北军，招致灭族。 | He gave up the Northern Army on a friend's word and doomed his clan.
+  relations: {uncle: [lu_hou], cousin: [lu_chan], ruler: [lu_hou]}
+
+- id: han_hou_shaodi
+  name: 汉后少帝 | Second Young Emperor of Han
+  birthName: [刘弘]
+  gender: male
+  death: -180
+  polity: western_han
+  fields: [ruler]
+  prominence: 22
+  summary: 吕后所立，被大臣指为非惠帝之子而杀。 | Empress Lü's last puppet, declared a false heir and killed.
+  relations: {father: [han_huidi]}
+
+- id: liu_jiao
+  name: 刘交 | Liu Jiao
+  gender: male
+  death: -179
+  polity: western_han
+  fields: [royal_family, philosophy]
+  prominence: 26
+  summary: 刘邦之弟，爱读《诗经》的楚元王。 | Liu Bang's bookish brother, a student of the Odes and King of Chu.
+  relations: {father: [liu_taigong], sibling: [liu_bang], teacher: [fuqiu_bo], classmate: [shen_pei_han]}
+
 - id: chen_ping
   name: 陈平 | Chen Ping
   posthumous: [献]
@@ -375,6 +758,79 @@
     - 我为刘邦六出奇计，用反间计赶走了范增。 | I gave Liu Bang six cunning plans, one of which got rid of Fan Zeng.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: teal, age: adult, build: sturdy, beard: goatee, object: court_tablet, background: palace, expression: pensive}
   relations: {ruler: [liu_bang, han_huidi, han_wendi, xiang_yu], associate: [zhou_bo], friend: [lu_jia]}
+
+- id: shen_yiji
+  name: 审食其 | Shen Yiji
+  gender: male
+  death: -177
+  polity: western_han
+  fields: [politics]
+  prominence: 26
+  summary: 陪吕后做人质而得宠，官至左丞相。 | He shared Empress Lü's captivity and rose as her favourite.
+  relations: {ruler: [liu_bang, lu_hou]}
+
+- id: xiang_zhuang
+  name: 项庄 | Xiang Zhuang
+  gender: male
+  floruit: -206
+  polity: western_chu
+  fields: [military]
+  prominence: 42
+  summary: 席间舞剑，意在沛公。 | His sword dance at Hongmen was aimed at the guest.
+  relations: {cousin: [xiang_yu], ruler: [xiang_yu]}
+
+- id: guan_ying
+  name: 灌婴 | Guan Ying
+  gender: male
+  death: -176
+  polity: western_han
+  fields: [military]
+  prominence: 40
+  summary: 贩缯出身，率骑兵追项羽至东城。 | The silk pedlar whose cavalry ran Xiang Yu to ground.
+  relations: {ruler: [liu_bang, han_wendi], lord: [han_xin]}
+
+- id: li_zuoche
+  name: 李左车 | Li Zuoche
+  aliases: [广武君]
+  gender: male
+  floruit: -204
+  polity: western_han
+  fields: [strategy]
+  prominence: 34
+  summary: 被俘后受韩信师礼，说愚者千虑必有一得。 | The captive whom Han Xin treated as his teacher.
+  relations: {lord: [chen_yu_zhao, han_xin]}
+
+- id: sui_he
+  name: 随何 | Sui He
+  gender: male
+  floruit: -204
+  polity: western_han
+  fields: [strategy]
+  prominence: 22
+  summary: 带二十人出使，说动英布叛楚。 | With twenty attendants he won Ying Bu away from Chu.
+  relations: {ruler: [liu_bang]}
+
+- id: modu_chanyu
+  name: 冒顿单于 | Modu Chanyu
+  gender: male
+  birth: c. -234
+  death: -174
+  polity: inner_asia
+  fields: [ruler, military]
+  prominence: 54
+  summary: 弑父自立，建立第一个草原帝国。 | He killed his father and built the first empire of the steppe.
+  relations: {father: [touman_chanyu]}
+
+- id: kuai_tong
+  name: 蒯通 | Kuai Tong
+  birthName: [蒯彻]
+  gender: male
+  floruit: -203
+  polity: western_han
+  fields: [strategy]
+  prominence: 36
+  summary: 劝韩信三分天下而未被采纳的辩士。 | He urged Han Xin to make himself a third power, in vain.
+  relations: {lord: [han_xin, cao_shen]}
 
 - id: xiang_yu
   name: 项羽 | Xiang Yu
@@ -403,6 +859,17 @@
     - 我四面楚歌，别了虞姬，自刎乌江。 | Ringed by songs of Chu, I bade Lady Yu farewell and died by the river.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: black, age: young, build: sturdy, beard: bristling, object: spear, background: river, expression: fierce}
   relations: {uncle: [xiang_liang, xiang_bo], grandparent: [xiang_yan]}
+
+- id: xiahou_ying
+  name: 夏侯婴 | Xiahou Ying
+  aliases: [滕公]
+  gender: male
+  death: -172
+  polity: western_han
+  fields: [military]
+  prominence: 40
+  summary: 刘邦的车夫，一再救起被推下车的孩子。 | Liu Bang's driver, who kept picking up the children he threw from the cart.
+  relations: {ruler: [liu_bang, han_huidi, han_wendi]}
 
 - id: han_xin
   name: 韩信 | Han Xin
@@ -456,6 +923,37 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: crimson, age: old, build: slim, beard: long, object: court_tablet, background: palace, expression: serene}
   relations: {ruler: [liu_bang, han_huidi, qin_ershi]}
 
+- id: lou_jing
+  name: 娄敬 | Lou Jing
+  aliases: [刘敬]
+  gender: male
+  floruit: -200
+  polity: western_han
+  fields: [strategy]
+  prominence: 42
+  summary: 以戍卒身份建议定都关中，又首倡和亲。 | A conscript who chose the Han its capital and its policy of steppe marriages.
+  relations: {ruler: [liu_bang]}
+
+- id: zhu_jia
+  name: 朱家 | Zhu Jia
+  gender: male
+  floruit: -200
+  polity: western_han
+  fields: [politics]
+  prominence: 26
+  summary: 救人无数而不图报的鲁地游侠。 | The knight-errant of Lu who saved hundreds and shunned their thanks.
+  relations: {friend: [xiahou_ying]}
+
+- id: bo_zhao
+  name: 薄昭 | Bo Zhao
+  gender: male
+  death: -170
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 杀了朝廷使者，被外甥文帝逼令自尽。 | He killed an envoy, and his nephew the emperor made him die for it.
+  relations: {ruler: [han_wendi]}
+
 - id: zhou_bo
   name: 周勃 | Zhou Bo
   posthumous: [武]
@@ -482,6 +980,25 @@
   portrait: {headdress: pheasant_cap, garment: lamellar_armor, color: crimson, age: old, build: sturdy, beard: full, object: flute, background: palace, expression: stern}
   relations: {ruler: [liu_bang, han_huidi, han_wendi]}
 
+- id: liu_yi_liang
+  name: 刘揖 | Liu Yi
+  gender: male
+  death: -169
+  polity: western_han
+  fields: [royal_family]
+  prominence: 14
+  summary: 文帝好读书的幼子，坠马而死。 | Emperor Wen's studious youngest son, killed in a fall from his horse.
+  relations: {father: [han_wendi], teacher: [jia_yi]}
+
+- id: ge_gong
+  name: 盖公 | Master Ge
+  gender: male
+  floruit: -198
+  polity: western_han
+  fields: [philosophy]
+  prominence: 18
+  summary: 教曹参“治道贵清静”的黄老学者。 | The Daoist who taught Cao Shen that quiet is the best government.
+
 - id: ji_bu
   name: 季布 | Ji Bu
   gender: male
@@ -504,6 +1021,47 @@
     - 成语“一诺千金”说的是我。 | The saying that a promise is worth a thousand in gold began with me.
   portrait: {headdress: pheasant_cap, garment: armor_with_robe, color: ochre, age: mature, build: sturdy, beard: short, object: sword, background: river, expression: stern}
   relations: {ruler: [xiang_yu, liu_bang, han_huidi, han_wendi], patron: [zhu_jia]}
+
+- id: tian_he_han
+  name: 田何 | Tian He (scholar)
+  gender: male
+  floruit: -195
+  polity: western_han
+  fields: [philosophy]
+  prominence: 20
+  summary: 汉代各家《易》学共同的祖师。 | The teacher from whom all Han schools of the Changes descend.
+
+- id: zhang_yan_empress
+  name: 张嫣 | Zhang Yan
+  aliases: [孝惠张皇后]
+  gender: female
+  death: -163
+  polity: western_han
+  fields: [royal_family]
+  prominence: 30
+  summary: 年幼时被嫁给舅舅的皇后。 | The child empress married to her own uncle.
+  relations: {father: [zhang_ao], mother: [luyuan_gongzhu]}
+
+- id: mao_heng
+  name: 毛亨 | Mao Heng
+  gender: male
+  floruit: -190
+  polity: western_han
+  fields: [philosophy]
+  prominence: 36
+  summary: 相传作《毛诗故训传》，今本《诗经》由此传下。 | The reputed source of the Mao text, the Odes as we have them.
+
+- id: shen_pei_han
+  name: 申培 | Shen Pei
+  aliases: [申公]
+  gender: male
+  birth: c. -219
+  death: c. -135
+  polity: western_han
+  fields: [philosophy]
+  prominence: 28
+  summary: 《鲁诗》的开创者，说为政不在多言。 | Founder of the Lu school of the Odes, who said government is not talk.
+  relations: {teacher: [fuqiu_bo], ruler: [han_wudi]}
 
 - id: xin_zhui
   name: 辛追 | Xin Zhui
@@ -598,6 +1156,53 @@
   portrait: {headdress: tongtian_crown, garment: armor_with_robe, color: purple, age: old, build: heavy, beard: full, object: sword, background: waves, expression: fierce}
   relations: {father: [liu_xi_dai], uncle: [liu_bang]}
 
+- id: shentu_jia
+  name: 申屠嘉 | Shentu Jia
+  gender: male
+  death: -155
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 弩手出身的丞相，险些斩了宠臣邓通。 | The old crossbowman who as chancellor nearly beheaded a favourite.
+  relations: {ruler: [liu_bang, han_wendi, han_jingdi]}
+
+- id: gongsun_guang
+  name: 公孙光 | Gongsun Guang
+  gender: male
+  floruit: -185
+  polity: western_han
+  fields: [science]
+  prominence: 10
+  summary: 倾囊授方之后，又为弟子引荐名师。 | Having taught all his remedies, he found his pupil a better master.
+
+- id: zhang_hui_han
+  name: 张恢 | Zhang Hui
+  gender: male
+  floruit: -185
+  polity: western_han
+  fields: [philosophy]
+  prominence: 10
+  summary: 在轵县讲授申商刑名之学。 | A teacher of Legalist statecraft in the town of Zhi.
+
+- id: gaotang_sheng
+  name: 高堂生 | Gaotang Sheng
+  gender: male
+  floruit: -185
+  polity: western_han
+  fields: [philosophy]
+  prominence: 18
+  summary: 汉初传下《士礼》十七篇。 | He handed down the seventeen chapters of the ritual classic.
+
+- id: liu_wu_chu
+  name: 刘戊 | Liu Wu, King of Chu
+  gender: male
+  death: -154
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 与吴王一同起兵，兵败自杀。 | Wu's chief partner in the great revolt, he died by his own hand.
+  relations: {grandparent: [liu_jiao], associate: [liu_bi]}
+
 - id: han_huidi
   name: 汉惠帝 | Emperor Hui of Han
   birthName: [刘盈]
@@ -620,6 +1225,116 @@
     - 我是刘邦和吕后的儿子，汉朝第二个皇帝。 | Son of Liu Bang and Empress Lü, I was the dynasty's second emperor.
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: young, build: slim, beard: none, object: wine_cup, background: palace, expression: pensive}
   relations: {father: [liu_bang], mother: [lu_hou], spouse: [zhang_yan_empress]}
+
+- id: xu_fu_physiognomist
+  name: 许负 | Xu Fu the Physiognomist
+  gender: female
+  floruit: -180
+  polity: western_han
+  fields: [religion]
+  prominence: 28
+  summary: 相传预言周亚夫将饿死的女相士。 | The face reader said to have foretold Zhou Yafu's starvation.
+
+- id: gongcheng_yangqing
+  name: 公乘阳庆 | Yang Qing
+  gender: male
+  floruit: -180
+  polity: western_han
+  fields: [science]
+  prominence: 14
+  summary: 年过七十，把秘藏医书传给淳于意。 | In his seventies he passed his secret medical books to Chunyu Yi.
+
+- id: song_meng
+  name: 宋孟 | Song Meng
+  gender: male
+  floruit: -180
+  polity: western_han
+  fields: [philosophy]
+  prominence: 10
+  summary: 洛阳人，与晁错同学刑名。 | A man of Luoyang who studied law alongside Chao Cuo.
+  relations: {teacher: [zhang_hui_han]}
+
+- id: wu_gong_han
+  name: 吴公 | Wu Gong
+  gender: male
+  floruit: -179
+  polity: western_han
+  fields: [politics]
+  prominence: 14
+  summary: 治绩天下第一，向朝廷推荐了贾谊。 | The empire's top-rated governor, who recommended Jia Yi.
+  relations: {ruler: [han_wendi], teacher: [li_si]}
+
+- id: liu_ruyi
+  name: 刘如意 | Liu Ruyi
+  gender: male
+  birth: c. -208
+  death: -194
+  polity: western_han
+  fields: [royal_family]
+  prominence: 32
+  summary: 几乎成为太子，被吕后毒死的少年。 | The boy who nearly became heir and was poisoned for it.
+  relations: {father: [liu_bang], mother: [qi_furen]}
+
+- id: yuan_ang
+  name: 袁盎 | Yuan Ang
+  aliases: [爰盎]
+  gender: male
+  death: c. -148
+  polity: western_han
+  fields: [politics]
+  prominence: 36
+  summary: 建议杀晁错，自己也死于刺客之手。 | He advised Chao Cuo's execution and was himself assassinated.
+  relations: {ruler: [han_wendi, han_jingdi], friend: [dou_ying, ju_meng]}
+
+- id: liu_rong
+  name: 刘荣 | Liu Rong
+  gender: male
+  death: -148
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 被废的太子，受审时自杀。 | The deposed heir who killed himself under interrogation.
+  relations: {father: [han_jingdi], mother: [li_ji_han], teacher: [dou_ying]}
+
+- id: bo_huanghou
+  name: 薄皇后 | Empress Bo
+  gender: female
+  death: -147
+  polity: western_han
+  fields: [royal_family]
+  prominence: 18
+  summary: 无子无宠，汉朝第一位被废的在位皇后。 | Childless and unloved, she was set aside once her protector died.
+  relations: {relative: [bo_ji]}
+
+- id: luan_bu
+  name: 栾布 | Luan Bu
+  gender: male
+  death: -145
+  polity: western_han
+  fields: [military]
+  prominence: 24
+  summary: 不顾禁令，在彭越的头颅下哭祭。 | He defied a death order to mourn beneath Peng Yue's severed head.
+  relations: {ruler: [liu_bang, han_wendi, han_jingdi]}
+
+- id: dou_guangguo
+  name: 窦广国 | Dou Guangguo
+  gender: male
+  floruit: -175
+  polity: western_han
+  fields: [royal_family]
+  prominence: 18
+  summary: 幼年被拐卖，凭采桑往事与皇后姐姐相认。 | Kidnapped as a child, he proved by a memory that the empress was his sister.
+
+- id: liu_wu_liang
+  name: 刘武 | Liu Wu, King of Liang
+  aliases: [梁孝王]
+  gender: male
+  death: -144
+  polity: western_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 死守睢阳有功，在梁园广招文士。 | He held off the rebel kings and filled his park with poets.
+  relations: {father: [han_wendi], mother: [dou_taihou], sibling: [han_jingdi]}
 
 - id: han_wendi
   name: 汉文帝 | Emperor Wen of Han
@@ -718,6 +1433,49 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: teal, age: old, build: slim, beard: long, object: brush, background: waves, expression: serene}
   relations: {lord: [liu_bi], patron: [liu_wu_liang], friend: [zou_yang]}
 
+- id: liu_zhang_chengyang
+  name: 刘章 | Liu Zhang
+  aliases: [朱虚侯]
+  gender: male
+  birth: c. -200
+  death: -177
+  polity: western_han
+  fields: [royal_family, military]
+  prominence: 30
+  summary: 以军法行酒，又亲手发动诛吕。 | He ran a drinking game by martial law and struck the first blow at the Lü.
+  relations: {father: [liu_fei_qi], associate: [zhou_bo]}
+
+- id: zhang_shizhi
+  name: 张释之 | Zhang Shizhi
+  gender: male
+  floruit: -170
+  polity: western_han
+  fields: [politics]
+  prominence: 44
+  summary: 对皇帝说，法律是天子与天下人共守的。 | The judge who told the emperor that the law binds him too.
+  relations: {ruler: [han_wendi, han_jingdi], friend: [zhou_yafu], patron: [yuan_ang]}
+
+- id: zhonghang_yue
+  name: 中行说 | Zhonghang Yue
+  gender: male
+  floruit: -170
+  polity: western_han
+  fields: [strategy]
+  prominence: 28
+  summary: 被迫陪嫁匈奴，转而为单于谋划对汉。 | Forced to go to the steppe, this eunuch became the Xiongnu's best adviser.
+  relations: {ruler: [han_wendi, junchen_chanyu]}
+
+- id: gongsun_hong
+  name: 公孙弘 | Gongsun Hong
+  gender: male
+  birth: -200
+  death: -121
+  polity: western_han
+  fields: [politics, philosophy]
+  prominence: 50
+  summary: 牧猪出身，四十学经，以布衣拜相封侯。 | A swineherd who took up the classics at forty and became chancellor.
+  relations: {ruler: [han_wudi], teacher: [huwu_sheng]}
+
 - id: zhou_yafu
   name: 周亚夫 | Zhou Yafu
   aliases: [条侯]
@@ -743,6 +1501,17 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: green, age: mature, build: sturdy, beard: short, object: sword, background: willow, expression: stern}
   relations: {father: [zhou_bo], ruler: [han_wendi, han_jingdi], associate: [dou_ying], friend: [ju_meng]}
 
+- id: liu_chang_huainan
+  name: 刘长 | Liu Chang
+  gender: male
+  birth: -198
+  death: -174
+  polity: western_han
+  fields: [royal_family]
+  prominence: 26
+  summary: 力能扛鼎的骄横亲王，流放途中绝食。 | The overbearing King of Huainan, who starved himself on the way to exile.
+  relations: {father: [liu_bang], sibling: [han_wendi]}
+
 - id: ti_ying
   name: 缇萦 | Tiying
   birthName: [淳于缇萦]
@@ -763,6 +1532,16 @@
     - 我上书救父，汉文帝因此废除肉刑。 | My letter saved my father and changed Emperor Wen's laws.
   portrait: {headdress: double_bun, garment: quju, color: green, age: young, build: slim, beard: none, object: bamboo_slips, background: city_wall, expression: stern}
   relations: {father: [chunyu_yi]}
+
+- id: feng_tang
+  name: 冯唐 | Feng Tang
+  gender: male
+  floruit: -166
+  polity: western_han
+  fields: [politics]
+  prominence: 44
+  summary: 白首为郎，直言救下云中守魏尚。 | A grey-haired junior whose bluntness restored a wronged general.
+  relations: {ruler: [han_wendi, han_jingdi]}
 
 - id: dou_taihou
   name: 窦太后 | Empress Dowager Dou
@@ -787,6 +1566,80 @@
   portrait: {headdress: high_bun, garment: empress_robe, color: brown, age: old, build: average, beard: none, object: staff, background: palace, expression: stern}
   relations: {sibling: [dou_guangguo]}
 
+- id: deng_tong
+  name: 邓通 | Deng Tong
+  gender: male
+  floruit: -165
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 36
+  summary: 获赐铜山铸钱，最后不名一钱而死。 | Given a copper mountain and a mint, he died without a coin.
+  relations: {ruler: [han_wendi]}
+
+- id: wang_hui_han
+  name: 王恢 | Wang Hui
+  gender: male
+  death: -133
+  polity: western_han
+  fields: [military]
+  prominence: 22
+  summary: 策划马邑之围，事败后被迫自杀。 | He planned the failed ambush at Mayi and paid with his life.
+  relations: {ruler: [han_wudi]}
+
+- id: dou_ying
+  name: 窦婴 | Dou Ying
+  aliases: [魏其侯]
+  gender: male
+  death: -131
+  polity: western_han
+  fields: [politics, military]
+  prominence: 38
+  summary: 平乱封侯，因营救灌夫而被处死。 | A hero of the great revolt, executed for standing by a friend.
+  relations: {relative: [dou_taihou], ruler: [han_jingdi, han_wudi], friend: [guan_fu]}
+
+- id: guan_fu
+  name: 灌夫 | Guan Fu
+  gender: male
+  death: -131
+  polity: western_han
+  fields: [military]
+  prominence: 26
+  summary: 使酒骂座，招来灭族之祸。 | His drunken tirade at a wedding destroyed his family.
+  relations: {ruler: [han_jingdi, han_wudi]}
+
+- id: tian_fen
+  name: 田蚡 | Tian Fen
+  aliases: [武安侯]
+  gender: male
+  death: -131
+  polity: western_han
+  fields: [politics]
+  prominence: 36
+  summary: 武帝的舅舅，推崇儒术而骄奢弄权。 | The emperor's uncle, a patron of Confucians and a grasping chancellor.
+  relations: {sibling: [wang_zhi_empress], ruler: [han_wudi]}
+
+- id: liu_de_hejian
+  name: 刘德 | Liu De, King of Hejian
+  aliases: [河间献王]
+  gender: male
+  death: -130
+  polity: western_han
+  fields: [royal_family, philosophy]
+  prominence: 34
+  summary: 重金搜求古书，被赞为“实事求是”。 | The book-collecting prince first praised for seeking truth from facts.
+  relations: {father: [han_jingdi], mother: [li_ji_han]}
+
+- id: liu_fa
+  name: 刘发 | Liu Fa
+  aliases: [长沙定王]
+  gender: male
+  death: c. -129
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 借舞姿抱怨封国狭小，是东汉皇室之祖。 | He danced cramped to show how small his fief was, and sired the Later Han line.
+  relations: {father: [han_jingdi]}
+
 - id: han_jingdi
   name: 汉景帝 | Emperor Jing of Han
   birthName: [刘启]
@@ -810,6 +1663,16 @@
   portrait: {headdress: tongtian_crown, garment: imperial_robe, color: crimson, age: adult, build: average, beard: goatee, object: seal, background: palace, expression: stern}
   relations: {father: [han_wendi], mother: [dou_taihou], spouse: [wang_zhi_empress, bo_huanghou]}
 
+- id: han_anguo
+  name: 韩安国 | Han Anguo
+  gender: male
+  death: -127
+  polity: western_han
+  fields: [politics, military]
+  prominence: 30
+  summary: 在狱中说死灰也会复燃，后来官至御史大夫。 | He told his jailer that dead ashes can flare again, and proved it.
+  relations: {lord: [liu_wu_liang], ruler: [han_wudi]}
+
 - id: zhufu_yan
   name: 主父偃 | Zhufu Yan
   gender: male
@@ -832,6 +1695,127 @@
     - 我向汉武帝提出了“推恩令”。 | I gave Emperor Wu the Edict of Extended Grace.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: purple, age: mature, build: slim, beard: mustache, object: court_tablet, background: palace, expression: proud}
   relations: {ruler: [han_wudi], patron: [wei_qing]}
+
+- id: wang_zhi_empress
+  name: 王娡 | Wang Zhi
+  aliases: [孝景王皇后]
+  gender: female
+  death: -126
+  polity: western_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 离开前夫入宫，把儿子推上了皇位。 | She left a husband for the palace and manoeuvred her son onto the throne.
+
+- id: junchen_chanyu
+  name: 军臣单于 | Junchen Chanyu
+  gender: male
+  death: -126
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 24
+  summary: 扣留张骞，又识破马邑的埋伏。 | He detained Zhang Qian and saw through the ambush at Mayi.
+  relations: {grandparent: [modu_chanyu]}
+
+- id: han_ying
+  name: 韩婴 | Han Ying
+  gender: male
+  floruit: -155
+  polity: western_han
+  fields: [philosophy, literature]
+  prominence: 28
+  summary: 以故事说诗，著有《韩诗外传》。 | He explained the Odes through anecdotes in a book still read.
+  relations: {ruler: [han_wendi, han_jingdi]}
+
+- id: ju_meng
+  name: 剧孟 | Ju Meng
+  gender: male
+  floruit: -154
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 洛阳大侠，得到他被看作胜过得一国。 | A Luoyang knight-errant whose support was reckoned worth a kingdom.
+
+- id: li_ji_han
+  name: 栗姬 | Consort Li
+  gender: female
+  floruit: -152
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 拒绝长公主的提亲，断送了儿子的储位。 | By spurning a princess's match she cost her son the succession.
+  relations: {consort_of: [han_jingdi]}
+
+- id: yan_zhu
+  name: 严助 | Yan Zhu
+  aliases: [庄助]
+  gender: male
+  death: -122
+  polity: western_han
+  fields: [politics, literature]
+  prominence: 22
+  summary: 武帝的文学侍从，因结交淮南王被杀。 | A favourite court writer, executed for his ties to the King of Huainan.
+  relations: {ruler: [han_wudi], friend: [liu_an]}
+
+- id: zhao_mo
+  name: 赵眜 | Zhao Mo
+  aliases: [赵胡, 南越文王]
+  gender: male
+  death: c. -122
+  polity: western_han
+  fields: [ruler]
+  prominence: 32
+  summary: 第二代南越王，其墓在广州完整出土。 | Nanyue's second king, whose intact tomb was found in Guangzhou.
+  relations: {grandparent: [zhao_tuo], ruler: [han_wudi]}
+
+- id: liu_jian_jiangdu
+  name: 刘建 | Liu Jian, King of Jiangdu
+  gender: male
+  death: -121
+  polity: western_han
+  fields: [royal_family]
+  prominence: 14
+  summary: 残暴荒淫，因谋反败露而自杀。 | A notoriously cruel prince who killed himself when his plot was exposed.
+  relations: {father: [liu_fei_jiangdu]}
+
+- id: yuan_gu
+  name: 辕固 | Yuan Gu
+  gender: male
+  floruit: -150
+  polity: western_han
+  fields: [philosophy]
+  prominence: 26
+  summary: 传《齐诗》，因轻视《老子》被罚斗野猪。 | The Odes scholar made to fight a boar for slighting Laozi.
+  relations: {ruler: [han_jingdi]}
+
+- id: huwu_sheng
+  name: 胡毋生 | Huwu Sheng
+  gender: male
+  floruit: -150
+  polity: western_han
+  fields: [philosophy]
+  prominence: 20
+  summary: 相传把口授的《公羊传》写定成书。 | He is said to have first written down the Gongyang commentary.
+  relations: {ruler: [han_jingdi]}
+
+- id: zhi_du
+  name: 郅都 | Zhi Du
+  gender: male
+  floruit: -150
+  polity: western_han
+  fields: [politics]
+  prominence: 28
+  summary: 执法不避贵戚，人称“苍鹰”。 | The enforcer whom frightened nobles called the Grey Hawk.
+  relations: {ruler: [han_jingdi]}
+
+- id: zou_yang
+  name: 邹阳 | Zou Yang
+  gender: male
+  floruit: -150
+  polity: western_han
+  fields: [literature]
+  prominence: 28
+  summary: 凭一封狱中上书救了自己。 | He wrote his way out of the King of Liang's prison.
+  relations: {lord: [liu_bi, liu_wu_liang]}
 
 - id: li_guang
   name: 李广 | Li Guang
@@ -930,6 +1914,37 @@
   portrait: {headdress: tongtian_crown, garment: crane_cloak, color: purple, age: mature, build: average, beard: three_strand, object: bamboo_slips, background: clouds, expression: serene}
   relations: {father: [liu_chang_huainan], grandparent: [liu_bang], ruler: [han_wudi]}
 
+- id: li_cai
+  name: 李蔡 | Li Cai
+  gender: male
+  death: -118
+  polity: western_han
+  fields: [politics, military]
+  prominence: 18
+  summary: 名声远不及堂兄李广，却封侯拜相。 | Far less admired than his cousin Li Guang, he rose far higher.
+  relations: {ruler: [han_wudi]}
+
+- id: li_gan
+  name: 李敢 | Li Gan
+  gender: male
+  death: -118
+  polity: western_han
+  fields: [military]
+  prominence: 24
+  summary: 为父打伤卫青，被霍去病射杀。 | He hit Wei Qing over his father's death and was shot by Huo Qubing.
+  relations: {father: [li_guang], lord: [huo_qubing]}
+
+- id: liu_piao
+  name: 刘嫖 | Liu Piao
+  aliases: [馆陶公主]
+  gender: female
+  death: c. -116
+  polity: western_han
+  fields: [royal_family]
+  prominence: 36
+  summary: 以儿女婚事左右立储的长公主。 | The princess whose matchmaking decided who would be emperor.
+  relations: {father: [han_wendi], mother: [dou_taihou]}
+
 - id: zhang_tang
   name: 张汤 | Zhang Tang
   gender: male
@@ -953,6 +1968,26 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: black, age: adult, build: slim, beard: mustache, object: bamboo_slips, background: palace, expression: fierce}
   relations: {ruler: [han_wudi], friend: [zhao_yu_han], patron: [tian_fen]}
 
+- id: mao_chang
+  name: 毛苌 | Mao Chang
+  gender: male
+  floruit: -145
+  polity: western_han
+  fields: [philosophy]
+  prominence: 26
+  summary: 在河间国讲授《毛诗》，人称小毛公。 | The Lesser Mao, who taught the Odes at the court of Hejian.
+  relations: {teacher: [mao_heng], patron: [liu_de_hejian]}
+
+- id: zhu_maichen
+  name: 朱买臣 | Zhu Maichen
+  gender: male
+  death: -115
+  polity: western_han
+  fields: [politics]
+  prominence: 42
+  summary: 担柴诵书，妻子离去后才做了太守。 | The woodcutter whose wife left him before he became governor.
+  relations: {ruler: [han_wudi], patron: [yan_zhu]}
+
 - id: zhuo_wenjun
   name: 卓文君 | Zhuo Wenjun
   gender: female
@@ -972,6 +2007,97 @@
     - 我听了司马相如的琴声，就随他私奔。 | I eloped with Sima Xiangru after hearing his zither.
   portrait: {headdress: low_bun, garment: quju, color: teal, age: young, build: slim, beard: none, object: wine_cup, background: bamboo, expression: kind}
   relations: {father: [zhuo_wangsun]}
+
+- id: zhuo_wangsun
+  name: 卓王孙 | Zhuo Wangsun
+  gender: male
+  floruit: -144
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 26
+  summary: 家僮八百的临邛冶铁富商。 | The Sichuan ironmaster with eight hundred servants and a runaway daughter.
+
+- id: yizhixie_chanyu
+  name: 伊稚斜单于 | Yizhixie Chanyu
+  gender: male
+  death: -114
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 28
+  summary: 在卫青、霍去病的打击下退往漠北。 | The Xiongnu ruler driven north of the Gobi by the Han offensives.
+  relations: {sibling: [junchen_chanyu]}
+
+- id: liu_sheng_zhongshan
+  name: 刘胜 | Liu Sheng
+  aliases: [中山靖王]
+  gender: male
+  death: -113
+  polity: western_han
+  fields: [royal_family]
+  prominence: 44
+  summary: 身穿金缕玉衣下葬，刘备自称是其后代。 | Buried in a jade suit, he was the ancestor Liu Bei claimed.
+  relations: {father: [han_jingdi], spouse: [dou_wan]}
+
+- id: ji_an
+  name: 汲黯 | Ji An
+  gender: male
+  death: c. -112
+  polity: western_han
+  fields: [politics]
+  prominence: 42
+  summary: 当面说武帝内多欲而外施仁义。 | He told Emperor Wu that he was all appetite inside and virtue outside.
+  relations: {ruler: [han_jingdi, han_wudi], friend: [zheng_dangshi]}
+
+- id: luan_da
+  name: 栾大 | Luan Da
+  gender: male
+  death: -112
+  polity: western_han
+  fields: [religion]
+  prominence: 22
+  summary: 靠大话封侯娶公主，骗术败露被腰斩。 | His boasts won him a princess, and their exposure cost his life.
+  relations: {patron: [han_wudi]}
+
+- id: wen_weng
+  name: 文翁 | Wen Weng
+  gender: male
+  floruit: -141
+  polity: western_han
+  fields: [politics, philosophy]
+  prominence: 42
+  summary: 在成都创办最早的地方官学。 | He founded China's first local government school, in Chengdu.
+  relations: {ruler: [han_jingdi, han_wudi]}
+
+- id: wei_shaoer
+  name: 卫少儿 | Wei Shao'er
+  gender: female
+  floruit: -140
+  polity: western_han
+  fields: [royal_family]
+  prominence: 16
+  summary: 平阳侯府的侍女，霍去病的母亲。 | The serving woman who bore Huo Qubing.
+  relations: {sibling: [wei_qing]}
+
+- id: sima_tan
+  name: 司马谈 | Sima Tan
+  gender: male
+  death: -110
+  polity: western_han
+  fields: [history, philosophy]
+  prominence: 48
+  summary: 论六家要旨，临终把修史托付给儿子。 | He classified the six schools and left his son a history to finish.
+  relations: {ruler: [han_wudi], teacher: [tang_du]}
+
+- id: liu_fei_jiangdu
+  name: 刘非 | Liu Fei, King of Jiangdu
+  gender: male
+  birth: -168
+  death: c. -128
+  polity: western_han
+  fields: [royal_family]
+  prominence: 20
+  summary: 十五岁请战击吴，骄勇而敬重董仲舒。 | A swaggering warrior prince who still respected Dong Zhongshu.
+  relations: {father: [han_jingdi]}
 
 - id: wei_qing
   name: 卫青 | Wei Qing
@@ -1000,6 +2126,46 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: indigo, age: adult, build: sturdy, beard: short, object: sword, background: steppe, expression: serene}
   relations: {ruler: [han_wudi], spouse: [pingyang_gongzhu_han], friend: [gongsun_ao]}
 
+- id: chen_ajiao
+  name: 陈阿娇 | Chen Ajiao
+  aliases: [陈皇后]
+  gender: female
+  floruit: -135
+  polity: western_han
+  fields: [royal_family]
+  prominence: 52
+  summary: 金屋藏娇故事的主角，被废后居长门宫。 | The bride of the golden house legend, later banished to Changmen Palace.
+  relations: {mother: [liu_piao]}
+
+- id: huo_zhongru
+  name: 霍仲孺 | Huo Zhongru
+  gender: male
+  floruit: -135
+  polity: western_han
+  fields: [politics]
+  prominence: 16
+  summary: 一个县吏，两个儿子都做到大司马。 | A county clerk whose two sons both became grand marshal.
+
+- id: li_danghu
+  name: 李当户 | Li Danghu
+  gender: male
+  floruit: -135
+  polity: western_han
+  fields: [military]
+  prominence: 12
+  summary: 李广早逝的长子，敢打皇帝的宠臣。 | Li Guang's short-lived eldest son, who once struck a royal favourite.
+  relations: {father: [li_guang]}
+
+- id: tang_meng
+  name: 唐蒙 | Tang Meng
+  gender: male
+  floruit: -135
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 26
+  summary: 从一味枸酱追查出通往夜郎的商路。 | He traced a relish to its source and found the route through Yelang.
+  relations: {ruler: [han_wudi]}
+
 - id: zhang_qian
   name: 张骞 | Zhang Qian
   aliases: [博望侯]
@@ -1024,6 +2190,46 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: ochre, age: adult, build: sturdy, beard: short, object: staff, background: desert, expression: serene, skin: tan}
   relations: {ruler: [han_wudi], lord: [wei_qing], associate: [tangyi_fu, li_guang]}
 
+- id: cheng_bushi
+  name: 程不识 | Cheng Bushi
+  gender: male
+  floruit: -134
+  polity: western_han
+  fields: [military]
+  prominence: 18
+  summary: 治军严整，与宽简的李广齐名。 | A by-the-book frontier general, the opposite of easygoing Li Guang.
+  relations: {ruler: [han_jingdi, han_wudi]}
+
+- id: liejiaomi
+  name: 猎骄靡 | Liejiaomi
+  gender: male
+  death: c. -104
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 22
+  summary: 在伊犁河流域复兴乌孙，与汉联姻。 | He rebuilt the Wusun on the Ili and took a Han bride.
+
+- id: ni_kuan
+  name: 儿宽 | Ni Kuan
+  aliases: [倪宽]
+  gender: male
+  death: -103
+  polity: western_han
+  fields: [politics, philosophy]
+  prominence: 26
+  summary: 带着经书锄地，后主持开凿六辅渠。 | He hoed with a classic at his side and later dug irrigation canals.
+  relations: {ruler: [han_wudi], teacher: [kong_anguo], patron: [zhang_tang]}
+
+- id: li_shaojun
+  name: 李少君 | Li Shaojun
+  gender: male
+  floruit: -133
+  polity: western_han
+  fields: [religion]
+  prominence: 26
+  summary: 自称能化丹砂为黄金的方士。 | The alchemist who promised gold from cinnabar and life without end.
+  relations: {patron: [han_wudi]}
+
 - id: liu_xijun
   name: 刘细君 | Liu Xijun
   aliases: [细君公主, 乌孙公主, 江都公主]
@@ -1044,6 +2250,67 @@
     - 我是第一位远嫁乌孙的汉朝公主。 | I was the first Han princess married to the Wusun.
   portrait: {headdress: low_bun, garment: quju, color: yellow, age: young, build: slim, beard: none, object: pipa, background: steppe, expression: pensive}
   relations: {father: [liu_jian_jiangdu], spouse: [liejiaomi], consort_of: [junxumi]}
+
+- id: mei_gao
+  name: 枚皋 | Mei Gao
+  gender: male
+  floruit: -130
+  polity: western_han
+  fields: [literature]
+  prominence: 20
+  summary: 下笔极快、诙谐多产的宫廷赋家。 | The fastest and most flippant of the court rhapsodists.
+  relations: {father: [mei_cheng], ruler: [han_wudi]}
+
+- id: pingyang_gongzhu_han
+  name: 平阳公主 | Princess Pingyang of Han
+  gender: female
+  floruit: -130
+  polity: western_han
+  fields: [royal_family]
+  prominence: 40
+  summary: 家中走出一位皇后和一位大将军。 | Her household produced an empress and the general she later married.
+  relations: {father: [han_jingdi], mother: [wang_zhi_empress], sibling: [han_wudi]}
+
+- id: tangyi_fu
+  name: 堂邑父 | Tangyi Fu
+  aliases: [甘父]
+  gender: male
+  floruit: -130
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 28
+  summary: 善射的胡人向导，陪张骞走完全程。 | The steppe archer who kept Zhang Qian fed and came home with him.
+  relations: {ruler: [han_wudi]}
+
+- id: zheng_dangshi
+  name: 郑当时 | Zheng Dangshi
+  gender: male
+  floruit: -129
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 好客荐贤，建议开凿关中漕渠。 | A great host and talent spotter who proposed the capital's grain canal.
+  relations: {ruler: [han_wudi]}
+
+- id: zhao_yu_han
+  name: 赵禹 | Zhao Yu
+  gender: male
+  floruit: -128
+  polity: western_han
+  fields: [politics]
+  prominence: 18
+  summary: 订立苛法，从不接受请托的廉吏。 | An incorruptible drafter of merciless laws.
+  relations: {ruler: [han_wudi], lord: [zhou_yafu]}
+
+- id: guo_jie
+  name: 郭解 | Guo Jie
+  gender: male
+  floruit: -127
+  polity: western_han
+  fields: [politics]
+  prominence: 32
+  summary: 名动天下的游侠，因声势太大被灭族。 | The knight-errant executed because a commoner should not have such power.
+  relations: {grandparent: [xu_fu_physiognomist]}
 
 - id: han_wudi
   name: 汉武帝 | Emperor Wu of Han
@@ -1092,6 +2359,65 @@
     - 我是被今人称作“春节老人”的汉代天文学家。 | I am the Han astronomer now nicknamed Father of the Spring Festival.
   portrait: {headdress: headcloth, garment: hemp_robe, color: indigo, age: mature, build: slim, beard: three_strand, object: none, background: stars, expression: pensive}
   relations: {ruler: [han_wudi], associate: [deng_ping, tang_du]}
+
+- id: qiedihou_chanyu
+  name: 且鞮侯单于 | Qiedihou Chanyu
+  gender: male
+  death: -96
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 18
+  summary: 扣留苏武、招降李陵的单于。 | The Xiongnu ruler who held Su Wu and won over Li Ling.
+  relations: {father: [yizhixie_chanyu]}
+
+- id: dou_wan
+  name: 窦绾 | Dou Wan
+  gender: female
+  floruit: -125
+  polity: western_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 长信宫灯就出自她的墓中。 | The princess whose tomb held the gilt Changxin Palace lamp.
+
+- id: du_zhou
+  name: 杜周 | Du Zhou
+  gender: male
+  death: c. -95
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 直言君主认可的就是法律。 | The judge who said that law is whatever the ruler approves.
+  relations: {ruler: [han_wudi], patron: [zhang_tang]}
+
+- id: gongsun_ao
+  name: 公孙敖 | Gongsun Ao
+  gender: male
+  floruit: -125
+  polity: western_han
+  fields: [military]
+  prominence: 22
+  summary: 早年劫狱救出卫青，带兵却屡屡失利。 | He once rescued Wei Qing from kidnappers but had little luck in the field.
+  relations: {ruler: [han_wudi]}
+
+- id: su_jian_han
+  name: 苏建 | Su Jian
+  gender: male
+  floruit: -125
+  polity: western_han
+  fields: [military]
+  prominence: 20
+  summary: 随卫青出征，主持修筑朔方城。 | Wei Qing's officer, who built the frontier city of Shuofang.
+  relations: {ruler: [han_wudi], lord: [wei_qing]}
+
+- id: kong_anguo
+  name: 孔安国 | Kong Anguo
+  gender: male
+  floruit: -125
+  polity: western_han
+  fields: [philosophy]
+  prominence: 40
+  summary: 整理孔宅壁中发现的古文《尚书》。 | He deciphered the old Documents found in the wall of Confucius's house.
+  relations: {ancestor: [confucius], teacher: [shen_pei_han], ruler: [han_wudi]}
 
 - id: dongfang_shuo
   name: 东方朔 | Dongfang Shuo
@@ -1166,6 +2492,109 @@
   portrait: {headdress: high_bun, garment: empress_robe, color: red, age: adult, build: slim, beard: none, object: none, background: palace, expression: kind}
   relations: {sibling: [wei_qing, wei_shaoer], patron: [pingyang_gongzhu_han]}
 
+- id: gongsun_he
+  name: 公孙贺 | Gongsun He
+  gender: male
+  death: -91
+  polity: western_han
+  fields: [politics, military]
+  prominence: 24
+  summary: 哭着不肯做丞相，果然死于狱中。 | He wept on being made chancellor, and duly died in prison.
+  relations: {ruler: [han_wudi], relative: [wei_zifu]}
+
+- id: ren_an
+  name: 任安 | Ren An
+  courtesy: [少卿]
+  gender: male
+  death: c. -91
+  polity: western_han
+  fields: [military]
+  prominence: 28
+  summary: 司马迁那封名信的收信人。 | The condemned officer to whom Sima Qian wrote his great letter.
+  relations: {lord: [wei_qing], ruler: [han_wudi]}
+
+- id: jiang_chong
+  name: 江充 | Jiang Chong
+  gender: male
+  death: -91
+  polity: western_han
+  fields: [politics]
+  prominence: 38
+  summary: 借查巫蛊陷害太子的宠臣。 | The witch hunter who framed the crown prince.
+  relations: {ruler: [han_wudi]}
+
+- id: tang_du
+  name: 唐都 | Tang Du
+  gender: male
+  floruit: -120
+  polity: western_han
+  fields: [science]
+  prominence: 18
+  summary: 为《太初历》划分星区的天文家。 | The astronomer who divided up the sky for the Taichu calendar.
+  relations: {ruler: [han_wudi]}
+
+- id: liu_qumao
+  name: 刘屈氂 | Liu Qumao
+  gender: male
+  death: -90
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 领兵镇压太子，次年自己也死于巫蛊。 | He defeated the heir and was executed for sorcery the next year.
+  relations: {father: [liu_sheng_zhongshan], ruler: [han_wudi], associate: [li_guangli]}
+
+- id: li_guangli
+  name: 李广利 | Li Guangli
+  aliases: [贰师将军]
+  gender: male
+  death: c. -89
+  polity: western_han
+  fields: [military]
+  prominence: 40
+  summary: 两征大宛夺取良马，后来兵败降匈奴。 | He marched twice to Ferghana for horses and ended a Xiongnu captive.
+  relations: {ruler: [han_wudi], sibling: [li_yannian]}
+
+- id: liu_bo_changyi
+  name: 刘髆 | Liu Bo
+  gender: male
+  death: c. -88
+  polity: western_han
+  fields: [royal_family]
+  prominence: 16
+  summary: 李夫人之子，第一代昌邑王。 | Lady Li's son and the first King of Changyi.
+  relations: {father: [han_wudi], mother: [li_furen]}
+
+- id: gouyi_furen
+  name: 钩弋夫人 | Lady Gouyi
+  aliases: [赵婕妤]
+  gender: female
+  death: c. -88
+  polity: western_han
+  fields: [royal_family]
+  prominence: 44
+  summary: 儿子将被立为太子，她因此送了命。 | She had to die so that her small son could reign without her.
+  relations: {consort_of: [han_wudi]}
+
+- id: kong_jin
+  name: 孔仅 | Kong Jin
+  gender: male
+  floruit: -117
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 20
+  summary: 南阳冶铁巨商，转而替朝廷办专卖。 | An iron magnate hired to nationalise his own trade.
+  relations: {ruler: [han_wudi]}
+
+- id: dongguo_xianyang
+  name: 东郭咸阳 | Dongguo Xianyang
+  gender: male
+  floruit: -117
+  polity: western_han
+  fields: [commerce_exploration]
+  prominence: 18
+  summary: 齐地大盐商，参与创设盐铁官营。 | The salt king of Qi who helped set up the state monopoly.
+  relations: {ruler: [han_wudi], associate: [kong_jin]}
+
 - id: sima_qian
   name: 司马迁 | Sima Qian
   courtesy: [子长]
@@ -1192,6 +2621,26 @@
     - 我写了《史记》。 | I wrote the Records of the Grand Historian.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: gray, age: mature, build: slim, beard: none, object: brush, background: study, expression: pensive}
   relations: {father: [sima_tan], ruler: [han_wudi], teacher: [kong_anguo, dong_zhongshu], friend: [ren_an], associate: [hu_sui]}
+
+- id: bu_shi
+  name: 卜式 | Bu Shi
+  gender: male
+  floruit: -115
+  polity: western_han
+  fields: [commerce_exploration, politics]
+  prominence: 28
+  summary: 牧羊致富，愿捐一半家产助边。 | The sheep farmer who offered half his fortune for the war.
+  relations: {ruler: [han_wudi]}
+
+- id: lu_bode
+  name: 路博德 | Lu Bode
+  gender: male
+  floruit: -111
+  polity: western_han
+  fields: [military]
+  prominence: 24
+  summary: 平定南越的伏波将军，后屯守居延。 | The general who conquered Nanyue and later fortified Juyan.
+  relations: {ruler: [han_wudi], lord: [huo_qubing]}
 
 - id: huo_qubing
   name: 霍去病 | Huo Qubing
@@ -1245,6 +2694,66 @@
   portrait: {headdress: fur_hat, garment: cross_collar_robe, color: gray, age: old, build: slim, beard: long, object: staff, background: steppe, expression: stern}
   relations: {father: [su_jian_han], ruler: [han_wudi, han_zhaodi, han_xuandi], friend: [li_ling], associate: [chang_hui]}
 
+- id: li_furen
+  name: 李夫人 | Lady Li
+  gender: female
+  floruit: -110
+  polity: western_han
+  fields: [royal_family, arts]
+  prominence: 50
+  summary: 倾国倾城，病重时不肯让皇帝再看一眼。 | The city-toppling beauty who hid her dying face from the emperor.
+  relations: {consort_of: [han_wudi], sibling: [li_yannian, li_guangli]}
+
+- id: li_yannian
+  name: 李延年 | Li Yannian
+  gender: male
+  floruit: -110
+  polity: western_han
+  fields: [arts]
+  prominence: 44
+  summary: 唱“北方有佳人”的乐府音乐家。 | The court composer who sang of a beauty in the north.
+  relations: {ruler: [han_wudi]}
+
+- id: liu_dan
+  name: 刘旦 | Liu Dan
+  gender: male
+  death: -80
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 两度图谋皇位的燕王，事败自缢。 | The King of Yan who twice plotted for the throne.
+  relations: {father: [han_wudi], associate: [shangguan_jie]}
+
+- id: yang_pu_han
+  name: 杨仆 | Yang Pu
+  gender: male
+  floruit: -110
+  polity: western_han
+  fields: [military]
+  prominence: 20
+  summary: 率楼船水军征南越、东越与朝鲜。 | He led the tower-ship fleet against Nanyue, Minyue and Korea.
+  relations: {ruler: [han_wudi]}
+
+- id: shangguan_jie
+  name: 上官桀 | Shangguan Jie
+  gender: male
+  death: -80
+  polity: western_han
+  fields: [politics]
+  prominence: 28
+  summary: 同受遗诏，与霍光争权而被灭族。 | A co-regent who challenged Huo Guang and lost everything.
+  relations: {ruler: [han_wudi, han_zhaodi]}
+
+- id: zhao_ponu
+  name: 赵破奴 | Zhao Ponu
+  gender: male
+  floruit: -108
+  polity: western_han
+  fields: [military]
+  prominence: 22
+  summary: 率七百轻骑俘虏楼兰王。 | He captured the king of Loulan with seven hundred riders.
+  relations: {ruler: [han_wudi], lord: [huo_qubing]}
+
 - id: zhao_chongguo
   name: 赵充国 | Zhao Chongguo
   courtesy: [翁孙]
@@ -1271,6 +2780,17 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: ochre, age: old, build: sturdy, beard: long, object: sword, background: mountains, expression: serene}
   relations: {ruler: [han_wudi, han_zhaodi, han_xuandi]}
 
+- id: tian_qianqiu
+  name: 田千秋 | Tian Qianqiu
+  aliases: [车千秋]
+  gender: male
+  death: -77
+  polity: western_han
+  fields: [politics]
+  prominence: 26
+  summary: 为太子鸣冤，数月间从守陵郎升为丞相。 | One plea for the dead heir took him from tomb keeper to chancellor.
+  relations: {ruler: [han_wudi, han_zhaodi]}
+
 - id: li_ling
   name: 李陵 | Li Ling
   courtesy: [少卿]
@@ -1293,6 +2813,59 @@
     - 司马迁因为替我辩护而受刑。 | Sima Qian was punished for defending me.
   portrait: {headdress: fur_hat, garment: lamellar_armor, color: indigo, age: adult, build: sturdy, beard: short, object: bow, background: steppe, expression: pensive}
   relations: {grandparent: [li_guang], father: [li_danghu], ruler: [han_wudi, qiedihou_chanyu], friend: [huo_guang]}
+
+- id: deng_ping
+  name: 邓平 | Deng Ping
+  gender: male
+  floruit: -104
+  polity: western_han
+  fields: [science]
+  prominence: 22
+  summary: 他的八十一分法被选定为《太初历》。 | His scheme of eighty-one parts was chosen for the new calendar.
+  relations: {ruler: [han_wudi]}
+
+- id: hu_sui
+  name: 壶遂 | Hu Sui
+  gender: male
+  floruit: -104
+  polity: western_han
+  fields: [science, politics]
+  prominence: 14
+  summary: 参与改历，曾与司马迁讨论为何著史。 | A calendar reformer who asked Sima Qian why he wrote.
+  relations: {ruler: [han_wudi]}
+
+- id: jin_midi
+  name: 金日磾 | Jin Midi
+  courtesy: [翁叔]
+  gender: male
+  birth: -134
+  death: -86
+  polity: western_han
+  fields: [politics]
+  prominence: 46
+  summary: 从养马的匈奴俘虏成为托孤大臣。 | A captive Xiongnu prince who rose from groom to co-regent.
+  relations: {ruler: [han_wudi, han_zhaodi]}
+
+- id: zhong_jun
+  name: 终军 | Zhong Jun
+  gender: male
+  birth: c. -133
+  death: -112
+  polity: western_han
+  fields: [politics]
+  prominence: 36
+  summary: 请缨出使南越，二十出头便遇害。 | He asked for a rope to bring in Nanyue's king and died there, barely twenty.
+  relations: {ruler: [han_wudi]}
+
+- id: junxumi
+  name: 军须靡 | Junxumi
+  gender: male
+  floruit: -102
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 14
+  summary: 先后迎娶两位汉家公主的乌孙王。 | The Wusun king who married two Han princesses in turn.
+  relations: {grandparent: [liejiaomi]}
 
 - id: liu_ju
   name: 刘据 | Liu Ju
@@ -1345,6 +2918,57 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: purple, age: mature, build: average, beard: long, object: seal, background: palace, expression: stern}
   relations: {ruler: [han_wudi, han_zhaodi, han_xuandi], father: [huo_zhongru], spouse: [huo_xian], associate: [jin_midi, zhang_anshi]}
 
+- id: huo_xian
+  name: 霍显 | Huo Xian
+  gender: female
+  death: -66
+  polity: western_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 为让女儿当皇后而买通女医下毒。 | She had an empress poisoned to make room for her daughter.
+
+- id: fu_jiezi
+  name: 傅介子 | Fu Jiezi
+  gender: male
+  death: c. -65
+  polity: western_han
+  fields: [military, commerce_exploration]
+  prominence: 38
+  summary: 在酒宴上刺杀楼兰王。 | The envoy who killed the king of Loulan at a banquet.
+  relations: {ruler: [han_zhaodi], patron: [huo_guang]}
+
+- id: zhao_guanghan
+  name: 赵广汉 | Zhao Guanghan
+  gender: male
+  death: c. -65
+  polity: western_han
+  fields: [politics]
+  prominence: 28
+  summary: 善破案的京兆尹，发明了告密筒。 | The capital's great detective, who invented the anonymous tip box.
+  relations: {ruler: [han_xuandi]}
+
+- id: gong_yu
+  name: 贡禹 | Gong Yu
+  gender: male
+  birth: c. -124
+  death: -44
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 力劝皇室节俭，甚至主张废除钱币。 | He preached thrift to the throne and even urged abolishing money.
+  relations: {ruler: [han_yuandi], friend: [wang_ji_han]}
+
+- id: zhang_anshi
+  name: 张安世 | Zhang Anshi
+  courtesy: [子孺]
+  gender: male
+  death: -62
+  polity: western_han
+  fields: [politics]
+  prominence: 30
+  summary: 记性过人，身居高位而谨慎自守。 | A marshal with a prodigious memory and a horror of standing out.
+  relations: {father: [zhang_tang], ruler: [han_wudi, han_zhaodi, han_xuandi]}
+
 - id: jieyou_gongzhu
   name: 解忧公主 | Princess Jieyou
   birthName: [刘解忧]
@@ -1366,6 +2990,274 @@
     - 我接替细君远嫁乌孙，七十岁才回到长安。 | I took Xijun's place among the Wusun and came home at seventy.
   portrait: {headdress: fur_hat, garment: quju, color: crimson, age: mature, build: average, beard: none, object: none, background: steppe, expression: proud}
   relations: {grandparent: [liu_wu_chu], spouse: [junxumi, wengguimi]}
+
+- id: zhao_guo
+  name: 赵过 | Zhao Guo
+  gender: male
+  floruit: -89
+  polity: western_han
+  fields: [science]
+  prominence: 42
+  summary: 推广代田法与播种的耧车。 | He spread ridge-and-furrow rotation and the seed drill.
+  relations: {ruler: [han_wudi]}
+
+- id: wei_xiang
+  name: 魏相 | Wei Xiang
+  courtesy: [弱翁]
+  gender: male
+  death: -59
+  polity: western_han
+  fields: [politics]
+  prominence: 30
+  summary: 助宣帝削夺霍氏，又谏止对匈奴用兵。 | He helped break the Huo clan and argued against a needless war.
+  relations: {ruler: [han_xuandi]}
+
+- id: liu_de_yangcheng
+  name: 刘德（阳城侯） | Liu De, Marquis of Yangcheng
+  gender: male
+  death: c. -57
+  polity: western_han
+  fields: [politics]
+  prominence: 14
+  summary: 信奉知足，不敢娶霍光之女的宗正。 | A Daoist-minded prince too prudent to marry Huo Guang's daughter.
+  relations: {ruler: [han_zhaodi, han_xuandi]}
+
+- id: bing_ji
+  name: 丙吉 | Bing Ji
+  courtesy: [少卿]
+  gender: male
+  death: -55
+  polity: western_han
+  fields: [politics]
+  prominence: 44
+  summary: 在狱中救护宣帝，却从不提起这份恩情。 | He saved the infant emperor in prison and never mentioned it.
+  relations: {ruler: [han_wudi, han_xuandi], friend: [wei_xiang]}
+
+- id: yang_yun
+  name: 杨恽 | Yang Yun
+  gender: male
+  death: c. -54
+  polity: western_han
+  fields: [literature, history]
+  prominence: 32
+  summary: 把外祖父的《史记》公之于世，因书信获罪。 | He made his grandfather's history public and died for a sarcastic letter.
+  relations: {grandparent: [sima_qian], ruler: [han_xuandi]}
+
+- id: huo_chengjun
+  name: 霍成君 | Huo Chengjun
+  gender: female
+  death: -54
+  polity: western_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 靠母亲的阴谋成为皇后，随家族败落被废。 | Made empress by her mother's crime, she fell with her family.
+  relations: {father: [huo_guang], mother: [huo_xian]}
+
+- id: xiao_wangzhi
+  name: 萧望之 | Xiao Wangzhi
+  courtesy: [长倩]
+  gender: male
+  birth: c. -114
+  death: -47
+  polity: western_han
+  fields: [politics, philosophy]
+  prominence: 38
+  summary: 帝师兼辅政，不愿受宦官之辱而饮鸩。 | The emperor's tutor, who drank poison rather than be jailed by eunuchs.
+  relations: {teacher: [hou_cang, xiahou_sheng], ruler: [han_xuandi, han_yuandi]}
+
+- id: liu_jin_prince
+  name: 刘进 | Liu Jin (Imperial Grandson)
+  aliases: [史皇孙]
+  gender: male
+  birth: c. -113
+  death: -91
+  polity: western_han
+  fields: [royal_family]
+  prominence: 14
+  summary: 死于巫蛊之祸，留下襁褓中的宣帝。 | Killed in the witchcraft scare, he left a baby who became emperor.
+  relations: {father: [liu_ju]}
+
+- id: jun_buyi
+  name: 隽不疑 | Jun Buyi
+  gender: male
+  floruit: -82
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 援引《春秋》，果断逮捕冒充太子的人。 | He cited the Annals and arrested a man posing as the dead heir.
+  relations: {ruler: [han_wudi, han_zhaodi]}
+
+- id: huang_ba
+  name: 黄霸 | Huang Ba
+  courtesy: [次公]
+  gender: male
+  death: -51
+  polity: western_han
+  fields: [politics]
+  prominence: 32
+  summary: 治颍川明察而宽和，是循吏的代表。 | The model governor, mild and uncannily well informed.
+  relations: {ruler: [han_xuandi], teacher: [xiahou_sheng]}
+
+- id: zheng_ji_han
+  name: 郑吉 | Zheng Ji
+  gender: male
+  death: c. -49
+  polity: western_han
+  fields: [military]
+  prominence: 42
+  summary: 从士卒做起的首任西域都护。 | A common soldier who became the first Protector of the Western Regions.
+  relations: {ruler: [han_xuandi]}
+
+- id: zhang_chang
+  name: 张敞 | Zhang Chang
+  courtesy: [子高]
+  gender: male
+  death: c. -48
+  polity: western_han
+  fields: [politics]
+  prominence: 38
+  summary: 治盗有方，却以为妻画眉出名。 | An able city governor, remembered for painting his wife's eyebrows.
+  relations: {ruler: [han_xuandi], friend: [xiao_wangzhi, yang_yun]}
+
+- id: wang_ji_han
+  name: 王吉 | Wang Ji
+  courtesy: [子阳]
+  gender: male
+  death: c. -48
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 他一做官，好友贡禹便弹冠相庆。 | When he took office, his friend Gong Yu dusted off his own cap.
+  relations: {lord: [liu_he], ruler: [han_xuandi]}
+
+- id: chang_hui
+  name: 常惠 | Chang Hui
+  gender: male
+  death: c. -46
+  polity: western_han
+  fields: [military, commerce_exploration]
+  prominence: 32
+  summary: 随苏武被扣，后联合乌孙大破匈奴。 | Su Wu's fellow captive, who later led the Wusun against the Xiongnu.
+  relations: {ruler: [han_wudi, han_xuandi], associate: [jieyou_gongzhu]}
+
+- id: xiahou_sheng
+  name: 夏侯胜 | Xiahou Sheng
+  gender: male
+  floruit: -72
+  polity: western_han
+  fields: [philosophy]
+  prominence: 26
+  summary: 因批评武帝下狱，在牢里照样讲《尚书》。 | Jailed for criticising Emperor Wu, he went on teaching in his cell.
+  relations: {ruler: [han_xuandi]}
+
+- id: hou_cang
+  name: 后苍 | Hou Cang
+  gender: male
+  floruit: -72
+  polity: western_han
+  fields: [philosophy]
+  prominence: 20
+  summary: 兼通《诗》《礼》，门下名儒辈出。 | A master of odes and rites whose pupils led the next generation.
+  relations: {ruler: [han_xuandi]}
+
+- id: wengguimi
+  name: 翁归靡 | Wengguimi
+  gender: male
+  floruit: -71
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 18
+  summary: 号称肥王，与汉军夹击匈奴。 | The Fat King of the Wusun, who joined the Han against the Xiongnu.
+  relations: {cousin: [junxumi]}
+
+- id: yu_dingguo
+  name: 于定国 | Yu Dingguo
+  gender: male
+  death: c. -40
+  polity: western_han
+  fields: [politics]
+  prominence: 24
+  summary: 断案存疑从轻，百姓自认不会受冤。 | A chief judge who gave the accused the benefit of the doubt.
+  relations: {ruler: [han_xuandi, han_yuandi]}
+
+- id: zhou_kan
+  name: 周堪 | Zhou Kan
+  gender: male
+  death: c. -40
+  polity: western_han
+  fields: [politics, philosophy]
+  prominence: 16
+  summary: 与萧望之同心辅政，屡遭排挤。 | Xiao Wangzhi's ally, steadily squeezed out of power.
+  relations: {teacher: [xiahou_sheng], associate: [xiao_wangzhi], ruler: [han_yuandi]}
+
+- id: feng_fengshi
+  name: 冯奉世 | Feng Fengshi
+  gender: male
+  death: c. -39
+  polity: western_han
+  fields: [military]
+  prominence: 26
+  summary: 出使途中自行发兵，平定莎车。 | On an escort mission he raised an army and subdued Yarkand.
+  relations: {ruler: [han_xuandi, han_yuandi]}
+
+- id: gong_sui
+  name: 龚遂 | Gong Sui
+  gender: male
+  floruit: -68
+  polity: western_han
+  fields: [politics]
+  prominence: 30
+  summary: 单车赴任，劝渤海百姓卖剑买牛。 | He ended banditry by getting people to sell swords and buy oxen.
+  relations: {lord: [liu_he], ruler: [han_xuandi]}
+
+- id: lu_wenshu
+  name: 路温舒 | Lu Wenshu
+  gender: male
+  floruit: -67
+  polity: western_han
+  fields: [politics, literature]
+  prominence: 22
+  summary: 编蒲草抄书，上书痛陈刑讯之害。 | He learned to write on reeds and protested against torture.
+  relations: {ruler: [han_xuandi]}
+
+- id: zhizhi_chanyu
+  name: 郅支单于 | Zhizhi Chanyu
+  gender: male
+  death: -36
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 30
+  summary: 杀汉使而西迁，在康居被攻灭。 | He killed a Han envoy, moved west and was hunted down in Kangju.
+
+- id: shu_guang
+  name: 疏广 | Shu Guang
+  gender: male
+  floruit: -65
+  polity: western_han
+  fields: [philosophy]
+  prominence: 26
+  summary: 功成辞官，散尽赐金而不留给子孙。 | He retired at his peak and spent his gold so as not to spoil his heirs.
+  relations: {ruler: [han_xuandi]}
+
+- id: meng_xi
+  name: 孟喜 | Meng Xi
+  gender: male
+  floruit: -65
+  polity: western_han
+  fields: [philosophy]
+  prominence: 18
+  summary: 用卦象配节气，改变了《易》学的师法。 | He broke with his teachers to match hexagrams to the seasons.
+
+- id: huan_kuan
+  name: 桓宽 | Huan Kuan
+  courtesy: [次公]
+  gender: male
+  floruit: -65
+  polity: western_han
+  fields: [philosophy, history]
+  prominence: 38
+  summary: 把盐铁会议的辩论写成《盐铁论》。 | He turned a court debate into the Discourses on Salt and Iron.
+  relations: {ruler: [han_xuandi]}
 
 - id: han_zhaodi
   name: 汉昭帝 | Emperor Zhao of Han
@@ -1415,6 +3307,17 @@
   portrait: {headdress: tongtian_crown, garment: imperial_robe, color: yellow, age: young, build: slim, beard: mustache, object: wine_cup, background: river, expression: pensive}
   relations: {father: [liu_bo_changyi], grandparent: [han_wudi]}
 
+- id: shi_xian
+  name: 石显 | Shi Xian
+  courtesy: [君房]
+  gender: male
+  death: c. -32
+  polity: western_han
+  fields: [politics]
+  prominence: 32
+  summary: 元帝时把持机要的宦官。 | The eunuch who ran the secretariat under Emperor Yuan.
+  relations: {ruler: [han_yuandi]}
+
 - id: han_xuandi
   name: 汉宣帝 | Emperor Xuan of Han
   birthName: [刘询, 刘病已]
@@ -1440,6 +3343,99 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: adult, build: average, beard: goatee, object: sword, background: palace, expression: stern}
   relations: {grandparent: [liu_ju], father: [liu_jin_prince], spouse: [xu_pingjun, huo_chengjun]}
 
+- id: huhanye_chanyu
+  name: 呼韩邪单于 | Huhanye Chanyu
+  birthName: [稽侯狦]
+  gender: male
+  death: -31
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 48
+  summary: 第一位亲自到长安朝见的单于。 | The first Xiongnu ruler to pay homage in Chang'an.
+  relations: {sibling: [zhizhi_chanyu]}
+
+- id: jiao_yanshou
+  name: 焦延寿 | Jiao Yanshou
+  gender: male
+  floruit: -60
+  polity: western_han
+  fields: [philosophy]
+  prominence: 20
+  summary: 长于占验，《易林》旧题为他所作。 | A diviner to whom the Forest of Changes is ascribed.
+
+- id: xianxianchan
+  name: 先贤掸 | Xianxianchan
+  gender: male
+  floruit: -60
+  polity: inner_asia
+  fields: [royal_family]
+  prominence: 16
+  summary: 率众归汉的日逐王，西域由此易主。 | The Xiongnu prince whose defection gave the Han the Western Regions.
+  relations: {ruler: [han_xuandi]}
+
+- id: shangguan_huanghou
+  name: 上官皇后 | Empress Shangguan
+  gender: female
+  birth: c. -89
+  death: -37
+  polity: western_han
+  fields: [royal_family]
+  prominence: 30
+  summary: 六岁为后，十五岁便以太后之名废帝。 | Empress at six, she deposed an emperor as dowager at fifteen.
+  relations: {grandparent: [shangguan_jie, huo_guang]}
+
+- id: xu_pingjun
+  name: 许平君 | Xu Pingjun
+  gender: female
+  birth: c. -89
+  death: -71
+  polity: western_han
+  fields: [royal_family]
+  prominence: 42
+  summary: 宣帝的贫贱之妻，产后被人毒死。 | Emperor Xuan's wife from his humble days, poisoned after childbirth.
+
+- id: wang_bao_han
+  name: 王褒 | Wang Bao
+  courtesy: [子渊]
+  gender: male
+  floruit: -59
+  polity: western_han
+  fields: [literature]
+  prominence: 32
+  summary: 作《洞箫赋》，《僮约》留下早期买茶记录。 | His mock slave contract holds an early mention of buying tea.
+  relations: {ruler: [han_xuandi]}
+
+- id: dai_de
+  name: 戴德 | Dai De
+  gender: male
+  floruit: -55
+  polity: western_han
+  fields: [philosophy]
+  prominence: 30
+  summary: 相传编成《大戴礼记》。 | The elder Dai, credited with a collection of ritual texts.
+  relations: {teacher: [hou_cang]}
+
+- id: duan_huizong
+  name: 段会宗 | Duan Huizong
+  gender: male
+  birth: c. -84
+  death: c. -10
+  polity: western_han
+  fields: [military, politics]
+  prominence: 18
+  summary: 两任西域都护，病逝于乌孙。 | Twice protector of the west, he died among the Wusun.
+  relations: {ruler: [han_yuandi, han_chengdi], friend: [gu_yong_han]}
+
+- id: geng_shouchang
+  name: 耿寿昌 | Geng Shouchang
+  gender: male
+  floruit: -54
+  polity: western_han
+  fields: [science, politics]
+  prominence: 32
+  summary: 精于算学，创设常平仓。 | The mathematician who founded the ever-normal granaries.
+  relations: {ruler: [han_xuandi]}
+
 - id: feng_liao
   name: 冯嫽 | Feng Liao
   aliases: [冯夫人]
@@ -1462,6 +3458,37 @@
     - 我乘锦车、持汉节，被称为中国第一位女外交家。 | With my brocade carriage and envoy's staff, I am called China's first woman diplomat.
   portrait: {headdress: high_bun, garment: quju, color: blue, age: adult, build: average, beard: none, object: staff, background: desert, expression: serene}
   relations: {lord: [jieyou_gongzhu], ruler: [han_xuandi]}
+
+- id: wang_feng_han
+  name: 王凤 | Wang Feng
+  courtesy: [孝卿]
+  gender: male
+  death: -22
+  polity: western_han
+  fields: [politics]
+  prominence: 32
+  summary: 辅政十一年，开启王氏专权。 | His eleven years as regent began the Wang clan's rule.
+  relations: {ruler: [han_chengdi]}
+
+- id: dai_sheng
+  name: 戴圣 | Dai Sheng
+  gender: male
+  floruit: -51
+  polity: western_han
+  fields: [philosophy]
+  prominence: 40
+  summary: 相传今本《礼记》四十九篇由他选编。 | The younger Dai, reputed compiler of the Book of Rites.
+  relations: {teacher: [hou_cang], uncle: [dai_de], ruler: [han_xuandi]}
+
+- id: fuzhulei_chanyu
+  name: 复株累单于 | Fuzhulei Chanyu
+  gender: male
+  death: -20
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 16
+  summary: 继续与汉和好，依俗娶王昭君。 | He kept his father's peace and, by custom, married Wang Zhaojun.
+  relations: {father: [huhanye_chanyu]}
 
 - id: liu_xiang
   name: 刘向 | Liu Xiang
@@ -1488,6 +3515,18 @@
     - 《战国策》是我整理并定名的。 | I edited and named the Strategies of the Warring States.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: long, object: bamboo_slips, background: study, expression: pensive}
   relations: {father: [liu_de_yangcheng], ancestor: [liu_jiao], ruler: [han_xuandi, han_yuandi, han_chengdi], associate: [xiao_wangzhi]}
+
+- id: jing_fang
+  name: 京房 | Jing Fang
+  courtesy: [君明]
+  gender: male
+  birth: -77
+  death: -37
+  polity: western_han
+  fields: [philosophy, science]
+  prominence: 36
+  summary: 推算出六十律，因以灾异论政被杀。 | He computed a sixty-note scale and died for reading politics in omens.
+  relations: {teacher: [jiao_yanshou], ruler: [han_yuandi]}
 
 - id: han_yuandi
   name: 汉元帝 | Emperor Yuan of Han
@@ -1537,6 +3576,98 @@
   portrait: {headdress: high_bun, garment: empress_robe, color: purple, age: old, build: average, beard: none, object: seal, background: palace, expression: stern}
   relations: {sibling: [wang_feng_han]}
 
+- id: chu_shaosun
+  name: 褚少孙 | Chu Shaosun
+  gender: male
+  floruit: -40
+  polity: western_han
+  fields: [history]
+  prominence: 26
+  summary: 为《史记》补写缺篇的博士。 | The scholar who filled gaps in Sima Qian's history.
+
+- id: shi_you
+  name: 史游 | Shi You
+  gender: male
+  floruit: -40
+  polity: western_han
+  fields: [literature, arts]
+  prominence: 28
+  summary: 编写识字课本《急就篇》。 | Author of the Jijiu pian, a primer used for centuries.
+  relations: {ruler: [han_yuandi]}
+
+- id: shao_xinchen
+  name: 召信臣 | Shao Xinchen
+  gender: male
+  floruit: -38
+  polity: western_han
+  fields: [politics, science]
+  prominence: 26
+  summary: 在南阳广修水利，被称为“召父”。 | His irrigation works made Nanyang call him Father Shao.
+  relations: {ruler: [han_yuandi]}
+
+- id: xu_huanghou_cheng
+  name: 孝成许皇后 | Empress Xu of Emperor Cheng
+  gender: female
+  death: -8
+  polity: western_han
+  fields: [royal_family]
+  prominence: 22
+  summary: 聪慧善书，被赵飞燕告发而遭废。 | A learned empress, deposed on Zhao Feiyan's accusation.
+  relations: {relative: [xu_pingjun]}
+
+- id: chunyu_zhang
+  name: 淳于长 | Chunyu Zhang
+  gender: male
+  death: -8
+  polity: western_han
+  fields: [politics]
+  prominence: 18
+  summary: 眼看将要辅政，却被表亲王莽告发。 | On the brink of the regency, he was denounced by his cousin Wang Mang.
+  relations: {maternal_uncle: [wang_zhengjun], cousin: [wang_mang], ruler: [han_chengdi]}
+
+- id: gu_yong_han
+  name: 谷永 | Gu Yong
+  courtesy: [子云]
+  gender: male
+  death: c. -8
+  polity: western_han
+  fields: [politics]
+  prominence: 20
+  summary: 屡借灾异批评成帝的私生活。 | He used omen after omen to criticise the emperor's private life.
+  relations: {ruler: [han_chengdi], patron: [wang_feng_han]}
+
+- id: gong_sheng
+  name: 龚胜 | Gong Sheng
+  gender: male
+  birth: -68
+  death: 11
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 不肯一身事二姓，绝食拒绝王莽征召。 | He starved himself rather than serve a second dynasty.
+  relations: {ruler: [han_aidi]}
+
+- id: zhao_hede
+  name: 赵合德 | Zhao Hede
+  gender: female
+  death: -7
+  polity: western_han
+  fields: [royal_family]
+  prominence: 44
+  summary: 比姐姐更得宠，成帝暴卒后自杀。 | More favoured than her sister, she killed herself when the emperor died.
+  relations: {consort_of: [han_chengdi]}
+
+- id: zhai_fangjin
+  name: 翟方进 | Zhai Fangjin
+  courtesy: [子威]
+  gender: male
+  death: -7
+  polity: western_han
+  fields: [politics]
+  prominence: 24
+  summary: 因星象示警，被迫替皇帝自杀的丞相。 | The chancellor made to die so a bad omen would miss the emperor.
+  relations: {ruler: [han_chengdi]}
+
 - id: chen_tang
   name: 陈汤 | Chen Tang
   courtesy: [子公]
@@ -1584,6 +3715,121 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: young, build: slim, beard: none, object: bamboo_slips, background: study, expression: pensive}
   relations: {ruler: [han_yuandi, han_chengdi], teacher: [hou_cang]}
 
+- id: feng_yuan
+  name: 冯媛 | Feng Yuan
+  aliases: [冯婕妤]
+  gender: female
+  death: -6
+  polity: western_han
+  fields: [royal_family]
+  prominence: 32
+  summary: 黑熊逃出兽圈时，挺身挡在皇帝面前。 | She stepped between the emperor and an escaped bear.
+  relations: {father: [feng_fengshi], consort_of: [han_yuandi]}
+
+- id: gan_yanshou
+  name: 甘延寿 | Gan Yanshou
+  courtesy: [君况]
+  gender: male
+  floruit: -36
+  polity: western_han
+  fields: [military]
+  prominence: 30
+  summary: 被陈汤说动，共同远征郅支的都护。 | The protector whom Chen Tang pushed into the march on Zhizhi.
+  relations: {ruler: [han_yuandi]}
+
+- id: mao_yanshou
+  name: 毛延寿 | Mao Yanshou
+  gender: male
+  floruit: -35
+  polity: western_han
+  fields: [arts]
+  prominence: 36
+  summary: 传说中把王昭君画丑的宫廷画师。 | The court painter who, in legend, spoiled Wang Zhaojun's portrait.
+  relations: {ruler: [han_yuandi]}
+
+- id: zhang_yu_han
+  name: 张禹 | Zhang Yu
+  courtesy: [子文]
+  gender: male
+  death: -5
+  polity: western_han
+  fields: [philosophy, politics]
+  prominence: 26
+  summary: 他编定的《论语》成为后世通行本的底子。 | His edition of the Analects underlies the one read today.
+  relations: {ruler: [han_chengdi]}
+
+- id: yan_junping
+  name: 严君平 | Yan Junping
+  aliases: [严遵, 庄遵]
+  gender: male
+  floruit: -35
+  polity: western_han
+  fields: [philosophy, religion]
+  prominence: 34
+  summary: 在成都卖卜，挣够百钱便闭门讲《老子》。 | A Chengdu diviner who shut up shop at a hundred coins to teach Laozi.
+
+- id: kong_guang
+  name: 孔光 | Kong Guang
+  courtesy: [子夏]
+  gender: male
+  birth: -65
+  death: 5
+  polity: western_han
+  fields: [politics]
+  prominence: 26
+  summary: 谨慎到不肯说出宫里种着什么树。 | So discreet he would not say what trees grew in the palace.
+  relations: {ancestor: [confucius], ruler: [han_chengdi, han_aidi, han_pingdi]}
+
+- id: fu_zhaoyi
+  name: 傅昭仪 | Consort Fu
+  gender: female
+  death: -2
+  polity: western_han
+  fields: [royal_family]
+  prominence: 24
+  summary: 为孙子谋得皇位，又争尊号、压王氏。 | She won her grandson the throne and fought the Wang clan for rank.
+  relations: {consort_of: [han_yuandi]}
+
+- id: wang_jia_han
+  name: 王嘉 | Wang Jia
+  gender: male
+  death: -2
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 封还加封董贤的诏书，绝食死于狱中。 | He sent back an edict enriching the favourite and died in jail.
+  relations: {ruler: [han_aidi]}
+
+- id: shi_dan
+  name: 师丹 | Shi Dan
+  gender: male
+  death: 3
+  polity: western_han
+  fields: [politics]
+  prominence: 22
+  summary: 提出限田限奴，因权贵反对而搁置。 | His plan to cap estates and slaves was shelved by the great families.
+  relations: {teacher: [kuang_heng], ruler: [han_aidi]}
+
+- id: bao_xuan
+  name: 鲍宣 | Bao Xuan
+  gender: male
+  death: 3
+  polity: western_han
+  fields: [politics]
+  prominence: 24
+  summary: 上书历数百姓的“七亡七死”。 | He listed for the throne seven ways the people were ruined and seven they died.
+  relations: {ruler: [han_aidi]}
+
+- id: li_zhuguo
+  name: 李柱国 | Li Zhuguo
+  gender: male
+  floruit: -26
+  polity: western_han
+  fields: [science]
+  prominence: 16
+  summary: 负责校订皇家所藏医书的侍医。 | The court doctor who edited the imperial library's medical books.
+  relations: {ruler: [han_chengdi], associate: [liu_xiang]}
+
 - id: yang_xiong
   name: 扬雄 | Yang Xiong
   courtesy: [子云]
@@ -1608,6 +3854,16 @@
     - 《陋室铭》里，与诸葛庐并提的西蜀亭子是我的。 | A famous essay pairs my pavilion in Shu with Zhuge Liang's hut.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: green, age: old, build: slim, beard: goatee, object: brush, background: bamboo, expression: pensive}
   relations: {ruler: [han_chengdi, wang_mang], teacher: [yan_junping]}
+
+- id: zhai_yi
+  name: 翟义 | Zhai Yi
+  gender: male
+  death: 7
+  polity: western_han
+  fields: [military]
+  prominence: 24
+  summary: 起兵十余万讨伐王莽，兵败被杀。 | He raised a hundred thousand men against Wang Mang and lost.
+  relations: {father: [zhai_fangjin]}
 
 - id: wang_zhaojun
   name: 王昭君 | Wang Zhaojun
@@ -1705,6 +3961,36 @@
   portrait: {headdress: straw_hat, garment: hemp_robe, color: ochre, age: mature, build: average, beard: short, object: herb, background: river, expression: kind, skin: tan}
   relations: {ruler: [han_chengdi]}
 
+- id: zhu_yun
+  name: 朱云 | Zhu Yun
+  gender: male
+  floruit: -20
+  polity: western_han
+  fields: [politics]
+  prominence: 34
+  summary: 请斩佞臣，被拖走时攀断了殿槛。 | Dragged off for denouncing the emperor's tutor, he broke the railing he clung to.
+  relations: {teacher: [xiao_wangzhi], ruler: [han_chengdi]}
+
+- id: zhen_feng
+  name: 甄丰 | Zhen Feng
+  gender: male
+  death: 10
+  polity: xin
+  fields: [politics]
+  prominence: 16
+  summary: 助王莽上位，因儿子伪造符命而自杀。 | He helped Wang Mang rise and died when his son forged a portent.
+  relations: {ruler: [wang_mang], associate: [liu_xin]}
+
+- id: wang_shun_xin
+  name: 王舜 | Wang Shun
+  gender: male
+  death: 11
+  polity: xin
+  fields: [politics]
+  prominence: 20
+  summary: 奉王莽之命，向太后索取传国玺。 | The cousin sent to get the imperial seal from the old dowager.
+  relations: {cousin: [wang_mang], ruler: [wang_mang]}
+
 - id: ban_jieyu
   name: 班婕妤 | Consort Ban
   aliases: [班倢伃]
@@ -1779,3 +4065,164 @@
     - 传说我身子轻得能在手掌上跳舞。 | They say I was light enough to dance on a palm.
   portrait: {headdress: high_bun, garment: quju, color: pink, age: young, build: slim, beard: none, object: flower, background: lotus, expression: proud}
   relations: {sibling: [zhao_hede]}
+
+- id: mei_fu
+  name: 梅福 | Mei Fu
+  gender: male
+  floruit: -14
+  polity: western_han
+  fields: [politics, religion]
+  prominence: 22
+  summary: 小县尉上书斥外戚，弃家后被传为仙人。 | A petty officer who attacked the Wangs, vanished and was rumoured immortal.
+  relations: {ruler: [han_chengdi]}
+
+- id: lu_mu_xin
+  name: 吕母 | Mother Lü
+  gender: female
+  death: c. 18
+  polity: xin
+  fields: [military]
+  prominence: 36
+  summary: 散财聚众，为冤死的儿子攻破县城。 | She spent her fortune raising rebels to avenge her executed son.
+
+- id: wang_gen_han
+  name: 王根 | Wang Gen
+  gender: male
+  floruit: -10
+  polity: western_han
+  fields: [politics]
+  prominence: 18
+  summary: 骄奢的“五侯”之一，荐王莽接替自己。 | The extravagant regent who named Wang Mang to succeed him.
+  relations: {sibling: [wang_zhengjun, wang_feng_han], ruler: [han_chengdi]}
+
+- id: jia_rang
+  name: 贾让 | Jia Rang
+  gender: male
+  floruit: -7
+  polity: western_han
+  fields: [science]
+  prominence: 28
+  summary: 提出治河三策，上策是给洪水让路。 | The best of his three plans for the Yellow River was to give it room.
+  relations: {ruler: [han_aidi]}
+
+- id: wang_yi_xin
+  name: 王邑 | Wang Yi
+  gender: male
+  death: 23
+  polity: xin
+  fields: [military]
+  prominence: 26
+  summary: 统率大军却在昆阳惨败。 | He led the Xin's great army to disaster at Kunyang.
+  relations: {cousin: [wang_mang], ruler: [wang_mang]}
+
+- id: wang_xun_xin
+  name: 王寻 | Wang Xun
+  gender: male
+  death: 23
+  polity: xin
+  fields: [military]
+  prominence: 20
+  summary: 新朝大司徒，在昆阳阵前被杀。 | The Xin minister cut down in the rout at Kunyang.
+  relations: {ruler: [wang_mang], associate: [wang_yi_xin]}
+
+- id: yan_you_xin
+  name: 严尤 | Yan You
+  aliases: [庄尤]
+  gender: male
+  death: 23
+  polity: xin
+  fields: [military, strategy]
+  prominence: 24
+  summary: 力陈远征匈奴的五大难处，不被采纳。 | He gave Wang Mang five reasons not to invade the steppe, and was ignored.
+  relations: {ruler: [wang_mang]}
+
+- id: ai_zhang
+  name: 哀章 | Ai Zhang
+  gender: male
+  death: 23
+  polity: xin
+  fields: [politics]
+  prominence: 20
+  summary: 伪造天书劝进，顺手把自己写成辅臣。 | He forged Heaven's order for the usurpation and wrote himself into the cabinet.
+  relations: {ruler: [wang_mang]}
+
+- id: han_aidi
+  name: 汉哀帝 | Emperor Ai of Han
+  birthName: [刘欣]
+  posthumous: [孝哀皇帝]
+  gender: male
+  birth: c. -25
+  death: -1
+  polity: western_han
+  fields: [ruler]
+  prominence: 48
+  summary: 有心振作却多病早逝，留下断袖的典故。 | A sickly would-be reformer who cut his sleeve rather than wake his lover.
+  relations: {grandparent: [han_yuandi, fu_zhaoyi], uncle: [han_chengdi]}
+
+- id: dong_xian
+  name: 董贤 | Dong Xian
+  courtesy: [圣卿]
+  gender: male
+  birth: c. -22
+  death: -1
+  polity: western_han
+  fields: [politics]
+  prominence: 42
+  summary: 因受宠二十二岁便任大司马。 | The favourite made grand marshal at twenty-two.
+  relations: {ruler: [han_aidi]}
+
+- id: hou_ba_scholar
+  name: 侯芭 | Hou Ba (scholar)
+  gender: male
+  floruit: 15
+  polity: xin
+  fields: [philosophy]
+  prominence: 12
+  summary: 随扬雄学《太玄》，为师起坟守丧。 | Yang Xiong's faithful pupil, who built his tomb and mourned three years.
+  relations: {teacher: [yang_xiong]}
+
+- id: han_pingdi
+  name: 汉平帝 | Emperor Ping of Han
+  birthName: [刘衎, 刘箕子]
+  posthumous: [孝平皇帝]
+  gender: male
+  birth: -9
+  death: 6
+  polity: western_han
+  fields: [ruler]
+  prominence: 40
+  summary: 九岁即位的傀儡，传说被王莽毒死。 | A boy puppet, rumoured to have been poisoned by Wang Mang.
+  relations: {grandparent: [han_yuandi, feng_yuan], cousin: [han_aidi], spouse: [wang_huanghou_ping]}
+
+- id: chi_zhaoping
+  name: 迟昭平 | Chi Zhaoping
+  gender: female
+  floruit: 21
+  polity: xin
+  fields: [military]
+  prominence: 18
+  summary: 在平原聚众数千反莽的女首领。 | A woman who led thousands of rebels on the lower Yellow River.
+
+- id: wang_huanghou_ping
+  name: 孝平王皇后 | Empress Wang of Emperor Ping
+  aliases: [黄皇室主]
+  gender: female
+  birth: c. -4
+  death: 23
+  polity: western_han
+  fields: [royal_family]
+  prominence: 28
+  summary: 王莽之女，心向汉室，城破时投火而死。 | Wang Mang's daughter stayed loyal to the Han and died in the palace fire.
+  relations: {father: [wang_mang]}
+
+- id: ruzi_ying
+  name: 孺子婴 | Ruzi Ying
+  birthName: [刘婴]
+  gender: male
+  birth: 5
+  death: 25
+  polity: western_han
+  fields: [ruler]
+  prominence: 38
+  summary: 西汉末代幼储，被幽禁得不识六畜。 | The last infant heir, kept so isolated that he could not name farm animals.
+  relations: {ancestor: [han_xuandi]}
