@@ -114,7 +114,7 @@
   cause: 匈奴失去河套与河西后退居漠北，仍不时南下。单于认定汉军无力穿越沙漠。 | Having lost the Ordos and Hexi, the Xiongnu raided from beyond the desert. Their ruler was sure no Han army could cross it.
   course: 卫青、霍去病各率五万骑兵分路北进。卫青在风沙中包抄单于，霍去病击溃左贤王，直抵狼居胥山。 | The two generals each led 50,000 horsemen north. Wei Qing enveloped the chanyu in a sandstorm, while Huo Qubing routed the eastern wing and reached Mount Langjuxu.
   result: 匈奴损失八九万人，单于仅率数百骑逃走。汉军也死伤数万，战马损失十余万匹，李广因失期自杀。 | The Xiongnu lost eighty or ninety thousand, and the chanyu fled with a few hundred riders. The Han lost tens of thousands of men and over 100,000 horses.
-  impact: 此后“漠南无王庭”。巨额军费促使汉朝扩大盐铁专营并加征商税。 | The Xiongnu court never again sat south of the desert in that age. The cost drove the Han further into monopolies and taxes on trade.
+  impact: 此后“漠南无王庭”。巨额军费促使汉朝扩大盐铁专营并加征商税。 | The Xiongnu court abandoned the lands south of the desert. The cost drove the Han further into monopolies and taxes on trade.
   participants: [wei_qing, huo_qubing, han_wudi, yizhixie_chanyu, li_guang]
   sources:
     - 《史记·卫将军骠骑列传》 | Records of the Grand Historian, Biographies of Wei Qing and Huo Qubing

@@ -183,7 +183,7 @@
   polity: shang
   fields: [ruler]
   prominence: 20
-  summary: 任用巫贤，再度迁都，带来一段中兴。 | With the minister Wu Xian the Younger he brought a spell of revival.
+  summary: 任用巫贤，再度迁都，带来一段中兴。 | With an able minister and a new capital he brought a spell of revival.
   relations: {ancestor: [tai_wu]}
 
 - id: zu_xin

@@ -247,7 +247,7 @@
   summary: 筚路蓝缕，在荆山开创楚国。 | In a brushwood cart and ragged clothes he opened the land of Chu.
   relations: {ancestor: [yu_xiong], ruler: [zhou_chengwang, zhou_kangwang]}
 
-- id: lu_ji_qi
+- id: qi_dinggong
   name: 齐丁公 | Duke Ding of Qi
   birthName: [吕伋]
   gender: male

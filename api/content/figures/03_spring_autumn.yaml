@@ -2733,3 +2733,13 @@
   prominence: 28
   summary: 灭陈、蔡、杞，曾被墨子劝止攻宋。 | He annexed three states but let Mozi talk him out of attacking Song.
   relations: {father: [chu_zhaowang]}
+
+- id: yi_dun
+  name: 猗顿 | Yi Dun
+  gender: male
+  floruit: -460
+  polity: lu_state
+  fields: [commerce_exploration]
+  prominence: 30
+  summary: 靠畜牧与池盐致富，相传曾向陶朱公求教。 | A cattle and salt magnate, said to have learned business from Fan Li.
+  relations: {teacher: [fan_li]}

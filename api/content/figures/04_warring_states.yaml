@@ -72,7 +72,7 @@
   fields: [ruler, arts]
   prominence: 50
   summary: 史书无载，因墓中六十五件编钟闻名。 | Unknown to the histories, famous for the 65 bells in his tomb.
-  relations: {patron: [chu_huiwang]}
+  relations: {ruler: [chu_huiwang]}
 
 - id: mozi
   name: 墨子 | Mozi
@@ -1713,6 +1713,17 @@
   summary: 曾在东胡为质，归来后却敌千余里。 | Once a hostage of the Donghu, he drove them back a thousand li.
   relations: {ruler: [yan_zhaowang]}
 
+- id: jingyang_jun
+  name: 泾阳君 | Lord Jingyang
+  birthName: [嬴芾]
+  gender: male
+  floruit: -290
+  polity: qin_state
+  fields: [royal_family]
+  prominence: 14
+  summary: 秦昭王的同母弟，曾入齐为质，后被逐出关外。 | King Zhaoxiang's brother, once a hostage in Qi and later sent from court.
+  relations: {mother: [xuan_taihou], sibling: [qin_zhaoxiangwang]}
+
 - id: bai_qi
   name: 白起 | Bai Qi
   aliases: [公孙起, 武安君]
@@ -2791,4 +2802,4 @@
   polity: yan_state
   fields: [arts]
   prominence: 44
-  summary: 被弄瞎双眼，仍举灌铅的筑扑向始皇。 | Blinded, he still swung a lead-filled lute at the First Emperor.
+  summary: 被弄瞎双眼，仍举灌铅的筑扑向始皇。 | Blinded, he still swung a lead-filled zither at the First Emperor.

@@ -575,7 +575,7 @@
     - 我说“人为刀俎，我为鱼肉”。 | I said they were the knife and board, and we the fish.
     - 我闯进鸿门宴，在盾牌上切生猪腿吃。 | I crashed the Hongmen banquet and ate raw pork off my shield.
   portrait: {headdress: headcloth, garment: lamellar_armor, color: brown, age: adult, build: heavy, beard: bristling, object: sword, background: banners, expression: fierce}
-  relations: {ruler: [liu_bang], spouse: [lu_xu_han], relative: [lu_hou], associate: [zhou_bo]}
+  relations: {ruler: [liu_bang, han_huidi], spouse: [lu_xu_han], relative: [lu_hou], associate: [zhou_bo], parent_in_law: [lu_gong_han]}
 
 - id: zhang_ao
   name: 张敖 | Zhang Ao
@@ -3013,7 +3013,7 @@
   relations: {ruler: [han_xuandi]}
 
 - id: liu_de_yangcheng
-  name: 刘德（阳城侯） | Liu De, Marquis of Yangcheng
+  name: 刘德 | Liu De, Marquis of Yangcheng
   gender: male
   death: c. -57
   polity: western_han
@@ -3189,6 +3189,16 @@
   prominence: 16
   summary: 与萧望之同心辅政，屡遭排挤。 | Xiao Wangzhi's ally, steadily squeezed out of power.
   relations: {teacher: [xiahou_sheng], associate: [xiao_wangzhi], ruler: [han_yuandi]}
+
+- id: zhang_meng_han
+  name: 张猛 | Zhang Meng
+  gender: male
+  death: c. -40
+  polity: western_han
+  fields: [politics]
+  prominence: 14
+  summary: 张骞之孙，曾出使匈奴订盟，被石显逼死。 | Zhang Qian's grandson, an envoy to the Xiongnu hounded to death by Shi Xian.
+  relations: {grandparent: [zhang_qian], teacher: [zhou_kan], ruler: [han_yuandi]}
 
 - id: feng_fengshi
   name: 冯奉世 | Feng Fengshi
@@ -4146,6 +4156,17 @@
   summary: 伪造天书劝进，顺手把自己写成辅臣。 | He forged Heaven's order for the usurpation and wrote himself into the cabinet.
   relations: {ruler: [wang_mang]}
 
+- id: xubu_juci
+  name: 须卜居次 | Xubu Juci
+  aliases: [伊墨居次云]
+  gender: female
+  death: 23
+  polity: inner_asia
+  fields: [royal_family, politics]
+  prominence: 20
+  summary: 王昭君长女，一生致力于汉匈和好。 | Wang Zhaojun's elder daughter, who worked all her life for peace with China.
+  relations: {mother: [wang_zhaojun], father: [fuzhulei_chanyu]}
+
 - id: han_aidi
   name: 汉哀帝 | Emperor Ai of Han
   birthName: [刘欣]
@@ -4180,6 +4201,16 @@
   prominence: 12
   summary: 随扬雄学《太玄》，为师起坟守丧。 | Yang Xiong's faithful pupil, who built his tomb and mourned three years.
   relations: {teacher: [yang_xiong]}
+
+- id: yituzhiyashi
+  name: 伊屠智牙师 | Yituzhiyashi
+  gender: male
+  floruit: 18
+  polity: inner_asia
+  fields: [royal_family]
+  prominence: 14
+  summary: 王昭君之子，按序当继位，被异母兄杀害。 | Wang Zhaojun's son, killed by a half-brother when next in line to rule.
+  relations: {mother: [wang_zhaojun], father: [huhanye_chanyu]}
 
 - id: han_pingdi
   name: 汉平帝 | Emperor Ping of Han
