@@ -4167,6 +4167,38 @@
   summary: 王昭君长女，一生致力于汉匈和好。 | Wang Zhaojun's elder daughter, who worked all her life for peace with China.
   relations: {mother: [wang_zhaojun], father: [fuzhulei_chanyu]}
 
+- id: liu_xuan
+  name: 刘玄 | Liu Xuan
+  courtesy: [圣公]
+  aliases: [更始帝, Gengshi Emperor]
+  gender: male
+  death: 25
+  polity: xin
+  fields: [ruler]
+  prominence: 46
+  summary: 被绿林军拥立，灭了新朝却守不住长安。 | The rebels' emperor, who toppled the Xin and could not hold Chang'an.
+  relations: {ancestor: [liu_fa]}
+
+- id: wang_kuang_lulin
+  name: 王匡 | Wang Kuang
+  gender: male
+  death: 25
+  polity: xin
+  fields: [military]
+  prominence: 32
+  summary: 为饥民评理而被推为首领，创立绿林军。 | He settled quarrels among the starving and became chief of the Green Woods.
+  relations: {ruler: [liu_xuan]}
+
+- id: fan_chong
+  name: 樊崇 | Fan Chong
+  courtesy: [细君]
+  gender: male
+  death: 27
+  polity: xin
+  fields: [military]
+  prominence: 38
+  summary: 让部众染红眉毛的赤眉军首领。 | The rebel chief who had his men paint their eyebrows red.
+
 - id: han_aidi
   name: 汉哀帝 | Emperor Ai of Han
   birthName: [刘欣]
