@@ -39,3 +39,4 @@
 - {name: 始建国 | Shijianguo, polity: xin, startYear: 9, endYear: 13}
 - {name: 天凤 | Tianfeng, polity: xin, startYear: 14, endYear: 19}
 - {name: 地皇 | Dihuang, polity: xin, startYear: 20, endYear: 23}
+- {name: 更始 | Gengshi, polity: western_han, startYear: 23, endYear: 25}
