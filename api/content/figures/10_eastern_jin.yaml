@@ -1,3 +1,32 @@
+- id: li_te
+  name: 李特 | Li Te
+  courtesy: [玄休]
+  gender: male
+  death: 303
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 32
+  summary: 率关陇流民在蜀地起兵，为成汉奠基。 | He led famine refugees in the Sichuan revolt that created Cheng Han.
+
+- id: ji_sang
+  name: 汲桑 | Ji Sang
+  gender: male
+  death: c. 308
+  polity: western_jin
+  fields: [military]
+  prominence: 17
+  summary: 牧场头领，带石勒起兵并给他取了姓名。 | The horse-farm boss who led Shi Le to war and gave him his name.
+
+- id: zhan_shi
+  name: 湛氏 | Lady Zhan
+  aliases: [陶母]
+  gender: female
+  floruit: 280
+  polity: western_jin
+  fields: [philosophy]
+  prominence: 36
+  summary: 截发待客、退还官家腌鱼的陶侃之母。 | Tao Kan's mother, who sold her hair for a guest and sent back state-owned fish.
+
 - id: liu_yuan
   name: 刘渊 | Liu Yuan
   courtesy: [元海]
@@ -24,6 +53,70 @@
   portrait: {headdress: tongtian_crown, garment: steppe_robe, color: red, age: mature, build: sturdy, beard: long, object: bow, background: steppe, expression: proud}
   relations: {lord: [sima_ying], friend: [wang_mi]}
 
+- id: wang_mi
+  name: 王弥 | Wang Mi
+  gender: male
+  death: 311
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 24
+  summary: 号称飞豹的流民帅，被石勒在宴席上斩杀。 | The Flying Leopard, a rebel chief cut down at Shi Le's table.
+  relations: {ruler: [liu_yuan, liu_cong]}
+
+- id: gu_rong
+  name: 顾荣 | Gu Rong
+  courtesy: [彦先]
+  gender: male
+  death: 312
+  polity: western_jin
+  fields: [politics]
+  prominence: 29
+  summary: 江南士族之首，率先拥戴司马睿。 | The leading southerner, first to lend Sima Rui his support.
+  relations: {grandparent: [gu_yong], lord: [sima_rui], friend: [lu_ji]}
+
+- id: zhang_gui
+  name: 张轨 | Zhang Gui
+  courtesy: [士彦]
+  gender: male
+  birth: 255
+  death: 314
+  polity: sixteen_kingdoms
+  fields: [politics]
+  prominence: 33
+  summary: 保据凉州，使河西成为中原士人的避难所。 | He made Liangzhou a refuge for scholars fleeing the ruined heartland.
+  relations: {ruler: [jin_huidi, jin_huaidi], friend: [huangfu_mi]}
+
+- id: tuoba_yilu
+  name: 拓跋猗卢 | Tuoba Yilu
+  gender: male
+  death: 316
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 22
+  summary: 出兵援助刘琨，被晋朝封为代王。 | The Tuoba chief made King of Dai for aiding Liu Kun.
+  relations: {ruler: [jin_mindi]}
+
+- id: liu_cong
+  name: 刘聪 | Liu Cong
+  courtesy: [玄明]
+  gender: male
+  death: 318
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 44
+  summary: 攻灭西晋，俘杀两位皇帝，晚年荒于酒色。 | He destroyed the Western Jin and killed two of its emperors.
+  relations: {father: [liu_yuan]}
+
+- id: fan_changsheng
+  name: 范长生 | Fan Changsheng
+  gender: male
+  death: 318
+  polity: sixteen_kingdoms
+  fields: [religion, politics]
+  prominence: 26
+  summary: 青城山的道教首领，做了成汉的丞相。 | The Daoist leader of Mount Qingcheng who became Cheng Han's chancellor.
+  relations: {ruler: [li_xiong]}
+
 - id: tao_kan
   name: 陶侃 | Tao Kan
   courtesy: [士行]
@@ -49,6 +142,53 @@
   portrait: {headdress: jinxian_cap, garment: armor_with_robe, color: brown, age: old, build: sturdy, beard: long, object: sword, background: city_wall, expression: stern}
   relations: {ruler: [sima_rui, jin_chengdi], mother: [zhan_shi], patron: [liu_hong_jin], associate: [wen_qiao]}
 
+- id: he_xun
+  name: 贺循 | He Xun
+  courtesy: [彦先]
+  gender: male
+  birth: 260
+  death: 319
+  polity: eastern_jin
+  fields: [philosophy, politics]
+  prominence: 23
+  summary: 为东晋制定礼仪，又在会稽开凿运河。 | He set the new court's rites and dug a canal in Kuaiji.
+  relations: {ruler: [sima_rui], ancestor: [he_qi_wu]}
+
+- id: zhou_fang_jin
+  name: 周访 | Zhou Fang
+  courtesy: [士达]
+  gender: male
+  birth: 260
+  death: 320
+  polity: eastern_jin
+  fields: [military]
+  prominence: 24
+  summary: 讨平杜曾，他在世时王敦不敢作乱。 | He destroyed Du Zeng, and Wang Dun dared not rebel while he lived.
+  relations: {ruler: [sima_rui], friend: [tao_kan]}
+
+- id: xun_song
+  name: 荀崧 | Xun Song
+  courtesy: [景猷]
+  gender: male
+  birth: c. 262
+  death: c. 328
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 20
+  summary: 困守孤城时被小女儿搬兵救出。 | A scholar-governor rescued from a siege by his youngest daughter.
+  relations: {ancestor: [xun_yu], ruler: [sima_rui]}
+
+- id: zhang_bin
+  name: 张宾 | Zhang Bin
+  courtesy: [孟孙]
+  gender: male
+  death: c. 322
+  polity: sixteen_kingdoms
+  fields: [strategy]
+  prominence: 36
+  summary: 提剑自荐的谋主，被石勒尊称为右侯。 | He marched up with a sword to offer his services and planned Shi Le's empire.
+  relations: {ruler: [shi_le]}
+
 - id: zu_ti
   name: 祖逖 | Zu Ti
   courtesy: [士稚]
@@ -72,6 +212,105 @@
     - “闻鸡起舞”是我叫醒刘琨的故事。 | I woke Liu Kun to dance with swords when the cock crowed.
   portrait: {headdress: topknot, garment: armor_with_robe, color: crimson, age: adult, build: sturdy, beard: short, object: sword, background: river, expression: stern}
   relations: {ruler: [sima_rui], sibling: [zu_yue, zu_na], lord: [sima_jiong, sima_yi_changsha]}
+
+- id: wang_dun
+  name: 王敦 | Wang Dun
+  courtesy: [处仲]
+  gender: male
+  birth: 266
+  death: 324
+  polity: eastern_jin
+  fields: [military, politics]
+  prominence: 52
+  summary: 手握上游重兵，两度举兵进逼建康。 | The warlord of the middle Yangtze, who twice marched on his own emperor.
+  relations: {ruler: [sima_rui], parent_in_law: [sima_yan], grandparent: [wang_lan]}
+
+- id: su_jun
+  name: 苏峻 | Su Jun
+  courtesy: [子高]
+  gender: male
+  death: 328
+  polity: eastern_jin
+  fields: [military]
+  prominence: 35
+  summary: 拒交兵权而攻陷建康，醉后冲阵被杀。 | He sacked the capital rather than disarm, and died in a drunken charge.
+  relations: {ruler: [jin_mingdi], associate: [zu_yue]}
+
+- id: xi_jian
+  name: 郗鉴 | Xi Jian
+  courtesy: [道徽]
+  gender: male
+  birth: 269
+  death: 339
+  polity: eastern_jin
+  fields: [military, politics]
+  prominence: 39
+  summary: 率流民经营京口，选中了东床上的女婿。 | He made Jingkou a fortress and picked the suitor who lounged on the couch.
+  relations: {ruler: [jin_mingdi, jin_chengdi], associate: [wang_dao]}
+
+- id: zhou_yi_jin
+  name: 周顗 | Zhou Yi
+  courtesy: [伯仁]
+  gender: male
+  birth: 269
+  death: 322
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 35
+  summary: 暗中救了王导，却因王导的沉默而死。 | He secretly saved Wang Dao, whose silence then let him die.
+  relations: {ruler: [sima_rui], mother: [li_luoxiu]}
+
+- id: liu_yao
+  name: 刘曜 | Liu Yao
+  courtesy: [永明]
+  gender: male
+  death: 329
+  polity: sixteen_kingdoms
+  fields: [ruler, military]
+  prominence: 40
+  summary: 改国号为赵，在洛阳醉酒出战被石勒生擒。 | The Former Zhao emperor who rode drunk into battle and was captured.
+  relations: {adoptive_parent: [liu_yuan], ruler: [liu_cong]}
+
+- id: murong_hui
+  name: 慕容廆 | Murong Hui
+  gender: male
+  birth: 269
+  death: 333
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 30
+  summary: 招纳中原流民，在辽西奠定燕国基业。 | The Xianbei chief who built a state by welcoming Chinese refugees.
+  relations: {ruler: [sima_rui]}
+
+- id: li_luoxiu
+  name: 李络秀 | Li Luoxiu
+  gender: female
+  floruit: 300
+  polity: eastern_jin
+  fields: [royal_family]
+  prominence: 20
+  summary: 为门户自愿做妾，教出三个显贵的儿子。 | She became a concubine to raise her family, and reared three eminent sons.
+
+- id: zu_yue
+  name: 祖约 | Zu Yue
+  courtesy: [士少]
+  gender: male
+  death: 330
+  polity: eastern_jin
+  fields: [military]
+  prominence: 22
+  summary: 接掌兄长的部众却随苏峻作乱，北逃被杀。 | He inherited Zu Ti's army, turned rebel and was killed by Shi Le.
+  relations: {ruler: [sima_rui]}
+
+- id: xu_xun_daoist
+  name: 许逊 | Xu Xun
+  aliases: [许真君]
+  gender: male
+  floruit: 300
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 36
+  summary: 传说斩蛟治水，被净明道奉为祖师。 | A dragon-slaying flood tamer in legend, and patron of Jingming Daoism.
 
 - id: wei_shuo
   name: 卫夫人 | Lady Wei
@@ -122,6 +361,18 @@
     - 我从奴隶做到皇帝，建立了后赵。 | Once a slave, I became the founding emperor of Later Zhao.
   portrait: {headdress: fur_hat, garment: armor_with_robe, color: brown, age: mature, build: sturdy, beard: bristling, object: sword, background: steppe, expression: fierce, skin: tan}
   relations: {ruler: [liu_yuan, liu_cong], associate: [ji_sang]}
+
+- id: li_xiong
+  name: 李雄 | Li Xiong
+  courtesy: [仲俊]
+  gender: male
+  birth: 274
+  death: 334
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 35
+  summary: 在成都称帝，轻徭薄赋，乱世中独保安宁。 | His light taxes made Sichuan a haven for thirty years.
+  relations: {father: [li_te]}
 
 - id: sima_rui
   name: 司马睿 | Sima Rui
@@ -224,6 +475,77 @@
   portrait: {headdress: daoist_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
   relations: {ruler: [sima_rui], lord: [wang_dun, wang_dao], friend: [huan_yi_xuancheng]}
 
+- id: wang_yi_jin
+  name: 王廙 | Wang Yi
+  courtesy: [世将]
+  gender: male
+  birth: 276
+  death: 322
+  polity: eastern_jin
+  fields: [arts]
+  prominence: 24
+  summary: 渡江后书画第一，指点过侄儿王羲之。 | The best painter and calligrapher of the early south, and Wang Xizhi's uncle.
+  relations: {cousin: [wang_dao, sima_rui], ruler: [sima_rui]}
+
+- id: huan_yi_xuancheng
+  name: 桓彝 | Huan Yi
+  courtesy: [茂伦]
+  gender: male
+  birth: 276
+  death: 328
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 24
+  summary: 善于识人的名士，坚守泾县抗苏峻而死。 | A keen judge of men who died holding a town against Su Jun.
+  relations: {ruler: [jin_mingdi], friend: [yu_liang]}
+
+- id: yao_yizhong
+  name: 姚弋仲 | Yao Yizhong
+  gender: male
+  birth: 280
+  death: 352
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 21
+  summary: 敢当面斥责石虎的羌族首领。 | The Qiang chief who dared scold Shi Hu to his face.
+  relations: {ruler: [shi_hu]}
+
+- id: bian_kun
+  name: 卞壸 | Bian Kun
+  courtesy: [望之]
+  gender: male
+  birth: 281
+  death: 328
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 26
+  summary: 带病抵抗苏峻，与两个儿子一同战死。 | Though ill, he fought Su Jun and fell with both his sons.
+  relations: {ruler: [jin_mingdi, jin_chengdi]}
+
+- id: xie_kun
+  name: 谢鲲 | Xie Kun
+  courtesy: [幼舆]
+  gender: male
+  birth: c. 281
+  death: c. 324
+  polity: eastern_jin
+  fields: [philosophy]
+  prominence: 27
+  summary: 放达名士，自称一丘一壑胜过庾亮。 | A free spirit who claimed to beat any minister among hills and streams.
+  relations: {lord: [wang_dun]}
+
+- id: yu_xi
+  name: 虞喜 | Yu Xi
+  courtesy: [仲宁]
+  gender: male
+  birth: 281
+  death: 356
+  polity: eastern_jin
+  fields: [science]
+  prominence: 37
+  summary: 不应征召的学者，在中国首先发现岁差。 | A private scholar, the first in China to discover precession.
+  relations: {friend: [he_xun]}
+
 - id: ge_hong
   name: 葛洪 | Ge Hong
   courtesy: [稚川]
@@ -246,6 +568,74 @@
     - 屠呦呦从我的《肘后备急方》里得到启发。 | Tu Youyou found the clue to her malaria drug in my book.
   portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: old, build: slim, beard: long, object: flask, background: mountains, expression: pensive}
   relations: {teacher: [zheng_yin, bao_jing], friend: [gan_bao, ji_han], lord: [wang_dao], relative: [ge_xuan]}
+
+- id: bao_jing
+  name: 鲍靓 | Bao Jing
+  courtesy: [太玄]
+  gender: male
+  floruit: 315
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 20
+  summary: 兼通道术的南海太守，看重葛洪并以女相许。 | A Daoist governor of Nanhai who gave Ge Hong his lore and his daughter.
+
+- id: fu_hong
+  name: 苻洪 | Fu Hong
+  courtesy: [广世]
+  gender: male
+  birth: 285
+  death: 350
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 26
+  summary: 依谶语改姓的氐族首领，前秦的奠基者。 | The Di chief who changed his surname to fit a prophecy.
+  relations: {ruler: [shi_hu]}
+
+- id: wen_qiao
+  name: 温峤 | Wen Qiao
+  courtesy: [太真]
+  gender: male
+  birth: 288
+  death: 329
+  polity: eastern_jin
+  fields: [politics, military]
+  prominence: 40
+  summary: 奉表南来劝进，两度参与平定内乱。 | He brought the north's plea for a new emperor and helped end two revolts.
+  relations: {lord: [liu_kun], ruler: [sima_rui, jin_mingdi]}
+
+- id: fotudeng
+  name: 佛图澄 | Fotudeng
+  gender: male
+  death: 348
+  polity: sixteen_kingdoms
+  fields: [religion]
+  prominence: 46
+  summary: 以神异取信石勒、石虎，劝他们少行杀戮。 | A wonder-working monk who persuaded two tyrants to kill less.
+  relations: {patron: [shi_le, shi_hu]}
+
+- id: yu_liang
+  name: 庾亮 | Yu Liang
+  courtesy: [元规]
+  gender: male
+  birth: 289
+  death: 340
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 43
+  summary: 风度峻整的国舅，因操之过急激反苏峻。 | An elegant regent whose haste drove Su Jun to revolt.
+  relations: {ruler: [jin_mingdi, jin_chengdi], friend: [wen_qiao]}
+
+- id: chang_qu
+  name: 常璩 | Chang Qu
+  courtesy: [道将]
+  gender: male
+  birth: c. 291
+  death: c. 361
+  polity: eastern_jin
+  fields: [history]
+  prominence: 36
+  summary: 《华阳国志》的作者，为西南留下最早的方志。 | His Chronicles of Huayang is the oldest gazetteer of the southwest.
+  relations: {ruler: [li_shi_cheng], lord: [huan_wen]}
 
 - id: ran_min
   name: 冉闵 | Ran Min
@@ -271,6 +661,84 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: crimson, age: adult, build: sturdy, beard: short, object: spear, background: city_wall, expression: fierce}
   relations: {ruler: [shi_hu]}
 
+- id: jingjian
+  name: 净检 | Jingjian
+  gender: female
+  birth: c. 292
+  death: c. 361
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 27
+  summary: 见于记载的第一位汉地比丘尼。 | The first Chinese Buddhist nun on record.
+
+- id: xie_ai
+  name: 谢艾 | Xie Ai
+  gender: male
+  death: c. 354
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 25
+  summary: 乘轻车、戴白帽临阵的书生，三破后赵。 | A scholar who drove to battle in a white cap and beat Later Zhao three times.
+
+- id: shi_hu
+  name: 石虎 | Shi Hu
+  courtesy: [季龙]
+  gender: male
+  birth: 295
+  death: 349
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 47
+  summary: 大兴土木、残杀亲子的后赵暴君。 | Later Zhao's tyrant, who worked multitudes to death and butchered his sons.
+  relations: {uncle: [shi_le], ruler: [shi_le]}
+
+- id: yu_wenjun
+  name: 庾文君 | Yu Wenjun
+  posthumous: [明穆皇后]
+  gender: female
+  birth: 297
+  death: 328
+  polity: eastern_jin
+  fields: [royal_family]
+  prominence: 25
+  summary: 临朝的年轻太后，京城陷落后忧愤而死。 | A young regent who died of distress when rebels took the capital.
+  relations: {sibling: [yu_liang]}
+
+- id: murong_huang
+  name: 慕容皝 | Murong Huang
+  courtesy: [元真]
+  gender: male
+  birth: 297
+  death: 348
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 33
+  summary: 自称燕王，击破高句丽与宇文部。 | First King of Yan, who overran Goguryeo and the Yuwen.
+  relations: {father: [murong_hui]}
+
+- id: xie_yi
+  name: 谢奕 | Xie Yi
+  courtesy: [无奕]
+  gender: male
+  death: 358
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 22
+  summary: 追着桓温劝酒的“方外司马”。 | The aide who chased Huan Wen round the house with a wine cup.
+  relations: {sibling: [xie_an], lord: [huan_wen]}
+
+- id: jin_mingdi
+  name: 晋明帝 | Emperor Ming of Jin
+  birthName: [司马绍]
+  gender: male
+  birth: 299
+  death: 325
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 42
+  summary: 幼时巧答日与长安孰远，在位时平定王敦。 | A clever child who grew up to defeat Wang Dun, and died at twenty-six.
+  relations: {father: [sima_rui], spouse: [yu_wenjun], friend: [wen_qiao]}
+
 - id: bao_gu
   name: 鲍姑 | Bao Gu
   gender: female
@@ -290,6 +758,29 @@
     - 我是葛洪的妻子，随他在罗浮山行医。 | I was Ge Hong's wife and healed beside him on Mount Luofu.
   portrait: {headdress: low_bun, garment: daoist_robe, color: green, age: adult, build: slim, beard: none, object: herb, background: mountains, expression: kind}
   relations: {father: [bao_jing], spouse: [ge_hong]}
+
+- id: li_shi_cheng
+  name: 李势 | Li Shi
+  courtesy: [子仁]
+  gender: male
+  death: 361
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 21
+  summary: 成汉末主，抬着棺材向桓温投降。 | Cheng Han's last ruler, who surrendered to Huan Wen with his coffin in tow.
+  relations: {relative: [li_xiong]}
+
+- id: sun_sheng
+  name: 孙盛 | Sun Sheng
+  courtesy: [安国]
+  gender: male
+  birth: c. 302
+  death: c. 373
+  polity: eastern_jin
+  fields: [history]
+  prominence: 31
+  summary: 直书枋头之败，不惧桓温以灭门相胁。 | He recorded Huan Wen's defeat despite a threat to his whole family.
+  relations: {grandparent: [sun_chu], lord: [huan_wen, tao_kan]}
 
 - id: wang_xizhi
   name: 王羲之 | Wang Xizhi
@@ -317,7 +808,7 @@
     - 成语“入木三分”说的是我的笔力。 | My ink is said to have sunk deep into the wood.
     - 我写了《兰亭集序》。 | I wrote the Orchid Pavilion Preface.
   portrait: {headdress: lunjin, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: three_strand, object: brush, background: bamboo, expression: serene}
-  relations: {uncle: [wang_dao], teacher: [wei_shuo], spouse: [xi_xuan], parent_in_law: [xi_jian], lord: [yu_liang], friend: [zhi_dun, sun_chuo]}
+  relations: {uncle: [wang_yi_jin], teacher: [wei_shuo], spouse: [xi_xuan], parent_in_law: [xi_jian], lord: [yu_liang], friend: [zhi_dun, sun_chuo], relative: [wang_dao]}
 
 - id: xun_guan
   name: 荀灌 | Xun Guan
@@ -339,6 +830,112 @@
     - 我是十三岁就突围搬救兵、救父亲的晋代女孩。 | I am the Jin girl who rode through a siege at thirteen to save her father.
   portrait: {headdress: double_bun, garment: lamellar_armor, color: red, age: young, build: slim, beard: none, object: sword, background: city_wall, expression: stern}
   relations: {father: [xun_song], ancestor: [xun_yu]}
+
+- id: yin_hao
+  name: 殷浩 | Yin Hao
+  courtesy: [渊源]
+  gender: male
+  birth: 303
+  death: 356
+  polity: eastern_jin
+  fields: [politics, philosophy]
+  prominence: 38
+  summary: 北伐惨败被废，终日对空书写“咄咄怪事”。 | Disgraced by defeat, he traced the words how very strange in the air all day.
+  relations: {ruler: [jin_mudi], friend: [wang_xizhi, huan_wen]}
+
+- id: chu_pou
+  name: 褚裒 | Chu Pou
+  courtesy: [季野]
+  gender: male
+  birth: 303
+  death: 350
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 23
+  summary: 口无臧否而心有褒贬，北伐失利后惭恨而终。 | He kept his judgements to himself and died of shame after a failed campaign.
+  relations: {ruler: [jin_mudi], lord: [xi_jian]}
+
+- id: wang_shu_jin
+  name: 王述 | Wang Shu
+  courtesy: [怀祖]
+  aliases: [王蓝田]
+  gender: male
+  birth: 303
+  death: 368
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 28
+  summary: 急得用脚踩鸡蛋，却能面壁忍受辱骂。 | He stamped on an egg in a temper, yet bore insults facing the wall.
+  relations: {lord: [wang_dao]}
+
+- id: yu_yi
+  name: 庾翼 | Yu Yi
+  courtesy: [稚恭]
+  gender: male
+  birth: 305
+  death: 345
+  polity: eastern_jin
+  fields: [military, arts]
+  prominence: 27
+  summary: 志在北伐，又恼子弟舍家鸡而学王羲之。 | A general vexed that his sons preferred Wang Xizhi's hand to his own.
+  relations: {sibling: [yu_liang], ruler: [jin_kangdi], friend: [huan_wen]}
+
+- id: zhang_jun_liang
+  name: 张骏 | Zhang Jun
+  courtesy: [公庭]
+  gender: male
+  birth: 307
+  death: 346
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 23
+  summary: 前凉极盛时的君主，在吐鲁番设高昌郡。 | He took Former Liang to its height and set up a commandery at Turfan.
+  relations: {grandparent: [zhang_gui]}
+
+- id: murong_ke
+  name: 慕容恪 | Murong Ke
+  courtesy: [玄恭]
+  gender: male
+  death: 367
+  polity: sixteen_kingdoms
+  fields: [military, politics]
+  prominence: 42
+  summary: 生擒冉闵的常胜统帅，辅幼主而不篡。 | An unbeaten general who served as regent and never reached for the throne.
+  relations: {father: [murong_huang], ruler: [murong_jun, murong_wei]}
+
+- id: xie_shang
+  name: 谢尚 | Xie Shang
+  courtesy: [仁祖]
+  gender: male
+  birth: 308
+  death: 357
+  polity: eastern_jin
+  fields: [military, arts]
+  prominence: 31
+  summary: 能歌善舞的镇西将军，为东晋寻回传国玺。 | A dancing, pipa-playing general who recovered the imperial seal.
+  relations: {father: [xie_kun], cousin: [xie_an], ruler: [jin_mudi]}
+
+- id: wang_meng_jin
+  name: 王濛 | Wang Meng
+  courtesy: [仲祖]
+  gender: male
+  birth: 309
+  death: 347
+  polity: eastern_jin
+  fields: [philosophy, arts]
+  prominence: 23
+  summary: 对镜自赏的清谈名士，工书善画。 | A conversationalist and painter who admired himself in the mirror.
+  relations: {friend: [liu_tan], lord: [wang_dao]}
+
+- id: xi_xuan
+  name: 郗璿 | Xi Xuan
+  gender: female
+  floruit: 340
+  polity: eastern_jin
+  fields: [arts]
+  prominence: 27
+  summary: 王羲之的妻子，家人称她为女中笔仙。 | Wang Xizhi's wife, herself a noted hand with the brush.
+  relations: {father: [xi_jian]}
 
 - id: huan_wen
   name: 桓温 | Huan Wen
@@ -388,6 +985,66 @@
   portrait: {headdress: shaved, garment: monk_robe, color: brown, age: old, build: average, beard: none, object: scroll, background: pagoda, expression: kind, skin: tan}
   relations: {teacher: [fotudeng], patron: [fu_jian], friend: [xi_zaochi]}
 
+- id: sun_chuo
+  name: 孙绰 | Sun Chuo
+  courtesy: [兴公]
+  gender: male
+  birth: 314
+  death: 371
+  polity: eastern_jin
+  fields: [literature]
+  prominence: 37
+  summary: 玄言诗大家，自夸文章掷地作金石声。 | He boasted that his rhapsody would ring like bronze if thrown down.
+  relations: {grandparent: [sun_chu], friend: [xu_xun_poet, zhi_dun]}
+
+- id: zhi_dun
+  name: 支遁 | Zhi Dun
+  courtesy: [道林]
+  aliases: [支道林]
+  gender: male
+  birth: 314
+  death: 366
+  polity: eastern_jin
+  fields: [religion, philosophy]
+  prominence: 39
+  summary: 养马放鹤的名僧，以佛理新解《逍遥游》。 | A monk who kept horses, freed cranes and reread Zhuangzi as a Buddhist.
+  relations: {friend: [xu_xun_poet]}
+
+- id: liu_tan
+  name: 刘惔 | Liu Tan
+  courtesy: [真长]
+  gender: male
+  floruit: 345
+  polity: eastern_jin
+  fields: [philosophy]
+  prominence: 28
+  summary: 永和年间的清谈领袖，早看出桓温不可制。 | The sharpest talker of his day, who saw that Huan Wen could not be contained.
+  relations: {parent_in_law: [jin_mingdi], friend: [wang_xizhi, xu_xun_poet]}
+
+- id: fu_jian_jingming
+  name: 苻健 | Fu Jian (Jingming)
+  courtesy: [建业]
+  gender: male
+  birth: 317
+  death: 355
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 28
+  summary: 西入长安建立前秦，以坚壁清野逼退桓温。 | He founded Former Qin and starved out Huan Wen's invasion.
+  relations: {father: [fu_hong]}
+
+- id: murong_jun
+  name: 慕容儁 | Murong Jun
+  courtesy: [宣英]
+  gender: male
+  birth: 319
+  death: 360
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 30
+  summary: 灭冉魏入主中原，称帝迁都邺城。 | He destroyed Ran Min and ruled the eastern plain from Ye.
+  relations: {father: [murong_huang]}
+
 - id: xie_an
   name: 谢安 | Xie An
   courtesy: [安石]
@@ -416,6 +1073,109 @@
   portrait: {headdress: lunjin, garment: crane_cloak, color: teal, age: mature, build: average, beard: three_strand, object: round_fan, background: mountains, expression: serene}
   relations: {ruler: [jin_xiaowudi], lord: [huan_wen], friend: [wang_xizhi, zhi_dun, sun_chuo]}
 
+- id: jin_jianwendi
+  name: 晋简文帝 | Emperor Jianwen of Jin
+  birthName: [司马昱]
+  gender: male
+  birth: 320
+  death: 372
+  polity: eastern_jin
+  fields: [ruler, philosophy]
+  prominence: 37
+  summary: 清谈的东道主，做了八个月的傀儡皇帝。 | A patron of philosophers who spent eight months as Huan Wen's puppet.
+  relations: {father: [sima_rui], friend: [liu_tan, wang_meng_jin]}
+
+- id: xie_wan
+  name: 谢万 | Xie Wan
+  courtesy: [万石]
+  gender: male
+  birth: c. 320
+  death: 361
+  polity: eastern_jin
+  fields: [military, literature]
+  prominence: 22
+  summary: 把将领叫作劲卒，北伐时不战自溃。 | A haughty man of letters whose army fled without a fight.
+  relations: {sibling: [xie_an], friend: [wang_xizhi]}
+
+- id: meng_jia
+  name: 孟嘉 | Meng Jia
+  courtesy: [万年]
+  gender: male
+  floruit: 350
+  polity: eastern_jin
+  fields: [literature]
+  prominence: 28
+  summary: 重阳宴上风吹帽落而浑然不觉，传为佳话。 | His composure when the wind took his hat became a Double Ninth legend.
+  relations: {lord: [huan_wen, yu_liang], parent_in_law: [tao_kan]}
+
+- id: xu_xun_poet
+  name: 许询 | Xu Xun
+  courtesy: [玄度]
+  gender: male
+  floruit: 350
+  polity: eastern_jin
+  fields: [literature]
+  prominence: 23
+  summary: 终身不仕的玄言诗人，好游山水。 | A metaphysical poet who preferred hill walking to office.
+  relations: {friend: [wang_xizhi, xie_an]}
+
+- id: li_chong_jin
+  name: 李充 | Li Chong
+  courtesy: [弘度]
+  gender: male
+  floruit: 350
+  polity: eastern_jin
+  fields: [literature]
+  prominence: 22
+  summary: 整理宫廷藏书，定下经史子集的次序。 | He arranged the palace library in the four-part order used ever after.
+  relations: {mother: [wei_shuo], lord: [wang_dao]}
+
+- id: tuoba_shiyijian
+  name: 拓跋什翼犍 | Tuoba Shiyijian
+  gender: male
+  birth: c. 320
+  death: c. 376
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 25
+  summary: 为代国设百官、定法律，终被前秦所灭。 | He gave the Dai state officials and laws before Former Qin overran it.
+  relations: {relative: [tuoba_yilu]}
+
+- id: jin_chengdi
+  name: 晋成帝 | Emperor Cheng of Jin
+  birthName: [司马衍]
+  gender: male
+  birth: 321
+  death: 342
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 31
+  summary: 五岁即位，在苏峻之乱中被劫往石头城。 | A boy emperor held hostage during Su Jun's revolt.
+  relations: {father: [jin_mingdi], mother: [yu_wenjun]}
+
+- id: jin_kangdi
+  name: 晋康帝 | Emperor Kang of Jin
+  birthName: [司马岳]
+  gender: male
+  birth: 322
+  death: 344
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 27
+  summary: 由舅家扶立，在位仅两年。 | Raised to the throne by his uncles, he reigned for two years.
+  relations: {father: [jin_mingdi], mother: [yu_wenjun], sibling: [jin_chengdi]}
+
+- id: fu_rong
+  name: 苻融 | Fu Rong
+  courtesy: [博休]
+  gender: male
+  death: 383
+  polity: sixteen_kingdoms
+  fields: [military, politics]
+  prominence: 34
+  summary: 苦谏不可伐晋，却作为前锋死在淝水。 | He begged his brother not to invade, and died leading the vanguard.
+  relations: {ruler: [fu_jian]}
+
 - id: chu_suanzi
   name: 褚蒜子 | Chu Suanzi
   posthumous: [康献皇后]
@@ -440,6 +1200,17 @@
     - 我是晋康帝的皇后，三次临朝。 | Emperor Kang's widow, I was regent of the Eastern Jin three times.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: teal, age: mature, build: average, beard: none, object: prayer_beads, background: palace, expression: serene}
   relations: {spouse: [jin_kangdi], father: [chu_pou], maternal_uncle: [xie_shang]}
+
+- id: xi_zaochi
+  name: 习凿齿 | Xi Zaochi
+  courtesy: [彦威]
+  gender: male
+  death: c. 384
+  polity: eastern_jin
+  fields: [history]
+  prominence: 35
+  summary: 著《汉晋春秋》，首倡以蜀汉为正统。 | The first historian to treat Shu, not Wei, as the rightful dynasty.
+  relations: {lord: [huan_wen]}
 
 - id: wang_meng
   name: 王猛 | Wang Meng
@@ -493,6 +1264,139 @@
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: indigo, age: old, build: sturdy, beard: long, object: spear, background: steppe, expression: stern}
   relations: {father: [murong_huang], sibling: [murong_jun, murong_ke], ruler: [fu_jian, murong_wei]}
 
+- id: dai_kui
+  name: 戴逵 | Dai Kui
+  courtesy: [安道]
+  gender: male
+  birth: c. 326
+  death: 396
+  polity: eastern_jin
+  fields: [arts]
+  prominence: 41
+  summary: 砸琴不做王门伶人，又是佛像雕塑大师。 | A master sculptor who smashed his zither rather than play for a prince.
+  relations: {friend: [xie_an, xi_chao]}
+
+- id: xie_shi
+  name: 谢石 | Xie Shi
+  courtesy: [石奴]
+  gender: male
+  birth: 327
+  death: 389
+  polity: eastern_jin
+  fields: [military]
+  prominence: 35
+  summary: 淝水之战的晋军主帅，战后倡议复兴国学。 | Commander-in-chief at the Fei River, who then urged reopening the schools.
+  relations: {sibling: [xie_an], ruler: [jin_xiaowudi]}
+
+- id: lu_polou
+  name: 吕婆楼 | Lü Polou
+  gender: male
+  floruit: 357
+  polity: sixteen_kingdoms
+  fields: [politics]
+  prominence: 15
+  summary: 把王猛推荐给苻坚的氐族大臣。 | The Di noble who introduced Wang Meng to Fu Jian.
+  relations: {ruler: [fu_jian]}
+
+- id: huan_chong
+  name: 桓冲 | Huan Chong
+  courtesy: [幼子]
+  gender: male
+  birth: 328
+  death: 384
+  polity: eastern_jin
+  fields: [military]
+  prominence: 32
+  summary: 主动让出扬州，与谢安分守东西以御前秦。 | He gave up power to Xie An and guarded the west against Former Qin.
+  relations: {father: [huan_yi_xuancheng], sibling: [huan_wen], ruler: [jin_xiaowudi], associate: [xie_an]}
+
+- id: yuan_hong_jin
+  name: 袁宏 | Yuan Hong
+  courtesy: [彦伯]
+  gender: male
+  birth: c. 328
+  death: c. 376
+  polity: eastern_jin
+  fields: [history, literature]
+  prominence: 34
+  summary: 倚马可待的快手，著有《后汉纪》。 | He could draft seven pages leaning on a horse, and chronicled the Later Han.
+  relations: {lord: [huan_wen, xie_shang], friend: [xie_an]}
+
+- id: qifu_guoren
+  name: 乞伏国仁 | Qifu Guoren
+  gender: male
+  death: 388
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 20
+  summary: 趁前秦崩溃，在陇西建立西秦。 | He carved Western Qin out of Former Qin's ruins.
+  relations: {ruler: [fu_jian]}
+
+- id: mao_huanghou
+  name: 毛皇后 | Empress Mao
+  gender: female
+  death: 389
+  polity: sixteen_kingdoms
+  fields: [military, royal_family]
+  prominence: 25
+  summary: 前秦皇后，营垒陷落时跨马力战，被俘不屈。 | A Former Qin empress who fought from the saddle and died defiant.
+
+- id: wang_tanzhi
+  name: 王坦之 | Wang Tanzhi
+  courtesy: [文度]
+  gender: male
+  birth: 330
+  death: 375
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 28
+  summary: 当面撕毁让桓温摄政的遗诏。 | He tore up the will that would have made Huan Wen regent.
+  relations: {father: [wang_shu_jin], ruler: [jin_jianwendi], associate: [xie_an]}
+
+- id: yang_xi_daoist
+  name: 杨羲 | Yang Xi
+  gender: male
+  birth: 330
+  death: c. 386
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 27
+  summary: 自称得仙真降授，写出了上清经。 | The visionary who wrote down the Shangqing scriptures.
+  relations: {patron: [jin_jianwendi]}
+
+- id: wang_jia_daoist
+  name: 王嘉 | Wang Jia
+  courtesy: [子年]
+  gender: male
+  death: c. 390
+  polity: sixteen_kingdoms
+  fields: [literature, religion]
+  prominence: 25
+  summary: 隐居终南山的方士，著志怪书《拾遗记》。 | A mountain seer who compiled the fabulous Gleanings of Lost Records.
+  relations: {friend: [daoan], patron: [fu_jian]}
+
+- id: yao_chang
+  name: 姚苌 | Yao Chang
+  courtesy: [景茂]
+  gender: male
+  birth: c. 330
+  death: c. 394
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 39
+  summary: 缢杀旧主苻坚，建立后秦。 | He strangled his old master Fu Jian and founded Later Qin.
+  relations: {father: [yao_yizhong], ruler: [fu_jian]}
+
+- id: liu_weichen
+  name: 刘卫辰 | Liu Weichen
+  gender: male
+  death: 391
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 17
+  summary: 铁弗匈奴首领，几乎被拓跋珪灭族。 | A Xiongnu chief whose clan Tuoba Gui all but exterminated.
+  relations: {ruler: [fu_jian]}
+
 - id: che_yin
   name: 车胤 | Che Yin
   courtesy: [武子]
@@ -517,6 +1421,17 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: blue, age: young, build: slim, beard: none, object: scroll, background: moon, expression: kind}
   relations: {lord: [huan_wen], ruler: [jin_xiaowudi], friend: [xie_an]}
 
+- id: zhu_xu
+  name: 朱序 | Zhu Xu
+  courtesy: [次伦]
+  gender: male
+  death: 393
+  polity: eastern_jin
+  fields: [military]
+  prominence: 36
+  summary: 身在秦营心向晋，阵后一声高喊乱了全军。 | A captive Jin general whose shout stampeded the Qin army.
+  relations: {ruler: [jin_xiaowudi, fu_jian], mother: [han_furen_jin]}
+
 - id: huiyuan
   name: 慧远 | Huiyuan
   aliases: [庐山慧远]
@@ -539,6 +1454,61 @@
   portrait: {headdress: shaved, garment: monk_robe, color: gray, age: old, build: average, beard: none, object: prayer_beads, background: lotus, expression: serene}
   relations: {teacher: [daoan], friend: [kumarajiva, xie_lingyun]}
 
+- id: xi_daomao
+  name: 郗道茂 | Xi Daomao
+  gender: female
+  floruit: 365
+  polity: eastern_jin
+  fields: [royal_family]
+  prominence: 21
+  summary: 因公主要下嫁，被迫与王献之离婚。 | She was divorced so that a princess could have her husband.
+  relations: {grandparent: [xi_jian]}
+
+- id: fu_sheng_qin
+  name: 苻生 | Fu Sheng
+  courtesy: [长生]
+  gender: male
+  birth: 335
+  death: 357
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 27
+  summary: 独眼的前秦君主，史称嗜杀，被苻坚推翻。 | A one-eyed ruler, murderous by all accounts, overthrown by his cousin.
+  relations: {father: [fu_jian_jingming]}
+
+- id: xi_chao
+  name: 郗超 | Xi Chao
+  courtesy: [景兴]
+  gender: male
+  birth: 336
+  death: 378
+  polity: eastern_jin
+  fields: [strategy, religion]
+  prominence: 32
+  summary: 藏在帐后的桓温谋主，被笑作入幕之宾。 | Huan Wen's plotter, once caught eavesdropping behind the curtain.
+  relations: {grandparent: [xi_jian], lord: [huan_wen], friend: [zhi_dun]}
+
+- id: yuezun
+  name: 乐僔 | Yuezun
+  gender: male
+  floruit: 366
+  polity: sixteen_kingdoms
+  fields: [religion, arts]
+  prominence: 35
+  summary: 相传见三危山金光，开凿了莫高窟第一窟。 | The monk said to have cut the first Mogao cave after a vision of golden light.
+
+- id: murong_de
+  name: 慕容德 | Murong De
+  courtesy: [玄明]
+  gender: male
+  birth: 336
+  death: 405
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 29
+  summary: 六十多岁率众东迁，在山东建立南燕。 | In his sixties he led his people to Shandong and founded Southern Yan.
+  relations: {father: [murong_huang], sibling: [murong_chui]}
+
 - id: faxian
   name: 法显 | Faxian
   aliases: [Fa Xian, Fa-Hien]
@@ -560,6 +1530,18 @@
     - 我比玄奘早两百多年到印度取经。 | I fetched scriptures from India two centuries before Xuanzang.
   portrait: {headdress: shaved, garment: monk_robe, color: ochre, age: old, build: slim, beard: none, object: staff, background: desert, expression: serene, skin: tan}
   relations: {associate: [buddhabhadra, baoyun, zhiyan_jin, huijing_jin, daozheng]}
+
+- id: lu_guang
+  name: 吕光 | Lü Guang
+  courtesy: [世明]
+  gender: male
+  birth: 337
+  death: c. 400
+  polity: sixteen_kingdoms
+  fields: [ruler, military]
+  prominence: 38
+  summary: 远征龟兹归来，故国已亡，便建立后凉。 | Back from conquering Kucha to find his state gone, he founded his own.
+  relations: {father: [lu_polou], ruler: [fu_jian]}
 
 - id: fu_jian
   name: 苻坚 | Fu Jian
@@ -588,6 +1570,140 @@
   portrait: {headdress: tongtian_crown, garment: armor_with_robe, color: purple, age: adult, build: sturdy, beard: full, object: sword, background: banners, expression: proud}
   relations: {grandparent: [fu_hong], sibling: [fu_rong], cousin: [fu_sheng_qin]}
 
+- id: wang_huizhi
+  name: 王徽之 | Wang Huizhi
+  courtesy: [子猷]
+  aliases: [王子猷]
+  gender: male
+  birth: c. 338
+  death: 386
+  polity: eastern_jin
+  fields: [arts]
+  prominence: 48
+  summary: 雪夜访戴，乘兴而行，兴尽而返。 | He boated all night through snow to see a friend and turned back at the door.
+  relations: {father: [wang_xizhi], lord: [huan_wen, huan_chong], friend: [dai_kui]}
+
+- id: wang_gong
+  name: 王恭 | Wang Gong
+  courtesy: [孝伯]
+  gender: male
+  death: 398
+  polity: eastern_jin
+  fields: [politics, military]
+  prominence: 29
+  summary: 自称身无长物，两度起兵后被部将出卖。 | He owned nothing spare, rebelled twice and was betrayed by his general.
+  relations: {grandparent: [wang_meng_jin], ruler: [jin_xiaowudi]}
+
+- id: wang_ningzhi
+  name: 王凝之 | Wang Ningzhi
+  courtesy: [叔平]
+  gender: male
+  death: 399
+  polity: eastern_jin
+  fields: [arts, religion]
+  prominence: 30
+  summary: 大敌当前只求鬼兵相助，城破被杀。 | He prayed for ghost soldiers instead of manning the walls, and was killed.
+  relations: {father: [wang_xizhi], sibling: [wang_xianzhi]}
+
+- id: yin_zhongkan
+  name: 殷仲堪 | Yin Zhongkan
+  gender: male
+  death: 399
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 26
+  summary: 连掉落的饭粒都捡起吃的荆州刺史，败于桓玄。 | A governor who ate his dropped rice grains, destroyed by Huan Xuan.
+  relations: {ruler: [jin_xiaowudi], lord: [xie_xuan], friend: [huan_xuan]}
+
+- id: fan_ning
+  name: 范宁 | Fan Ning
+  courtesy: [武子]
+  gender: male
+  birth: c. 339
+  death: c. 401
+  polity: eastern_jin
+  fields: [philosophy]
+  prominence: 25
+  summary: 注《穀梁传》，斥王弼、何晏之罪深于桀纣。 | A classicist who thought the metaphysicians worse than tyrants.
+  relations: {ruler: [jin_xiaowudi]}
+
+- id: tufa_wugu
+  name: 秃发乌孤 | Tufa Wugu
+  gender: male
+  death: 399
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 20
+  summary: 南凉的建立者，因醉酒坠马而死。 | The founder of Southern Liang, killed by a drunken fall from his horse.
+  relations: {ruler: [lu_guang]}
+
+- id: xie_yan_jin
+  name: 谢琰 | Xie Yan
+  courtesy: [瑗度]
+  gender: male
+  death: 400
+  polity: eastern_jin
+  fields: [military]
+  prominence: 24
+  summary: 淝水立功，后因轻敌死于孙恩之手。 | A hero of the Fei River who underrated Sun En and was killed.
+  relations: {father: [xie_an], ruler: [jin_xiaowudi], cousin: [xie_xuan]}
+
+- id: deng_qiang
+  name: 邓羌 | Deng Qiang
+  gender: male
+  floruit: 370
+  polity: sixteen_kingdoms
+  fields: [military]
+  prominence: 24
+  summary: 号称万人敌，临阵还要先讨官再出战。 | A mighty warrior who haggled for promotion before he would charge.
+  relations: {ruler: [fu_jian]}
+
+- id: jin_aidi
+  name: 晋哀帝 | Emperor Ai of Jin
+  birthName: [司马丕]
+  gender: male
+  birth: 341
+  death: 365
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 27
+  summary: 为求长生断谷服药，中毒而死。 | He gave up grain for elixirs of long life, which killed him.
+  relations: {father: [jin_chengdi]}
+
+- id: jin_feidi
+  name: 晋废帝 | Emperor Fei of Jin
+  birthName: [司马奕]
+  aliases: [海西公]
+  gender: male
+  birth: 342
+  death: 386
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 28
+  summary: 被桓温以宫闱流言废黜，靠纵酒自保。 | Deposed on a bedroom slander, he drank to prove himself harmless.
+  relations: {father: [jin_chengdi], sibling: [jin_aidi]}
+
+- id: liu_laozhi
+  name: 刘牢之 | Liu Laozhi
+  courtesy: [道坚]
+  gender: male
+  death: 402
+  polity: eastern_jin
+  fields: [military]
+  prominence: 41
+  summary: 北府第一猛将，因一再倒戈而众叛亲离。 | The Northern Garrison's best fighter, deserted after one betrayal too many.
+  relations: {lord: [xie_xuan, wang_gong]}
+
+- id: sun_en
+  name: 孙恩 | Sun En
+  courtesy: [灵秀]
+  gender: male
+  death: 402
+  polity: eastern_jin
+  fields: [religion, military]
+  prominence: 40
+  summary: 据海岛起事的五斗米道首领，兵败投海。 | A Daoist rebel who raided from the islands and drowned himself in defeat.
+
 - id: xie_xuan
   name: 谢玄 | Xie Xuan
   courtesy: [幼度]
@@ -613,6 +1729,27 @@
     - 我率北府兵在淝水前线打败了苻坚。 | I led the Northern Garrison troops that beat Fu Jian at the Fei River.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: white, age: adult, build: average, beard: mustache, object: spear, background: river, expression: proud}
   relations: {uncle: [xie_an], father: [xie_yi], ruler: [jin_xiaowudi], lord: [huan_wen]}
+
+- id: jin_mudi
+  name: 晋穆帝 | Emperor Mu of Jin
+  birthName: [司马聃]
+  gender: male
+  birth: 343
+  death: 361
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 30
+  summary: 襁褓登基，永和年间灭成汉、复洛阳。 | Enthroned as an infant, he reigned while others won Sichuan and Luoyang.
+  relations: {father: [jin_kangdi], mother: [chu_suanzi]}
+
+- id: huijing_jin
+  name: 慧景 | Huijing
+  gender: male
+  death: c. 403
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 15
+  summary: 法显的旅伴，冻死在翻越小雪山的途中。 | Faxian's companion, who froze to death crossing the snow mountains.
 
 - id: wang_xianzhi
   name: 王献之 | Wang Xianzhi
@@ -711,6 +1848,37 @@
   portrait: {headdress: high_bun, garment: ruqun, color: pink, age: young, build: slim, beard: none, object: scroll, background: stars, expression: pensive}
   relations: {spouse: [dou_tao]}
 
+- id: dou_tao
+  name: 窦滔 | Dou Tao
+  gender: male
+  floruit: 375
+  polity: sixteen_kingdoms
+  fields: [politics]
+  prominence: 19
+  summary: 获罪远徙的前秦刺史，回文锦的收信人。 | The banished governor to whom the palindrome brocade was sent.
+  relations: {ruler: [fu_jian]}
+
+- id: han_furen_jin
+  name: 韩夫人 | Lady Han
+  gender: female
+  floruit: 378
+  polity: eastern_jin
+  fields: [military]
+  prominence: 26
+  summary: 率襄阳妇女加筑内墙，后人称为夫人城。 | She led Xiangyang's women in building the wall that stopped an assault.
+
+- id: wang_xun_jin
+  name: 王珣 | Wang Xun
+  courtesy: [元琳]
+  gender: male
+  birth: 349
+  death: 400
+  polity: eastern_jin
+  fields: [arts, politics]
+  prominence: 40
+  summary: 所书《伯远帖》是罕见的东晋名家真迹。 | His Boyuan Letter is a rare original from the great age of calligraphy.
+  relations: {grandparent: [wang_dao], lord: [huan_wen], ruler: [jin_xiaowudi]}
+
 - id: xie_daoyun
   name: 谢道韫 | Xie Daoyun
   gender: female
@@ -731,6 +1899,186 @@
     - 我把白雪比作“柳絮因风起”。 | I said that snow is like willow catkins rising on the wind.
   portrait: {headdress: high_bun, garment: ruqun, color: white, age: young, build: slim, beard: none, object: scroll, background: willow, expression: proud}
   relations: {father: [xie_yi], uncle: [xie_an], sibling: [xie_xuan], spouse: [wang_ningzhi], parent_in_law: [wang_xizhi]}
+
+- id: he_wuji
+  name: 何无忌 | He Wuji
+  gender: male
+  death: 410
+  polity: eastern_jin
+  fields: [military]
+  prominence: 25
+  summary: 京口起义的主谋之一，手握符节战死。 | A leader of the Jingkou rising who died in battle gripping his staff of office.
+  relations: {maternal_uncle: [liu_laozhi], ruler: [jin_andi]}
+
+- id: murong_wei
+  name: 慕容暐 | Murong Wei
+  courtesy: [景茂]
+  gender: male
+  birth: 350
+  death: c. 385
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 24
+  summary: 前燕末帝，逼走慕容垂次年便亡国。 | He drove out his best general and lost Former Yan within a year.
+  relations: {father: [murong_jun]}
+
+- id: lu_xun_jin
+  name: 卢循 | Lu Xun
+  courtesy: [于先]
+  gender: male
+  death: 411
+  polity: eastern_jin
+  fields: [military]
+  prominence: 29
+  summary: 继孙恩据广州，率楼船一度逼近建康。 | Sun En's heir, whose fleet from Guangzhou nearly took the capital.
+  relations: {relative: [sun_en], ancestor: [lu_chen]}
+
+- id: li_gao
+  name: 李暠 | Li Gao
+  courtesy: [玄盛]
+  gender: male
+  birth: 351
+  death: 417
+  polity: sixteen_kingdoms
+  fields: [ruler, literature]
+  prominence: 34
+  summary: 在敦煌建立西凉，被唐朝皇室尊为先祖。 | He founded Western Liang at Dunhuang; the Tang emperors claimed him as forebear.
+
+- id: xie_hun
+  name: 谢混 | Xie Hun
+  courtesy: [叔源]
+  gender: male
+  death: 412
+  polity: eastern_jin
+  fields: [literature]
+  prominence: 24
+  summary: 风华江左第一，开始把诗从玄言引向山水。 | He began turning poetry from metaphysics to landscape.
+  relations: {father: [xie_yan_jin], parent_in_law: [jin_xiaowudi], associate: [liu_yi_jin]}
+
+- id: liu_yi_jin
+  name: 刘毅 | Liu Yi
+  courtesy: [希乐]
+  gender: male
+  death: 412
+  polity: eastern_jin
+  fields: [military]
+  prominence: 30
+  summary: 一掷百万的赌徒，与刘裕争雄而败。 | A reckless gambler who rose with Liu Yu and lost to him.
+  relations: {ruler: [jin_andi]}
+
+- id: huan_yi_flautist
+  name: 桓伊 | Huan Yi
+  courtesy: [叔夏]
+  gender: male
+  floruit: 383
+  polity: eastern_jin
+  fields: [arts, military]
+  prominence: 38
+  summary: 淝水名将，笛艺江左第一，相传作《梅花三弄》。 | A Fei River general and the south's best flautist, linked to Three Plum Variations.
+  relations: {ruler: [jin_xiaowudi], associate: [xie_xuan], friend: [xie_an]}
+
+- id: quan_yi
+  name: 权翼 | Quan Yi
+  courtesy: [子良]
+  gender: male
+  floruit: 383
+  polity: sixteen_kingdoms
+  fields: [strategy]
+  prominence: 17
+  summary: 反对伐晋，又警告放走慕容垂如同纵鹰。 | He warned that letting Murong Chui go was loosing a hawk.
+  relations: {ruler: [fu_jian]}
+
+- id: wu_yinzhi
+  name: 吴隐之 | Wu Yinzhi
+  courtesy: [处默]
+  gender: male
+  death: c. 414
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 33
+  summary: 偏饮贪泉之水，在广州任上更加清廉。 | He drank from the Spring of Greed and governed Guangzhou more honestly still.
+  relations: {ruler: [jin_andi]}
+
+- id: daosheng
+  name: 竺道生 | Daosheng
+  gender: male
+  birth: c. 355
+  death: 434
+  polity: liu_song
+  fields: [religion, philosophy]
+  prominence: 42
+  summary: 主张人人皆可成佛，传说讲得顽石点头。 | He taught that all can be Buddhas, and legend says the rocks nodded.
+  relations: {teacher: [kumarajiva], friend: [huiyuan]}
+
+- id: murong_bao
+  name: 慕容宝 | Murong Bao
+  courtesy: [道祐]
+  gender: male
+  birth: 355
+  death: 398
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 23
+  summary: 在参合陂葬送大军，继位后又丢了中原。 | He lost an army at Canhe Slope and then his father's empire.
+  relations: {father: [murong_chui]}
+
+- id: buddhabhadra
+  name: 佛驮跋陀罗 | Buddhabhadra
+  aliases: [觉贤]
+  gender: male
+  birth: 359
+  death: 429
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 29
+  summary: 在建康译出六十卷《华严经》的天竺禅师。 | The Indian master who first translated the whole Flower Garland Sutra.
+  relations: {friend: [huiyuan], associate: [baoyun]}
+
+- id: murong_chong
+  name: 慕容冲 | Murong Chong
+  gender: male
+  birth: 359
+  death: 386
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 38
+  summary: 小字凤皇，昔为苻坚所宠，后围攻长安复仇。 | Once Fu Jian's captive favourite, he came back to sack Chang'an.
+  relations: {father: [murong_jun], sibling: [murong_wei]}
+
+- id: liu_muzhi
+  name: 刘穆之 | Liu Muzhi
+  courtesy: [道和]
+  gender: male
+  birth: 360
+  death: 417
+  polity: eastern_jin
+  fields: [politics]
+  prominence: 35
+  summary: 能同时看、写、听、答，是刘裕的萧何。 | Liu Yu's administrator, who could read, write, listen and reply at once.
+  relations: {lord: [liu_yu]}
+
+- id: jin_xiaowudi
+  name: 晋孝武帝 | Emperor Xiaowu of Jin
+  birthName: [司马曜]
+  gender: male
+  birth: 362
+  death: 396
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 39
+  summary: 一度重振皇权，据说因酒后戏言被宠妃闷死。 | He revived the throne and was reportedly smothered for a drunken joke.
+  relations: {father: [jin_jianwendi]}
+
+- id: sima_daozi
+  name: 司马道子 | Sima Daozi
+  gender: male
+  birth: 364
+  death: c. 403
+  polity: eastern_jin
+  fields: [politics, royal_family]
+  prominence: 32
+  summary: 终日酣饮的摄政王，使朝政日益败坏。 | A drunken regent under whom the government rotted.
+  relations: {father: [jin_jianwendi], sibling: [jin_xiaowudi], ruler: [jin_andi]}
 
 - id: tao_yuanming
   name: 陶渊明 | Tao Yuanming
@@ -760,6 +2108,122 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: mature, build: slim, beard: three_strand, object: flower, background: mountains, expression: serene}
   relations: {ancestor: [tao_kan], grandparent: [meng_jia], lord: [huan_xuan, liu_yu], friend: [yan_yanzhi, wang_hong_song]}
 
+- id: yao_xing
+  name: 姚兴 | Yao Xing
+  courtesy: [子略]
+  gender: male
+  birth: 366
+  death: 416
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 39
+  summary: 崇儒奉佛，在长安办起国家译场。 | He made Chang'an the great workshop of Buddhist translation.
+  relations: {father: [yao_chang]}
+
+- id: juqu_mengxun
+  name: 沮渠蒙逊 | Juqu Mengxun
+  gender: male
+  birth: 368
+  death: 433
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 36
+  summary: 多谋善变，统一河西，并开窟造像。 | A wily ruler who united the Gansu corridor and sponsored cave temples.
+  relations: {ruler: [lu_guang]}
+
+- id: huan_xuan
+  name: 桓玄 | Huan Xuan
+  courtesy: [敬道]
+  gender: male
+  birth: 369
+  death: 404
+  polity: eastern_jin
+  fields: [ruler, military]
+  prominence: 48
+  summary: 篡晋建楚不到半年即败，逃命时还带着书画。 | He usurped the throne for months and fled with his art collection.
+  relations: {father: [huan_wen], uncle: [huan_chong]}
+
+- id: feng_ba
+  name: 冯跋 | Feng Ba
+  courtesy: [文起]
+  gender: male
+  death: 430
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 25
+  summary: 北燕的汉人君主，务农桑、省徭役。 | The Han ruler of Northern Yan, who eased burdens and planted mulberries.
+  relations: {sibling: [feng_hong]}
+
+- id: wang_zhene
+  name: 王镇恶 | Wang Zhen'e
+  gender: male
+  birth: 373
+  death: 418
+  polity: eastern_jin
+  fields: [military]
+  prominence: 34
+  summary: 溯渭水攻下长安，随即死于同僚之手。 | He took Chang'an by boat and was murdered by a fellow general.
+  relations: {grandparent: [wang_meng], lord: [liu_yu]}
+
+- id: helian_chang
+  name: 赫连昌 | Helian Chang
+  gender: male
+  death: 434
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 21
+  summary: 出城浪战，丢掉了父亲筑的统万城。 | He rode out to fight and lost his father's impregnable city.
+  relations: {father: [helian_bobo]}
+
+- id: sengrui
+  name: 僧叡 | Sengrui
+  gender: male
+  floruit: 405
+  polity: sixteen_kingdoms
+  fields: [religion]
+  prominence: 21
+  summary: 罗什译场的主要笔受，为许多经论作序。 | Kumarajiva's chief scribe and the author of many prefaces.
+  relations: {teacher: [kumarajiva, daoan]}
+
+- id: zhiyan_jin
+  name: 智严 | Zhiyan
+  gender: male
+  floruit: 405
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 16
+  summary: 西行罽宾，请回了禅师觉贤。 | He went to Kashmir and brought the master Buddhabhadra back.
+  relations: {associate: [buddhabhadra, baoyun]}
+
+- id: daozheng
+  name: 道整 | Daozheng
+  gender: male
+  floruit: 405
+  polity: eastern_jin
+  fields: [religion]
+  prominence: 15
+  summary: 随法显走到天竺，见戒律整肃便留下不归。 | He reached India with Faxian and admired its monks too much to leave.
+
+- id: baoyun
+  name: 宝云 | Baoyun
+  gender: male
+  birth: c. 376
+  death: 449
+  polity: liu_song
+  fields: [religion]
+  prominence: 17
+  summary: 曾与法显同路西行，归来成为译经能手。 | He travelled part way with Faxian and came home an expert translator.
+
+- id: feng_hong
+  name: 冯弘 | Feng Hong
+  courtesy: [文通]
+  gender: male
+  death: 438
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 21
+  summary: 北燕末主，逃入高句丽后被杀。 | Northern Yan's last ruler, killed by his Goguryeo hosts.
+
 - id: helian_bobo
   name: 赫连勃勃 | Helian Bobo
   birthName: [刘勃勃]
@@ -786,3 +2250,94 @@
     - 我建立胡夏，修筑了统万城。 | I founded the Xia state and built Tongwan City.
   portrait: {headdress: fur_hat, garment: steppe_robe, color: black, age: adult, build: sturdy, beard: full, object: sword, background: city_wall, expression: fierce}
   relations: {father: [liu_weichen], ruler: [yao_xing]}
+
+- id: jin_andi
+  name: 晋安帝 | Emperor An of Jin
+  birthName: [司马德宗]
+  gender: male
+  birth: 382
+  death: 419
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 32
+  summary: 口不能言、不辨寒暑，被权臣辗转操纵。 | Unable to speak or tell hot from cold, he passed from regent to regent.
+  relations: {father: [jin_xiaowudi]}
+
+- id: sima_yuanxian
+  name: 司马元显 | Sima Yuanxian
+  gender: male
+  birth: 382
+  death: 402
+  polity: eastern_jin
+  fields: [politics, royal_family]
+  prominence: 25
+  summary: 趁父亲醉酒夺权，强征兵役激起大乱。 | He took power from his drunken father and provoked a revolt with his draft.
+  relations: {father: [sima_daozi], ruler: [jin_andi]}
+
+- id: sengzhao
+  name: 僧肇 | Sengzhao
+  gender: male
+  birth: c. 384
+  death: 414
+  polity: sixteen_kingdoms
+  fields: [religion, philosophy]
+  prominence: 40
+  summary: 著《肇论》，被师父称为解空第一。 | His teacher called him the best at understanding emptiness.
+  relations: {teacher: [kumarajiva], classmate: [daosheng]}
+
+- id: dharmaksema
+  name: 昙无谶 | Dharmaksema
+  gender: male
+  birth: 385
+  death: 433
+  polity: sixteen_kingdoms
+  fields: [religion]
+  prominence: 29
+  summary: 在凉州译出《大般涅槃经》，西归途中被刺。 | Translator of the Nirvana Sutra, murdered by the king who feared to lose him.
+  relations: {patron: [juqu_mengxun]}
+
+- id: murong_chao
+  name: 慕容超 | Murong Chao
+  courtesy: [祖明]
+  gender: male
+  birth: 385
+  death: 410
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 24
+  summary: 为抢乐工而招来刘裕，南燕因此灭亡。 | His raid to capture musicians brought Liu Yu down on Southern Yan.
+  relations: {uncle: [murong_de]}
+
+- id: jin_gongdi
+  name: 晋恭帝 | Emperor Gong of Jin
+  birthName: [司马德文]
+  gender: male
+  birth: 386
+  death: 421
+  polity: eastern_jin
+  fields: [ruler]
+  prominence: 35
+  summary: 甘心禅位的晋朝末帝，仍未逃过一死。 | Jin's last emperor, who abdicated gladly and was killed all the same.
+  relations: {father: [jin_xiaowudi], sibling: [jin_andi]}
+
+- id: juqu_mujian
+  name: 沮渠牧犍 | Juqu Mujian
+  gender: male
+  death: 447
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 21
+  summary: 礼遇学者的北凉末主，439年出降北魏。 | Northern Liang's scholarly last king, who surrendered to Wei in 439.
+  relations: {father: [juqu_mengxun]}
+
+- id: yao_hong
+  name: 姚泓 | Yao Hong
+  courtesy: [元子]
+  gender: male
+  birth: 388
+  death: 417
+  polity: sixteen_kingdoms
+  fields: [ruler]
+  prominence: 21
+  summary: 宽和文弱的后秦末主，降后被斩于建康。 | Later Qin's gentle last ruler, beheaded after surrendering.
+  relations: {father: [yao_xing]}
