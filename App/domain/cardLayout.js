@@ -9,7 +9,7 @@ const MIN_TABLET_COLUMN_WIDTH = 440;
 const TABLET_CELL_WIDTH = 138;
 const MIN_LARGE_CARD_WIDTH = 280;
 const MIN_SIDE_BY_SIDE_WIDTH = 200;
-const STACKED_PORTRAIT_ASPECT_RATIO = 1.3;
+const STACKED_PORTRAIT_ASPECT_RATIO = 1.08;
 
 /**
  * Returns the card grid of a column `width` wide. English and world names are long, and so are BCE years, so those
@@ -30,7 +30,7 @@ export function getCardGrid({ width, language, fontScale, showsPolity, hasLongYe
   const largeColumnSpan = Math.max(1, Math.floor(columnCount / largeCardsPerLine));
   const largeWidth = largeColumnSpan * (cellWidth + CARD_GAP) - CARD_GAP;
   const isStacked = largeWidth < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
-  const portraitHeight = Math.round(Math.min(largeWidth, 180) / STACKED_PORTRAIT_ASPECT_RATIO);
+  const portraitHeight = Math.round(largeWidth / STACKED_PORTRAIT_ASPECT_RATIO);
   const stackedHeight = portraitHeight + cellHeight + Math.ceil((isEnglish ? 68 : 54) * fontScale);
 
   return {

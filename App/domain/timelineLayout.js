@@ -172,7 +172,8 @@ export function getOffsetAtPosition(layout, position) {
 
 export function getPositionAtOffset({ rows }, offset) {
   const row = rows[findRowIndex(rows, candidate => candidate.offset <= offset)];
-  return getPositionInRow(row, Math.min(offset - row.offset, row.height - 1));
+  // An offset past the last row must stay in that row's last year.
+  return Math.min(getPositionInRow(row, offset - row.offset), toOrdinal(row.endYear) + 0.999);
 }
 
 export function listRowsBetween({ rows }, startOffset, endOffset) {

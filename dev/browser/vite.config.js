@@ -44,6 +44,8 @@ export default defineConfig(({ mode }) => {
     publicDir: path.join(PROJECT_ROOT, 'build/assets'),
     plugins: [workletsPlugin, react()],
     define,
+    // Metro honours `__esModule` in CommonJS packages such as the slider; this makes Vite do the same.
+    legacy: { inconsistentCjsInterop: true },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       exclude: ['@sqlite.org/sqlite-wasm'],

@@ -15,7 +15,7 @@ import libraries from './licenses.json';
 const FONT_CREDIT = {
   name: 'Noto Serif SC',
   license: 'SIL Open Font License 1.1',
-  attribution: 'Adobe and Google',
+  attribution: 'Copyright 2012 Google Inc.',
   url: 'https://openfontlicense.org',
 };
 const LIBRARY_CREDITS = libraries.map(({ name, license, copyright }) => ({

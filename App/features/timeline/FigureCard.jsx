@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { NAME_FONT_SIZE, NAME_PADDING } from '../../domain/cardLayout.js';
-import { estimateTextWidth, fitFontSize } from '../../domain/textWidth.js';
+import { estimateTextWidth, fitFontSize, fitWrappedText } from '../../domain/textWidth.js';
 import { hasEstimatedYears } from '../../domain/years.js';
 import { formatLifespan } from '../../domain/yearText.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -42,6 +42,9 @@ export function FigureCard({ figure, frame, grid, ageText, isHighlighted }) {
 /** The smallest card: a name. */
 export function NameCard({ figure, grid, estimateMark, isHighlighted }) {
   const styles = useStyles();
+  const mark = hasEstimatedYears(figure) ? ` ${estimateMark}` : '';
+  const textWidth = (grid.width - 2 * NAME_PADDING - 2) / grid.fontScale;
+  const textProps = getFittedTextProps(figure.name + mark, textWidth, 26, NAME_FONT_SIZE);
   return (
     <CardFrame
       figure={figure}
@@ -49,11 +52,11 @@ export function NameCard({ figure, grid, estimateMark, isHighlighted }) {
       hitSlop={{ top: 6, bottom: 6 }}
       style={[styles.nameCard, { height: grid.nameHeight }]}
     >
-      <Text isSerif numberOfLines={1} style={styles.nameOnly}>
+      <Text isSerif {...textProps}>
         {figure.name}
-        {hasEstimatedYears(figure) ? (
-          <Text color="textSecondary" style={styles.estimateMark}>
-            {` ${estimateMark}`}
+        {mark ? (
+          <Text color="textSecondary" style={[textProps.style, styles.estimateMark]}>
+            {mark}
           </Text>
         ) : null}
       </Text>
@@ -77,19 +80,20 @@ function CardFrame({ figure, isHighlighted, style, ...props }) {
   );
 }
 
+function getFittedTextProps(text, width, height, maxFontSize) {
+  const { lineCount, ...style } = fitWrappedText(text, { width, height, maxFontSize });
+  return { numberOfLines: lineCount, style };
+}
+
 function MediumContent({ figure, years, grid, width }) {
   const textWidth = (width - 2 * PADDING - 2) / grid.fontScale;
-  const canWrap = grid.nameLineCount > 1;
-  const fontSize = canWrap
-    ? fitFontSize(figure.name, textWidth * 1.7, 11, 14)
-    : fitFontSize(figure.name, textWidth, 11, 16);
+  const nameHeight = grid.nameLineCount > 1 ? 36 : 24;
   return (
     <>
       <Text
         isSerif
         isBold
-        numberOfLines={grid.nameLineCount}
-        style={{ fontSize, lineHeight: canWrap ? 17 : 21 }}
+        {...getFittedTextProps(figure.name, textWidth, nameHeight, grid.nameLineCount > 1 ? 14 : 16)}
       >
         {figure.name}
       </Text>
@@ -187,8 +191,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   estimated: { borderStyle: 'dashed', borderColor: colors.borderStrong },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
-  nameOnly: { fontSize: NAME_FONT_SIZE, lineHeight: 20 },
-  estimateMark: { fontSize: 11, lineHeight: 20 },
+  estimateMark: { fontSize: 11 },
   stacked: { flex: 1 },
   sideBySide: { flex: 1, flexDirection: 'row' },
   largeText: { flex: 1, justifyContent: 'center', paddingHorizontal: PADDING },

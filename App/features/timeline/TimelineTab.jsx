@@ -52,7 +52,7 @@ function usePersistedStore() {
 
   useEffect(() => {
     let timer;
-    const unsubscribe = store.subscribe(state => {
+    function scheduleSave(state) {
       const { civilization, yearsPerRow } = state;
       clearTimeout(timer);
       timer = setTimeout(
@@ -64,7 +64,10 @@ function usePersistedStore() {
           })),
         SAVE_DELAY_MS,
       );
-    });
+    }
+    // A link's target is applied before this effect runs, so the first state is saved too.
+    scheduleSave(store.getState());
+    const unsubscribe = store.subscribe(scheduleSave);
     return () => {
       clearTimeout(timer);
       unsubscribe();

@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 import { FLOATING_SHADOW, RADII } from '../../ui/tokens.js';
-import { BAND_WIDTH, SLIDER_CLEARANCE } from './metrics.js';
+import { AXIS_LEFT, BAND_WIDTH, SLIDER_CLEARANCE } from './metrics.js';
 import { useTimelineActions, useTimelineStore } from './timelineStore.js';
 
 /** Floats over the axis gutter, where it covers no card. */
@@ -50,7 +50,8 @@ export const ZoomButtons = memo(function ZoomButtons() {
 const useStyles = createThemedStyles(colors => ({
   container: {
     position: 'absolute',
-    left: BAND_WIDTH + 18,
+    left: BAND_WIDTH + 2,
+    width: AXIS_LEFT - BAND_WIDTH - 4,
     bottom: SLIDER_CLEARANCE,
     alignItems: 'center',
     borderRadius: RADII.pill,
@@ -59,5 +60,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  level: { marginVertical: -6, fontSize: 11 },
+  level: { marginVertical: -6, fontSize: 10 },
 }));
