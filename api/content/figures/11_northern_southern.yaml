@@ -1,3 +1,26 @@
+- id: fan_tai
+  name: 范泰 | Fan Tai
+  courtesy: [伯伦]
+  gender: male
+  birth: 355
+  death: 428
+  polity: liu_song
+  fields: [philosophy]
+  prominence: 18
+  summary: 力倡兴学，晚年笃信佛教。 | An advocate of public schools who turned to Buddhism in old age.
+  relations: {father: [fan_ning], ruler: [liu_yu], friend: [xie_lingyun]}
+
+- id: cui_hong
+  name: 崔宏 | Cui Hong
+  courtesy: [玄伯]
+  gender: male
+  death: 418
+  polity: northern_wei
+  fields: [politics]
+  prominence: 23
+  summary: 建议定国号为魏，并为之创制官爵律令。 | He proposed the name Wei and drew up the new state's institutions.
+  relations: {ruler: [tuoba_gui, tuoba_si]}
+
 - id: liu_yu
   name: 刘裕 | Liu Yu
   courtesy: [德舆]
@@ -24,6 +47,65 @@
     - 我取代东晋，建立了南朝的第一个王朝。 | I replaced the Eastern Jin with the first of the Southern Dynasties.
   portrait: {headdress: tongtian_crown, garment: armor_with_robe, color: black, age: mature, build: sturdy, beard: full, object: sword, background: banners, expression: stern}
   relations: {lord: [liu_laozhi], ruler: [jin_andi], associate: [he_wuji, liu_yi_jin]}
+
+- id: xu_xianzhi
+  name: 徐羡之 | Xu Xianzhi
+  courtesy: [宗文]
+  gender: male
+  birth: 364
+  death: 426
+  polity: liu_song
+  fields: [politics]
+  prominence: 26
+  summary: 废杀少帝、迎立文帝，反被新君问罪。 | He killed one emperor and was brought down by the one he installed.
+  relations: {ruler: [liu_yu, song_shaodi], associate: [fu_liang, xie_hui]}
+
+- id: kou_qianzhi
+  name: 寇谦之 | Kou Qianzhi
+  courtesy: [辅真]
+  gender: male
+  birth: 365
+  death: 448
+  polity: northern_wei
+  fields: [religion]
+  prominence: 44
+  summary: 改革天师道，使它一度成为北魏国教。 | He reformed the Celestial Masters and made theirs the state religion.
+  relations: {patron: [tuoba_tao]}
+
+- id: liu_daogui
+  name: 刘道规 | Liu Daogui
+  courtesy: [道则]
+  gender: male
+  birth: 370
+  death: 412
+  polity: eastern_jin
+  fields: [military]
+  prominence: 22
+  summary: 镇守荆州，烧掉士民通敌的书信以安人心。 | He held Jing Province and burned the letters of those who had wavered.
+  relations: {sibling: [liu_yu]}
+
+- id: he_chengtian
+  name: 何承天 | He Chengtian
+  gender: male
+  birth: 370
+  death: 447
+  polity: liu_song
+  fields: [science, philosophy]
+  prominence: 38
+  summary: 制《元嘉历》，算过新音律，也反对报应之说。 | A calendar maker and music theorist who argued against karma.
+  relations: {ruler: [song_wendi], lord: [xie_hui]}
+
+- id: yang_xin
+  name: 羊欣 | Yang Xin
+  courtesy: [敬元]
+  gender: male
+  birth: 370
+  death: 442
+  polity: liu_song
+  fields: [arts]
+  prominence: 23
+  summary: 得王献之亲传，时谚说买王得羊不失所望。 | So good a pupil that buying his work for Wang Xianzhi's was no loss.
+  relations: {teacher: [wang_xianzhi]}
 
 - id: tuoba_gui
   name: 拓跋珪 | Tuoba Gui
@@ -75,6 +157,30 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: old, build: average, beard: long, object: brush, background: study, expression: stern}
   relations: {ruler: [song_wendi, liu_yu]}
 
+- id: fu_liang
+  name: 傅亮 | Fu Liang
+  courtesy: [季友]
+  gender: male
+  birth: 374
+  death: 426
+  polity: liu_song
+  fields: [politics, literature]
+  prominence: 24
+  summary: 刘裕受禅前后的诏册，多出自他的手笔。 | He drafted the documents that made Liu Yu emperor.
+  relations: {ruler: [liu_yu], ancestor: [fu_xian]}
+
+- id: zong_bing
+  name: 宗炳 | Zong Bing
+  courtesy: [少文]
+  gender: male
+  birth: 375
+  death: 443
+  polity: liu_song
+  fields: [arts, religion]
+  prominence: 39
+  summary: 老来把山水画满墙壁，称之为卧游。 | Too old to climb, he painted mountains on his walls and roamed lying down.
+  relations: {teacher: [huiyuan]}
+
 - id: tan_daoji
   name: 檀道济 | Tan Daoji
   gender: male
@@ -96,6 +202,18 @@
     - 我被捕时怒吼：“乃复坏汝万里之长城！” | When arrested I roared that they were wrecking their own Great Wall.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: red, age: mature, build: sturdy, beard: full, object: spear, background: city_wall, expression: fierce}
   relations: {ruler: [liu_yu, song_wendi]}
+
+- id: wang_hong_song
+  name: 王弘 | Wang Hong
+  courtesy: [休元]
+  gender: male
+  birth: 379
+  death: 432
+  polity: liu_song
+  fields: [politics]
+  prominence: 27
+  summary: 相传重阳节派白衣人给陶渊明送酒。 | The governor said to have sent Tao Yuanming wine on the Double Ninth.
+  relations: {father: [wang_xun_jin], ruler: [liu_yu, song_wendi]}
 
 - id: cui_hao_wei
   name: 崔浩 | Cui Hao
@@ -120,6 +238,18 @@
     - 我是死于“国史之狱”的北魏汉族重臣。 | I am the Northern Wei minister killed over the national history.
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: goatee, object: scroll, background: stars, expression: proud, skin: fair}
   relations: {father: [cui_hong], ruler: [tuoba_tao, tuoba_si, tuoba_gui], friend: [kou_qianzhi], associate: [gao_yun]}
+
+- id: yan_yanzhi
+  name: 颜延之 | Yan Yanzhi
+  courtesy: [延年]
+  gender: male
+  birth: 384
+  death: 456
+  polity: liu_song
+  fields: [literature]
+  prominence: 40
+  summary: 诗如铺锦列绣，为好友陶渊明写下诔文。 | An ornate poet and blunt drinker who wrote Tao Yuanming's eulogy.
+  relations: {ruler: [song_wendi]}
 
 - id: xie_lingyun
   name: 谢灵运 | Xie Lingyun
@@ -146,6 +276,109 @@
   portrait: {headdress: straw_hat, garment: cross_collar_robe, color: green, age: adult, build: average, beard: long, object: staff, background: mountains, expression: proud}
   relations: {grandparent: [xie_xuan], ruler: [song_wendi, liu_yu], friend: [yan_yanzhi, xie_huilian]}
 
+- id: shen_qingzhi
+  name: 沈庆之 | Shen Qingzhi
+  courtesy: [弘先]
+  gender: male
+  birth: 386
+  death: 465
+  polity: liu_song
+  fields: [military]
+  prominence: 34
+  summary: 不识字的老将，说耕当问奴、织当问婢。 | An illiterate general who told his emperor not to plan wars with bookworms.
+  relations: {ruler: [song_wendi, song_xiaowudi]}
+
+- id: lei_cizong
+  name: 雷次宗 | Lei Cizong
+  courtesy: [仲伦]
+  gender: male
+  birth: 386
+  death: 448
+  polity: liu_song
+  fields: [philosophy]
+  prominence: 23
+  summary: 在鸡笼山开馆，主持四学中的儒学。 | A recluse who ran the state's Confucian school on Jilong Hill.
+  relations: {teacher: [huiyuan], patron: [song_wendi]}
+
+- id: wang_xuanmo
+  name: 王玄谟 | Wang Xuanmo
+  courtesy: [彦德]
+  gender: male
+  birth: 388
+  death: 468
+  polity: liu_song
+  fields: [military]
+  prominence: 26
+  summary: 说得文帝想封狼居胥，自己却溃于滑台。 | His big talk started the war of 450, and his rout lost it.
+  relations: {ruler: [song_wendi, song_xiaowudi]}
+
+- id: xie_hui
+  name: 谢晦 | Xie Hui
+  courtesy: [宣明]
+  gender: male
+  birth: 390
+  death: 426
+  polity: liu_song
+  fields: [strategy, politics]
+  prominence: 25
+  summary: 刘裕的俊美谋士，据荆州抗命而败。 | Liu Yu's handsome strategist, executed after defying his son.
+  relations: {ruler: [liu_yu]}
+
+- id: gao_yun
+  name: 高允 | Gao Yun
+  courtesy: [伯恭]
+  gender: male
+  birth: 390
+  death: 487
+  polity: northern_wei
+  fields: [history, politics]
+  prominence: 36
+  summary: 国史案中宁死不说谎，反而得到赦免。 | He would not lie to save himself in the history trial, and was spared.
+  relations: {ruler: [tuoba_tao, wei_wenchengdi, wei_xiaowendi]}
+
+- id: tuoba_si
+  name: 拓跋嗣 | Tuoba Si
+  aliases: [北魏明元帝]
+  gender: male
+  birth: 392
+  death: 423
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 32
+  summary: 平定宫变继位，趁刘裕之死夺取河南。 | He avenged his father and seized Henan when Liu Yu died.
+  relations: {father: [tuoba_gui]}
+
+- id: tuoba_yu
+  name: 拓跋余 | Tuoba Yu
+  gender: male
+  death: 452
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 19
+  summary: 由宦官宗爱拥立，八个月后又被他杀死。 | Enthroned by a eunuch and murdered by him eight months later.
+  relations: {father: [tuoba_tao]}
+
+- id: zong_ai
+  name: 宗爱 | Zong Ai
+  gender: male
+  death: 452
+  polity: northern_wei
+  fields: [politics]
+  prominence: 26
+  summary: 一年之内连弑两位皇帝的宦官。 | The eunuch who killed two emperors in a single year.
+  relations: {ruler: [tuoba_tao, tuoba_yu]}
+
+- id: gunabhadra
+  name: 求那跋陀罗 | Gunabhadra
+  gender: male
+  birth: 394
+  death: 468
+  polity: liu_song
+  fields: [religion]
+  prominence: 26
+  summary: 泛海来华，译出禅宗早期所依的《楞伽经》。 | He came by sea and translated the Lankavatara Sutra of early Zen.
+  relations: {patron: [song_wendi, song_xiaowudi], associate: [baoyun]}
+
 - id: fan_ye
   name: 范晔 | Fan Ye
   courtesy: [蔚宗]
@@ -169,6 +402,29 @@
     - 我写了《后汉书》。 | I wrote the Book of Later Han.
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: crimson, age: adult, build: heavy, beard: mustache, object: pipa, background: study, expression: proud}
   relations: {father: [fan_tai], grandparent: [fan_ning], ruler: [song_wendi], lord: [liu_yikang, tan_daoji]}
+
+- id: sun_youyue
+  name: 孙游岳 | Sun Youyue
+  gender: male
+  birth: 399
+  death: 489
+  polity: southern_qi
+  fields: [religion]
+  prominence: 15
+  summary: 主持兴世馆，把上清经法传给陶弘景。 | He handed the Shangqing scriptures on to Tao Hongjing.
+  relations: {teacher: [lu_xiujing]}
+
+- id: zang_zhi
+  name: 臧质 | Zang Zhi
+  courtesy: [含文]
+  gender: male
+  birth: 400
+  death: 454
+  polity: liu_song
+  fields: [military]
+  prominence: 24
+  summary: 死守盱眙，挡住拓跋焘三十天猛攻。 | He held Xuyi for thirty days against Tuoba Tao.
+  relations: {ruler: [song_wendi]}
 
 - id: liu_yiqing
   name: 刘义庆 | Liu Yiqing
@@ -194,6 +450,52 @@
     - 我组织编写了《世说新语》。 | I compiled A New Account of the Tales of the World.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: mustache, object: scroll, background: bamboo, expression: kind}
   relations: {uncle: [liu_yu], adoptive_parent: [liu_daogui], ruler: [song_wendi], cousin: [song_wendi]}
+
+- id: zong_que
+  name: 宗悫 | Zong Que
+  courtesy: [元干]
+  gender: male
+  death: 465
+  polity: liu_song
+  fields: [military]
+  prominence: 39
+  summary: 少年立志“乘长风破万里浪”，以假狮破象阵。 | He vowed to ride the long wind, and beat war elephants with model lions.
+  relations: {uncle: [zong_bing], ruler: [song_wendi, song_xiaowudi]}
+
+- id: song_shaodi
+  name: 宋少帝 | Emperor Shao of Song
+  birthName: [刘义符]
+  gender: male
+  birth: 406
+  death: 424
+  polity: liu_song
+  fields: [ruler]
+  prominence: 27
+  summary: 在御园开店卖酒，被辅政大臣废杀。 | A teenager who played shopkeeper until his regents killed him.
+  relations: {father: [liu_yu]}
+
+- id: shanyin_gongzhu
+  name: 山阴公主 | Princess Shanyin
+  birthName: [刘楚玉]
+  gender: female
+  death: 466
+  polity: liu_song
+  fields: [royal_family]
+  prominence: 38
+  summary: 抱怨男女不公，向皇帝弟弟讨得三十名面首。 | She complained of the double standard and was given thirty lovers.
+  relations: {father: [song_xiaowudi], sibling: [song_qianfeidi]}
+
+- id: lu_xiujing
+  name: 陆修静 | Lu Xiujing
+  courtesy: [元德]
+  gender: male
+  birth: 406
+  death: 477
+  polity: liu_song
+  fields: [religion]
+  prominence: 37
+  summary: 整理三洞经书与斋醮仪式，奠定道藏的框架。 | He catalogued Daoist scripture and ritual, framing the later canon.
+  relations: {patron: [song_mingdi]}
 
 - id: song_wendi
   name: 宋文帝 | Emperor Wen of Song
@@ -221,6 +523,17 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: indigo, age: adult, build: slim, beard: goatee, object: scroll, background: river, expression: pensive}
   relations: {father: [liu_yu], sibling: [song_shaodi, liu_yikang]}
 
+- id: xie_huilian
+  name: 谢惠连 | Xie Huilian
+  gender: male
+  birth: 407
+  death: 433
+  polity: liu_song
+  fields: [literature]
+  prominence: 29
+  summary: 《雪赋》作者，族兄说见到他便有佳句。 | Author of the Snow rhapsody, whose company gave Xie Lingyun his best lines.
+  relations: {lord: [liu_yikang]}
+
 - id: tuoba_tao
   name: 拓跋焘 | Tuoba Tao
   temple: [世祖]
@@ -247,6 +560,17 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: adult, build: sturdy, beard: short, object: spear, background: steppe, expression: fierce}
   relations: {father: [tuoba_si], grandparent: [tuoba_gui]}
 
+- id: liu_yikang
+  name: 刘义康 | Liu Yikang
+  gender: male
+  birth: 409
+  death: 451
+  polity: liu_song
+  fields: [politics, royal_family]
+  prominence: 28
+  summary: 权倾天下而不拘君臣之礼，终被兄长赐死。 | A regent who forgot that his brother was also his emperor.
+  relations: {father: [liu_yu], ruler: [song_wendi]}
+
 - id: bao_zhao
   name: 鲍照 | Bao Zhao
   courtesy: [明远]
@@ -271,6 +595,127 @@
     - 我的《拟行路难》以“泻水置平地”开篇。 | My Hard Road song begins with water poured on level ground.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: goatee, object: sword, background: city_wall, expression: stern}
   relations: {patron: [liu_yiqing], ruler: [song_xiaowudi], sibling: [bao_linghui]}
+
+- id: dai_faxing
+  name: 戴法兴 | Dai Faxing
+  gender: male
+  birth: 414
+  death: 465
+  polity: liu_song
+  fields: [politics]
+  prominence: 24
+  summary: 卖葛布出身的宠臣，极力阻挠《大明历》。 | A cloth seller turned favourite who blocked Zu Chongzhi's calendar.
+  relations: {ruler: [song_xiaowudi]}
+
+- id: wang_wei_song
+  name: 王微 | Wang Wei
+  courtesy: [景玄]
+  gender: male
+  birth: 415
+  death: 453
+  polity: liu_song
+  fields: [arts]
+  prominence: 22
+  summary: 所作《叙画》指出山水画不同于地图。 | His essay explains why a landscape painting is not a map.
+  relations: {uncle: [wang_hong_song]}
+
+- id: baozhi
+  name: 宝志 | Baozhi
+  aliases: [志公]
+  gender: male
+  birth: c. 418
+  death: 514
+  polity: liang
+  fields: [religion]
+  prominence: 32
+  summary: 披发赤足的神异僧，被视为济公的原型之一。 | A barefoot, prophesying monk, one model for the legendary Ji Gong.
+  relations: {patron: [liang_wudi]}
+
+- id: yuan_can
+  name: 袁粲 | Yuan Can
+  courtesy: [景倩]
+  gender: male
+  birth: 420
+  death: 477
+  polity: liu_song
+  fields: [politics]
+  prominence: 26
+  summary: 据石头城反抗萧道成，父子同死。 | He and his son died at the Stone Citadel resisting Xiao Daocheng.
+  relations: {ruler: [song_mingdi, song_houfeidi]}
+
+- id: bao_linghui
+  name: 鲍令晖 | Bao Linghui
+  gender: female
+  floruit: 450
+  polity: liu_song
+  fields: [literature]
+  prominence: 30
+  summary: 善写相思的女诗人，《诗品》称其清巧。 | A poet of longing whom the critics found fresh and deft.
+
+- id: pei_yin
+  name: 裴骃 | Pei Yin
+  courtesy: [龙驹]
+  gender: male
+  floruit: 450
+  polity: liu_song
+  fields: [history]
+  prominence: 27
+  summary: 所著《史记集解》是三家注中最早的一家。 | He wrote the earliest of the three standard commentaries on Sima Qian.
+  relations: {father: [pei_songzhi]}
+
+- id: lei_xiao
+  name: 雷敩 | Lei Xiao
+  gender: male
+  floruit: 450
+  polity: liu_song
+  fields: [science]
+  prominence: 28
+  summary: 旧传他著有最早的制药专书《雷公炮炙论》。 | The first manual of drug preparation is ascribed to him.
+
+- id: xie_zhuang
+  name: 谢庄 | Xie Zhuang
+  courtesy: [希逸]
+  gender: male
+  birth: 421
+  death: 466
+  polity: liu_song
+  fields: [literature]
+  prominence: 30
+  summary: 写下《月赋》，还做过可拆合的木质地图。 | He wrote the Moon rhapsody and made a wooden jigsaw map of the realm.
+  relations: {ruler: [song_xiaowudi]}
+
+- id: liu_shao_song
+  name: 刘劭（刘宋） | Liu Shao of Song
+  courtesy: [休远]
+  gender: male
+  birth: c. 424
+  death: 453
+  polity: liu_song
+  fields: [ruler]
+  prominence: 28
+  summary: 巫蛊事发后弑父自立，三个月即败亡。 | He murdered his father for the throne and held it for three months.
+  relations: {father: [song_wendi]}
+
+- id: lu_tanwei
+  name: 陆探微 | Lu Tanwei
+  gender: male
+  death: c. 485
+  polity: liu_song
+  fields: [arts]
+  prominence: 40
+  summary: 笔迹如锥刀，所画人物秀骨清像。 | His chiselled line and slender figures ranked first with the critics.
+  relations: {ruler: [song_mingdi]}
+
+- id: wang_sengqian
+  name: 王僧虔 | Wang Sengqian
+  gender: male
+  birth: 426
+  death: 485
+  polity: southern_qi
+  fields: [arts]
+  prominence: 31
+  summary: 巧答皇帝：臣书臣中第一，陛下书帝中第一。 | He said his hand was first among subjects and the emperor's among emperors.
+  relations: {ruler: [xiao_daocheng, song_xiaowudi], grandparent: [wang_xun_jin]}
 
 - id: xiao_daocheng
   name: 萧道成 | Xiao Daocheng
@@ -299,6 +744,18 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: brown, age: mature, build: heavy, beard: full, object: seal, background: palace, expression: stern}
   relations: {teacher: [lei_cizong], ruler: [song_mingdi, song_houfeidi]}
 
+- id: tuoba_huang
+  name: 拓跋晃 | Tuoba Huang
+  aliases: [景穆太子]
+  gender: male
+  birth: 428
+  death: 451
+  polity: northern_wei
+  fields: [royal_family]
+  prominence: 23
+  summary: 故意缓发灭佛诏书，让许多僧人逃生。 | The heir who delayed his father's edict so that monks could flee.
+  relations: {father: [tuoba_tao], teacher: [gao_yun]}
+
 - id: zu_chongzhi
   name: 祖冲之 | Zu Chongzhi
   courtesy: [文远]
@@ -322,6 +779,132 @@
     - 我把圆周率算到了小数点后第七位。 | I calculated pi to the seventh decimal place.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: compass, background: stars, expression: pensive}
   relations: {ruler: [song_xiaowudi, xiao_daocheng, qi_wudi], patron: [xiao_zhangmao]}
+
+- id: song_xiaowudi
+  name: 宋孝武帝 | Emperor Xiaowu of Song
+  birthName: [刘骏]
+  gender: male
+  birth: 430
+  death: 464
+  polity: liu_song
+  fields: [ruler]
+  prominence: 38
+  summary: 讨平弑父的兄长，重用寒人以强化皇权。 | He avenged his father and ruled through low-born aides.
+  relations: {father: [song_wendi]}
+
+- id: tanyao
+  name: 昙曜 | Tanyao
+  gender: male
+  floruit: 460
+  polity: northern_wei
+  fields: [religion, arts]
+  prominence: 41
+  summary: 主持开凿云冈最早的五座大窟。 | The monk who directed the first five great caves at Yungang.
+  relations: {patron: [wei_wenchengdi]}
+
+- id: liu_huan
+  name: 刘瓛 | Liu Huan
+  courtesy: [子珪]
+  gender: male
+  birth: 434
+  death: 489
+  polity: southern_qi
+  fields: [philosophy]
+  prominence: 20
+  summary: 住着漏雨瓦屋的大儒，京师士子多出其门。 | The capital's leading teacher, who lived under a leaking roof.
+  relations: {patron: [xiao_ziliang]}
+
+- id: chu_yuan
+  name: 褚渊 | Chu Yuan
+  courtesy: [彦回]
+  gender: male
+  birth: 435
+  death: 482
+  polity: southern_qi
+  fields: [politics]
+  prominence: 27
+  summary: 受宋帝托孤却助齐代宋，为时人所讥。 | Trusted to guard one dynasty, he helped the next and was mocked for it.
+  relations: {ruler: [song_mingdi, xiao_daocheng]}
+
+- id: wang_jingze
+  name: 王敬则 | Wang Jingze
+  gender: male
+  birth: 435
+  death: 498
+  polity: southern_qi
+  fields: [military]
+  prominence: 24
+  summary: 屠狗出身的开国功臣，晚年被逼起兵。 | A dog butcher turned kingmaker, driven to revolt in old age.
+  relations: {ruler: [xiao_daocheng, qi_wudi]}
+
+- id: feng_xi
+  name: 冯熙 | Feng Xi
+  courtesy: [晋昌]
+  gender: male
+  death: 495
+  polity: northern_wei
+  fields: [royal_family]
+  prominence: 19
+  summary: 两个女儿先后为后，自己出资建寺七十二处。 | Father of two empresses and builder of seventy-two temples.
+  relations: {ruler: [wei_xiaowendi]}
+
+- id: li_fan_wei
+  name: 郦范 | Li Fan
+  courtesy: [世则]
+  gender: male
+  floruit: 468
+  polity: northern_wei
+  fields: [politics]
+  prominence: 14
+  summary: 献策平定三齐，两任青州刺史。 | He planned the conquest of Shandong and twice governed it.
+  relations: {ruler: [wei_xianwendi]}
+
+- id: song_mingdi
+  name: 宋明帝 | Emperor Ming of Song
+  birthName: [刘彧]
+  gender: male
+  birth: 439
+  death: 472
+  polity: liu_song
+  fields: [ruler]
+  prominence: 33
+  summary: 从“猪王”变成皇帝，又几乎杀尽兄弟子侄。 | Once caged as the Pig King, he slaughtered his own kin as emperor.
+  relations: {father: [song_wendi], sibling: [song_xiaowudi]}
+
+- id: feng_run
+  name: 冯润 | Feng Run
+  posthumous: [幽皇后]
+  gender: female
+  death: 499
+  polity: northern_wei
+  fields: [royal_family]
+  prominence: 26
+  summary: 孝文帝宠爱的皇后，因私通与诅咒被遗诏赐死。 | Xiaowen's beloved, unfaithful empress, condemned in his will.
+  relations: {father: [feng_xi], spouse: [wei_xiaowendi], uncle: [feng_taihou]}
+
+- id: qi_wudi
+  name: 齐武帝 | Emperor Wu of Southern Qi
+  birthName: [萧赜]
+  gender: male
+  birth: 440
+  death: 493
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 35
+  summary: 与北魏通好，造就十余年的永明之治。 | His peace with the north gave the south a prosperous decade.
+  relations: {father: [xiao_daocheng]}
+
+- id: wei_wenchengdi
+  name: 北魏文成帝 | Emperor Wencheng of Northern Wei
+  birthName: [拓跋濬]
+  gender: male
+  birth: 440
+  death: 465
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 37
+  summary: 恢复佛教，下令开凿云冈石窟。 | He restored Buddhism and began the Yungang caves.
+  relations: {father: [tuoba_huang], grandparent: [tuoba_tao]}
 
 - id: shen_yue
   name: 沈约 | Shen Yue
@@ -374,6 +957,40 @@
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: crimson, age: mature, build: average, beard: none, object: seal, background: pagoda, expression: stern}
   relations: {spouse: [wei_wenchengdi], grandparent: [feng_hong], sibling: [feng_xi]}
 
+- id: pan_yuer
+  name: 潘玉儿 | Pan Yu'er
+  aliases: [潘妃]
+  gender: female
+  death: c. 502
+  polity: southern_qi
+  fields: [royal_family]
+  prominence: 33
+  summary: “步步生莲”的宠妃，在宫中集市当市令。 | The consort under whose steps golden lotuses bloomed.
+  relations: {consort_of: [xiao_baojuan]}
+
+- id: wei_rui
+  name: 韦睿 | Wei Rui
+  courtesy: [怀文]
+  gender: male
+  birth: 442
+  death: 520
+  polity: liang
+  fields: [military]
+  prominence: 42
+  summary: 体弱乘板舆督战，在钟离大破魏军。 | Too frail to ride, he won the great victory of Zhongli from a litter.
+  relations: {ruler: [liang_wudi], associate: [cao_jingzong]}
+
+- id: li_anshi
+  name: 李安世 | Li Anshi
+  gender: male
+  birth: 443
+  death: 493
+  polity: northern_wei
+  fields: [politics]
+  prominence: 27
+  summary: 上疏建议均量土地，均田制由此而起。 | His memorial on sharing out land led to the equal-field system.
+  relations: {ruler: [wei_xiaowendi]}
+
 - id: jiang_yan
   name: 江淹 | Jiang Yan
   courtesy: [文通]
@@ -399,6 +1016,63 @@
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: green, age: mature, build: average, beard: three_strand, object: brush, background: clouds, expression: pensive}
   relations: {ruler: [xiao_daocheng, liang_wudi]}
 
+- id: li_biao
+  name: 李彪 | Li Biao
+  courtesy: [道固]
+  gender: male
+  birth: 444
+  death: 501
+  polity: northern_wei
+  fields: [politics, history]
+  prominence: 20
+  summary: 六次出使南齐的寒门御史，执法不避权贵。 | A self-made censor, six times envoy to the south.
+  relations: {ruler: [wei_xiaowendi], patron: [li_chong_wei]}
+
+- id: sengyou
+  name: 僧祐 | Sengyou
+  gender: male
+  birth: 445
+  death: 518
+  polity: liang
+  fields: [religion, history]
+  prominence: 32
+  summary: 编《弘明集》与现存最早的佛经目录。 | He compiled the oldest surviving catalogue of Buddhist scripture.
+  relations: {patron: [liang_wudi, xiao_ziliang]}
+
+- id: zhang_qiujian
+  name: 张丘建 | Zhang Qiujian
+  aliases: [张邱建]
+  gender: male
+  floruit: 475
+  polity: northern_wei
+  fields: [science]
+  prominence: 33
+  summary: 所著算经以“百鸡问题”闻名。 | His mathematical manual poses the hundred fowls problem.
+
+- id: kong_zhigui
+  name: 孔稚珪 | Kong Zhigui
+  courtesy: [德璋]
+  gender: male
+  birth: 447
+  death: 501
+  polity: southern_qi
+  fields: [literature]
+  prominence: 28
+  summary: 以《北山移文》讥讽假隐士。 | His North Mountain Proclamation mocks the sham recluse.
+  relations: {ruler: [xiao_daocheng, qi_wudi]}
+
+- id: song_qianfeidi
+  name: 宋前废帝 | Former Deposed Emperor of Song
+  birthName: [刘子业]
+  gender: male
+  birth: 449
+  death: 466
+  polity: liu_song
+  fields: [ruler]
+  prominence: 35
+  summary: 把叔父关进竹笼的少年暴君。 | A teenage tyrant who kept his uncles in cages.
+  relations: {father: [song_xiaowudi]}
+
 - id: fan_zhen
   name: 范缜 | Fan Zhen
   courtesy: [子真]
@@ -422,6 +1096,77 @@
     - 我写了《神灭论》。 | I wrote On the Extinction of the Soul.
   portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: mature, build: slim, beard: goatee, object: scroll, background: pine, expression: stern, hair: white}
   relations: {teacher: [liu_huan], cousin: [fan_yun], ruler: [liang_wudi], patron: [xiao_ziliang], friend: [xiao_chen, pei_ziye]}
+
+- id: li_chong_wei
+  name: 李冲 | Li Chong
+  courtesy: [思顺]
+  gender: male
+  birth: 450
+  death: 498
+  polity: northern_wei
+  fields: [politics]
+  prominence: 35
+  summary: 提出三长制，又主持营建新都洛阳。 | He devised the village headman system and planned the new Luoyang.
+  relations: {ruler: [wei_xiaowendi], patron: [feng_taihou], ancestor: [li_gao]}
+
+- id: fan_yun
+  name: 范云 | Fan Yun
+  courtesy: [彦龙]
+  gender: male
+  birth: 451
+  death: 503
+  polity: liang
+  fields: [literature, politics]
+  prominence: 31
+  summary: 竟陵八友之一，辅佐老友萧衍开国。 | A poet who helped his old friend found the Liang.
+  relations: {ruler: [liang_wudi], patron: [xiao_ziliang], friend: [he_xun_liang]}
+
+- id: qi_mingdi
+  name: 齐明帝 | Emperor Ming of Southern Qi
+  birthName: [萧鸾]
+  gender: male
+  birth: 452
+  death: 498
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 32
+  summary: 篡位后屠戮宗室，每次杀人前先烧香流泪。 | A usurper who burned incense and wept before each massacre of cousins.
+  relations: {uncle: [xiao_daocheng]}
+
+- id: wang_jian_qi
+  name: 王俭 | Wang Jian
+  courtesy: [仲宝]
+  gender: male
+  birth: 452
+  death: 489
+  polity: southern_qi
+  fields: [politics, philosophy]
+  prominence: 28
+  summary: 自比谢安的青年宰相，编有书目《七志》。 | A young premier and bibliographer who fancied himself a second Xie An.
+  relations: {uncle: [wang_sengqian], ruler: [xiao_daocheng, qi_wudi]}
+
+- id: wei_xianwendi
+  name: 北魏献文帝 | Emperor Xianwen of Northern Wei
+  birthName: [拓跋弘]
+  gender: male
+  birth: 454
+  death: 476
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 31
+  summary: 十八岁便传位幼子，据说被冯太后毒死。 | He abdicated at seventeen and was reputedly poisoned by his stepmother.
+  relations: {father: [wei_wenchengdi]}
+
+- id: zhou_yong
+  name: 周颙 | Zhou Yong
+  courtesy: [彦伦]
+  gender: male
+  floruit: 485
+  polity: southern_qi
+  fields: [literature, religion]
+  prominence: 22
+  summary: 著《四声切韵》，较早辨明汉语四声。 | One of the first to describe the four tones of Chinese.
+  relations: {lord: [xiao_zhangmao], associate: [shen_yue]}
 
 - id: tao_hongjing
   name: 陶弘景 | Tao Hongjing
@@ -447,6 +1192,122 @@
     - 我的《答谢中书书》说“山川之美，古来共谈”。 | My Reply to Secretary Xie begins with the beauty of hills and streams.
   portrait: {headdress: daoist_crown, garment: crane_cloak, color: white, age: old, build: slim, beard: long, object: herb, background: pine, expression: serene}
   relations: {friend: [liang_wudi, shen_yue], teacher: [sun_youyue]}
+
+- id: zheng_daozhao
+  name: 郑道昭 | Zheng Daozhao
+  courtesy: [僖伯]
+  gender: male
+  death: 516
+  polity: northern_wei
+  fields: [arts]
+  prominence: 30
+  summary: 云峰山摩崖相传出自其手，被尊为魏碑大家。 | The cliff inscriptions credited to him are models of Wei calligraphy.
+  relations: {ruler: [wei_xuanwudi]}
+
+- id: cao_jingzong
+  name: 曹景宗 | Cao Jingzong
+  courtesy: [子震]
+  gender: male
+  birth: 457
+  death: 508
+  polity: liang
+  fields: [military]
+  prominence: 28
+  summary: 凯旋宴上用“竞”“病”险韵成诗，惊倒四座。 | A rough general who stunned the court with a poem on two impossible rhymes.
+  relations: {ruler: [liang_wudi]}
+
+- id: xiao_zhangmao
+  name: 萧长懋 | Xiao Zhangmao
+  aliases: [文惠太子]
+  gender: male
+  birth: 458
+  death: 493
+  polity: southern_qi
+  fields: [royal_family]
+  prominence: 21
+  summary: 好佛而奢丽的太子，先父亲数月去世。 | A devout, extravagant heir who died months before his father.
+  relations: {father: [qi_wudi]}
+
+- id: he_xun_liang
+  name: 何逊 | He Xun
+  courtesy: [仲言]
+  gender: male
+  death: c. 518
+  polity: liang
+  fields: [literature]
+  prominence: 33
+  summary: 善写离情与景物，杜甫自言学他苦用心。 | A poet of partings whose craft Du Fu studied.
+  relations: {ancestor: [he_chengtian], friend: [shen_yue]}
+
+- id: yang_dayan
+  name: 杨大眼 | Yang Dayan
+  gender: male
+  death: c. 518
+  polity: northern_wei
+  fields: [military]
+  prominence: 30
+  summary: 奔跑如飞的猛将，龙门有他的造像记。 | A general who outran horses and left a famous inscription at Longmen.
+  relations: {ruler: [wei_xiaowendi, wei_xuanwudi]}
+
+- id: xiao_ziliang
+  name: 萧子良 | Xiao Ziliang
+  courtesy: [云英]
+  aliases: [竟陵王]
+  gender: male
+  birth: 460
+  death: 494
+  polity: southern_qi
+  fields: [royal_family, literature]
+  prominence: 38
+  summary: 在西邸招聚名士高僧，门下有竟陵八友。 | The prince whose Western Villa gathered the age's poets and monks.
+  relations: {father: [qi_wudi], sibling: [xiao_zhangmao]}
+
+- id: ren_fang
+  name: 任昉 | Ren Fang
+  courtesy: [彦昇]
+  gender: male
+  birth: 460
+  death: 508
+  polity: liang
+  fields: [literature]
+  prominence: 33
+  summary: 以表奏文章与沈约齐名，家贫而藏书万卷。 | The master of official prose, poor in all but books.
+  relations: {ruler: [liang_wudi], patron: [xiao_ziliang, wang_jian_qi]}
+
+- id: zhou_xingsi
+  name: 周兴嗣 | Zhou Xingsi
+  courtesy: [思纂]
+  gender: male
+  death: c. 521
+  polity: liang
+  fields: [literature]
+  prominence: 46
+  summary: 相传一夜编成《千字文》，须发尽白。 | He composed the Thousand Character Classic, in one night, they say.
+  relations: {ruler: [liang_wudi]}
+
+- id: liu_xiaobiao
+  name: 刘孝标 | Liu Xiaobiao
+  birthName: [刘峻]
+  gender: male
+  birth: 462
+  death: 521
+  polity: liang
+  fields: [literature, history]
+  prominence: 31
+  summary: 为《世说新语》作注，引书四百余种。 | His notes to the Tales of the World quote four hundred books.
+  relations: {ruler: [liang_wudi]}
+
+- id: song_houfeidi
+  name: 宋后废帝 | Latter Deposed Emperor of Song
+  birthName: [刘昱]
+  gender: male
+  birth: 463
+  death: 477
+  polity: liu_song
+  fields: [ruler]
+  prominence: 29
+  summary: 以杀人为乐的少年，七夕夜被侍从刺死。 | A boy who killed for sport and was stabbed by his attendants.
+  relations: {father: [song_mingdi]}
 
 - id: xie_tiao
   name: 谢朓 | Xie Tiao
@@ -504,6 +1365,41 @@
   portrait: {headdress: tongtian_crown, garment: imperial_robe, color: ochre, age: old, build: slim, beard: long, object: prayer_beads, background: pagoda, expression: serene}
   relations: {friend: [shen_yue, xie_tiao], relative: [xiao_daocheng]}
 
+- id: qiu_chi
+  name: 丘迟 | Qiu Chi
+  courtesy: [希范]
+  gender: male
+  birth: 464
+  death: 508
+  polity: liang
+  fields: [literature]
+  prominence: 35
+  summary: 一句“江南草长”的劝降信，召回了叛将。 | His letter about spring in the south brought a defector home.
+  relations: {ruler: [liang_wudi], lord: [xiao_hong]}
+
+- id: sengfu
+  name: 僧副 | Sengfu
+  gender: male
+  birth: 464
+  death: 524
+  polity: liang
+  fields: [religion]
+  prominence: 12
+  summary: 《续高僧传》记他从达摩禅师出家，后游江南。 | A meditator recorded as ordained by a master Dharma, who then went south.
+  relations: {teacher: [bodhidharma], patron: [liang_wudi]}
+
+- id: wang_su_wei
+  name: 王肃（北魏） | Wang Su of Northern Wei
+  courtesy: [恭懿]
+  gender: male
+  birth: 464
+  death: 501
+  polity: northern_wei
+  fields: [politics]
+  prominence: 26
+  summary: 自南齐北奔，带去了江南礼制与饮茶之习。 | A refugee who brought southern ritual, and tea, to the Wei court.
+  relations: {ancestor: [wang_dao], ruler: [wei_xiaowendi]}
+
 - id: liu_xie
   name: 刘勰 | Liu Xie
   courtesy: [彦和]
@@ -528,6 +1424,37 @@
     - 我写了《文心雕龙》。 | I wrote The Literary Mind and the Carving of Dragons.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: goatee, object: brush, background: pagoda, expression: pensive}
   relations: {teacher: [sengyou], patron: [shen_yue], lord: [xiao_tong, xiao_hong], ruler: [liang_wudi]}
+
+- id: su_xiaoxiao
+  name: 苏小小 | Su Xiaoxiao
+  gender: female
+  floruit: 495
+  polity: southern_qi
+  fields: [arts]
+  prominence: 46
+  summary: 相传为南齐钱塘歌妓，事迹多出于诗歌传说。 | A courtesan of West Lake, known almost wholly from poems and legend.
+
+- id: batuo
+  name: 跋陀 | Batuo
+  gender: male
+  floruit: 495
+  polity: northern_wei
+  fields: [religion]
+  prominence: 30
+  summary: 孝文帝为这位西来禅师建了少林寺。 | The western monk for whom Shaolin Temple was built.
+  relations: {patron: [wei_xiaowendi]}
+
+- id: xu_mian
+  name: 徐勉 | Xu Mian
+  courtesy: [修仁]
+  gender: male
+  birth: 466
+  death: 535
+  polity: liang
+  fields: [politics]
+  prominence: 28
+  summary: 有人求官，他答今夜只可谈风月。 | Asked for a job, he replied that tonight was only for wind and moon.
+  relations: {ruler: [liang_wudi]}
 
 - id: wei_xiaowendi
   name: 北魏孝文帝 | Emperor Xiaowen of Northern Wei
@@ -556,6 +1483,42 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: red, age: young, build: slim, beard: mustache, object: scroll, background: city_wall, expression: serene}
   relations: {father: [wei_xianwendi], grandparent: [feng_taihou, wei_wenchengdi]}
 
+- id: song_shundi
+  name: 宋顺帝 | Emperor Shun of Song
+  birthName: [刘准]
+  gender: male
+  birth: 467
+  death: 479
+  polity: liu_song
+  fields: [ruler]
+  prominence: 32
+  summary: 被迫禅位时，哭愿来世不再生于帝王家。 | Forced to abdicate, he wished never again to be born royal.
+  relations: {father: [song_mingdi]}
+
+- id: wang_rong_qi
+  name: 王融 | Wang Rong
+  courtesy: [元长]
+  gender: male
+  birth: 467
+  death: 493
+  polity: southern_qi
+  fields: [literature]
+  prominence: 27
+  summary: 永明体的倡导者，因谋立竟陵王被赐死。 | A pioneer of tonal verse who died for backing the wrong heir.
+  relations: {patron: [xiao_ziliang], friend: [shen_yue]}
+
+- id: yuan_cheng
+  name: 元澄 | Yuan Cheng
+  courtesy: [道镇]
+  gender: male
+  birth: 467
+  death: c. 520
+  polity: northern_wei
+  fields: [politics, royal_family]
+  prominence: 25
+  summary: 最先领会迁都之意，并回平城说服旧臣。 | The prince who talked the old capital into moving.
+  relations: {grandparent: [tuoba_huang], ruler: [wei_xiaowendi]}
+
 - id: hu_taihou
   name: 胡太后 | Empress Dowager Hu
   posthumous: [灵太后]
@@ -579,6 +1542,74 @@
     - 我是在河阴之变中被沉入黄河的北魏女主。 | I am the Wei regent drowned in the Yellow River at Heyin.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: purple, age: adult, build: average, beard: none, object: prayer_beads, background: pagoda, expression: proud}
   relations: {consort_of: [wei_xuanwudi]}
+
+- id: zhong_rong
+  name: 钟嵘 | Zhong Rong
+  courtesy: [仲伟]
+  gender: male
+  birth: c. 468
+  death: c. 518
+  polity: liang
+  fields: [literature]
+  prominence: 46
+  summary: 著《诗品》，把一百二十余位诗人分为三等。 | His Shipin sorts some 120 poets into three grades.
+  relations: {teacher: [wang_jian_qi], lord: [liang_jianwendi]}
+
+- id: jia_sibo
+  name: 贾思伯 | Jia Sibo
+  courtesy: [士休]
+  gender: male
+  birth: 468
+  death: 525
+  polity: northern_wei
+  fields: [politics]
+  prominence: 14
+  summary: 为孝明帝讲《春秋》，以谦和著称。 | A modest scholar who tutored Emperor Xiaoming.
+  relations: {ruler: [wei_xiaomingdi]}
+
+- id: ge_rong
+  name: 葛荣 | Ge Rong
+  gender: male
+  death: 528
+  polity: northern_wei
+  fields: [military]
+  prominence: 31
+  summary: 号称拥众百万，却被七千骑兵一战生擒。 | A rebel who claimed a million men and was taken by seven thousand riders.
+
+- id: wu_jun
+  name: 吴均 | Wu Jun
+  courtesy: [叔庠]
+  gender: male
+  birth: 469
+  death: 520
+  polity: liang
+  fields: [literature, history]
+  prominence: 45
+  summary: 《与朱元思书》写尽富春江的奇山异水。 | His letter on the Fuchun River is a classic of landscape prose.
+  relations: {ruler: [liang_wudi], patron: [shen_yue]}
+
+- id: pei_ziye
+  name: 裴子野 | Pei Ziye
+  courtesy: [几原]
+  gender: male
+  birth: 469
+  death: 530
+  polity: liang
+  fields: [history, literature]
+  prominence: 25
+  summary: 著《宋略》，撰文批评雕琢的文风。 | A historian who attacked the ornamental style of his day.
+  relations: {grandparent: [pei_yin], ruler: [liang_wudi]}
+
+- id: yuan_hao
+  name: 元颢 | Yuan Hao
+  courtesy: [子明]
+  gender: male
+  death: 529
+  polity: northern_wei
+  fields: [royal_family]
+  prominence: 22
+  summary: 借梁军入洛阳称帝，只维持了六十五天。 | With a Liang escort he held Luoyang's throne for sixty-five days.
+  relations: {uncle: [wei_xiaowendi], patron: [liang_wudi]}
 
 - id: li_daoyuan
   name: 郦道元 | Li Daoyuan
@@ -604,6 +1635,71 @@
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: scroll, background: river, expression: stern}
   relations: {father: [li_fan_wei], ruler: [wei_xiaowendi, wei_xuanwudi, wei_xiaomingdi], patron: [li_biao]}
 
+- id: xie_he
+  name: 谢赫 | Xie He
+  gender: male
+  floruit: 500
+  polity: southern_qi
+  fields: [arts]
+  prominence: 45
+  summary: 提出绘画六法，以气韵生动居首。 | He set out painting's Six Principles, with spirit resonance first.
+
+- id: yuan_ye
+  name: 元晔 | Yuan Ye
+  gender: male
+  death: 532
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 16
+  summary: 被尔朱氏拥立数月，因血统疏远而遭撤换。 | Crowned by the Erzhu and dropped as too distant a cousin.
+  relations: {ancestor: [tuoba_huang]}
+
+- id: xiao_zhaoye
+  name: 萧昭业 | Xiao Zhaoye
+  aliases: [郁林王]
+  gender: male
+  birth: 473
+  death: 494
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 25
+  summary: 一年挥霍尽祖父的积蓄，被萧鸾所杀。 | He spent his grandfather's treasury in a year and was murdered.
+  relations: {father: [xiao_zhangmao], grandparent: [qi_wudi]}
+
+- id: xiao_hong_liang
+  name: 萧宏 | Xiao Hong
+  courtesy: [宣达]
+  gender: male
+  birth: 473
+  death: 526
+  polity: liang
+  fields: [royal_family]
+  prominence: 25
+  summary: 在洛口弃军而逃，家中却囤钱三十余库。 | He deserted his army in a storm and filled thirty storerooms with cash.
+  relations: {sibling: [liang_wudi], ruler: [liang_wudi]}
+
+- id: yuan_xie
+  name: 元勰 | Yuan Xie
+  courtesy: [彦和]
+  gender: male
+  birth: 473
+  death: 508
+  polity: northern_wei
+  fields: [royal_family, literature]
+  prominence: 25
+  summary: 十步成诗的贤王，遭外戚诬陷被毒杀。 | A loyal, poetic prince forced to drink poison on a false charge.
+  relations: {father: [wei_xianwendi], sibling: [wei_xiaowendi]}
+
+- id: heba_yue
+  name: 贺拔岳 | Heba Yue
+  gender: male
+  death: 534
+  polity: northern_wei
+  fields: [military]
+  prominence: 30
+  summary: 平定关陇，遇害后部众归了宇文泰。 | He pacified the west, and his murder left his army to Yuwen Tai.
+  relations: {lord: [erzhu_rong], sibling: [heba_sheng]}
+
 - id: bodhidharma
   name: 菩提达摩 | Bodhidharma
   aliases: [达摩, 达摩祖师, Damo, Daruma]
@@ -623,6 +1719,144 @@
     - 传说我踩着一根芦苇渡过长江。 | Legend has me crossing the Yangtze on a reed.
     - 我是禅宗初祖，相传在少林寺面壁九年。 | First patriarch of Zen, I am said to have faced a wall at Shaolin for nine years.
   portrait: {headdress: shaved, garment: monk_robe, color: red, age: old, build: sturdy, beard: curled, object: staff, background: mountains, expression: fierce, skin: brown, accessory: earrings}
+
+- id: tanluan
+  name: 昙鸾 | Tanluan
+  gender: male
+  birth: 476
+  death: 542
+  polity: eastern_wei
+  fields: [religion]
+  prominence: 33
+  summary: 弃仙经而修净土，提倡依靠佛力往生。 | He burned his Daoist books for faith in Amitabha's saving power.
+  relations: {teacher: [bodhiruci]}
+
+- id: xiao_chen
+  name: 萧琛 | Xiao Chen
+  courtesy: [彦瑜]
+  gender: male
+  birth: c. 478
+  death: c. 529
+  polity: liang
+  fields: [literature]
+  prominence: 18
+  summary: 竟陵八友之一，撰文驳难内兄的《神灭论》。 | One of the Eight Friends, who wrote against his kinsman Fan Zhen.
+  relations: {friend: [liang_wudi], patron: [xiao_ziliang]}
+
+- id: cui_hong_historian
+  name: 崔鸿 | Cui Hong
+  courtesy: [彦鸾]
+  gender: male
+  birth: 478
+  death: 525
+  polity: northern_wei
+  fields: [history]
+  prominence: 27
+  summary: 著《十六国春秋》，这个时代因此得名。 | His annals gave the Sixteen Kingdoms their name.
+  relations: {ruler: [wei_xuanwudi]}
+
+- id: ruan_xiaoxu
+  name: 阮孝绪 | Ruan Xiaoxu
+  courtesy: [士宗]
+  gender: male
+  birth: 479
+  death: 536
+  polity: liang
+  fields: [history]
+  prominence: 21
+  summary: 隐居不仕，编成图书总目《七录》。 | A recluse who catalogued every book he could learn of.
+
+- id: xiao_zhaowen
+  name: 萧昭文 | Xiao Zhaowen
+  aliases: [海陵王]
+  gender: male
+  birth: 480
+  death: 494
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 21
+  summary: 在位七十多天，连想吃蒸鱼都要请示。 | A puppet who could not order steamed fish without permission.
+  relations: {father: [xiao_zhangmao], sibling: [xiao_zhaoye]}
+
+- id: zu_geng_liang
+  name: 祖暅 | Zu Geng
+  courtesy: [景烁]
+  aliases: [祖暅之]
+  gender: male
+  floruit: 510
+  polity: liang
+  fields: [science]
+  prominence: 47
+  summary: 提出“幂势既同则积不容异”，求出球的体积。 | He found the volume of a sphere by comparing cross-sections.
+  relations: {father: [zu_chongzhi], ruler: [liang_wudi]}
+
+- id: bodhiruci
+  name: 菩提流支 | Bodhiruci
+  gender: male
+  floruit: 510
+  polity: northern_wei
+  fields: [religion]
+  prominence: 26
+  summary: 洛阳译场的首席，译出《十地经论》。 | The Indian monk who led Luoyang's translators.
+  relations: {patron: [wei_xuanwudi]}
+
+- id: liu_xiaochuo
+  name: 刘孝绰 | Liu Xiaochuo
+  gender: male
+  birth: 481
+  death: 539
+  polity: liang
+  fields: [literature]
+  prominence: 23
+  summary: 诗文朝成暮遍，曾为昭明太子编集。 | A poet whose morning verses were all over town by night.
+  relations: {maternal_uncle: [wang_rong_qi], ruler: [liang_wudi], sibling: [liu_lingxian]}
+
+- id: xiao_baojuan
+  name: 萧宝卷 | Xiao Baojuan
+  aliases: [东昏侯]
+  gender: male
+  birth: 483
+  death: 501
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 38
+  summary: 凿金莲贴地让宠妃行走，滥杀大臣而亡。 | He paved floors with gold lotuses for his favourite and killed his ministers.
+  relations: {father: [qi_mingdi]}
+
+- id: zhu_yi_liang
+  name: 朱异 | Zhu Yi
+  courtesy: [彦和]
+  gender: male
+  birth: 483
+  death: 549
+  polity: liang
+  fields: [politics]
+  prominence: 25
+  summary: 掌机要三十年，迎合武帝接纳侯景。 | For thirty years he told the emperor what he wanted to hear.
+  relations: {ruler: [liang_wudi]}
+
+- id: wei_xuanwudi
+  name: 北魏宣武帝 | Emperor Xuanwu of Northern Wei
+  birthName: [元恪]
+  gender: male
+  birth: 483
+  death: 515
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 32
+  summary: 扩建洛阳，在龙门为父母开窟，废子贵母死。 | He enlarged Luoyang and carved caves at Longmen for his parents.
+  relations: {father: [wei_xiaowendi]}
+
+- id: yuan_xun
+  name: 元恂 | Yuan Xun
+  gender: male
+  birth: 483
+  death: 497
+  polity: northern_wei
+  fields: [royal_family]
+  prominence: 24
+  summary: 不愿汉化、想逃回平城的太子，被废赐死。 | The heir who tried to flee back north and was put to death.
+  relations: {father: [wei_xiaowendi]}
 
 - id: chen_qingzhi
   name: 陈庆之 | Chen Qingzhi
@@ -649,6 +1883,104 @@
   portrait: {headdress: small_crown, garment: armor_with_robe, color: white, age: mature, build: slim, beard: goatee, object: sword, background: banners, expression: serene}
   relations: {ruler: [liang_wudi], associate: [yuan_hao]}
 
+- id: heba_sheng
+  name: 贺拔胜 | Heba Sheng
+  courtesy: [破胡]
+  gender: male
+  death: 544
+  polity: western_wei
+  fields: [military]
+  prominence: 26
+  summary: 在邙山持槊追赶高欢，只差一点便刺中。 | At Mangshan his lance came within inches of Gao Huan.
+  relations: {lord: [erzhu_rong, yuwen_tai]}
+
+- id: yu_jianwu
+  name: 庾肩吾 | Yu Jianwu
+  courtesy: [子慎]
+  gender: male
+  birth: c. 487
+  death: c. 551
+  polity: liang
+  fields: [literature, arts]
+  prominence: 26
+  summary: 宫体诗人，著《书品》评历代书家。 | A palace poet who ranked the calligraphers of the past.
+  relations: {lord: [liang_jianwendi]}
+
+- id: huike
+  name: 慧可 | Huike
+  gender: male
+  birth: 487
+  death: 593
+  polity: northern_qi
+  fields: [religion]
+  prominence: 47
+  summary: 禅宗二祖，留下立雪断臂求法的传说。 | Zen's second patriarch, said to have cut off his arm to be taught.
+  relations: {teacher: [bodhidharma]}
+
+- id: qi_hedi
+  name: 齐和帝 | Emperor He of Southern Qi
+  birthName: [萧宝融]
+  gender: male
+  birth: 488
+  death: 502
+  polity: southern_qi
+  fields: [ruler]
+  prominence: 24
+  summary: 南齐末帝，禅位后求一醉而死。 | The last Qi emperor, who asked to be drunk when they killed him.
+  relations: {father: [qi_mingdi], sibling: [xiao_baojuan]}
+
+- id: song_yun
+  name: 宋云 | Song Yun
+  gender: male
+  floruit: 518
+  polity: northern_wei
+  fields: [commerce_exploration, religion]
+  prominence: 34
+  summary: 奉命西行犍陀罗，带回佛经一百七十部。 | An envoy who reached Gandhara and brought back 170 scriptures.
+  relations: {lord: [hu_taihou]}
+
+- id: hulu_jin
+  name: 斛律金 | Hulü Jin
+  gender: male
+  birth: 488
+  death: 567
+  polity: northern_qi
+  fields: [military]
+  prominence: 40
+  summary: 敕勒族老将，在败军之中唱起《敕勒歌》。 | The old Chile warrior who sang of the steppe to a beaten army.
+  relations: {lord: [gao_huan], ruler: [gao_yang]}
+
+- id: xu_zhaopei
+  name: 徐昭佩 | Xu Zhaopei
+  gender: female
+  death: 549
+  polity: liang
+  fields: [royal_family]
+  prominence: 37
+  summary: 以半面妆嘲弄丈夫，“徐娘半老”说的是她。 | She made up half her face to taunt her one-eyed husband.
+
+- id: xiao_zhengde
+  name: 萧正德 | Xiao Zhengde
+  gender: male
+  death: 549
+  polity: liang
+  fields: [royal_family]
+  prominence: 22
+  summary: 为当皇帝接应侯景渡江，事成即被杀。 | He ferried Hou Jing over for a crown and was killed once he had served.
+  relations: {father: [xiao_hong], associate: [hou_jing]}
+
+- id: xiao_zixian
+  name: 萧子显 | Xiao Zixian
+  courtesy: [景阳]
+  gender: male
+  birth: c. 489
+  death: 537
+  polity: liang
+  fields: [history]
+  prominence: 31
+  summary: 以前朝宗室的身份写成《南齐书》。 | A prince of the fallen Qi who wrote its official history.
+  relations: {grandparent: [xiao_daocheng], ruler: [liang_wudi]}
+
 - id: zhang_sengyao
   name: 张僧繇 | Zhang Sengyao
   gender: male
@@ -670,6 +2002,161 @@
     - “画龙点睛”说的就是我。 | I am the painter who dotted the dragon's eyes.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: red, age: mature, build: average, beard: short, object: brush, background: clouds, expression: proud}
   relations: {ruler: [liang_wudi]}
+
+- id: wang_ji_liang
+  name: 王籍 | Wang Ji
+  courtesy: [文海]
+  gender: male
+  floruit: 520
+  polity: liang
+  fields: [literature]
+  prominence: 31
+  summary: "以“蝉噪林逾静，鸟鸣山更幽”一联传世。 | Remembered for one couplet: cicadas deepen the forest's hush."
+  relations: {lord: [liang_yuandi]}
+
+- id: li_hu
+  name: 李虎 | Li Hu
+  gender: male
+  death: 551
+  polity: western_wei
+  fields: [military]
+  prominence: 34
+  summary: 西魏八柱国之一，唐高祖的祖父。 | A Pillar of State whose grandson founded the Tang.
+  relations: {lord: [heba_yue, yuwen_tai]}
+
+- id: xiao_dong
+  name: 萧栋 | Xiao Dong
+  gender: male
+  death: 552
+  polity: liang
+  fields: [ruler]
+  prominence: 19
+  summary: 正在园中种菜时被侯景拉去做皇帝。 | He was hoeing vegetables when Hou Jing's men came to make him emperor.
+  relations: {grandparent: [xiao_tong]}
+
+- id: xu_zhicai
+  name: 徐之才 | Xu Zhicai
+  courtesy: [士茂]
+  gender: male
+  birth: c. 492
+  death: c. 572
+  polity: northern_qi
+  fields: [science]
+  prominence: 30
+  summary: 出身医学世家，由南入北而封王。 | A witty southern physician who was made a prince in the north.
+  relations: {ruler: [gao_yang, gao_zhan]}
+
+- id: erzhu_rong
+  name: 尔朱荣 | Erzhu Rong
+  courtesy: [天宝]
+  gender: male
+  birth: 493
+  death: 530
+  polity: northern_wei
+  fields: [military, politics]
+  prominence: 51
+  summary: 用兵如神的契胡酋长，在河阴屠杀百官。 | A brilliant tribal general who massacred the court at Heyin.
+  relations: {ruler: [wei_xiaomingdi, wei_xiaozhuangdi]}
+
+- id: yu_jin_zhou
+  name: 于谨 | Yu Jin
+  courtesy: [思敬]
+  gender: male
+  birth: 493
+  death: 568
+  polity: northern_zhou
+  fields: [military, strategy]
+  prominence: 31
+  summary: 八柱国之一，算准梁元帝只会坐守江陵。 | A Pillar of State who took Jiangling, having guessed its ruler's worst choice.
+  relations: {lord: [yuwen_tai], ruler: [zhou_wudi]}
+
+- id: liu_lingxian
+  name: 刘令娴 | Liu Lingxian
+  aliases: [刘三娘]
+  gender: female
+  floruit: 524
+  polity: liang
+  fields: [literature]
+  prominence: 28
+  summary: 祭夫文写得太好，公公读后为之搁笔。 | Her elegy for her husband made his eminent father put down his brush.
+  relations: {parent_in_law: [xu_mian]}
+
+- id: xiwei_feidi
+  name: 西魏废帝 | Emperor Fei of Western Wei
+  birthName: [元钦]
+  gender: male
+  death: 554
+  polity: western_wei
+  fields: [ruler]
+  prominence: 20
+  summary: 图谋除掉岳父宇文泰，事泄被废杀。 | He plotted against his father-in-law Yuwen Tai and was put to death.
+  relations: {father: [xiwei_wendi], mother: [yifu_huanghou], parent_in_law: [yuwen_tai]}
+
+- id: poliuhan_baling
+  name: 破六韩拔陵 | Poliuhan Baling
+  gender: male
+  floruit: 524
+  polity: northern_wei
+  fields: [military]
+  prominence: 28
+  summary: 在沃野镇杀死镇将，点燃六镇之乱。 | He killed his garrison commander and set the frontier alight.
+
+- id: li_bi_zhou
+  name: 李弼 | Li Bi
+  courtesy: [景和]
+  gender: male
+  birth: 494
+  death: 557
+  polity: western_wei
+  fields: [military]
+  prominence: 26
+  summary: 在沙苑率六十骑拦腰截断敌军。 | At Shayuan he cut the enemy in two with sixty riders.
+  relations: {lord: [yuwen_tai]}
+
+- id: yang_kan
+  name: 羊侃 | Yang Kan
+  courtesy: [祖忻]
+  gender: male
+  birth: 495
+  death: 549
+  polity: liang
+  fields: [military]
+  prominence: 30
+  summary: 自北归南的大力士，台城保卫战的支柱。 | A strongman from the north who was the soul of the palace's defence.
+  relations: {ruler: [liang_wudi]}
+
+- id: wang_sengbian
+  name: 王僧辩 | Wang Sengbian
+  courtesy: [君才]
+  gender: male
+  death: 555
+  polity: liang
+  fields: [military]
+  prominence: 37
+  summary: 平定侯景的主帅，因屈从北齐被盟友袭杀。 | He defeated Hou Jing, then was killed by his ally for yielding to Qi.
+  relations: {ruler: [liang_yuandi]}
+
+- id: daoyu
+  name: 道育 | Daoyu
+  gender: male
+  floruit: 525
+  polity: northern_wei
+  fields: [religion]
+  prominence: 14
+  summary: 与慧可一同侍奉达摩数年的早期弟子。 | An early disciple who served Bodhidharma alongside Huike.
+  relations: {teacher: [bodhidharma], classmate: [huike]}
+
+- id: wen_zisheng
+  name: 温子昇 | Wen Zisheng
+  courtesy: [鹏举]
+  gender: male
+  birth: 495
+  death: 547
+  polity: eastern_wei
+  fields: [literature]
+  prominence: 25
+  summary: 北地三才之一，被疑谋反而饿死狱中。 | The north's finest writer, starved in prison on suspicion of treason.
+  relations: {ruler: [wei_xiaozhuangdi], lord: [gao_cheng], friend: [xing_shao]}
 
 - id: gao_huan
   name: 高欢 | Gao Huan
@@ -697,6 +2184,127 @@
     - 我掌控东魏，是宇文泰一生的对手。 | Master of Eastern Wei, I was Yuwen Tai's lifelong rival.
   portrait: {headdress: fur_hat, garment: armor_with_robe, color: crimson, age: mature, build: average, beard: full, object: sword, background: steppe, expression: pensive}
   relations: {lord: [erzhu_rong], ruler: [wei_xiaowudi, wei_xiaojingdi]}
+
+- id: xiao_yuanming
+  name: 萧渊明 | Xiao Yuanming
+  gender: male
+  death: 556
+  polity: liang
+  fields: [ruler]
+  prominence: 21
+  summary: 被北齐送回江南做皇帝，数月即被废。 | A prisoner sent home by Northern Qi to reign for a few months.
+  relations: {uncle: [liang_wudi]}
+
+- id: xing_shao
+  name: 邢邵 | Xing Shao
+  courtesy: [子才]
+  gender: male
+  birth: 496
+  polity: northern_qi
+  fields: [literature]
+  prominence: 24
+  summary: 北朝文宗，说琢磨书中错字也是一乐。 | A leading writer who thought puzzling over copyists' errors a pleasure.
+  relations: {ruler: [gao_yang]}
+
+- id: huijiao
+  name: 慧皎 | Huijiao
+  gender: male
+  birth: 497
+  death: 554
+  polity: liang
+  fields: [religion, history]
+  prominence: 30
+  summary: 著《高僧传》，取德高而不取名高。 | His Lives of Eminent Monks preferred the worthy to the famous.
+
+- id: fu_dashi
+  name: 傅大士 | Mahasattva Fu
+  birthName: [傅翕]
+  gender: male
+  birth: 497
+  death: 569
+  polity: liang
+  fields: [religion]
+  prominence: 29
+  summary: 义乌的在家修行者，相传创制转轮藏。 | A lay Buddhist credited with inventing the revolving sutra case.
+  relations: {patron: [liang_wudi]}
+
+- id: zhao_gui
+  name: 赵贵 | Zhao Gui
+  courtesy: [元贵]
+  gender: male
+  death: 557
+  polity: western_wei
+  fields: [military]
+  prominence: 21
+  summary: 首倡拥戴宇文泰，后谋除宇文护而死。 | First to back Yuwen Tai, he died plotting against Yuwen Hu.
+  relations: {lord: [yuwen_tai], associate: [dugu_xin]}
+
+- id: feng_bao_liang
+  name: 冯宝 | Feng Bao
+  gender: male
+  death: c. 558
+  polity: liang
+  fields: [politics]
+  prominence: 24
+  summary: 北燕王族之后，与冼氏联姻共治高凉。 | A governor of northern royal stock who ruled with his Li wife.
+  relations: {ancestor: [feng_hong], associate: [chen_baxian]}
+
+- id: wei_jiemindi
+  name: 北魏节闵帝 | Emperor Jiemin of Northern Wei
+  birthName: [元恭]
+  gender: male
+  birth: 498
+  death: 532
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 24
+  summary: 装哑八年避祸，开口称帝一年便被毒死。 | He feigned muteness for eight years and survived only one as emperor.
+  relations: {uncle: [wei_xiaowendi]}
+
+- id: su_chuo
+  name: 苏绰 | Su Chuo
+  courtesy: [令绰]
+  gender: male
+  birth: 498
+  death: 546
+  polity: western_wei
+  fields: [politics]
+  prominence: 39
+  summary: 草拟六条诏书，创朱出墨入的记账法。 | He wrote Western Wei's reform programme and invented red-and-black accounts.
+  relations: {lord: [yuwen_tai]}
+
+- id: paramartha
+  name: 真谛 | Paramartha
+  gender: male
+  birth: 499
+  death: 569
+  polity: chen
+  fields: [religion]
+  prominence: 38
+  summary: 在战乱中辗转岭南，译出《摄大乘论》。 | An Indian monk who translated Yogacara texts while fleeing war.
+  relations: {patron: [liang_wudi]}
+
+- id: yao_sengyuan
+  name: 姚僧垣 | Yao Sengyuan
+  courtesy: [法卫]
+  gender: male
+  birth: 499
+  death: 583
+  polity: northern_zhou
+  fields: [science]
+  prominence: 26
+  summary: 先后为梁、周两朝皇帝治病的名医。 | Physician to the emperors of both Liang and Zhou.
+  relations: {ruler: [liang_wudi, zhou_wudi]}
+
+- id: zongchi
+  name: 尼总持 | Zongchi
+  gender: female
+  floruit: 530
+  polity: liang
+  fields: [religion]
+  prominence: 16
+  summary: 禅宗传说中得达摩之“肉”的女弟子。 | The nun who, in Zen legend, received Bodhidharma's flesh as Huike did his marrow.
+  relations: {teacher: [bodhidharma]}
 
 - id: xiao_tong
   name: 萧统 | Xiao Tong
@@ -747,6 +2355,41 @@
     - 我是高欢的妻子，北齐三位皇帝的母亲。 | I was Gao Huan's wife and mother of three Northern Qi emperors.
   portrait: {headdress: high_bun, garment: steppe_robe, color: indigo, age: mature, build: average, beard: none, object: none, background: city_wall, expression: proud}
   relations: {spouse: [gao_huan]}
+
+- id: zong_lin
+  name: 宗懔 | Zong Lin
+  courtesy: [元懔]
+  gender: male
+  birth: c. 501
+  death: c. 565
+  polity: liang
+  fields: [history]
+  prominence: 32
+  summary: 《荆楚岁时记》记下了从元旦到除夕的风俗。 | He recorded a year of festivals in the middle Yangtze.
+  relations: {ruler: [liang_yuandi]}
+
+- id: gao_aocao
+  name: 高敖曹 | Gao Aocao
+  birthName: [高昂]
+  gender: male
+  birth: c. 501
+  death: 538
+  polity: eastern_wei
+  fields: [military]
+  prominence: 33
+  summary: 马槊绝世的汉人猛将，时人比作项羽。 | A Han lancer whom even the Xianbei feared, likened to Xiang Yu.
+  relations: {lord: [gao_huan]}
+
+- id: murong_shaozong
+  name: 慕容绍宗 | Murong Shaozong
+  gender: male
+  birth: 501
+  death: 549
+  polity: eastern_wei
+  fields: [military]
+  prominence: 28
+  summary: 高欢特意留给儿子、用来对付侯景的将才。 | The one general who could beat Hou Jing, saved up for that purpose.
+  relations: {lord: [erzhu_rong, gao_cheng], ancestor: [murong_ke]}
 
 - id: hou_jing
   name: 侯景 | Hou Jing
@@ -825,6 +2468,29 @@
   portrait: {headdress: cage_cap, garment: armor_with_robe, color: white, age: adult, build: average, beard: mustache, object: seal, background: city_wall, expression: proud}
   relations: {lord: [yuwen_tai, heba_sheng, erzhu_rong], ruler: [wei_xiaowudi]}
 
+- id: liang_jianwendi
+  name: 梁简文帝 | Emperor Jianwen of Liang
+  birthName: [萧纲]
+  gender: male
+  birth: 503
+  death: 551
+  polity: liang
+  fields: [ruler, literature]
+  prominence: 43
+  summary: 宫体诗的领袖，做了侯景两年傀儡后被杀。 | The leader of palace-style verse, crowned and then killed by Hou Jing.
+  relations: {father: [liang_wudi]}
+
+- id: zhang_yaoer
+  name: 章要儿 | Zhang Yao'er
+  gender: female
+  birth: 506
+  death: 570
+  polity: chen
+  fields: [royal_family]
+  prominence: 20
+  summary: 通书算的开国皇后，丈夫死后秘不发丧以定嗣。 | Chen's first empress, who hid her husband's death until an heir was settled.
+  relations: {spouse: [chen_baxian]}
+
 - id: yuwen_tai
   name: 宇文泰 | Yuwen Tai
   courtesy: [黑獭]
@@ -852,6 +2518,89 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: sturdy, beard: long, object: seal, background: banners, expression: stern, skin: tan}
   relations: {lord: [heba_yue], ruler: [wei_xiaowudi, xiwei_wendi]}
 
+- id: xu_ling
+  name: 徐陵 | Xu Ling
+  courtesy: [孝穆]
+  gender: male
+  birth: 507
+  death: 583
+  polity: chen
+  fields: [literature]
+  prominence: 43
+  summary: 一代文宗，编有情诗总集《玉台新咏》。 | He compiled New Songs from a Jade Terrace, the great anthology of love verse.
+  relations: {ruler: [liang_jianwendi, chen_baxian, chen_xuandi]}
+
+- id: wei_xiaozhuangdi
+  name: 北魏孝庄帝 | Emperor Xiaozhuang of Northern Wei
+  birthName: [元子攸]
+  gender: male
+  birth: 507
+  death: 531
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 35
+  summary: 不甘做傀儡，亲手刺死尔朱荣。 | A puppet who stabbed his master Erzhu Rong with his own hand.
+  relations: {father: [yuan_xie], parent_in_law: [erzhu_rong]}
+
+- id: xiwei_wendi
+  name: 西魏文帝 | Emperor Wen of Western Wei
+  birthName: [元宝炬]
+  gender: male
+  birth: 507
+  death: 551
+  polity: western_wei
+  fields: [ruler]
+  prominence: 27
+  summary: 为结好柔然，被迫废黜并赐死结发妻子。 | To appease the Rouran he had to depose and kill the wife he loved.
+  relations: {grandparent: [wei_xiaowendi], spouse: [yifu_huanghou]}
+
+- id: wei_shou
+  name: 魏收 | Wei Shou
+  courtesy: [伯起]
+  gender: male
+  birth: 507
+  death: 572
+  polity: northern_qi
+  fields: [history, literature]
+  prominence: 41
+  summary: 撰《魏书》，因褒贬惹怨而被骂作秽史。 | His Book of Wei offended so many that it was called the foul history.
+  relations: {ruler: [gao_yang], associate: [xing_shao]}
+
+- id: yang_zhong
+  name: 杨忠 | Yang Zhong
+  gender: male
+  birth: 507
+  death: 568
+  polity: northern_zhou
+  fields: [military]
+  prominence: 35
+  summary: 能徒手搏猛兽的大将军，隋文帝之父。 | A general who wrestled a wild beast, and father of the Sui founder.
+  relations: {lord: [yuwen_tai, dugu_xin], ruler: [zhou_wudi]}
+
+- id: liang_yuandi
+  name: 梁元帝 | Emperor Yuan of Liang
+  birthName: [萧绎]
+  gender: male
+  birth: 508
+  death: 555
+  polity: liang
+  fields: [ruler, literature, arts]
+  prominence: 46
+  summary: 独眼的博学皇帝，江陵城破时焚书十四万卷。 | A one-eyed polymath who burned his 140,000 scrolls as his capital fell.
+  relations: {father: [liang_wudi], spouse: [xu_zhaopei], sibling: [liang_jianwendi]}
+
+- id: wei_xiaokuan
+  name: 韦孝宽 | Wei Xiaokuan
+  birthName: [韦叔裕]
+  gender: male
+  birth: 509
+  death: 580
+  polity: northern_zhou
+  fields: [military, strategy]
+  prominence: 47
+  summary: 守玉壁拖垮高欢，又是用间的高手。 | The defender of Yubi and a master of spies.
+  relations: {lord: [yuwen_tai], ruler: [zhou_wudi], friend: [dugu_xin]}
+
 - id: jia_sixie
   name: 贾思勰 | Jia Sixie
   gender: male
@@ -872,7 +2621,84 @@
     - 我的书“起自耕农，终于醯醢”。 | My book begins with the plough and ends with vinegar and sauces.
     - 我写了《齐民要术》。 | I wrote the Qimin Yaoshu, or Essential Arts for the People.
   portrait: {headdress: straw_hat, garment: cross_collar_robe, color: green, age: mature, build: average, beard: short, object: herb, background: willow, expression: kind, skin: tan}
-  relations: {relative: [jia_sibo]}
+
+- id: wei_xiaomingdi
+  name: 北魏孝明帝 | Emperor Xiaoming of Northern Wei
+  birthName: [元诩]
+  gender: male
+  birth: 510
+  death: 528
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 29
+  summary: 密召尔朱荣对付母亲，随即暴死。 | He sent for a warlord to curb his mother and promptly died.
+  relations: {father: [wei_xuanwudi], mother: [hu_taihou]}
+
+- id: wei_xiaowudi
+  name: 北魏孝武帝 | Emperor Xiaowu of Northern Wei
+  birthName: [元修]
+  gender: male
+  birth: 510
+  death: 535
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 32
+  summary: 逃离高欢投奔宇文泰，半年后被毒杀。 | He fled one strongman for another and was poisoned within months.
+  relations: {grandparent: [wei_xiaowendi]}
+
+- id: yifu_huanghou
+  name: 乙弗皇后 | Empress Yifu
+  gender: female
+  birth: 510
+  death: 540
+  polity: western_wei
+  fields: [royal_family]
+  prominence: 24
+  summary: 为国让位出家，仍被赐死，葬于麦积崖。 | She became a nun for reasons of state, was killed anyway, and lay at Maijishan.
+
+- id: tanlin
+  name: 昙林 | Tanlin
+  gender: male
+  floruit: 540
+  polity: eastern_wei
+  fields: [religion]
+  prominence: 15
+  summary: 译场笔受，记录下达摩的“二入四行”。 | The scribe who wrote down Bodhidharma's teaching.
+  relations: {teacher: [bodhidharma], friend: [huike], associate: [bodhiruci]}
+
+- id: xindu_fang
+  name: 信都芳 | Xindu Fang
+  courtesy: [玉琳]
+  gender: male
+  floruit: 540
+  polity: eastern_wei
+  fields: [science]
+  prominence: 20
+  summary: 思考算题时连雷声都听不见的历算家。 | A mathematician so absorbed that he did not hear thunder.
+  relations: {teacher: [zu_geng], lord: [gao_huan]}
+
+- id: yang_yin
+  name: 杨愔 | Yang Yin
+  courtesy: [遵彦]
+  gender: male
+  birth: 511
+  death: 560
+  polity: northern_qi
+  fields: [politics]
+  prominence: 29
+  summary: 使北齐主昏于上而政清于下的宰相。 | The minister who kept government sane under a mad emperor.
+  relations: {ruler: [gao_yang, gao_yin], parent_in_law: [gao_huan]}
+
+- id: duan_shao
+  name: 段韶 | Duan Shao
+  courtesy: [孝先]
+  gender: male
+  death: 571
+  polity: northern_qi
+  fields: [military]
+  prominence: 31
+  summary: 长于计略，是邙山大捷的主帅。 | The cool-headed commander of Qi's victory at Mangshan.
+  relations: {maternal_uncle: [lou_zhaojun], ruler: [gao_yang, gao_zhan]}
 
 - id: xian_furen
   name: 冼夫人 | Lady Xian
@@ -899,6 +2725,18 @@
   portrait: {headdress: high_bun, garment: armor_with_robe, color: crimson, age: mature, build: average, beard: none, object: staff, background: waves, expression: stern, skin: tan, accessory: earrings}
   relations: {spouse: [feng_bao], ruler: [chen_baxian, chen_xuandi, chen_shubao, sui_wendi]}
 
+- id: wu_mingche
+  name: 吴明彻 | Wu Mingche
+  courtesy: [通昭]
+  gender: male
+  birth: c. 512
+  death: c. 578
+  polity: chen
+  fields: [military]
+  prominence: 29
+  summary: 太建北伐的统帅，在吕梁全军覆没。 | He led Chen's one great offensive and lost his army at Lüliang.
+  relations: {ruler: [chen_xuandi, chen_wendi]}
+
 - id: yu_xin
   name: 庾信 | Yu Xin
   courtesy: [子山]
@@ -923,6 +2761,41 @@
     - 我被留在北朝，写下《哀江南赋》。 | Detained in the north, I wrote the Lament for the South.
   portrait: {headdress: cage_cap, garment: cross_collar_robe, color: gray, age: old, build: heavy, beard: long, object: scroll, background: willow, expression: pensive}
   relations: {father: [yu_jianwu], ruler: [liang_jianwendi, liang_yuandi, zhou_wudi], friend: [xu_ling, wang_bao_zhou]}
+
+- id: yuan_lang
+  name: 元朗 | Yuan Lang
+  gender: male
+  birth: 513
+  death: 532
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 16
+  summary: 高欢起兵时所立的皇帝，事成即被废。 | Gao Huan's stopgap emperor, discarded after victory.
+  relations: {ancestor: [tuoba_huang]}
+
+- id: yuwen_hu
+  name: 宇文护 | Yuwen Hu
+  courtesy: [萨保]
+  gender: male
+  birth: c. 513
+  death: 572
+  polity: northern_zhou
+  fields: [politics]
+  prominence: 47
+  summary: 执政十五年，连杀三位君主。 | Regent for fifteen years and the killer of three monarchs.
+  relations: {uncle: [yuwen_tai], ruler: [zhou_xiaomindi, zhou_mingdi, zhou_wudi]}
+
+- id: wang_bao_zhou
+  name: 王褒 | Wang Bao
+  courtesy: [子渊]
+  gender: male
+  birth: c. 513
+  death: 576
+  polity: northern_zhou
+  fields: [literature]
+  prominence: 29
+  summary: 江陵陷落后入北，诗风转为苍凉。 | Carried north when Jiangling fell, he turned to bleak frontier verse.
+  relations: {ruler: [liang_yuandi, zhou_wudi], ancestor: [wang_jian_qi]}
 
 - id: hulu_guang
   name: 斛律光 | Hulü Guang
@@ -950,6 +2823,117 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: indigo, age: mature, build: sturdy, beard: short, object: bow, background: moon, expression: stern}
   relations: {father: [hulu_jin], ruler: [gao_wei, gao_zhan, gao_yang], lord: [gao_cheng]}
 
+- id: huisi
+  name: 慧思 | Huisi
+  gender: male
+  birth: 515
+  death: 577
+  polity: chen
+  fields: [religion]
+  prominence: 30
+  summary: 倡定慧双修，在南岳传法，被尊为天台祖师。 | The Tiantai patriarch who joined meditation to study on Mount Heng.
+
+- id: yuchi_jiong
+  name: 尉迟迥 | Yuchi Jiong
+  courtesy: [薄居罗]
+  gender: male
+  birth: 516
+  death: 580
+  polity: northern_zhou
+  fields: [military]
+  prominence: 35
+  summary: 为西魏取蜀，晚年起兵反杨坚而败。 | He conquered Sichuan and died trying to stop Yang Jian.
+  relations: {maternal_uncle: [yuwen_tai], ruler: [zhou_wudi]}
+
+- id: yang_xuanzhi
+  name: 杨衒之 | Yang Xuanzhi
+  gender: male
+  floruit: 547
+  polity: eastern_wei
+  fields: [literature, history]
+  prominence: 43
+  summary: 重过残破的旧都，写下《洛阳伽蓝记》。 | Passing through ruined Luoyang, he wrote a memoir of its temples.
+  relations: {ruler: [wei_xiaozhuangdi]}
+
+- id: lu_lingxuan
+  name: 陆令萱 | Lu Lingxuan
+  gender: female
+  death: 577
+  polity: northern_qi
+  fields: [politics]
+  prominence: 36
+  summary: 从罪奴到女侍中，凭乳母身份把持朝政。 | A palace slave who ran the state as the emperor's old nurse.
+  relations: {ruler: [gao_wei], associate: [he_shikai, zu_ting]}
+
+- id: wang_sizheng
+  name: 王思政 | Wang Sizheng
+  gender: male
+  floruit: 548
+  polity: western_wei
+  fields: [military]
+  prominence: 25
+  summary: 筑玉壁城，又在洪水中死守颍川一年。 | He built Yubi and held flooded Yingchuan for a year.
+  relations: {lord: [yuwen_tai], ruler: [wei_xiaowudi]}
+
+- id: xiao_cha
+  name: 萧詧 | Xiao Cha
+  courtesy: [理孙]
+  aliases: [西梁宣帝]
+  gender: male
+  birth: 519
+  death: 562
+  polity: liang
+  fields: [ruler]
+  prominence: 27
+  summary: 引西魏攻灭叔父，只换得江陵一座空城。 | He called in Western Wei against his uncle and got an empty city.
+  relations: {father: [xiao_tong], uncle: [liang_yuandi]}
+
+- id: jiang_zong
+  name: 江总 | Jiang Zong
+  courtesy: [总持]
+  gender: male
+  birth: 519
+  death: 594
+  polity: chen
+  fields: [literature, politics]
+  prominence: 32
+  summary: 不理政务的宰相，终日陪后主写艳诗。 | A chief minister who left the files and wrote love poems with his emperor.
+  relations: {ruler: [chen_shubao]}
+
+- id: gu_yewang
+  name: 顾野王 | Gu Yewang
+  courtesy: [希冯]
+  gender: male
+  birth: 519
+  death: 581
+  polity: chen
+  fields: [philosophy, history]
+  prominence: 33
+  summary: 所编《玉篇》是第一部楷书字典。 | His Yupian was the first dictionary of regular script.
+  relations: {ruler: [chen_xuandi]}
+
+- id: hou_andu
+  name: 侯安都 | Hou Andu
+  courtesy: [成师]
+  gender: male
+  birth: 520
+  death: 563
+  polity: chen
+  fields: [military]
+  prominence: 24
+  summary: 按剑拥立文帝，因骄横被赐死。 | He enthroned Emperor Wen at sword's point and died for his arrogance.
+  relations: {ruler: [chen_baxian, chen_wendi]}
+
+- id: qiwu_huaiwen
+  name: 綦毋怀文 | Qiwu Huaiwen
+  gender: male
+  floruit: 550
+  polity: northern_qi
+  fields: [science]
+  prominence: 33
+  summary: 以灌钢法造宿铁刀，能斩透三十层甲片。 | His co-fusion steel made sabres that cut through thirty plates of armour.
+  relations: {lord: [gao_huan]}
+
 - id: feng_xiaolian
   name: 冯小怜 | Feng Xiaolian
   aliases: [冯淑妃]
@@ -972,6 +2956,131 @@
     - 我是北齐后主高纬最宠爱的妃子。 | I was the great love of Gao Wei, last ruler of Northern Qi.
   portrait: {headdress: flower_bun, garment: ruqun, color: red, age: young, build: slim, beard: none, object: pipa, background: palace, expression: serene}
   relations: {consort_of: [gao_wei]}
+
+- id: gao_cheng
+  name: 高澄 | Gao Cheng
+  courtesy: [子惠]
+  gender: male
+  birth: 521
+  death: 549
+  polity: eastern_wei
+  fields: [politics]
+  prominence: 41
+  summary: 整肃吏治的少年权臣，篡位前夕被厨子刺死。 | An able young regent killed by his cook on the eve of usurping.
+  relations: {father: [gao_huan], mother: [lou_zhaojun], ruler: [wei_xiaojingdi]}
+
+- id: chen_wendi
+  name: 陈文帝 | Emperor Wen of Chen
+  birthName: [陈蒨]
+  gender: male
+  birth: c. 522
+  death: 566
+  polity: chen
+  fields: [ruler]
+  prominence: 36
+  summary: 削平各地割据，让江南稍得休养。 | He subdued the warlords and gave the south time to heal.
+  relations: {uncle: [chen_baxian]}
+
+- id: wei_xiaojingdi
+  name: 东魏孝静帝 | Emperor Xiaojing of Eastern Wei
+  birthName: [元善见]
+  gender: male
+  birth: 524
+  death: 552
+  polity: eastern_wei
+  fields: [ruler]
+  prominence: 29
+  summary: 东魏唯一的皇帝，文武兼备却受尽高氏羞辱。 | Eastern Wei's only emperor, gifted and endlessly humiliated.
+  relations: {ancestor: [wei_xiaowendi], parent_in_law: [gao_huan]}
+
+- id: he_shikai
+  name: 和士开 | He Shikai
+  courtesy: [彦通]
+  gender: male
+  birth: 524
+  death: 571
+  polity: northern_qi
+  fields: [politics]
+  prominence: 28
+  summary: 西域商胡之后，靠琵琶与握槊得宠专权。 | A merchant's descendant who rose to power through music and backgammon.
+  relations: {ruler: [gao_zhan, gao_wei]}
+
+- id: li_zue
+  name: 李祖娥 | Li Zu'e
+  gender: female
+  floruit: 555
+  polity: northern_qi
+  fields: [royal_family]
+  prominence: 27
+  summary: 北齐的汉人皇后，连丧子女后出家为尼。 | Northern Qi's Han empress, who lost her children and became a nun.
+
+- id: wang_lin_liang
+  name: 王琳 | Wang Lin
+  courtesy: [子珩]
+  gender: male
+  birth: 526
+  death: 573
+  polity: liang
+  fields: [military]
+  prominence: 26
+  summary: 深得士卒之心，为复兴梁室与陈朝对抗到底。 | Adored by his troops, he fought Chen to the last for the Liang cause.
+  relations: {ruler: [liang_yuandi], lord: [wang_sengbian]}
+
+- id: yuan_zhao
+  name: 元钊 | Yuan Zhao
+  gender: male
+  birth: 526
+  death: 528
+  polity: northern_wei
+  fields: [ruler]
+  prominence: 18
+  summary: 三岁被扶上帝位，与胡太后同被沉河。 | A toddler emperor drowned with the dowager who chose him.
+  relations: {ancestor: [wei_xiaowendi]}
+
+- id: gao_yang
+  name: 高洋 | Gao Yang
+  courtesy: [子进]
+  aliases: [北齐文宣帝]
+  gender: male
+  birth: c. 526
+  death: 559
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 52
+  summary: 快刀斩乱麻的开国英主，后期酗酒成狂。 | Northern Qi's able founder, who drank himself into murderous madness.
+  relations: {father: [gao_huan], mother: [lou_zhaojun], spouse: [li_zue]}
+
+- id: chen_xuandi
+  name: 陈宣帝 | Emperor Xuan of Chen
+  birthName: [陈顼]
+  gender: male
+  birth: 530
+  death: 582
+  polity: chen
+  fields: [ruler]
+  prominence: 33
+  summary: 北伐一度收复淮南，又尽失于北周。 | He won back Huainan from Qi and lost it all to Zhou.
+  relations: {uncle: [chen_baxian], sibling: [chen_wendi]}
+
+- id: yin_keng
+  name: 阴铿 | Yin Keng
+  courtesy: [子坚]
+  gender: male
+  floruit: 560
+  polity: chen
+  fields: [literature]
+  prominence: 28
+  summary: 善写江上景色，五言诗已近唐律。 | A poet of river scenes whose verse anticipates the Tang.
+  relations: {patron: [xu_ling], ruler: [chen_wendi]}
+
+- id: zhang_zixin
+  name: 张子信 | Zhang Zixin
+  gender: male
+  floruit: 560
+  polity: northern_qi
+  fields: [science]
+  prominence: 31
+  summary: 在海岛观天三十年，发现太阳视运动不均匀。 | Thirty years on an island showed him that the sun's pace varies.
 
 - id: yan_zhitui
   name: 颜之推 | Yan Zhitui
@@ -996,6 +3105,117 @@
     - 我写的家训，被称为古今家训之祖。 | My book is the ancestor of all Chinese family instructions.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: three_strand, object: book, background: study, expression: kind}
   relations: {ruler: [liang_yuandi, gao_yang, gao_wei], associate: [zu_ting]}
+
+- id: xiao_mohe
+  name: 萧摩诃 | Xiao Mohe
+  courtesy: [元胤]
+  gender: male
+  birth: 532
+  death: 604
+  polity: chen
+  fields: [military]
+  prominence: 33
+  summary: 被比作关羽的陈朝第一猛将。 | Chen's greatest fighter, whom his commander likened to Guan Yu.
+  relations: {ruler: [chen_xuandi, chen_shubao], lord: [wu_mingche]}
+
+- id: yang_zihua
+  name: 杨子华 | Yang Zihua
+  gender: male
+  floruit: 563
+  polity: northern_qi
+  fields: [arts]
+  prominence: 30
+  summary: 宫廷画圣，《北齐校书图》传为其作的摹本。 | The court painter behind the scroll of scholars collating texts.
+  relations: {ruler: [gao_zhan]}
+
+- id: zhou_mingdi
+  name: 北周明帝 | Emperor Ming of Northern Zhou
+  birthName: [宇文毓]
+  gender: male
+  birth: 534
+  death: 560
+  polity: northern_zhou
+  fields: [ruler]
+  prominence: 28
+  summary: 被毒杀前口授遗诏，传位给四弟。 | Poisoned by the regent, he used his last breath to name his brother heir.
+  relations: {father: [yuwen_tai], parent_in_law: [dugu_xin], sibling: [zhou_wudi]}
+
+- id: gao_yan
+  name: 高演 | Gao Yan
+  courtesy: [延安]
+  aliases: [北齐孝昭帝]
+  gender: male
+  birth: 535
+  death: 561
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 31
+  summary: 夺位后勤于政事，一年后坠马而死。 | A conscientious usurper who died after a fall from his horse.
+  relations: {father: [gao_huan], mother: [lou_zhaojun]}
+
+- id: cao_zhongda
+  name: 曹仲达 | Cao Zhongda
+  gender: male
+  floruit: 565
+  polity: northern_qi
+  fields: [arts]
+  prominence: 32
+  summary: 所画佛像衣纹贴体，世称“曹衣出水”。 | His Buddhas' robes cling as if just out of the water.
+
+- id: zhen_luan
+  name: 甄鸾 | Zhen Luan
+  gender: male
+  floruit: 566
+  polity: northern_zhou
+  fields: [science, religion]
+  prominence: 26
+  summary: 注释多部算经，又写《笑道论》讥讽道教。 | He annotated the mathematical classics and wrote Laughing at the Dao.
+  relations: {ruler: [zhou_wudi]}
+
+- id: xiwei_gongdi
+  name: 西魏恭帝 | Emperor Gong of Western Wei
+  birthName: [拓跋廓, 元廓]
+  gender: male
+  birth: 537
+  death: 557
+  polity: western_wei
+  fields: [ruler]
+  prominence: 20
+  summary: 恢复拓跋旧姓的末帝，禅位于北周。 | The last Wei emperor, who took back the name Tuoba and yielded to Zhou.
+  relations: {father: [xiwei_wendi]}
+
+- id: gao_zhan
+  name: 高湛 | Gao Zhan
+  aliases: [北齐武成帝]
+  gender: male
+  birth: 537
+  death: 569
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 36
+  summary: 宠信佞臣，因彗星出现而早早传位。 | A dissolute ruler who abdicated on account of a comet.
+  relations: {father: [gao_huan], mother: [lou_zhaojun]}
+
+- id: sujiva
+  name: 苏祗婆 | Sujiva
+  gender: male
+  floruit: 568
+  polity: northern_zhou
+  fields: [arts]
+  prominence: 30
+  summary: 龟兹琵琶名家，把五旦七调传入中原。 | The lutenist from Kucha who taught China his seven modes.
+  relations: {patron: [ashina_huanghou]}
+
+- id: zu_ting
+  name: 祖珽 | Zu Ting
+  courtesy: [孝征]
+  gender: male
+  floruit: 570
+  polity: northern_qi
+  fields: [politics, literature]
+  prominence: 32
+  summary: 多才而好偷的盲宰相，进谗害死斛律光。 | A blind, gifted, thieving premier who slandered Hulü Guang to death.
+  relations: {ruler: [gao_zhan, gao_wei]}
 
 - id: lanling_wang
   name: 兰陵王 | Prince of Lanling
@@ -1023,6 +3243,18 @@
     - 相传我长得太美，上阵要戴面具。 | They say I was so handsome that I wore a mask to war.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: red, age: young, build: slim, beard: none, object: spear, background: city_wall, expression: proud, skin: fair}
   relations: {father: [gao_cheng], grandparent: [gao_huan], ruler: [gao_wei, gao_zhan], associate: [hulu_guang, duan_shao]}
+
+- id: zhou_xiaomindi
+  name: 北周孝闵帝 | Emperor Xiaomin of Northern Zhou
+  birthName: [宇文觉]
+  gender: male
+  birth: 542
+  death: 557
+  polity: northern_zhou
+  fields: [ruler]
+  prominence: 29
+  summary: 北周的开国之君，想除权臣反被废杀。 | Northern Zhou's first ruler, killed within the year by his regent.
+  relations: {father: [yuwen_tai]}
 
 - id: zhou_wudi
   name: 北周武帝 | Emperor Wu of Northern Zhou
@@ -1052,6 +3284,62 @@
   portrait: {headdress: tongtian_crown, garment: armor_with_robe, color: black, age: adult, build: average, beard: short, object: court_tablet, background: banners, expression: stern}
   relations: {father: [yuwen_tai], cousin: [yuwen_hu], spouse: [ashina_huanghou]}
 
+- id: liang_jingdi
+  name: 梁敬帝 | Emperor Jing of Liang
+  birthName: [萧方智]
+  gender: male
+  birth: 543
+  death: 558
+  polity: liang
+  fields: [ruler]
+  prominence: 25
+  summary: 梁朝末帝，让位给陈霸先后被杀。 | The boy who yielded Liang's throne to Chen Baxian and was killed.
+  relations: {father: [liang_yuandi]}
+
+- id: gao_yanzong
+  name: 高延宗 | Gao Yanzong
+  gender: male
+  birth: 544
+  death: 577
+  polity: northern_qi
+  fields: [military, royal_family]
+  prominence: 24
+  summary: 在晋阳被拥立，巷战中险些杀死周武帝。 | Hailed emperor at Jinyang, he nearly killed the Zhou ruler in its streets.
+  relations: {father: [gao_cheng], sibling: [lanling_wang]}
+
+- id: yuwen_xian
+  name: 宇文宪 | Yuwen Xian
+  gender: male
+  birth: c. 544
+  death: 578
+  polity: northern_zhou
+  fields: [military, royal_family]
+  prominence: 30
+  summary: 灭齐的前锋统帅，因功高被侄儿缢杀。 | The prince who led the conquest of Qi and was strangled by his nephew.
+  relations: {father: [yuwen_tai], ruler: [zhou_wudi], sibling: [zhou_wudi]}
+
+- id: gao_yin
+  name: 高殷 | Gao Yin
+  courtesy: [正道]
+  gender: male
+  birth: 545
+  death: 561
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 22
+  summary: 温厚好学的少帝，被叔父废杀。 | A studious boy emperor deposed and killed by his uncle.
+  relations: {father: [gao_yang], mother: [li_zue]}
+
+- id: ashina_huanghou
+  name: 阿史那皇后 | Empress Ashina
+  gender: female
+  birth: 551
+  death: 582
+  polity: northern_zhou
+  fields: [royal_family]
+  prominence: 29
+  summary: 突厥可汗之女，陪嫁带来了西域乐舞。 | A Turkic khan's daughter who brought Central Asian musicians to Chang'an.
+
 - id: chen_shubao
   name: 陈叔宝 | Chen Shubao
   courtesy: [元秀]
@@ -1077,6 +3365,40 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: purple, age: adult, build: heavy, beard: mustache, object: wine_cup, background: plum_blossom, expression: kind}
   relations: {father: [chen_xuandi], spouse: [shen_wuhua], sibling: [lechang_gongzhu]}
 
+- id: chen_feidi
+  name: 陈废帝 | Emperor Fei of Chen
+  birthName: [陈伯宗]
+  gender: male
+  birth: c. 554
+  death: 570
+  polity: chen
+  fields: [ruler]
+  prominence: 23
+  summary: 在位两年，被叔父夺去帝位。 | A boy who reigned for two years until his uncle took over.
+  relations: {father: [chen_wendi]}
+
+- id: shen_wuhua
+  name: 沈婺华 | Shen Wuhua
+  gender: female
+  floruit: 585
+  polity: chen
+  fields: [royal_family, arts]
+  prominence: 25
+  summary: 不得宠的末代皇后，以读书写字度日。 | Chen's neglected last empress, who lived for books and calligraphy.
+
+- id: gao_wei
+  name: 高纬 | Gao Wei
+  courtesy: [仁纲]
+  aliases: [北齐后主]
+  gender: male
+  birth: 556
+  death: 577
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 46
+  summary: 自弹琵琶的“无愁天子”，诛良将而亡国。 | The Carefree Emperor, who killed his best generals and lost his realm.
+  relations: {father: [gao_zhan]}
+
 - id: zhang_lihua
   name: 张丽华 | Zhang Lihua
   aliases: [张贵妃]
@@ -1100,3 +3422,49 @@
     - 我是和陈后主一起躲进井里的宠妃。 | I am the favourite who hid in a well with the last Chen emperor.
   portrait: {headdress: flower_bun, garment: ruqun, color: pink, age: young, build: slim, beard: none, object: round_fan, background: moon, expression: proud}
   relations: {consort_of: [chen_shubao]}
+
+- id: lechang_gongzhu
+  name: 乐昌公主 | Princess Lechang
+  gender: female
+  floruit: 589
+  polity: chen
+  fields: [royal_family]
+  prominence: 37
+  summary: “破镜重圆”故事里与丈夫各执半镜的人。 | In the tale of the broken mirror, the wife who kept one half.
+  relations: {father: [chen_xuandi]}
+
+- id: zhou_xuandi
+  name: 北周宣帝 | Emperor Xuan of Northern Zhou
+  birthName: [宇文赟]
+  gender: male
+  birth: 559
+  death: 580
+  polity: northern_zhou
+  fields: [ruler]
+  prominence: 35
+  summary: 并立五位皇后，两年便败掉了父亲的基业。 | He kept five empresses at once and undid his father's work in two years.
+  relations: {father: [zhou_wudi]}
+
+- id: gao_heng
+  name: 高恒 | Gao Heng
+  aliases: [北齐幼主]
+  gender: male
+  birth: 570
+  death: 577
+  polity: northern_qi
+  fields: [ruler]
+  prominence: 21
+  summary: 八岁接过帝位，不到一个月国家便亡了。 | A child handed the throne weeks before the end.
+  relations: {father: [gao_wei]}
+
+- id: zhou_jingdi
+  name: 北周静帝 | Emperor Jing of Northern Zhou
+  birthName: [宇文阐]
+  gender: male
+  birth: 573
+  death: 581
+  polity: northern_zhou
+  fields: [ruler]
+  prominence: 28
+  summary: 九岁禅位于杨坚，随即被害。 | The child who yielded the throne to Yang Jian and was killed.
+  relations: {father: [zhou_xuandi]}
