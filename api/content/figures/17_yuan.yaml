@@ -332,16 +332,26 @@
 
 - id: bai_pu
   name: 白朴 | Bai Pu
-  courtesy: [太素]
+  courtesy: [太素, 仁甫]
   art: [兰谷]
   gender: male
   birth: 1226
   death: c. 1306
   polity: yuan
   fields: [literature]
-  prominence: 54
-  summary: 终身不仕，写下《梧桐雨》《墙头马上》。 | He refused all office and wrote Rain on the Paulownia Tree.
-  relations: {patron: [shi_tianze]}
+  prominence: 68
+  summary: 历经亡国之痛，终身不仕的元曲大家。 | Scarred by a dynasty's fall, he refused all office and wrote plays.
+  highlights:
+    - 幼年在汴京战乱中失母，由元好问抚养教导。 | He lost his mother in the fall of Kaifeng and was raised by Yuan Haowen.
+    - 谢绝举荐，漫游江南，晚年定居金陵。 | Declining a recommendation to court, he wandered south and settled in Nanjing.
+    - 《梧桐雨》写唐明皇的追悔，《墙头马上》写私奔的少女。 | One of his plays shows an emperor's remorse, another a girl's elopement.
+  clues:
+    - 我的词集叫《天籁集》。 | My lyrics are collected as Sounds of Nature.
+    - 我是元好问带大的。 | Yuan Haowen brought me up.
+    - 我写了《墙头马上》。 | I wrote Over the Wall and on Horseback.
+    - 元曲四大家中，写《梧桐雨》的是我。 | Of the four great Yuan playwrights, I wrote Rain on the Paulownia Tree.
+  portrait: {headdress: headcloth, garment: crane_cloak, color: gray, age: mature, build: slim, beard: three_strand, object: flute, background: moon, expression: pensive}
+  relations: {patron: [shi_tianze], teacher: [yuan_haowen]}
 
 - id: aju
   name: 阿术 | Aju
@@ -574,27 +584,6 @@
   prominence: 22
   summary: 把北方刘完素一派医学传到江南。 | He passed the northern schools of medicine on to the south.
 
-- id: huang_daopo
-  name: 黄道婆 | Huang Daopo
-  aliases: [黄婆]
-  gender: female
-  birth: c. 1245
-  death: c. 1330
-  polity: yuan
-  fields: [science]
-  prominence: 78
-  summary: 把海南的棉纺技艺带回松江的织妇。 | The weaver who brought Hainan's cotton craft home to the Yangzi delta.
-  highlights:
-    - 早年流落崖州，相传向黎族妇女学得纺织。 | Stranded in Hainan, she is said to have learned her craft from Li women.
-    - 元贞年间来到乌泥泾，教人制作轧棉、弹棉、纺织的工具。 | In the 1290s she taught Wunijing to make tools for ginning, bowing and spinning.
-    - 传授错纱配色之法，乡人赖以为生，为她立祠。 | Her patterned weaves fed a district, which raised a shrine to her.
-  clues:
-    - 陶宗仪的《南村辍耕录》记下了我。 | Tao Zongyi recorded me in his notebooks.
-    - 我在崖州住了许多年。 | I lived many years in the far south of Hainan.
-    - 因为我，松江布后来“衣被天下”。 | Thanks to me, Songjiang cloth came to clothe the empire.
-    - 我是元代革新棉纺织技术的老婆婆。 | I am the Yuan granny who transformed cotton weaving.
-  portrait: {headdress: low_bun, garment: hemp_robe, color: indigo, age: old, build: slim, beard: none, object: none, background: river, expression: kind}
-
 - id: antong
   name: 安童 | Antong
   gender: male
@@ -625,6 +614,17 @@
   fields: [literature]
   prominence: 10
   summary: 大都曲家，所作《菊花会》已经失传。 | A Dadu dramatist whose Chrysanthemum Party is lost.
+
+- id: huang_daopo
+  name: 黄道婆 | Huang Daopo
+  aliases: [黄婆]
+  gender: female
+  birth: c. 1245
+  death: c. 1330
+  polity: yuan
+  fields: [science]
+  prominence: 54
+  summary: 把海南的棉纺技艺带回松江的织妇。 | The weaver who brought Hainan's cotton craft home to the Yangzi delta.
 
 - id: xianyu_shu
   name: 鲜于枢 | Xianyu Shu
@@ -841,27 +841,6 @@
   summary: 仁宗的老师，力促重开科举。 | The tutor who persuaded his emperor to restore the examinations.
   relations: {ruler: [yuan_renzong]}
 
-- id: wang_shifu
-  name: 王实甫 | Wang Shifu
-  birthName: [王德信]
-  gender: male
-  birth: c. 1260
-  death: c. 1336
-  polity: yuan
-  fields: [literature]
-  prominence: 76
-  summary: 愿天下有情人终成眷属的剧作家。 | The playwright who wished that all true lovers might wed.
-  highlights:
-    - 把崔莺莺故事写成五本连演的《西厢记》。 | He spun the tale of Cui Yingying into the five-part Romance of the Western Chamber.
-    - 笔下的侍女红娘，成了媒人的代称。 | His maid Hongniang became the everyday word for a matchmaker.
-    - 另有《破窑记》《丽春堂》传世，曲词有“花间美人”之誉。 | Two more plays survive, and a critic likened his verse to a beauty among flowers.
-  clues:
-    - 我写过吕蒙正住破窑的戏。 | I wrote of Lü Mengzheng living in a ruined kiln.
-    - 宝玉和黛玉偷偷共读我的书。 | Baoyu and Daiyu read my play in secret.
-    - 我笔下的红娘最会牵线。 | My Hongniang is the best of go-betweens.
-    - 我写了《西厢记》。 | I wrote the Romance of the Western Chamber.
-  portrait: {headdress: square_cap, garment: cross_collar_robe, color: teal, age: adult, build: slim, beard: mustache, object: folding_fan, background: moon, expression: kind}
-
 - id: zhu_lianxiu
   name: 珠帘秀 | Zhu Lianxiu
   aliases: [朱帘秀]
@@ -871,6 +850,17 @@
   fields: [arts]
   prominence: 38
   summary: 杂剧独步一时，被后辈尊为“朱娘娘”。 | The foremost actress of the Yuan stage, in male and female parts alike.
+
+- id: wang_shifu
+  name: 王实甫 | Wang Shifu
+  birthName: [王德信]
+  gender: male
+  birth: c. 1260
+  death: c. 1336
+  polity: yuan
+  fields: [literature]
+  prominence: 54
+  summary: 写《西厢记》，愿天下有情人终成眷属。 | His Romance of the Western Chamber wishes that all true lovers may wed.
 
 - id: guan_daosheng
   name: 管道昇 | Guan Daosheng

@@ -1945,6 +1945,7 @@
   name: 王直 | Wang Zhi (sea lord)
   art: [五峰]
   gender: male
+  birth: c. 1501
   death: 1560
   polity: ming
   fields: [commerce_exploration]

@@ -24,6 +24,82 @@
   portrait: {headdress: fur_hat, garment: lamellar_armor, color: yellow, age: mature, build: sturdy, beard: mustache, object: bow, background: banners, expression: fierce}
   relations: {sibling: [shurhaci]}
 
+- id: eidu
+  name: 额亦都 | Eidu
+  gender: male
+  birth: 1562
+  death: 1621
+  polity: qing
+  fields: [military]
+  prominence: 26
+  summary: 十九岁起追随努尔哈赤，每战先登。 | He joined Nurhaci in his teens and was first over every wall.
+  relations: {ruler: [nurhaci]}
+
+- id: erdeni
+  name: 额尔德尼 | Erdeni
+  gender: male
+  death: 1623
+  polity: qing
+  fields: [philosophy]
+  prominence: 28
+  summary: 奉命借蒙古字母创制满文。 | The scribe who adapted Mongol letters to write Manchu.
+  relations: {ruler: [nurhaci]}
+
+- id: shurhaci
+  name: 舒尔哈齐 | Šurhaci
+  gender: male
+  birth: 1564
+  death: 1611
+  polity: qing
+  fields: [royal_family, military]
+  prominence: 36
+  summary: 与兄长一同创业，失和后被幽禁至死。 | Nurhaci's brother and partner, who died his prisoner.
+
+- id: fiongdon
+  name: 费英东 | Fiongdon
+  gender: male
+  birth: c. 1564
+  death: 1620
+  polity: qing
+  fields: [military]
+  prominence: 28
+  summary: 后金开国五大臣之一，号称万人敌。 | One of Nurhaci's five companions, reckoned a match for ten thousand.
+  relations: {ruler: [nurhaci]}
+
+- id: daisan
+  name: 代善 | Daišan
+  gender: male
+  birth: 1583
+  death: 1648
+  polity: qing
+  fields: [royal_family, military]
+  prominence: 44
+  summary: 两度在汗位之争中退让的大贝勒。 | The senior prince who twice stood aside in a succession.
+  relations: {father: [nurhaci], ruler: [hong_taiji]}
+
+- id: sun_qifeng
+  name: 孙奇逢 | Sun Qifeng
+  aliases: [夏峰先生]
+  gender: male
+  birth: c. 1585
+  death: 1675
+  polity: qing
+  fields: [philosophy]
+  prominence: 32
+  summary: 十一次拒绝征聘，在夏峰耕读讲学。 | He refused office eleven times and taught on his farm.
+  relations: {friend: [zuo_guangdou]}
+
+- id: abahai_consort
+  name: 阿巴亥 | Lady Abahai
+  gender: female
+  birth: 1590
+  death: 1626
+  polity: qing
+  fields: [royal_family]
+  prominence: 38
+  summary: 努尔哈赤的大妃，被迫殉葬。 | Nurhaci's chief consort, made to follow him to the grave.
+  relations: {spouse: [nurhaci]}
+
 - id: hong_taiji
   name: 皇太极 | Hong Taiji
   temple: [太宗]
@@ -49,6 +125,176 @@
     - 我把国号从金改为清。 | I changed our dynasty's name from Jin to Qing.
   portrait: {headdress: qing_court_hat, garment: qing_court_robe, color: yellow, age: mature, build: heavy, beard: mustache, object: bow, background: palace, expression: stern}
   relations: {father: [nurhaci]}
+
+- id: kong_youde
+  name: 孔有德 | Kong Youde
+  gender: male
+  death: 1652
+  polity: qing
+  fields: [military]
+  prominence: 36
+  summary: 带着西洋大炮渡海降金，后死于桂林。 | A mutineer who brought European cannon over to the Manchus.
+  relations: {lord: [mao_wenlong], ruler: [hong_taiji, shunzhi]}
+
+- id: wang_shimin
+  name: 王时敏 | Wang Shimin
+  art: [烟客]
+  gender: male
+  birth: 1592
+  death: 1680
+  polity: qing
+  fields: [arts]
+  prominence: 38
+  summary: 清初“四王”之首，毕生追摹黄公望。 | Eldest of the Four Wangs, devoted to the Yuan masters.
+  relations: {teacher: [dong_qichang]}
+
+- id: hong_chengchou
+  name: 洪承畴 | Hong Chengchou
+  art: [亨九]
+  gender: male
+  birth: 1593
+  death: 1665
+  polity: qing
+  fields: [politics, military]
+  prominence: 54
+  summary: 松山被俘后降清，替新朝经略江南、西南。 | A Ming commander who changed sides and pacified the south for the Qing.
+  relations: {ruler: [chongzhen, hong_taiji, shunzhi]}
+
+- id: dahai
+  name: 达海 | Dahai
+  gender: male
+  birth: 1595
+  death: 1632
+  polity: qing
+  fields: [philosophy]
+  prominence: 26
+  summary: 给满文加上圈点，又翻译汉文典籍。 | He added dots and circles to Manchu script and translated Chinese books.
+  relations: {ruler: [hong_taiji]}
+
+- id: fan_wencheng
+  name: 范文程 | Fan Wencheng
+  courtesy: [宪斗]
+  gender: male
+  birth: 1597
+  death: 1666
+  polity: qing
+  fields: [politics, strategy]
+  prominence: 52
+  summary: 历事四朝，力劝清军入关争天下。 | The Han adviser who urged the Manchus to seize their moment.
+  relations: {ruler: [hong_taiji, shunzhi]}
+
+- id: wang_jian_qing
+  name: 王鉴 | Wang Jian (painter)
+  art: [湘碧]
+  gender: male
+  birth: c. 1598
+  death: 1677
+  polity: qing
+  fields: [arts]
+  prominence: 30
+  summary: 长于青绿仿古，发现了少年王翚。 | A painter in antique blue and green who discovered Wang Hui.
+  relations: {friend: [wang_shimin]}
+
+- id: jirgalang
+  name: 济尔哈朗 | Jirgalang
+  gender: male
+  birth: 1599
+  death: 1655
+  polity: qing
+  fields: [politics, royal_family]
+  prominence: 36
+  summary: 隐忍的辅政王，主持清算多尔衮。 | The co-regent who gave way to Dorgon and outlived him.
+  relations: {father: [shurhaci], ruler: [hong_taiji, shunzhi]}
+
+- id: sonin
+  name: 索尼 | Sonin
+  gender: male
+  birth: 1601
+  death: 1667
+  polity: qing
+  fields: [politics]
+  prominence: 40
+  summary: 四辅臣之首，孙女成为康熙的皇后。 | Senior of Kangxi's four regents and grandfather of his empress.
+  relations: {ruler: [hong_taiji, shunzhi, kangxi]}
+
+- id: shang_kexi
+  name: 尚可喜 | Shang Kexi
+  gender: male
+  birth: 1604
+  death: 1676
+  polity: qing
+  fields: [military]
+  prominence: 44
+  summary: 镇守广东的平南王，请求归老引出撤藩。 | The lord of Guangdong whose wish to retire set off a civil war.
+  relations: {ruler: [hong_taiji, kangxi]}
+
+- id: ajige
+  name: 阿济格 | Ajige
+  gender: male
+  birth: 1605
+  death: 1651
+  polity: qing
+  fields: [military, royal_family]
+  prominence: 34
+  summary: 追击李自成，后因谋求摄政被赐死。 | He hunted down Li Zicheng and died for coveting the regency.
+  relations: {father: [nurhaci], ruler: [shunzhi]}
+
+- id: fu_shan
+  name: 傅山 | Fu Shan
+  courtesy: [青主]
+  gender: male
+  birth: 1607
+  death: 1684
+  polity: qing
+  fields: [arts, science, philosophy]
+  prominence: 54
+  summary: 朱衣道人，论书宁丑毋媚，又是名医。 | A loyalist doctor who would rather his writing be ugly than charming.
+
+- id: jin_shengtan
+  name: 金圣叹 | Jin Shengtan
+  birthName: [金人瑞]
+  gender: male
+  birth: 1608
+  death: 1661
+  polity: qing
+  fields: [literature]
+  prominence: 54
+  summary: 评点《水浒》《西厢》的怪才，死于哭庙案。 | The maverick critic who ranked novels with the classics and was beheaded.
+
+- id: hooge
+  name: 豪格 | Hooge
+  gender: male
+  birth: 1609
+  death: 1648
+  polity: qing
+  fields: [military, royal_family]
+  prominence: 40
+  summary: 争位失利的皇长子，灭张献忠后死于狱中。 | The eldest son who missed the throne and died in his uncle's prison.
+  relations: {father: [hong_taiji], ruler: [shunzhi]}
+
+- id: harjol
+  name: 海兰珠 | Harjol
+  aliases: [宸妃]
+  gender: female
+  birth: 1609
+  death: 1641
+  polity: qing
+  fields: [royal_family]
+  prominence: 38
+  summary: 皇太极为她的病危从战场赶回。 | The consort for whose deathbed Hong Taiji left a battlefield.
+  relations: {consort_of: [hong_taiji], sibling: [xiaozhuang]}
+
+- id: wu_weiye
+  name: 吴伟业 | Wu Weiye
+  art: [梅村]
+  gender: male
+  birth: 1609
+  death: 1672
+  polity: qing
+  fields: [literature]
+  prominence: 50
+  summary: 《圆圆曲》的作者，为仕清抱恨终身。 | The balladeer of the Ming's fall, who never forgave himself for serving the Qing.
+  relations: {teacher: [zhang_pu], ruler: [chongzhen, shunzhi]}
 
 - id: oboi
   name: 鳌拜 | Oboi
@@ -98,6 +344,28 @@
   portrait: {headdress: headcloth, garment: crane_cloak, color: brown, age: old, build: average, beard: long, object: scroll, background: pine, expression: stern}
   relations: {father: [huang_zunsu], teacher: [liu_zongzhou], friend: [qian_qianyi, gu_yanwu]}
 
+- id: hongren_painter
+  name: 弘仁 | Hongren
+  art: [渐江]
+  gender: male
+  birth: 1610
+  death: 1664
+  polity: qing
+  fields: [arts]
+  prominence: 36
+  summary: 以冷峻简净的线条画黄山的僧人。 | The monk who drew Mount Huang in spare, icy lines.
+
+- id: li_yu_qing
+  name: 李渔 | Li Yu (playwright)
+  art: [笠翁]
+  gender: male
+  birth: 1611
+  death: 1680
+  polity: qing
+  fields: [literature, arts]
+  prominence: 54
+  summary: 写喜剧、带戏班，《闲情偶寄》谈尽生活之乐。 | A comic playwright, impresario and guide to the pleasures of life.
+
 - id: dorgon
   name: 多尔衮 | Dorgon
   aliases: [睿亲王]
@@ -121,7 +389,7 @@
     - 我被尊为“皇父摄政王”。 | I was styled Imperial Father Regent.
     - 我是带清军入关的顺治帝的叔父。 | I am Shunzhi's uncle, who led the Qing through the Wall.
   portrait: {headdress: qing_court_hat, garment: armor_with_robe, color: white, age: adult, build: slim, beard: goatee, object: sword, background: city_wall, expression: proud}
-  relations: {father: [nurhaci], sibling: [hong_taiji, dodo, ajige], ruler: [shunzhi]}
+  relations: {father: [nurhaci], sibling: [hong_taiji, dodo, ajige], ruler: [shunzhi], mother: [abahai_consort]}
 
 - id: wu_sangui
   name: 吴三桂 | Wu Sangui
@@ -148,6 +416,28 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: indigo, age: mature, build: sturdy, beard: short, object: sword, background: city_wall, expression: proud}
   relations: {ruler: [chongzhen, shunzhi, kangxi], maternal_uncle: [zu_dashou], father: [wu_xiang_ming]}
 
+- id: sumalagu
+  name: 苏麻喇姑 | Sumalagu
+  gender: female
+  birth: c. 1612
+  death: 1705
+  polity: qing
+  fields: [royal_family]
+  prominence: 40
+  summary: 孝庄的侍女，教幼年康熙学满文。 | The Mongol maid who taught the young Kangxi to write Manchu.
+  relations: {lord: [xiaozhuang]}
+
+- id: kuncan
+  name: 髡残 | Kuncan
+  art: [石溪]
+  gender: male
+  birth: 1612
+  death: c. 1673
+  polity: qing
+  fields: [arts]
+  prominence: 30
+  summary: 性情耿直，山水苍茫浑厚的画僧。 | A blunt monk who painted rough, tangled hills.
+
 - id: xiaozhuang
   name: 孝庄太后 | Empress Dowager Xiaozhuang
   birthName: [布木布泰]
@@ -159,7 +449,7 @@
   polity: qing
   fields: [royal_family, politics]
   faction: qing_founders
-  prominence: 83
+  prominence: 79
   offices:
     - 太皇太后 | Grand Empress Dowager
   summary: 扶持两代幼主的科尔沁女子。 | The Mongol matriarch who saw two boy emperors safely to power.
@@ -201,6 +491,75 @@
   portrait: {headdress: square_cap, garment: cross_collar_robe, color: gray, age: old, build: slim, beard: long, object: book, background: mountains, expression: stern}
   relations: {friend: [gui_zhuang, fu_shan, li_yong_qing, zhu_yizun]}
 
+- id: gui_zhuang
+  name: 归庄 | Gui Zhuang
+  gender: male
+  birth: 1613
+  death: 1673
+  polity: qing
+  fields: [literature]
+  prominence: 26
+  summary: 与同乡顾炎武并称“归奇顾怪”。 | A wild loyalist poet, Gu Yanwu's boyhood companion.
+  relations: {ancestor: [gui_youguang]}
+
+- id: dodo
+  name: 多铎 | Dodo
+  gender: male
+  birth: 1614
+  death: 1649
+  polity: qing
+  fields: [military, royal_family]
+  prominence: 48
+  summary: 破潼关、屠扬州、取南京的豫亲王。 | The prince who sacked Yangzhou and took Nanjing.
+  relations: {father: [nurhaci], mother: [abahai_consort], ruler: [shunzhi]}
+
+- id: jin_bao
+  name: 金堡 | Jin Bao
+  art: [澹归]
+  gender: male
+  birth: 1614
+  death: 1680
+  polity: qing
+  fields: [religion, literature]
+  prominence: 20
+  summary: 永历朝的谏官，受杖后出家丹霞山。 | A flogged Southern Ming censor who became a monk.
+  relations: {ruler: [yongli]}
+
+- id: yu_chenglong
+  name: 于成龙 | Yu Chenglong
+  courtesy: [北溟]
+  gender: male
+  birth: 1617
+  death: 1684
+  polity: qing
+  fields: [politics]
+  prominence: 52
+  summary: 官至总督仍天天吃青菜，被誉为廉吏第一。 | A governor-general who lived on greens, praised as the cleanest of officials.
+  relations: {ruler: [kangxi]}
+
+- id: shi_runzhang
+  name: 施闰章 | Shi Runzhang
+  art: [愚山]
+  gender: male
+  birth: c. 1618
+  death: 1683
+  polity: qing
+  fields: [literature]
+  prominence: 26
+  summary: 诗人学政，把少年蒲松龄取为第一。 | The poet examiner who placed young Pu Songling first.
+
+- id: gong_xian
+  name: 龚贤 | Gong Xian
+  courtesy: [半千]
+  gender: male
+  birth: 1618
+  death: 1689
+  polity: qing
+  fields: [arts]
+  prominence: 34
+  summary: 隐居清凉山，以积墨画出幽深的江南。 | A Nanjing recluse of dark, layered landscapes.
+  relations: {friend: [kong_shangren]}
+
 - id: wang_fuzhi
   name: 王夫之 | Wang Fuzhi
   courtesy: [而农]
@@ -225,6 +584,16 @@
     - 我是与顾炎武、黄宗羲齐名的湖南思想家。 | I am the Hunan thinker ranked with Gu Yanwu and Huang Zongxi.
   portrait: {headdress: topknot, garment: hemp_robe, color: black, age: old, build: slim, beard: goatee, object: brush, background: mountains, expression: pensive}
   relations: {ruler: [yongli], friend: [fang_yizhi, jin_bao], patron: [qu_shisi], father: [wang_chaopin]}
+
+- id: lei_fada
+  name: 雷发达 | Lei Fada
+  gender: male
+  birth: 1619
+  death: 1693
+  polity: qing
+  fields: [science, arts]
+  prominence: 32
+  summary: 宫廷建筑世家“样式雷”的始祖。 | Founder of the family that designed the Qing's palaces.
 
 - id: shi_lang
   name: 施琅 | Shi Lang
@@ -251,6 +620,50 @@
   portrait: {headdress: qing_summer_hat, garment: armor_with_robe, color: blue, age: old, build: sturdy, beard: short, object: sword, background: waves, expression: stern, skin: tan}
   relations: {ruler: [kangxi], lord: [zheng_zhilong, zheng_chenggong]}
 
+- id: tuhai
+  name: 图海 | Tuhai
+  gender: male
+  death: c. 1682
+  polity: qing
+  fields: [military]
+  prominence: 28
+  summary: 率家奴平察哈尔，又迫降王辅臣。 | He beat a Mongol revolt with an army of servants and secured the northwest.
+  relations: {ruler: [kangxi]}
+
+- id: bi_jiyou
+  name: 毕际有 | Bi Jiyou
+  courtesy: [载积]
+  gender: male
+  birth: 1623
+  death: 1693
+  polity: qing
+  fields: [literature]
+  prominence: 12
+  summary: 罢官归里，聘蒲松龄为家塾先生。 | The retired prefect who hired Pu Songling as family tutor.
+
+- id: yao_qisheng
+  name: 姚启圣 | Yao Qisheng
+  gender: male
+  birth: 1624
+  death: c. 1683
+  polity: qing
+  fields: [politics]
+  prominence: 34
+  summary: 总督福建，招抚郑军并力荐施琅。 | The Fujian governor who bought over Taiwan's troops and backed Shi Lang.
+  relations: {ruler: [kangxi]}
+
+- id: chen_weisong
+  name: 陈维崧 | Chen Weisong
+  art: [迦陵]
+  gender: male
+  birth: 1625
+  death: 1682
+  polity: qing
+  fields: [literature]
+  prominence: 38
+  summary: 填词一千六百余首，气势豪壮。 | He wrote over 1,600 lyrics in the heroic manner.
+  relations: {patron: [mao_xiang]}
+
 - id: bada_shanren
   name: 八大山人 | Bada Shanren
   birthName: [朱耷]
@@ -276,6 +689,75 @@
   portrait: {headdress: straw_hat, garment: hemp_robe, color: white, age: old, build: slim, beard: goatee, object: brush, background: lotus, expression: proud}
   relations: {ancestor: [zhu_quan]}
 
+- id: li_yong_qing
+  name: 李颙 | Li Yong
+  art: [二曲]
+  gender: male
+  birth: 1627
+  death: 1705
+  polity: qing
+  fields: [philosophy]
+  prominence: 32
+  summary: 关中大儒，以绝食拒绝征召。 | A Shaanxi philosopher who fasted rather than answer a summons.
+
+- id: wang_xichan
+  name: 王锡阐 | Wang Xichan
+  art: [晓庵]
+  gender: male
+  birth: 1628
+  death: 1682
+  polity: qing
+  fields: [science]
+  prominence: 32
+  summary: 夜夜上屋观星，会通中西历法的遗民。 | A loyalist who watched the stars from his roof and tested Western theory.
+  relations: {friend: [gu_yanwu]}
+
+- id: sabsu
+  name: 萨布素 | Sabsu
+  gender: male
+  birth: c. 1629
+  death: 1701
+  polity: qing
+  fields: [military]
+  prominence: 32
+  summary: 首任黑龙江将军，两围雅克萨。 | The first governor of the Amur, who twice besieged Albazin.
+  relations: {ruler: [kangxi]}
+
+- id: lu_liuliang
+  name: 吕留良 | Lü Liuliang
+  art: [晚村]
+  gender: male
+  birth: 1629
+  death: 1683
+  polity: qing
+  fields: [philosophy]
+  prominence: 42
+  summary: 讲华夷之辨，死后近五十年遭戮尸。 | An anti-Manchu scholar whose corpse was punished fifty years on.
+  relations: {friend: [huang_zongxi]}
+
+- id: zhu_yizun
+  name: 朱彝尊 | Zhu Yizun
+  art: [竹垞]
+  gender: male
+  birth: 1629
+  death: 1709
+  polity: qing
+  fields: [literature, history]
+  prominence: 46
+  summary: 浙西词派的开创者，因私抄禁中书被贬。 | A lyricist and bibliophile demoted for copying palace books.
+  relations: {ruler: [kangxi], friend: [chen_weisong]}
+
+- id: tang_zhen
+  name: 唐甄 | Tang Zhen
+  courtesy: [铸万]
+  gender: male
+  birth: 1630
+  death: 1704
+  polity: qing
+  fields: [philosophy]
+  prominence: 30
+  summary: 在《潜书》中直言秦以来的帝王都是贼。 | He wrote that every emperor since the Qin had been a robber.
+
 - id: xu_qianxue
   name: 徐乾学 | Xu Qianxue
   courtesy: [原一]
@@ -300,6 +782,214 @@
     - 我是顾炎武的外甥，“昆山三徐”的老大。 | I am Gu Yanwu's nephew, eldest of three famous Kunshan brothers.
   portrait: {headdress: qing_summer_hat, garment: qing_official_robe, color: blue, age: mature, build: heavy, beard: three_strand, object: book, background: study, expression: proud}
   relations: {maternal_uncle: [gu_yanwu], ruler: [kangxi], sibling: [xu_yuanwen], associate: [gao_shiqi]}
+
+- id: gu_zuyu
+  name: 顾祖禹 | Gu Zuyu
+  gender: male
+  birth: 1631
+  death: 1692
+  polity: qing
+  fields: [history]
+  prominence: 38
+  summary: 三十年写成军事地理巨著《读史方舆纪要》。 | He spent thirty years on a strategic geography of Chinese history.
+  relations: {patron: [xu_qianxue]}
+
+- id: wu_zhaoqian
+  name: 吴兆骞 | Wu Zhaoqian
+  courtesy: [汉槎]
+  gender: male
+  birth: 1631
+  death: 1684
+  polity: qing
+  fields: [literature]
+  prominence: 28
+  summary: 因科场案流放宁古塔二十三年的诗人。 | A poet banished to Manchuria for twenty-three years.
+
+- id: mao_zonggang
+  name: 毛宗岗 | Mao Zonggang
+  gender: male
+  birth: 1632
+  death: c. 1709
+  polity: qing
+  fields: [literature]
+  prominence: 36
+  summary: 与父亲修订评点，定下《三国演义》的通行本。 | With his father he made the Three Kingdoms text everyone now reads.
+
+- id: sun_hui_qing
+  name: 孙蕙 | Sun Hui
+  courtesy: [树百]
+  gender: male
+  birth: 1632
+  death: 1686
+  polity: qing
+  fields: [politics]
+  prominence: 12
+  summary: 任宝应知县时请同乡蒲松龄做幕宾。 | The magistrate who gave Pu Songling his one trip south.
+  relations: {ruler: [kangxi]}
+
+- id: wang_hui_qing
+  name: 王翚 | Wang Hui
+  courtesy: [石谷]
+  gender: male
+  birth: 1632
+  death: 1717
+  polity: qing
+  fields: [arts]
+  prominence: 42
+  summary: 融合南北画法，主绘《康熙南巡图》。 | He directed the vast scrolls of Kangxi's southern tour.
+  relations: {teacher: [wang_shimin, wang_jian_qing], patron: [kangxi]}
+
+- id: wu_li_qing
+  name: 吴历 | Wu Li
+  art: [渔山]
+  gender: male
+  birth: 1632
+  death: 1718
+  polity: qing
+  fields: [arts, religion]
+  prominence: 34
+  summary: 山水名家，五十多岁成为耶稣会神父。 | A landscape master who became a Jesuit priest.
+  relations: {teacher: [wang_shimin]}
+
+- id: jin_fu
+  name: 靳辅 | Jin Fu
+  gender: male
+  birth: 1633
+  death: 1692
+  polity: qing
+  fields: [science, politics]
+  prominence: 38
+  summary: 治河十余年，开中河使漕船避开黄河。 | He mastered the Yellow River and cut a safe channel for the grain boats.
+  relations: {ruler: [kangxi]}
+
+- id: yun_shouping
+  name: 恽寿平 | Yun Shouping
+  art: [南田]
+  gender: male
+  birth: 1633
+  death: 1690
+  polity: qing
+  fields: [arts]
+  prominence: 40
+  summary: 把山水让给朋友，专攻没骨花卉。 | He left landscape to his friend and perfected flowers without outlines.
+  relations: {friend: [wang_hui_qing]}
+
+- id: mei_wending
+  name: 梅文鼎 | Mei Wending
+  courtesy: [定九]
+  gender: male
+  birth: 1633
+  death: 1721
+  polity: qing
+  fields: [science]
+  prominence: 44
+  summary: 著书八十余种，被推为清代历算第一。 | The foremost Qing mathematician, who reconciled Chinese and Western methods.
+  relations: {patron: [li_guangdi]}
+
+- id: xu_yuanwen
+  name: 徐元文 | Xu Yuanwen
+  gender: male
+  birth: 1634
+  death: 1691
+  polity: qing
+  fields: [politics, history]
+  prominence: 24
+  summary: 顺治朝状元，监修《明史》。 | A top graduate who supervised the History of Ming.
+  relations: {ruler: [kangxi], maternal_uncle: [gu_yanwu]}
+
+- id: wang_shizhen_qing
+  name: 王士禛 | Wang Shizhen (Qing poet)
+  art: [渔洋山人]
+  aliases: [王士祯]
+  gender: male
+  birth: 1634
+  death: 1711
+  polity: qing
+  fields: [literature]
+  prominence: 50
+  summary: 倡“神韵说”，主盟康熙诗坛。 | The arbiter of Kangxi verse, who prized suggestion over statement.
+  relations: {ruler: [kangxi]}
+
+- id: mingju
+  name: 纳兰明珠 | Mingju
+  aliases: [明珠]
+  gender: male
+  birth: 1635
+  death: 1708
+  polity: qing
+  fields: [politics]
+  prominence: 50
+  summary: 力主撤藩而得势，因结党纳贿被罢。 | He rose by urging war on the feudatories and fell for selling offices.
+  relations: {ruler: [kangxi]}
+
+- id: yan_yuan_qing
+  name: 颜元 | Yan Yuan
+  art: [习斋]
+  gender: male
+  birth: 1635
+  death: 1704
+  polity: qing
+  fields: [philosophy]
+  prominence: 42
+  summary: 反对静坐读书，主张习行实学。 | He thought book learning a poison and taught by doing.
+
+- id: shang_zhixin
+  name: 尚之信 | Shang Zhixin
+  gender: male
+  birth: 1636
+  death: 1680
+  polity: qing
+  fields: [military]
+  prominence: 28
+  summary: 软禁父亲响应吴三桂，再降后被赐死。 | He locked up his father to join the rebels, and recanted too late.
+  relations: {father: [shang_kexi]}
+
+- id: songgotu
+  name: 索额图 | Songgotu
+  gender: male
+  birth: 1636
+  death: 1703
+  polity: qing
+  fields: [politics]
+  prominence: 50
+  summary: 助擒鳌拜、赴尼布楚订约，因太子事被囚死。 | He negotiated at Nerchinsk and fell for backing the crown prince.
+  relations: {father: [sonin], ruler: [kangxi]}
+
+- id: yan_ruoqu
+  name: 阎若璩 | Yan Ruoqu
+  courtesy: [百诗]
+  gender: male
+  birth: 1636
+  death: 1704
+  polity: qing
+  fields: [philosophy]
+  prominence: 38
+  summary: 列举证据，论定《古文尚书》是伪作。 | He proved that part of a revered classic was forged.
+  relations: {patron: [xu_qianxue]}
+
+- id: zhang_ying_qing
+  name: 张英 | Zhang Ying
+  courtesy: [敦复]
+  gender: male
+  birth: c. 1637
+  death: 1708
+  polity: qing
+  fields: [politics]
+  prominence: 40
+  summary: 桐城宰相，相传一封家书让出六尺巷。 | The minister said to have ended a boundary feud by yielding three feet.
+  relations: {ruler: [kangxi]}
+
+- id: gu_zhenguan
+  name: 顾贞观 | Gu Zhenguan
+  art: [梁汾]
+  gender: male
+  birth: 1637
+  death: 1714
+  polity: qing
+  fields: [literature]
+  prominence: 32
+  summary: 以两首《金缕曲》打动纳兰，救回流放的朋友。 | His two verse letters won an exiled friend's release.
+  relations: {friend: [wu_zhaoqian]}
 
 - id: shunzhi
   name: 顺治帝 | Shunzhi Emperor
@@ -328,6 +1018,42 @@
   portrait: {headdress: qing_court_hat, garment: qing_court_robe, color: yellow, age: young, build: slim, beard: none, object: prayer_beads, background: pagoda, expression: pensive}
   relations: {father: [hong_taiji], mother: [xiaozhuang]}
 
+- id: wan_sitong
+  name: 万斯同 | Wan Sitong
+  courtesy: [季野]
+  gender: male
+  birth: 1638
+  death: 1702
+  polity: qing
+  fields: [history]
+  prominence: 40
+  summary: 以布衣身份修《明史》，不受官俸。 | He shaped the History of Ming while refusing title or pay.
+  relations: {teacher: [huang_zongxi], patron: [xu_yuanwen]}
+
+- id: donggo_consort
+  name: 董鄂妃 | Consort Donggo
+  posthumous: [孝献皇后]
+  gender: female
+  birth: 1639
+  death: 1660
+  polity: qing
+  fields: [royal_family]
+  prominence: 46
+  summary: 顺治帝的至爱，死后被追封为皇后。 | Shunzhi's great love, made empress after her early death.
+  relations: {consort_of: [shunzhi]}
+
+- id: chen_tingjing
+  name: 陈廷敬 | Chen Tingjing
+  art: [说岩]
+  gender: male
+  birth: c. 1639
+  death: 1712
+  polity: qing
+  fields: [politics, literature]
+  prominence: 42
+  summary: 康熙的讲官，《康熙字典》总阅官。 | Kangxi's lecturer and a chief editor of his dictionary.
+  relations: {ruler: [kangxi]}
+
 - id: pu_songling
   name: 蒲松龄 | Pu Songling
   courtesy: [留仙]
@@ -351,6 +1077,89 @@
     - 我写了《聊斋志异》。 | I wrote Strange Tales from a Chinese Studio.
   portrait: {headdress: skullcap, garment: changshan, color: gray, age: old, build: slim, beard: long, object: tea_bowl, background: moon, expression: pensive}
   relations: {friend: [wang_shizhen_qing, zhang_duqing], teacher: [shi_runzhang], patron: [bi_jiyou, sun_hui_qing]}
+
+- id: li_guangdi
+  name: 李光地 | Li Guangdi
+  courtesy: [晋卿]
+  gender: male
+  birth: 1642
+  death: 1718
+  polity: qing
+  fields: [politics, philosophy]
+  prominence: 44
+  summary: 以蜡丸密疏得信任的理学名臣。 | A Confucian minister who won favour with a secret message in a wax ball.
+  relations: {ruler: [kangxi]}
+
+- id: zhang_duqing
+  name: 张笃庆 | Zhang Duqing
+  courtesy: [历友]
+  gender: male
+  birth: 1642
+  death: c. 1715
+  polity: qing
+  fields: [literature]
+  prominence: 12
+  summary: 淄川诗人，少年时与蒲松龄结郢中诗社。 | A Zichuan poet who formed a verse club with the young Pu Songling.
+
+- id: wang_yuanqi
+  name: 王原祁 | Wang Yuanqi
+  art: [麓台]
+  gender: male
+  birth: 1642
+  death: 1715
+  polity: qing
+  fields: [arts]
+  prominence: 38
+  summary: 以干笔层层积墨，自称笔端有金刚杵。 | A court painter who built mountains from layer on layer of dry ink.
+  relations: {grandparent: [wang_shimin], ruler: [kangxi]}
+
+- id: shitao
+  name: 石涛 | Shitao
+  birthName: [朱若极]
+  art: [苦瓜和尚]
+  gender: male
+  birth: 1642
+  death: c. 1707
+  polity: qing
+  fields: [arts]
+  prominence: 54
+  summary: 明宗室出身的画僧，要“搜尽奇峰打草稿”。 | A Ming prince turned monk who made every strange peak his sketch.
+  relations: {friend: [bada_shanren]}
+
+- id: geng_jingzhong
+  name: 耿精忠 | Geng Jingzhong
+  gender: male
+  birth: 1644
+  death: 1682
+  polity: qing
+  fields: [military]
+  prominence: 38
+  summary: 据福建叛清的靖南王，降后仍被凌迟。 | The rebel prince of Fujian, executed despite his surrender.
+  relations: {ruler: [kangxi]}
+
+- id: gao_shiqi
+  name: 高士奇 | Gao Shiqi
+  art: [江村]
+  gender: male
+  birth: 1645
+  death: c. 1704
+  polity: qing
+  fields: [literature, arts]
+  prominence: 32
+  summary: 凭一笔好字入直南书房的鉴藏家。 | A poor scholar whose handwriting made him the emperor's companion.
+  relations: {ruler: [kangxi]}
+
+- id: hong_sheng
+  name: 洪昇 | Hong Sheng
+  courtesy: [昉思]
+  gender: male
+  birth: 1645
+  death: 1704
+  polity: qing
+  fields: [literature]
+  prominence: 54
+  summary: 《长生殿》因国丧期间上演而断送了他的功名。 | His Palace of Eternal Life, staged during court mourning, ruined him.
+  relations: {teacher: [wang_shizhen_qing]}
 
 - id: kong_shangren
   name: 孔尚任 | Kong Shangren
@@ -376,6 +1185,27 @@
     - 我写了《桃花扇》。 | I wrote The Peach Blossom Fan.
   portrait: {headdress: skullcap, garment: changshan, color: blue, age: mature, build: average, beard: three_strand, object: folding_fan, background: plum_blossom, expression: pensive}
   relations: {ruler: [kangxi], friend: [mao_xiang, wang_shizhen_qing]}
+
+- id: sangye_gyatso
+  name: 桑结嘉措 | Sangye Gyatso
+  gender: male
+  birth: 1653
+  death: 1705
+  polity: qing
+  fields: [politics, science]
+  prominence: 38
+  summary: 扩建布达拉宫，隐瞒五世达赖死讯的第巴。 | The regent who finished the Potala and hid his master's death.
+
+- id: dai_mingshi
+  name: 戴名世 | Dai Mingshi
+  gender: male
+  birth: 1653
+  death: 1713
+  polity: qing
+  fields: [literature, history]
+  prominence: 36
+  summary: 因《南山集》用南明年号而被杀。 | He was executed for using Southern Ming reign names in a book.
+  relations: {friend: [fang_bao]}
 
 - id: kangxi
   name: 康熙帝 | Kangxi Emperor
@@ -431,6 +1261,96 @@
   portrait: {headdress: queue, garment: changshan, color: white, age: young, build: slim, beard: none, object: scroll, background: moon, expression: pensive}
   relations: {father: [mingju], ruler: [kangxi], teacher: [xu_qianxue], friend: [gu_zhenguan, zhu_yizun, chen_weisong]}
 
+- id: cao_yin
+  name: 曹寅 | Cao Yin
+  art: [楝亭]
+  gender: male
+  birth: 1658
+  death: 1712
+  polity: qing
+  fields: [literature, politics]
+  prominence: 48
+  summary: 江宁织造，四次接驾，主持刊刻《全唐诗》。 | Kangxi's silk commissioner and host, who printed the Complete Tang Poems.
+  relations: {ruler: [kangxi], friend: [nalan_xingde, hong_sheng]}
+
+- id: li_gong_qing
+  name: 李塨 | Li Gong
+  art: [恕谷]
+  gender: male
+  birth: 1659
+  death: 1733
+  polity: qing
+  fields: [philosophy]
+  prominence: 26
+  summary: 把老师的实学传播到南北各地。 | He carried his master's practical learning across the country.
+  relations: {teacher: [yan_yuan_qing], friend: [fang_bao]}
+
+- id: tian_wenjing
+  name: 田文镜 | Tian Wenjing
+  gender: male
+  birth: 1662
+  death: c. 1733
+  polity: qing
+  fields: [politics]
+  prominence: 38
+  summary: 非科举出身，以严苛成为“模范督抚”。 | No scholar, but Yongzheng's model of a hard-driving governor.
+  relations: {ruler: [yongzheng]}
+
+- id: fifth_panchen
+  name: 五世班禅 | Fifth Panchen Lama
+  birthName: [罗桑益西]
+  gender: male
+  birth: 1663
+  death: 1737
+  polity: qing
+  fields: [religion]
+  prominence: 30
+  summary: 首位受清廷册封“班禅额尔德尼”的班禅。 | The first of his line to receive the title Erdeni from the Qing.
+
+- id: ye_tianshi
+  name: 叶天士 | Ye Tianshi
+  birthName: [叶桂]
+  gender: male
+  birth: c. 1666
+  death: c. 1745
+  polity: qing
+  fields: [science]
+  prominence: 46
+  summary: 相传拜过十七位老师，奠定温病学说。 | The Suzhou doctor who founded the theory of febrile diseases.
+
+- id: longkodo
+  name: 隆科多 | Longkodo
+  gender: male
+  death: 1728
+  polity: qing
+  fields: [politics]
+  prominence: 44
+  summary: 宣读康熙遗命的九门提督，后被圈禁。 | The Beijing commandant who announced the succession and was later locked away.
+  relations: {ruler: [kangxi, yongzheng]}
+
+- id: fang_bao
+  name: 方苞 | Fang Bao
+  art: [望溪]
+  gender: male
+  birth: 1668
+  death: 1749
+  polity: qing
+  fields: [literature]
+  prominence: 50
+  summary: 桐城派始祖，以《狱中杂记》揭露牢狱黑幕。 | Founder of the Tongcheng prose school and witness to prison horrors.
+  relations: {ruler: [kangxi, yongzheng]}
+
+- id: zheng_keshuang
+  name: 郑克塽 | Zheng Keshuang
+  gender: male
+  birth: 1670
+  death: 1707
+  polity: qing
+  fields: [ruler]
+  prominence: 34
+  summary: 郑氏末代之主，十几岁便献台湾降清。 | The boy who surrendered Taiwan to the Qing.
+  relations: {father: [zheng_jing], grandparent: [zheng_chenggong]}
+
 - id: zhang_tingyu
   name: 张廷玉 | Zhang Tingyu
   courtesy: [衡臣]
@@ -457,6 +1377,29 @@
     - 我是清朝唯一配享太庙的汉人。 | I am the only Han official honoured in the Qing imperial temple.
   portrait: {headdress: qing_court_hat, garment: qing_official_robe, color: black, age: old, build: slim, beard: three_strand, object: brush, background: palace, expression: serene}
   relations: {father: [zhang_ying_qing], ruler: [kangxi, yongzheng, qianlong]}
+
+- id: shen_deqian
+  name: 沈德潜 | Shen Deqian
+  art: [归愚]
+  gender: male
+  birth: 1673
+  death: 1769
+  polity: qing
+  fields: [literature]
+  prominence: 36
+  summary: 六十七岁中进士，成了乾隆帝的诗友。 | A graduate at sixty-six who became the emperor's poetry partner.
+  relations: {ruler: [qianlong]}
+
+- id: yinreng
+  name: 胤礽 | Yinreng
+  gender: male
+  birth: 1674
+  death: 1725
+  polity: qing
+  fields: [royal_family]
+  prominence: 46
+  summary: 两立两废，做了近四十年太子。 | Heir for nearly forty years, twice named and twice deposed.
+  relations: {father: [kangxi]}
 
 - id: yongzheng
   name: 雍正帝 | Yongzheng Emperor
@@ -510,6 +1453,40 @@
   portrait: {headdress: qing_court_hat, garment: armor_with_robe, color: crimson, age: adult, build: sturdy, beard: full, object: sword, background: desert, expression: proud}
   relations: {ruler: [kangxi, yongzheng]}
 
+- id: ortai
+  name: 鄂尔泰 | Ortai
+  gender: male
+  birth: c. 1680
+  death: 1745
+  polity: qing
+  fields: [politics]
+  prominence: 46
+  summary: 在西南强力推行改土归流。 | He replaced the southwest's native chiefs with officials, often by force.
+  relations: {ruler: [yongzheng, qianlong]}
+
+- id: yinsi
+  name: 胤禩 | Yinsi
+  aliases: [允禩]
+  gender: male
+  birth: 1681
+  death: 1726
+  polity: qing
+  fields: [royal_family]
+  prominence: 48
+  summary: 最得人望的八阿哥，被改名圈禁而死。 | The popular eighth prince, renamed in insult and jailed to death.
+  relations: {father: [kangxi], sibling: [yongzheng]}
+
+- id: jiang_yong
+  name: 江永 | Jiang Yong
+  courtesy: [慎修]
+  gender: male
+  birth: 1681
+  death: 1762
+  polity: qing
+  fields: [philosophy, science]
+  prominence: 28
+  summary: 乡居授徒，精于礼制、音韵和历算。 | A village teacher expert in ritual, phonology and astronomy.
+
 - id: tsangyang_gyatso
   name: 仓央嘉措 | Tsangyang Gyatso
   aliases: [六世达赖, Sixth Dalai Lama]
@@ -561,6 +1538,109 @@
   portrait: {headdress: qing_court_hat, garment: armor_with_robe, color: indigo, age: mature, build: sturdy, beard: full, object: spear, background: desert, expression: stern}
   relations: {ruler: [kangxi, yongzheng, qianlong], lord: [nian_gengyao]}
 
+- id: yinxiang
+  name: 胤祥 | Yinxiang
+  aliases: [怡亲王]
+  gender: male
+  birth: 1686
+  death: 1730
+  polity: qing
+  fields: [royal_family, politics]
+  prominence: 48
+  summary: 雍正帝最信赖的十三弟，总理户部。 | The one brother Yongzheng trusted, and his finance chief.
+  relations: {father: [kangxi], sibling: [yongzheng], ruler: [yongzheng]}
+
+- id: li_shan_qing
+  name: 李鱓 | Li Shan
+  art: [复堂]
+  gender: male
+  birth: 1686
+  death: c. 1762
+  polity: qing
+  fields: [arts]
+  prominence: 28
+  summary: 两革科名一贬官，回扬州纵笔画花卉。 | Dismissed from court and county, he painted unruly flowers in Yangzhou.
+
+- id: li_wei_qing
+  name: 李卫 | Li Wei
+  gender: male
+  birth: c. 1687
+  death: 1738
+  polity: qing
+  fields: [politics]
+  prominence: 44
+  summary: 捐官出身，善捕盗、查私盐的浙江总督。 | He bought his first post and proved a great catcher of smugglers.
+  relations: {ruler: [yongzheng]}
+
+- id: jin_nong
+  name: 金农 | Jin Nong
+  art: [冬心]
+  gender: male
+  birth: 1687
+  death: c. 1763
+  polity: qing
+  fields: [arts]
+  prominence: 46
+  summary: 五十岁后才作画，独创“漆书”。 | He took up painting after fifty and wrote as if with a lacquer brush.
+
+- id: huang_shen
+  name: 黄慎 | Huang Shen
+  art: [瘿瓢子]
+  gender: male
+  birth: 1687
+  death: c. 1770
+  polity: qing
+  fields: [arts]
+  prominence: 30
+  summary: 用狂草笔法画渔夫和乞丐。 | He drew fishermen and beggars in the strokes of wild cursive.
+
+- id: yinti
+  name: 胤禵 | Yinti
+  aliases: [允禵]
+  gender: male
+  birth: 1688
+  death: 1755
+  polity: qing
+  fields: [royal_family, military]
+  prominence: 44
+  summary: 领兵西征的十四阿哥，回京时皇位已属同母兄。 | The soldier prince who came home to find his brother on the throne.
+  relations: {father: [kangxi], sibling: [yongzheng]}
+
+- id: lu_jianzeng
+  name: 卢见曾 | Lu Jianzeng
+  art: [雅雨]
+  gender: male
+  birth: 1690
+  death: 1768
+  polity: qing
+  fields: [politics, literature]
+  prominence: 24
+  summary: 在扬州主持虹桥修禊的盐运使。 | The salt commissioner who was host to all literary Yangzhou.
+  relations: {ruler: [qianlong], relative: [ji_xiaolan]}
+
+- id: chongqing_taihou
+  name: 崇庆皇太后 | Empress Dowager Chongqing
+  posthumous: [孝圣宪皇后]
+  gender: female
+  birth: c. 1692
+  death: 1777
+  polity: qing
+  fields: [royal_family]
+  prominence: 42
+  summary: 乾隆帝的生母，享尽尊荣四十余年。 | Qianlong's mother, pampered and paraded for over forty years.
+  relations: {consort_of: [yongzheng]}
+
+- id: minggatu
+  name: 明安图 | Minggatu
+  gender: male
+  birth: c. 1692
+  death: c. 1763
+  polity: qing
+  fields: [science]
+  prominence: 34
+  summary: 用无穷级数求圆周的蒙古族天文学家。 | A Mongol astronomer who derived infinite series for the circle.
+  relations: {ruler: [kangxi, qianlong]}
+
 - id: zheng_banqiao
   name: 郑板桥 | Zheng Banqiao
   birthName: [郑燮]
@@ -587,6 +1667,75 @@
   portrait: {headdress: skullcap, garment: changshan, color: green, age: old, build: slim, beard: goatee, object: brush, background: bamboo, expression: proud}
   relations: {friend: [jin_nong, li_shan_qing, huang_shen], ruler: [qianlong], patron: [lu_jianzeng]}
 
+- id: yin_jishan
+  name: 尹继善 | Yinjišan
+  gender: male
+  birth: c. 1695
+  death: 1771
+  polity: qing
+  fields: [politics]
+  prominence: 28
+  summary: 四督两江、爱与文士唱和的满洲大臣。 | A poetry-loving Manchu who four times governed the lower Yangzi.
+  relations: {ruler: [yongzheng, qianlong]}
+
+- id: chen_hongmou
+  name: 陈宏谋 | Chen Hongmou
+  gender: male
+  birth: 1696
+  death: 1771
+  polity: qing
+  fields: [politics]
+  prominence: 34
+  summary: 历任十余省，兴水利、办义学的能臣。 | A model administrator who served in a dozen provinces.
+  relations: {ruler: [qianlong]}
+
+- id: hui_dong
+  name: 惠栋 | Hui Dong
+  courtesy: [定宇]
+  gender: male
+  birth: 1697
+  death: 1758
+  polity: qing
+  fields: [philosophy]
+  prominence: 34
+  summary: 专宗汉儒经说的吴派领袖。 | Leader of the Suzhou scholars who trusted only Han commentaries.
+
+- id: liu_dakui
+  name: 刘大櫆 | Liu Dakui
+  art: [海峰]
+  gender: male
+  birth: 1698
+  death: 1779
+  polity: qing
+  fields: [literature]
+  prominence: 28
+  summary: 主张从音节中求文章神气。 | He taught that the spirit of prose lies in its sound.
+  relations: {teacher: [fang_bao]}
+
+- id: liu_tongxun
+  name: 刘统勋 | Liu Tongxun
+  posthumous: [文正]
+  gender: male
+  birth: c. 1700
+  death: 1773
+  polity: qing
+  fields: [politics]
+  prominence: 44
+  summary: 刚正敢言，被乾隆帝称为“真宰相”。 | So upright that Qianlong called him a true prime minister.
+  relations: {ruler: [qianlong]}
+
+- id: chen_zhaolun
+  name: 陈兆仑 | Chen Zhaolun
+  art: [句山]
+  gender: male
+  birth: c. 1700
+  death: 1771
+  polity: qing
+  fields: [literature]
+  prominence: 16
+  summary: 杭州文章家，撰文赞成女子读书。 | A Hangzhou man of letters who defended education for women.
+  relations: {ruler: [qianlong]}
+
 - id: wu_jingzi
   name: 吴敬梓 | Wu Jingzi
   courtesy: [敏轩]
@@ -609,6 +1758,28 @@
     - 我写了《儒林外史》。 | I wrote The Scholars.
   portrait: {headdress: skullcap, garment: changshan, color: brown, age: mature, build: slim, beard: goatee, object: book, background: river, expression: proud}
   relations: {friend: [cheng_jinfang]}
+
+- id: quan_zuwang
+  name: 全祖望 | Quan Zuwang
+  art: [谢山]
+  gender: male
+  birth: 1705
+  death: 1755
+  polity: qing
+  fields: [history]
+  prominence: 36
+  summary: 为明末忠烈写碑传，续成《宋元学案》。 | He wrote the lives of Ming martyrs and finished a history of philosophy.
+
+- id: zhaohui
+  name: 兆惠 | Zhaohui
+  gender: male
+  birth: 1708
+  death: 1764
+  polity: qing
+  fields: [military]
+  prominence: 38
+  summary: 在黑水营被围三月，终于平定天山南北。 | He survived a three-month siege to complete the conquest of Xinjiang.
+  relations: {ruler: [qianlong]}
 
 - id: qianlong
   name: 乾隆帝 | Qianlong Emperor
@@ -636,7 +1807,30 @@
     - 我下令编纂《四库全书》。 | I commissioned the Four Treasuries library.
     - 我是六下江南、宠信和珅的皇帝。 | I am the emperor who toured the south six times and favoured Heshen.
   portrait: {headdress: qing_court_hat, garment: qing_court_robe, color: yellow, age: adult, build: average, beard: mustache, object: seal, background: palace, expression: proud}
-  relations: {father: [yongzheng], grandparent: [kangxi]}
+  relations: {father: [yongzheng], grandparent: [kangxi], mother: [chongqing_taihou]}
+
+- id: xiaoxian_huanghou
+  name: 孝贤纯皇后 | Empress Xiaoxian
+  aliases: [富察皇后]
+  gender: female
+  birth: 1712
+  death: 1748
+  polity: qing
+  fields: [royal_family]
+  prominence: 44
+  summary: 俭朴的富察皇后，令乾隆帝追念终生。 | The modest first wife whom Qianlong mourned all his life.
+  relations: {spouse: [qianlong]}
+
+- id: yu_minzhong
+  name: 于敏中 | Yu Minzhong
+  gender: male
+  birth: 1714
+  death: c. 1780
+  polity: qing
+  fields: [politics]
+  prominence: 28
+  summary: 状元军机，身后因甘肃冒赈案被夺世职。 | A top graduate and councillor, disgraced after death by a famine fraud.
+  relations: {ruler: [qianlong]}
 
 - id: cao_xueqin
   name: 曹雪芹 | Cao Xueqin
@@ -687,6 +1881,28 @@
   portrait: {headdress: queue, garment: changshan, color: purple, age: old, build: average, beard: long, object: tea_bowl, background: lotus, expression: kind}
   relations: {friend: [zhao_yi_qing, jiang_shiquan], teacher: [yin_jishan]}
 
+- id: agui
+  name: 阿桂 | Agui
+  gender: male
+  birth: 1717
+  death: 1797
+  polity: qing
+  fields: [military, politics]
+  prominence: 44
+  summary: 平定金川的首席军机，不屑与和珅并立。 | The conqueror of Jinchuan, who would not stand near Heshen.
+  relations: {ruler: [qianlong]}
+
+- id: cheng_jinfang
+  name: 程晋芳 | Cheng Jinfang
+  gender: male
+  birth: 1718
+  death: 1784
+  polity: qing
+  fields: [literature]
+  prominence: 18
+  summary: 盐商子弟买书致贫，为吴敬梓作传。 | A salt heir who spent it all on books and wrote Wu Jingzi's life.
+  relations: {friend: [yuan_mei]}
+
 - id: liu_yong_qing
   name: 刘墉 | Liu Yong
   courtesy: [崇如]
@@ -713,6 +1929,28 @@
     - 传说我是个驼背的宰相。 | Legend makes me the hunchbacked chancellor.
   portrait: {headdress: qing_court_hat, garment: qing_official_robe, color: indigo, age: old, build: slim, beard: goatee, object: brush, background: study, expression: kind}
   relations: {father: [liu_tongxun], ruler: [qianlong, jiaqing]}
+
+- id: fuheng
+  name: 傅恒 | Fuheng
+  gender: male
+  birth: c. 1720
+  death: 1770
+  polity: qing
+  fields: [politics, military]
+  prominence: 44
+  summary: 领班军机二十余年，征缅染病而卒。 | Qianlong's chief councillor, who caught his death in Burma.
+  relations: {ruler: [qianlong], sibling: [xiaoxian_huanghou]}
+
+- id: wang_mingsheng
+  name: 王鸣盛 | Wang Mingsheng
+  gender: male
+  birth: 1722
+  death: c. 1798
+  polity: qing
+  fields: [history]
+  prominence: 30
+  summary: 以《十七史商榷》校订历代正史。 | He wrote a critical commentary on seventeen histories.
+  relations: {teacher: [hui_dong], relative: [qian_daxin]}
 
 - id: ji_xiaolan
   name: 纪晓岚 | Ji Xiaolan
@@ -766,6 +2004,256 @@
   portrait: {headdress: skullcap, garment: changshan, color: indigo, age: mature, build: average, beard: goatee, object: book, background: stars, expression: stern}
   relations: {teacher: [jiang_yong], friend: [qian_daxin, hui_dong], ruler: [qianlong]}
 
+- id: zhiyanzhai
+  name: 脂砚斋 | Zhiyanzhai
+  gender: male
+  floruit: 1754
+  polity: qing
+  fields: [literature]
+  prominence: 44
+  summary: 《石头记》最早的批书人，身份性别皆无定论。 | The Red Chamber's first commentator, whose identity and even sex are unknown.
+
+- id: jiang_shiquan
+  name: 蒋士铨 | Jiang Shiquan
+  courtesy: [心余]
+  gender: male
+  birth: 1725
+  death: 1785
+  polity: qing
+  fields: [literature]
+  prominence: 30
+  summary: 乾隆三大家之一，兼擅戏曲。 | One of the three leading poets of his day, and a dramatist too.
+
+- id: zhao_yi_qing
+  name: 赵翼 | Zhao Yi
+  art: [瓯北]
+  gender: male
+  birth: 1727
+  death: 1814
+  polity: qing
+  fields: [history, literature]
+  prominence: 52
+  summary: 著《廿二史札记》，写下“江山代有才人出”。 | A historian and poet who said every age brings forth its own talent.
+  relations: {ruler: [qianlong]}
+
+- id: qian_daxin
+  name: 钱大昕 | Qian Daxin
+  art: [竹汀]
+  gender: male
+  birth: 1728
+  death: 1804
+  polity: qing
+  fields: [history, philosophy]
+  prominence: 46
+  summary: 著《廿二史考异》，发现古无轻唇音。 | He checked all the dynastic histories and found laws of old pronunciation.
+  relations: {ruler: [qianlong], friend: [ji_xiaolan]}
+
+- id: wu_shengqin
+  name: 吴省钦 | Wu Shengqin
+  gender: male
+  birth: 1729
+  death: 1803
+  polity: qing
+  fields: [politics]
+  prominence: 14
+  summary: 教过和珅，后来反而拜在学生门下。 | Heshen's former teacher, who later called himself his pupil.
+  relations: {ruler: [qianlong]}
+
+- id: zhu_yun_qing
+  name: 朱筠 | Zhu Yun
+  art: [笥河]
+  gender: male
+  birth: 1729
+  death: 1781
+  polity: qing
+  fields: [philosophy]
+  prominence: 26
+  summary: 一道辑佚的奏折促成了四库开馆。 | His memorial on lost books set the Four Treasuries in motion.
+  relations: {ruler: [qianlong]}
+
+- id: dunmin
+  name: 敦敏 | Dunmin
+  gender: male
+  birth: 1729
+  death: c. 1796
+  polity: qing
+  fields: [literature]
+  prominence: 20
+  summary: 《懋斋诗钞》记下与曹雪芹的诗酒往来。 | His poems record drinking with the author of the Red Chamber.
+  relations: {ancestor: [ajige]}
+
+- id: bi_yuan
+  name: 毕沅 | Bi Yuan
+  art: [秋帆]
+  gender: male
+  birth: 1730
+  death: 1797
+  polity: qing
+  fields: [history, politics]
+  prominence: 34
+  summary: 状元总督，延揽学者编《续资治通鉴》。 | A governor whose stable of scholars continued the Comprehensive Mirror.
+  relations: {ruler: [qianlong]}
+
+- id: zhang_yiquan
+  name: 张宜泉 | Zhang Yiquan
+  gender: male
+  floruit: 1760
+  polity: qing
+  fields: [literature]
+  prominence: 12
+  summary: 京郊塾师，诗注中提到曹雪芹的字号。 | A village tutor whose poems preserve Cao Xueqin's other names.
+
+- id: yao_nai
+  name: 姚鼐 | Yao Nai
+  art: [惜抱]
+  gender: male
+  birth: 1732
+  death: 1815
+  polity: qing
+  fields: [literature]
+  prominence: 50
+  summary: 写《登泰山记》，集桐城派之大成。 | The Tongcheng school's great teacher, who climbed Mount Tai in snow.
+  relations: {teacher: [liu_dakui]}
+
+- id: luo_pin
+  name: 罗聘 | Luo Pin
+  art: [两峰]
+  gender: male
+  birth: 1733
+  death: 1799
+  polity: qing
+  fields: [arts]
+  prominence: 30
+  summary: 自称白日见鬼，以《鬼趣图》轰动京城。 | He claimed to see ghosts and made his name painting them.
+  relations: {teacher: [jin_nong]}
+
+- id: rong_fei
+  name: 容妃 | Consort Rong
+  aliases: [香妃]
+  gender: female
+  birth: 1734
+  death: 1788
+  polity: qing
+  fields: [royal_family]
+  prominence: 44
+  summary: 来自回部的妃子，“香妃”传说的原型。 | The Uyghur consort behind the legend of the Fragrant Concubine.
+  relations: {consort_of: [qianlong]}
+
+- id: lu_xixiong
+  name: 陆锡熊 | Lu Xixiong
+  gender: male
+  birth: 1734
+  death: 1792
+  polity: qing
+  fields: [history]
+  prominence: 22
+  summary: 四库总纂官之一，死在赴盛京校书任上。 | A chief editor of the Four Treasuries who died correcting its errors.
+  relations: {ruler: [qianlong], associate: [ji_xiaolan]}
+
+- id: duncheng
+  name: 敦诚 | Duncheng
+  gender: male
+  birth: 1734
+  death: 1791
+  polity: qing
+  fields: [literature]
+  prominence: 22
+  summary: 宗室诗人，挽诗留下了曹雪芹的身影。 | An imperial clansman whose elegies give us a glimpse of Cao Xueqin.
+  relations: {sibling: [dunmin], ancestor: [ajige]}
+
+- id: duan_yucai
+  name: 段玉裁 | Duan Yucai
+  courtesy: [若膺]
+  gender: male
+  birth: 1735
+  death: 1815
+  polity: qing
+  fields: [philosophy]
+  prominence: 46
+  summary: 穷三十年之力为《说文解字》作注。 | He gave thirty years to annotating the first character dictionary.
+  relations: {teacher: [dai_zhen]}
+
+- id: sixth_panchen
+  name: 六世班禅 | Sixth Panchen Lama
+  gender: male
+  birth: 1738
+  death: 1780
+  polity: qing
+  fields: [religion]
+  prominence: 36
+  summary: 远赴承德为乾隆帝祝寿，在北京染天花圆寂。 | He travelled to Qianlong's birthday and died of smallpox in Beijing.
+  relations: {patron: [qianlong]}
+
+- id: zhang_xuecheng
+  name: 章学诚 | Zhang Xuecheng
+  courtesy: [实斋]
+  gender: male
+  birth: 1738
+  death: 1801
+  polity: qing
+  fields: [history, philosophy]
+  prominence: 50
+  summary: 《文史通义》提出“六经皆史”。 | He declared that the six classics are all history.
+  relations: {teacher: [zhu_yun_qing], patron: [bi_yuan]}
+
+- id: cui_shu
+  name: 崔述 | Cui Shu
+  art: [东壁]
+  gender: male
+  birth: 1740
+  death: 1816
+  polity: qing
+  fields: [history]
+  prominence: 28
+  summary: 逐条考辨上古传说，百年后才遇知音。 | His doubts about ancient legend waited a century for readers.
+
+- id: deng_shiru
+  name: 邓石如 | Deng Shiru
+  art: [完白山人]
+  gender: male
+  birth: 1743
+  death: 1805
+  polity: qing
+  fields: [arts]
+  prominence: 42
+  summary: 布衣书家，使篆隶重获生命。 | The commoner who brought seal and clerical script back to life.
+
+- id: wang_niansun
+  name: 王念孙 | Wang Niansun
+  courtesy: [怀祖]
+  gender: male
+  birth: 1744
+  death: 1832
+  polity: qing
+  fields: [philosophy]
+  prominence: 40
+  summary: 因声求义的训诂大家，率先弹劾和珅。 | A great philologist, and among the first to impeach Heshen.
+  relations: {teacher: [dai_zhen], ruler: [jiaqing]}
+
+- id: hong_liangji
+  name: 洪亮吉 | Hong Liangji
+  art: [北江]
+  gender: male
+  birth: 1746
+  death: 1809
+  polity: qing
+  fields: [philosophy, literature]
+  prominence: 38
+  summary: 早于马尔萨斯论人口之患，因直言戍伊犁。 | He warned of overpopulation before Malthus and was exiled for frankness.
+  relations: {ruler: [jiaqing], friend: [huang_jingren]}
+
+- id: huang_jingren
+  name: 黄景仁 | Huang Jingren
+  courtesy: [仲则]
+  gender: male
+  birth: 1749
+  death: 1783
+  polity: qing
+  fields: [literature]
+  prominence: 42
+  summary: 贫病早逝，叹“百无一用是书生”。 | Poor and short-lived, he wrote that nothing is as useless as a scholar.
+  relations: {patron: [zhu_yun_qing]}
+
 - id: heshen
   name: 和珅 | Heshen
   courtesy: [致斋]
@@ -813,6 +2301,60 @@
   portrait: {headdress: low_bun, garment: beizi, color: pink, age: young, build: slim, beard: none, object: brush, background: willow, expression: pensive}
   relations: {grandparent: [chen_zhaolun]}
 
+- id: songyun
+  name: 松筠 | Songyun
+  gender: male
+  birth: 1752
+  death: 1835
+  polity: qing
+  fields: [politics]
+  prominence: 26
+  summary: 久任边疆的蒙古大臣，曾护送英国使团。 | A Mongol frontier governor who escorted the British embassy.
+  relations: {ruler: [qianlong, jiaqing]}
+
+- id: helin
+  name: 和琳 | Helin
+  gender: male
+  birth: 1753
+  death: 1796
+  polity: qing
+  fields: [politics, military]
+  prominence: 24
+  summary: 和珅之弟，任驻藏大臣颇有作为。 | Heshen's abler brother, a capable resident in Tibet.
+  relations: {ruler: [qianlong]}
+
+- id: fukangan
+  name: 福康安 | Fuk'anggan
+  gender: male
+  birth: 1754
+  death: 1796
+  polity: qing
+  fields: [military]
+  prominence: 48
+  summary: 平林爽文，又翻越喜马拉雅击退廓尔喀。 | He subdued Taiwan and crossed the Himalaya against the Gurkhas.
+  relations: {father: [fuheng], ruler: [qianlong]}
+
+- id: lin_shuangwen
+  name: 林爽文 | Lin Shuangwen
+  gender: male
+  birth: 1756
+  death: 1788
+  polity: qing
+  fields: [military]
+  prominence: 36
+  summary: 率天地会在台湾起事，震动全岛。 | He led the Heaven and Earth Society in Taiwan's largest revolt.
+
+- id: gao_e
+  name: 高鹗 | Gao E
+  courtesy: [兰墅]
+  gender: male
+  birth: c. 1758
+  death: c. 1815
+  polity: qing
+  fields: [literature]
+  prominence: 52
+  summary: 与程伟元整理刊行一百二十回本《红楼梦》。 | He co-edited the first complete Red Chamber and may have written its ending.
+
 - id: jiaqing
   name: 嘉庆帝 | Jiaqing Emperor
   birthName: [颙琰]
@@ -839,6 +2381,91 @@
   portrait: {headdress: qing_court_hat, garment: qing_court_robe, color: yellow, age: mature, build: sturdy, beard: mustache, object: scroll, background: palace, expression: pensive}
   relations: {father: [qianlong]}
 
+- id: fuchangan
+  name: 福长安 | Fucanggan
+  gender: male
+  birth: 1760
+  death: 1817
+  polity: qing
+  fields: [politics]
+  prominence: 20
+  summary: 依附和珅，被押去跪看他自尽。 | Heshen's ally, made to kneel and watch him die.
+  relations: {father: [fuheng], ruler: [qianlong]}
+
+- id: xi_peilan
+  name: 席佩兰 | Xi Peilan
+  gender: female
+  birth: 1760
+  death: c. 1829
+  polity: qing
+  fields: [literature]
+  prominence: 22
+  summary: 被袁枚推为女弟子之冠。 | The best of Yuan Mei's women pupils, by his own account.
+  relations: {teacher: [yuan_mei]}
+
+- id: jiao_xun
+  name: 焦循 | Jiao Xun
+  courtesy: [理堂]
+  gender: male
+  birth: 1763
+  death: 1820
+  polity: qing
+  fields: [philosophy, science]
+  prominence: 28
+  summary: 以数学解《周易》，也爱看乡间花部戏。 | He read the Changes through mathematics and loved village opera.
+
+- id: shen_fu
+  name: 沈复 | Shen Fu
+  courtesy: [三白]
+  gender: male
+  birth: 1763
+  polity: qing
+  fields: [literature]
+  prominence: 52
+  summary: 《浮生六记》写下与妻子芸娘的清贫岁月。 | His Six Records of a Floating Life remembers a poor and happy marriage.
+
+- id: li_ruzhen
+  name: 李汝珍 | Li Ruzhen
+  gender: male
+  birth: c. 1763
+  death: c. 1830
+  polity: qing
+  fields: [literature]
+  prominence: 48
+  summary: 《镜花缘》让男人在女儿国里尝到缠足之苦。 | His Flowers in the Mirror binds a man's feet in a land ruled by women.
+
+- id: ruan_yuan
+  name: 阮元 | Ruan Yuan
+  art: [芸台]
+  gender: male
+  birth: 1764
+  death: 1849
+  polity: qing
+  fields: [philosophy, politics]
+  prominence: 50
+  summary: 校刻《十三经注疏》，所到之处兴办书院。 | A viceroy who edited the classics and founded academies wherever he served.
+  relations: {ruler: [jiaqing, daoguang], friend: [jiao_xun]}
+
+- id: zhan_mei
+  name: 詹枚 | Zhan Mei
+  gender: male
+  floruit: 1795
+  polity: qing
+  fields: [literature]
+  prominence: 10
+  summary: 宣城士子，支持妻子王贞仪治学。 | The Xuancheng scholar who supported his wife's science.
+
+- id: wang_yinzhi
+  name: 王引之 | Wang Yinzhi
+  gender: male
+  birth: 1766
+  death: 1834
+  polity: qing
+  fields: [philosophy]
+  prominence: 32
+  summary: 《经传释词》专门解释古书里的虚词。 | He explained the little grammatical words of the classics.
+  relations: {father: [wang_niansun], ruler: [daoguang]}
+
 - id: wang_zhenyi
   name: 王贞仪 | Wang Zhenyi
   courtesy: [德卿]
@@ -860,6 +2487,37 @@
     - 我是只活了二十九岁的清代女天文学家。 | I am the Qing woman astronomer who died at twenty-nine.
   portrait: {headdress: low_bun, garment: beizi, color: blue, age: young, build: slim, beard: none, object: globe, background: stars, expression: pensive}
   relations: {spouse: [zhan_mei]}
+
+- id: wang_qingren
+  name: 王清任 | Wang Qingren
+  gender: male
+  birth: 1768
+  death: 1831
+  polity: qing
+  fields: [science]
+  prominence: 36
+  summary: 到义冢和刑场察看脏腑，写成《医林改错》。 | He studied corpses to correct the anatomy in the classics.
+
+- id: wu_bingjian
+  name: 伍秉鉴 | Howqua
+  aliases: [伍浩官, Wu Bingjian]
+  gender: male
+  birth: 1769
+  death: 1843
+  polity: qing
+  fields: [commerce_exploration]
+  prominence: 52
+  summary: 广州十三行之首，当时世界级的巨富。 | Canton's chief merchant and one of the richest men on earth.
+
+- id: lei_lutai
+  name: 雷履泰 | Lei Lütai
+  gender: male
+  birth: 1770
+  death: 1849
+  polity: qing
+  fields: [commerce_exploration]
+  prominence: 34
+  summary: 在平遥创办第一家票号日升昌。 | He founded China's first remittance bank, at Pingyao.
 
 - id: zheng_yisao
   name: 郑一嫂 | Zheng Yi Sao
@@ -884,6 +2542,93 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: red, age: adult, build: average, beard: none, object: sword, background: waves, expression: fierce, skin: tan}
   relations: {spouse: [zhang_baozai]}
 
+- id: bao_shichen
+  name: 包世臣 | Bao Shichen
+  gender: male
+  birth: 1775
+  death: 1855
+  polity: qing
+  fields: [arts, philosophy]
+  prominence: 30
+  summary: 鼓吹北碑，也是漕盐问题的行家。 | A champion of stele calligraphy and an expert on grain and salt.
+  relations: {teacher: [deng_shiru], friend: [wei_yuan]}
+
+- id: liu_fenglu
+  name: 刘逢禄 | Liu Fenglu
+  courtesy: [申受]
+  gender: male
+  birth: 1776
+  death: 1829
+  polity: qing
+  fields: [philosophy]
+  prominence: 26
+  summary: 重振公羊学，启发了一代改革者。 | He revived a school of classics that inspired reformers.
+
+- id: deng_tingzhen
+  name: 邓廷桢 | Deng Tingzhen
+  gender: male
+  birth: 1776
+  death: 1846
+  polity: qing
+  fields: [politics]
+  prominence: 38
+  summary: 协力禁烟，又与林则徐同戍伊犁。 | Lin Zexu's partner against opium and his companion in exile.
+  relations: {ruler: [daoguang]}
+
+- id: chen_huacheng
+  name: 陈化成 | Chen Huacheng
+  gender: male
+  birth: 1776
+  death: 1842
+  polity: qing
+  fields: [military]
+  prominence: 42
+  summary: 年近七十，战死在吴淞炮台。 | An old admiral killed defending the forts of Wusong.
+  relations: {ruler: [daoguang]}
+
+- id: wang_conger
+  name: 王聪儿 | Wang Cong'er
+  gender: female
+  birth: 1777
+  death: 1798
+  polity: qing
+  fields: [military, religion]
+  prominence: 38
+  summary: 二十岁统领白莲教义军，被围跳崖。 | A White Lotus commander at twenty, who leapt from a cliff when cornered.
+
+- id: tang_jian_qing
+  name: 唐鉴 | Tang Jian
+  art: [镜海]
+  gender: male
+  birth: 1778
+  death: 1861
+  polity: qing
+  fields: [philosophy]
+  prominence: 20
+  summary: 在京师倡导程朱之学，指点曾国藩修身。 | The Confucian who set Zeng Guofan on his regimen of self-discipline.
+
+- id: tao_shu
+  name: 陶澍 | Tao Shu
+  gender: male
+  birth: 1779
+  death: 1839
+  polity: qing
+  fields: [politics]
+  prominence: 40
+  summary: 试行海运、改革盐法的两江总督。 | The viceroy who sent grain by sea and broke the salt monopolists.
+  relations: {ruler: [daoguang], friend: [lin_zexu], relative: [zuo_zongtang]}
+
+- id: guan_tianpei
+  name: 关天培 | Guan Tianpei
+  gender: male
+  birth: 1781
+  death: 1841
+  polity: qing
+  fields: [military]
+  prominence: 52
+  summary: 孤军死守虎门炮台的水师提督。 | The admiral who died at his guns at Humen.
+  relations: {ruler: [daoguang]}
+
 - id: daoguang
   name: 道光帝 | Daoguang Emperor
   birthName: [旻宁]
@@ -894,7 +2639,7 @@
   death: 1850
   polity: qing
   fields: [ruler]
-  prominence: 81
+  prominence: 79
   offices:
     - 清朝皇帝 | Emperor of the Qing
   summary: 以节俭著称，却遇上了鸦片战争。 | A famously frugal emperor who met the age of the gunboat.
@@ -909,6 +2654,28 @@
     - 第一次鸦片战争时，在位的是我。 | I reigned during the First Opium War.
   portrait: {headdress: qing_court_hat, garment: qing_court_robe, color: yellow, age: old, build: slim, beard: goatee, object: none, background: waves, expression: pensive}
   relations: {father: [jiaqing]}
+
+- id: mujangga
+  name: 穆彰阿 | Mujangga
+  gender: male
+  birth: 1782
+  death: 1856
+  polity: qing
+  fields: [politics]
+  prominence: 34
+  summary: 门生遍朝的首席军机，鸦片战争时主和。 | The chief councillor who pressed for peace in the Opium War.
+  relations: {ruler: [daoguang]}
+
+- id: zhang_baozai
+  name: 张保仔 | Cheung Po Tsai
+  aliases: [张保]
+  gender: male
+  birth: c. 1783
+  death: 1822
+  polity: qing
+  fields: [military]
+  prominence: 42
+  summary: 被掳的渔家子成了海盗首领，又成了水师副将。 | A kidnapped fisher boy who became a pirate admiral and then a Qing colonel.
 
 - id: lin_zexu
   name: 林则徐 | Lin Zexu
@@ -936,6 +2703,50 @@
   portrait: {headdress: qing_court_hat, garment: qing_official_robe, color: indigo, age: mature, build: sturdy, beard: three_strand, object: scroll, background: waves, expression: stern}
   relations: {ruler: [daoguang, jiaqing], friend: [wei_yuan, gong_zizhen, deng_tingzhen], associate: [guan_tianpei]}
 
+- id: he_changling
+  name: 贺长龄 | He Changling
+  gender: male
+  birth: 1785
+  death: 1848
+  polity: qing
+  fields: [politics]
+  prominence: 24
+  summary: 主持辑刊经世文编的湖南大吏。 | The Hunan official who sponsored the great statecraft anthology.
+  relations: {ruler: [daoguang]}
+
+- id: qishan
+  name: 琦善 | Qishan
+  gender: male
+  birth: c. 1786
+  death: 1854
+  polity: qing
+  fields: [politics]
+  prominence: 44
+  summary: 私下向英方让步，被锁拿抄家。 | His concessions to the British sent him home in chains.
+  relations: {ruler: [daoguang]}
+
+- id: qiying
+  name: 耆英 | Keying
+  gender: male
+  birth: 1787
+  death: 1858
+  polity: qing
+  fields: [politics]
+  prominence: 38
+  summary: 签订《南京条约》的钦差，后被赐死。 | He signed the Treaty of Nanjing and was later ordered to die.
+  relations: {ruler: [daoguang, xianfeng]}
+
+- id: wu_qijun
+  name: 吴其濬 | Wu Qijun
+  gender: male
+  birth: 1789
+  death: 1847
+  polity: qing
+  fields: [science]
+  prominence: 32
+  summary: 宦游各省，绘成《植物名实图考》。 | A governor who described and drew 1,700 plants.
+  relations: {ruler: [daoguang]}
+
 - id: gong_zizhen
   name: 龚自珍 | Gong Zizhen
   courtesy: [璱人]
@@ -961,6 +2772,17 @@
   portrait: {headdress: queue, garment: changshan, color: crimson, age: adult, build: slim, beard: mustache, object: sword, background: plum_blossom, expression: proud}
   relations: {grandparent: [duan_yucai], teacher: [liu_fenglu], ruler: [daoguang]}
 
+- id: luo_bingzhang
+  name: 骆秉章 | Luo Bingzhang
+  gender: male
+  birth: 1793
+  death: 1867
+  polity: qing
+  fields: [politics]
+  prominence: 30
+  summary: 放手任用左宗棠，后在四川擒杀石达开。 | He gave Zuo Zongtang a free hand and later caught Shi Dakai.
+  relations: {ruler: [xianfeng, tongzhi]}
+
 - id: wei_yuan
   name: 魏源 | Wei Yuan
   courtesy: [默深]
@@ -985,6 +2807,17 @@
   portrait: {headdress: skullcap, garment: magua, color: brown, age: mature, build: average, beard: goatee, object: globe, background: waves, expression: pensive}
   relations: {teacher: [liu_fenglu], friend: [gong_zizhen], lord: [tao_shu, he_changling]}
 
+- id: xu_jiyu
+  name: 徐继畬 | Xu Jiyu
+  gender: male
+  birth: 1795
+  death: 1873
+  polity: qing
+  fields: [history, politics]
+  prominence: 38
+  summary: 《瀛寰志略》介绍世界，盛赞华盛顿。 | His world geography praised George Washington.
+  relations: {ruler: [daoguang]}
+
 - id: gu_taiqing
   name: 顾太清 | Gu Taiqing
   birthName: [西林春]
@@ -1008,6 +2841,127 @@
     - 论满洲词人，男推纳兰，女推我。 | Among Manchu lyricists, Nalan leads the men and I the women.
   portrait: {headdress: liangbatou, garment: qipao, color: teal, age: adult, build: slim, beard: none, object: book, background: plum_blossom, expression: serene}
   relations: {consort_of: [yihui], friend: [shen_shanbao]}
+
+- id: yihui
+  name: 奕绘 | Yihui
+  gender: male
+  birth: 1799
+  death: 1838
+  polity: qing
+  fields: [royal_family, literature]
+  prominence: 20
+  summary: 能诗善词、兼通算学的贝勒。 | A prince who wrote lyrics and studied mathematics.
+  relations: {ancestor: [qianlong]}
+
+- id: wu_zao
+  name: 吴藻 | Wu Zao
+  courtesy: [蘋香]
+  gender: female
+  birth: 1799
+  death: 1862
+  polity: qing
+  fields: [literature]
+  prominence: 28
+  summary: 在杂剧《乔影》里扮男装饮酒读《离骚》。 | In her play a woman in men's clothes drinks and reads Qu Yuan.
+  relations: {friend: [shen_shanbao]}
+
+- id: he_shaoji
+  name: 何绍基 | He Shaoji
+  courtesy: [子贞]
+  gender: male
+  birth: 1799
+  death: 1873
+  polity: qing
+  fields: [arts]
+  prominence: 36
+  summary: 回腕执笔，熔颜体与北碑于一炉。 | A calligrapher who twisted his wrist to get a rugged line.
+  relations: {friend: [zeng_guofan]}
+
+- id: yang_luchan
+  name: 杨露禅 | Yang Luchan
+  gender: male
+  birth: 1799
+  death: 1872
+  polity: qing
+  fields: [military]
+  prominence: 38
+  summary: 从陈家沟学拳，把太极拳带进北京。 | He learned taiji in the Chen village and took it to Beijing.
+
+- id: woren
+  name: 倭仁 | Woren
+  gender: male
+  birth: 1804
+  death: 1871
+  polity: qing
+  fields: [philosophy, politics]
+  prominence: 32
+  summary: 反对科甲士人学天文算学的理学名臣。 | The moralist who opposed teaching scholars Western mathematics.
+  relations: {ruler: [tongzhi], friend: [zeng_guofan], teacher: [tang_jian_qing]}
+
+- id: ye_mingchen
+  name: 叶名琛 | Ye Mingchen
+  gender: male
+  birth: c. 1807
+  death: 1859
+  polity: qing
+  fields: [politics]
+  prominence: 40
+  summary: 广州城破被俘，客死加尔各答。 | The viceroy captured at Canton, who died a prisoner in Calcutta.
+  relations: {ruler: [xianfeng]}
+
+- id: zhu_ciqi
+  name: 朱次琦 | Zhu Ciqi
+  aliases: [九江先生]
+  gender: male
+  birth: 1807
+  death: c. 1882
+  polity: qing
+  fields: [philosophy]
+  prominence: 22
+  summary: 在南海九江讲学，临终焚去著述。 | A Cantonese teacher who burned his writings before he died.
+
+- id: shen_shanbao
+  name: 沈善宝 | Shen Shanbao
+  courtesy: [湘佩]
+  gender: female
+  birth: 1808
+  death: 1862
+  polity: qing
+  fields: [literature]
+  prominence: 22
+  summary: 卖诗画养家，编《名媛诗话》。 | She sold her art to support her family and chronicled women poets.
+
+- id: feng_guifen
+  name: 冯桂芬 | Feng Guifen
+  gender: male
+  birth: 1809
+  death: 1874
+  polity: qing
+  fields: [philosophy]
+  prominence: 36
+  summary: 《校邠庐抗议》最早系统提出采西学、制洋器。 | His essays first laid out the programme of self-strengthening.
+  relations: {teacher: [lin_zexu], lord: [li_hongzhang]}
+
+- id: zhang_lexing
+  name: 张乐行 | Zhang Lexing
+  gender: male
+  birth: c. 1810
+  death: 1863
+  polity: qing
+  fields: [military]
+  prominence: 28
+  summary: 被各路捻军推为盟主的盐枭。 | The salt smuggler chosen to lead the Nian rebels.
+
+- id: wang_youling
+  name: 王有龄 | Wang Youling
+  gender: male
+  birth: 1810
+  death: 1861
+  polity: qing
+  fields: [politics]
+  prominence: 24
+  summary: 善理财的浙江巡抚，杭州城破时自缢。 | A financially adept governor who died when the Taipings took Hangzhou.
+  relations: {ruler: [xianfeng]}
 
 - id: zeng_guofan
   name: 曾国藩 | Zeng Guofan
@@ -1064,6 +3018,27 @@
   portrait: {headdress: skullcap, garment: magua, color: brown, age: old, build: heavy, beard: goatee, object: compass, background: study, expression: kind}
   relations: {lord: [zeng_guofan], friend: [hua_hengfang, wang_tao_qing]}
 
+- id: cheng_changgeng
+  name: 程长庚 | Cheng Changgeng
+  gender: male
+  birth: 1811
+  death: 1880
+  polity: qing
+  fields: [arts]
+  prominence: 42
+  summary: 执掌三庆班，被尊为京剧鼻祖。 | The troupe leader honoured as the father of Peking opera.
+
+- id: sengge_rinchen
+  name: 僧格林沁 | Sengge Rinchen
+  gender: male
+  birth: 1811
+  death: 1865
+  polity: qing
+  fields: [military]
+  prominence: 50
+  summary: 胜于大沽、败于八里桥的蒙古亲王。 | The Mongol prince who won at Dagu and lost his cavalry at Baliqiao.
+  relations: {ruler: [xianfeng, tongzhi]}
+
 - id: zuo_zongtang
   name: 左宗棠 | Zuo Zongtang
   courtesy: [季高]
@@ -1091,6 +3066,17 @@
   portrait: {headdress: qing_court_hat, garment: qing_official_robe, color: blue, age: old, build: heavy, beard: goatee, object: sword, background: willow, expression: proud}
   relations: {ruler: [tongzhi, guangxu], friend: [hu_linyi, lin_zexu], lord: [luo_bingzhang]}
 
+- id: hu_linyi
+  name: 胡林翼 | Hu Linyi
+  gender: male
+  birth: 1812
+  death: 1861
+  polity: qing
+  fields: [politics, military]
+  prominence: 48
+  summary: 经营湖北，调和诸将，是湘军的后盾。 | The Hubei governor who funded the Hunan Army and kept its generals friends.
+  relations: {ruler: [xianfeng], parent_in_law: [tao_shu]}
+
 - id: hong_xiuquan
   name: 洪秀全 | Hong Xiuquan
   birthName: [洪仁坤]
@@ -1115,6 +3101,163 @@
     - 我是太平天国的天王。 | I was the Heavenly King of the Taipings.
   portrait: {headdress: headcloth, garment: dragon_robe, color: yellow, age: adult, build: average, beard: full, object: book, background: banners, expression: proud}
   relations: {associate: [feng_yunshan]}
+
+- id: feng_yunshan
+  name: 冯云山 | Feng Yunshan
+  aliases: [南王]
+  gender: male
+  birth: c. 1815
+  death: 1852
+  polity: qing
+  fields: [religion, military]
+  prominence: 46
+  summary: 深入紫荆山，实际建立了拜上帝会。 | The organiser who actually built the God Worshipping Society.
+  relations: {ruler: [hong_xiuquan]}
+
+- id: sushun
+  name: 肃顺 | Sushun
+  gender: male
+  birth: 1816
+  death: 1861
+  polity: qing
+  fields: [politics]
+  prominence: 48
+  summary: 敢用汉臣的顾命大臣，在政变中被斩。 | The regent who promoted Han generals and lost his head to Cixi.
+  relations: {ruler: [xianfeng]}
+
+- id: peng_yulin
+  name: 彭玉麟 | Peng Yulin
+  art: [雪琴]
+  gender: male
+  birth: 1816
+  death: 1890
+  polity: qing
+  fields: [military, arts]
+  prominence: 42
+  summary: 湘军水师统帅，屡辞高官，一生画梅。 | An admiral who kept declining promotion and painted plum blossom.
+  relations: {lord: [zeng_guofan]}
+
+- id: xu_shou
+  name: 徐寿 | Xu Shou
+  gender: male
+  birth: 1818
+  death: 1884
+  polity: qing
+  fields: [science]
+  prominence: 46
+  summary: 造出“黄鹄”号轮船，为化学元素定中文名。 | He built a steamboat and gave the elements their Chinese names.
+  relations: {lord: [zeng_guofan], associate: [hua_hengfang]}
+
+- id: qiao_zhiyong
+  name: 乔致庸 | Qiao Zhiyong
+  gender: male
+  birth: 1818
+  death: 1907
+  polity: qing
+  fields: [commerce_exploration]
+  prominence: 42
+  summary: 把家族生意做到汇通天下的晋商。 | The Shanxi merchant whose family banks spanned the empire.
+
+- id: wenxiang
+  name: 文祥 | Wenxiang
+  gender: male
+  birth: 1818
+  death: 1876
+  polity: qing
+  fields: [politics]
+  prominence: 32
+  summary: 总理衙门的实际主事者，清廉而有远见。 | The honest Manchu who really ran the first foreign office.
+  relations: {ruler: [xianfeng, tongzhi]}
+
+- id: guo_songtao
+  name: 郭嵩焘 | Guo Songtao
+  art: [筠仙]
+  gender: male
+  birth: 1818
+  death: 1891
+  polity: qing
+  fields: [politics]
+  prominence: 48
+  summary: 首任驻英公使，因称赞西方政教而遭唾骂。 | China's first envoy to Britain, reviled for admiring what he saw.
+  relations: {ruler: [guangxu]}
+
+- id: feng_zicai
+  name: 冯子材 | Feng Zicai
+  gender: male
+  birth: 1818
+  death: 1903
+  polity: qing
+  fields: [military]
+  prominence: 50
+  summary: 年近七十持矛冲阵，赢得镇南关大捷。 | Near seventy, he led the charge that beat the French at Zhennan Pass.
+  relations: {ruler: [guangxu], lord: [zhang_zhidong]}
+
+- id: xiao_chaogui
+  name: 萧朝贵 | Xiao Chaogui
+  gender: male
+  birth: c. 1820
+  death: 1852
+  polity: qing
+  fields: [military]
+  prominence: 36
+  summary: 代“天兄”传言的西王，战死长沙。 | The Taiping king who spoke as Jesus and fell at Changsha.
+  relations: {ruler: [hong_xiuquan]}
+
+- id: shen_baozhen
+  name: 沈葆桢 | Shen Baozhen
+  gender: male
+  birth: 1820
+  death: 1879
+  polity: qing
+  fields: [politics]
+  prominence: 46
+  summary: 主持福州船政，又渡海经营台湾防务。 | He ran the Fuzhou shipyard and strengthened Taiwan against Japan.
+  relations: {parent_in_law: [lin_zexu], ruler: [tongzhi]}
+
+- id: ding_baozhen
+  name: 丁宝桢 | Ding Baozhen
+  gender: male
+  birth: 1820
+  death: 1886
+  polity: qing
+  fields: [politics]
+  prominence: 38
+  summary: 敢杀慈禧的宠监，宫保鸡丁相传因他得名。 | He executed Cixi's pet eunuch, and kung pao chicken is said to honour him.
+  relations: {ruler: [tongzhi, guangxu]}
+
+- id: li_hongzao
+  name: 李鸿藻 | Li Hongzao
+  gender: male
+  birth: 1820
+  death: 1897
+  polity: qing
+  fields: [politics]
+  prominence: 26
+  summary: 同治帝的师傅，清流派的领袖。 | An imperial tutor and patron of the court's war party.
+  relations: {ruler: [guangxu]}
+
+- id: yu_yue
+  name: 俞樾 | Yu Yue
+  art: [曲园]
+  gender: male
+  birth: 1821
+  death: 1907
+  polity: qing
+  fields: [philosophy]
+  prominence: 42
+  summary: 罢官后主讲诂经精舍三十年的朴学大师。 | A dismissed examiner who became the age's great teacher of philology.
+  relations: {teacher: [zeng_guofan]}
+
+- id: hong_rengan
+  name: 洪仁玕 | Hong Rengan
+  gender: male
+  birth: 1822
+  death: 1864
+  polity: qing
+  fields: [politics]
+  prominence: 46
+  summary: 在《资政新篇》里规划铁路、银行和报馆。 | The Taiping premier who planned railways, banks and newspapers.
+  relations: {cousin: [hong_xiuquan], ruler: [hong_xiuquan]}
 
 - id: li_hongzhang
   name: 李鸿章 | Li Hongzhang
@@ -1166,6 +3309,86 @@
   portrait: {headdress: qing_summer_hat, garment: magua, color: yellow, age: mature, build: sturdy, beard: mustache, object: tea_bowl, background: city, expression: proud}
   relations: {patron: [zuo_zongtang, wang_youling]}
 
+- id: yang_xiuqing
+  name: 杨秀清 | Yang Xiuqing
+  aliases: [东王]
+  gender: male
+  birth: c. 1823
+  death: 1856
+  polity: qing
+  fields: [military, politics]
+  faction: taiping_kingdom
+  prominence: 72
+  offices:
+    - 太平天国东王 | East King of the Taipings
+  summary: 烧炭工代天父传言，掌握了太平天国的实权。 | The charcoal burner who spoke as God and really ran the Taiping state.
+  highlights:
+    - 1848年自称天父附体，稳住了动摇的信众。 | In 1848 his trances as the Heavenly Father rallied a wavering flock.
+    - 节制诸王，指挥攻取南京、击破江南大营。 | Set over the other kings, he directed the capture and defence of Nanjing.
+    - 权势凌驾天王，1856年被韦昌辉袭杀。 | He overshadowed his sovereign and was murdered by a fellow king in 1856.
+  clues:
+    - 我在紫荆山里烧炭为生。 | I burned charcoal in the Thistle Mountains.
+    - 我曾下令要打天王的板子。 | I once ordered the Heavenly King flogged.
+    - 我常常“天父下凡”。 | God the Father often spoke through me.
+    - 我是天京事变中被韦昌辉杀死的太平军统帅。 | I am the Taiping commander whom Wei Changhui killed.
+  portrait: {headdress: headcloth, garment: dragon_robe, color: red, age: adult, build: slim, beard: mustache, object: sword, background: palace, expression: fierce}
+  relations: {ruler: [hong_xiuquan], associate: [xiao_chaogui]}
+
+- id: wei_changhui
+  name: 韦昌辉 | Wei Changhui
+  aliases: [北王]
+  gender: male
+  birth: c. 1823
+  death: 1856
+  polity: qing
+  fields: [military]
+  prominence: 42
+  summary: 血洗东王府，两个月后自己也被处死。 | He massacred the East King's followers and was soon killed himself.
+  relations: {ruler: [hong_xiuquan]}
+
+- id: li_xiucheng
+  name: 李秀成 | Li Xiucheng
+  gender: male
+  birth: 1823
+  death: 1864
+  polity: qing
+  fields: [military]
+  prominence: 54
+  summary: 支撑太平天国后期的忠王，被俘后写下自述。 | The Loyal King who kept the Taipings alive and wrote their story in a cage.
+  relations: {ruler: [hong_xiuquan], associate: [chen_yucheng]}
+
+- id: du_wenxiu
+  name: 杜文秀 | Du Wenxiu
+  gender: male
+  birth: 1823
+  death: 1872
+  polity: qing
+  fields: [military, ruler]
+  prominence: 34
+  summary: 在大理建立政权十六年的回民领袖。 | The Muslim leader who ruled from Dali for sixteen years.
+
+- id: tan_jixun
+  name: 谭继洵 | Tan Jixun
+  gender: male
+  birth: 1823
+  death: 1901
+  polity: qing
+  fields: [politics]
+  prominence: 18
+  summary: 持重守旧的湖北巡抚，因儿子获罪罢官。 | A cautious governor dismissed for his son's radicalism.
+  relations: {ruler: [guangxu]}
+
+- id: zeng_guoquan
+  name: 曾国荃 | Zeng Guoquan
+  gender: male
+  birth: 1824
+  death: 1890
+  polity: qing
+  fields: [military]
+  prominence: 44
+  summary: 善挖长壕围城，攻破天京后纵兵杀掠。 | The siege expert who took Nanjing and let his men sack it.
+  relations: {sibling: [zeng_guofan], ruler: [tongzhi]}
+
 - id: rong_hong
   name: 容闳 | Yung Wing
   art: [纯甫]
@@ -1191,6 +3414,60 @@
     - 我把詹天佑等幼童送到美国留学。 | I sent Zhan Tianyou and other boys to study in America.
   portrait: {headdress: parted_hair, garment: western_suit, color: gray, age: mature, build: average, beard: mustache, object: book, background: waves, expression: kind}
   relations: {lord: [zeng_guofan], classmate: [huang_kuan]}
+
+- id: wang_tao_qing
+  name: 王韬 | Wang Tao
+  gender: male
+  birth: 1828
+  death: 1897
+  polity: qing
+  fields: [literature, philosophy]
+  prominence: 42
+  summary: 助译儒经，在香港办《循环日报》鼓吹变法。 | He helped put the classics into English and pioneered the Chinese editorial.
+
+- id: zhao_zhiqian
+  name: 赵之谦 | Zhao Zhiqian
+  art: [悲庵]
+  gender: male
+  birth: 1829
+  death: 1884
+  polity: qing
+  fields: [arts]
+  prominence: 38
+  summary: 把金石气带进花卉与篆刻。 | He brought the weight of old inscriptions to flowers and seals.
+
+- id: huang_kuan
+  name: 黄宽 | Wong Fun
+  gender: male
+  birth: 1829
+  death: 1878
+  polity: qing
+  fields: [science]
+  prominence: 26
+  summary: 在爱丁堡取得医学博士的第一个中国人。 | The first Chinese to take a medical degree in Europe.
+
+- id: wu_changqing
+  name: 吴长庆 | Wu Changqing
+  gender: male
+  birth: 1829
+  death: 1884
+  polity: qing
+  fields: [military]
+  prominence: 24
+  summary: 率军入朝平乱的淮军将领，幕中多才俊。 | The general who restored order in Seoul and had an eye for young talent.
+  relations: {lord: [li_hongzhang]}
+
+- id: weng_tonghe
+  name: 翁同龢 | Weng Tonghe
+  art: [松禅]
+  gender: male
+  birth: 1830
+  death: 1904
+  polity: qing
+  fields: [politics, arts]
+  prominence: 54
+  summary: 两朝帝师，变法开始数日即被罢黜。 | Tutor to two emperors, dismissed days into the reforms he had encouraged.
+  relations: {ruler: [guangxu]}
 
 - id: xianfeng
   name: 咸丰帝 | Xianfeng Emperor
@@ -1243,6 +3520,28 @@
   portrait: {headdress: headcloth, garment: armor_with_robe, color: yellow, age: young, build: sturdy, beard: none, object: sword, background: river, expression: stern}
   relations: {ruler: [hong_xiuquan]}
 
+- id: chen_baozhen
+  name: 陈宝箴 | Chen Baozhen
+  gender: male
+  birth: 1831
+  death: 1900
+  polity: qing
+  fields: [politics]
+  prominence: 42
+  summary: 唯一切实推行新政的湖南巡抚。 | The one governor who put the 1898 reforms into practice.
+  relations: {ruler: [guangxu]}
+
+- id: tang_tingshu
+  name: 唐廷枢 | Tong King-sing
+  gender: male
+  birth: 1832
+  death: 1892
+  polity: qing
+  fields: [commerce_exploration]
+  prominence: 32
+  summary: 由买办转办招商局和开平煤矿。 | A comprador who ran China's first steamship line and modern coal mine.
+  relations: {lord: [li_hongzhang], classmate: [rong_hong]}
+
 - id: yixin
   name: 奕䜣 | Prince Gong
   aliases: [恭亲王, 奕訢, Yixin]
@@ -1268,6 +3567,29 @@
   portrait: {headdress: qing_summer_hat, garment: qing_court_robe, color: blue, age: adult, build: slim, beard: mustache, object: folding_fan, background: palace, expression: pensive}
   relations: {father: [daoguang], sibling: [xianfeng], ruler: [tongzhi, guangxu], associate: [cixi, wenxiang]}
 
+- id: hua_hengfang
+  name: 华蘅芳 | Hua Hengfang
+  gender: male
+  birth: 1833
+  death: 1902
+  polity: qing
+  fields: [science]
+  prominence: 36
+  summary: 译介概率论和地质学的数学家。 | A mathematician who translated probability and geology.
+  relations: {lord: [zeng_guofan]}
+
+- id: wang_kaiyun
+  name: 王闿运 | Wang Kaiyun
+  art: [湘绮]
+  gender: male
+  birth: 1833
+  death: 1916
+  polity: qing
+  fields: [literature, history]
+  prominence: 38
+  summary: 自负帝王之学，门下有木匠也有铁匠。 | A would-be kingmaker whose pupils included a carpenter and a blacksmith.
+  relations: {patron: [sushun]}
+
 - id: cixi
   name: 慈禧太后 | Empress Dowager Cixi
   posthumous: [孝钦显皇后]
@@ -1292,6 +3614,50 @@
     - 我是晚清垂帘听政的那个女人。 | I am the woman who ruled the late Qing from behind a curtain.
   portrait: {headdress: liangbatou, garment: qing_court_robe, color: yellow, age: old, build: average, beard: none, object: round_fan, background: palace, expression: stern, accessory: earrings}
   relations: {consort_of: [xianfeng]}
+
+- id: liu_mingchuan
+  name: 刘铭传 | Liu Mingchuan
+  gender: male
+  birth: 1836
+  death: 1896
+  polity: qing
+  fields: [military, politics]
+  prominence: 50
+  summary: 抗法保台，任首任台湾巡抚，修铁路。 | He held Taiwan against France and, as first governor, built its railway.
+  relations: {lord: [li_hongzhang], ruler: [guangxu]}
+
+- id: ding_ruchang
+  name: 丁汝昌 | Ding Ruchang
+  gender: male
+  birth: 1836
+  death: 1895
+  polity: qing
+  fields: [military]
+  prominence: 54
+  summary: 北洋海军提督，困守刘公岛，拒降自尽。 | The Beiyang admiral who took poison when his fleet was trapped.
+  relations: {lord: [li_hongzhang], ruler: [guangxu]}
+
+- id: nie_shicheng
+  name: 聂士成 | Nie Shicheng
+  gender: male
+  birth: 1836
+  death: 1900
+  polity: qing
+  fields: [military]
+  prominence: 38
+  summary: 腹背受敌，在天津八里台战死。 | Caught between Boxers and allies, he fell outside Tianjin.
+  relations: {ruler: [guangxu]}
+
+- id: ronglu
+  name: 荣禄 | Ronglu
+  gender: male
+  birth: 1836
+  death: 1903
+  polity: qing
+  fields: [politics, military]
+  prominence: 50
+  summary: 慈禧最倚重的满洲大臣，掌握北洋各军。 | Cixi's most trusted Manchu, who held the northern armies for her.
+  relations: {lord: [cixi], ruler: [guangxu]}
 
 - id: zhang_zhidong
   name: 张之洞 | Zhang Zhidong
@@ -1321,6 +3687,308 @@
   portrait: {headdress: qing_court_hat, garment: qing_official_robe, color: indigo, age: old, build: slim, beard: long, object: book, background: city, expression: stern}
   relations: {ruler: [guangxu], lord: [cixi], teacher: [hu_linyi], friend: [chen_baochen]}
 
+- id: cian
+  name: 慈安太后 | Empress Dowager Ci'an
+  aliases: [东太后]
+  gender: female
+  birth: 1837
+  death: 1881
+  polity: qing
+  fields: [royal_family]
+  prominence: 52
+  summary: 与慈禧一同垂帘二十年的东太后。 | The quiet senior dowager who shared the regency for twenty years.
+  relations: {spouse: [xianfeng], associate: [cixi]}
+
+- id: chen_yucheng
+  name: 陈玉成 | Chen Yucheng
+  gender: male
+  birth: 1837
+  death: 1862
+  polity: qing
+  fields: [military]
+  prominence: 50
+  summary: 童子兵出身的英王，三河大捷的主将。 | A boy soldier who became the Taipings' most dashing general.
+  relations: {ruler: [hong_xiuquan]}
+
+- id: liu_yongfu
+  name: 刘永福 | Liu Yongfu
+  gender: male
+  birth: 1837
+  death: 1917
+  polity: qing
+  fields: [military]
+  prominence: 46
+  summary: 率黑旗军在越南抗法，又在台湾抗日。 | His Black Flags fought the French in Vietnam and the Japanese in Taiwan.
+  relations: {ruler: [guangxu]}
+
+- id: zuo_baogui
+  name: 左宝贵 | Zuo Baogui
+  gender: male
+  birth: 1837
+  death: 1894
+  polity: qing
+  fields: [military]
+  prominence: 36
+  summary: 身穿黄马褂战死在平壤城头的回族将领。 | A Muslim general who died on Pyongyang's wall in full dress.
+  relations: {ruler: [guangxu]}
+
+- id: yang_wenhui
+  name: 杨文会 | Yang Wenhui
+  courtesy: [仁山]
+  gender: male
+  birth: 1837
+  death: 1911
+  polity: qing
+  fields: [religion]
+  prominence: 36
+  summary: 创办金陵刻经处，重振近代佛学。 | The layman whose press revived Chinese Buddhism.
+
+- id: xue_fucheng
+  name: 薛福成 | Xue Fucheng
+  gender: male
+  birth: 1838
+  death: 1894
+  polity: qing
+  fields: [politics, literature]
+  prominence: 34
+  summary: 出使欧洲四国，日记里主张变法。 | An envoy to Europe whose diaries argued for reform.
+  relations: {teacher: [zeng_guofan], lord: [li_hongzhang]}
+
+- id: yikuang
+  name: 奕劻 | Prince Qing
+  aliases: [庆亲王]
+  gender: male
+  birth: 1838
+  death: 1917
+  polity: qing
+  fields: [politics, royal_family]
+  prominence: 44
+  summary: 以卖官闻名的首任内阁总理大臣。 | China's first prime minister, notorious for selling posts.
+  relations: {ruler: [guangxu, puyi]}
+
+- id: wu_xun
+  name: 武训 | Wu Xun
+  gender: male
+  birth: 1838
+  death: 1896
+  polity: qing
+  fields: [philosophy]
+  prominence: 44
+  summary: 行乞三十年，办起三所义学。 | He begged for thirty years to found three free schools.
+
+- id: zeng_jize
+  name: 曾纪泽 | Zeng Jize
+  gender: male
+  birth: 1839
+  death: 1890
+  polity: qing
+  fields: [politics]
+  prominence: 46
+  summary: 赴俄改约，从谈判桌上争回伊犁。 | The diplomat who talked Russia into returning Ili.
+  relations: {father: [zeng_guofan], ruler: [guangxu]}
+
+- id: ren_bonian
+  name: 任伯年 | Ren Bonian
+  birthName: [任颐]
+  gender: male
+  birth: 1840
+  death: c. 1895
+  polity: qing
+  fields: [arts]
+  prominence: 44
+  summary: 人物花鸟雅俗共赏的海派巨擘。 | The Shanghai school's virtuoso of portraits and birds.
+  relations: {friend: [wu_changshuo]}
+
+- id: yixuan
+  name: 奕譞 | Prince Chun (Yixuan)
+  aliases: [醇贤亲王]
+  gender: male
+  birth: 1840
+  death: 1891
+  polity: qing
+  fields: [royal_family]
+  prominence: 40
+  summary: 儿子做了皇帝，自己越发谨小慎微。 | His son's accession only made him more careful.
+  relations: {father: [daoguang], sibling: [yixin]}
+
+- id: wu_rulun
+  name: 吴汝纶 | Wu Rulun
+  gender: male
+  birth: 1840
+  death: 1903
+  polity: qing
+  fields: [literature]
+  prominence: 30
+  summary: 桐城派后劲，赴日考察新式学制。 | A classical stylist who went to Japan to study modern schools.
+  relations: {teacher: [zeng_guofan]}
+
+- id: shen_jiaben
+  name: 沈家本 | Shen Jiaben
+  gender: male
+  birth: 1840
+  death: 1913
+  polity: qing
+  fields: [politics, history]
+  prominence: 42
+  summary: 主持修律，废除了凌迟等酷刑。 | The jurist who modernised the code and abolished death by slicing.
+  relations: {ruler: [guangxu]}
+
+- id: mei_qiaoling
+  name: 梅巧玲 | Mei Qiaoling
+  gender: male
+  birth: 1842
+  death: 1882
+  polity: qing
+  fields: [arts]
+  prominence: 24
+  summary: 四喜班班主，名列“同光十三绝”。 | A generous troupe master and a star of early Peking opera.
+
+- id: zheng_guanying
+  name: 郑观应 | Zheng Guanying
+  gender: male
+  birth: 1842
+  death: c. 1922
+  polity: qing
+  fields: [commerce_exploration, philosophy]
+  prominence: 42
+  summary: 《盛世危言》呼吁设议院、兴商战。 | A merchant whose Words of Warning called for a parliament and commercial war.
+  relations: {associate: [sheng_xuanhuai]}
+
+- id: wu_changshuo
+  name: 吴昌硕 | Wu Changshuo
+  art: [缶庐]
+  gender: male
+  birth: 1844
+  death: 1927
+  polity: qing
+  fields: [arts]
+  prominence: 54
+  summary: 以石鼓文笔法作画，西泠印社首任社长。 | He painted with the strokes of ancient stone drums and led the seal carvers.
+  relations: {teacher: [yu_yue]}
+
+- id: sheng_xuanhuai
+  name: 盛宣怀 | Sheng Xuanhuai
+  courtesy: [杏荪]
+  gender: male
+  birth: 1844
+  death: 1916
+  polity: qing
+  fields: [commerce_exploration, politics]
+  prominence: 54
+  summary: 一手办轮船、电报、铁路、银行和大学。 | The official tycoon behind ships, telegraphs, railways, a bank and two universities.
+  relations: {lord: [li_hongzhang], ruler: [guangxu]}
+
+- id: liu_jintang
+  name: 刘锦棠 | Liu Jintang
+  gender: male
+  birth: 1844
+  death: 1894
+  polity: qing
+  fields: [military]
+  prominence: 36
+  summary: 西征的前敌统帅，首任新疆巡抚。 | Field commander of the western campaign and Xinjiang's first governor.
+  relations: {lord: [zuo_zongtang], ruler: [guangxu]}
+
+- id: wang_wu_qing
+  name: 大刀王五 | Big Sword Wang Wu
+  birthName: [王正谊]
+  gender: male
+  birth: 1844
+  death: 1900
+  polity: qing
+  fields: [military]
+  prominence: 40
+  summary: 京城镖师，相传冒险为谭嗣同收尸。 | The Beijing swordsman said to have claimed Tan Sitong's body.
+
+- id: zhao_erxun
+  name: 赵尔巽 | Zhao Erxun
+  gender: male
+  birth: 1844
+  death: 1927
+  polity: qing
+  fields: [politics, history]
+  prominence: 34
+  summary: 末任东三省总督，主编《清史稿》。 | Manchuria's last viceroy and editor of the Draft History of Qing.
+  relations: {ruler: [guangxu, puyi]}
+
+- id: wang_yirong
+  name: 王懿荣 | Wang Yirong
+  gender: male
+  birth: 1845
+  death: 1900
+  polity: qing
+  fields: [history]
+  prominence: 46
+  summary: 最早认出甲骨文，次年城破投井。 | He first recognised oracle bone writing, a year before he died in Beijing's fall.
+  relations: {ruler: [guangxu]}
+
+- id: tan_xinpei
+  name: 谭鑫培 | Tan Xinpei
+  gender: male
+  birth: 1847
+  death: 1917
+  polity: qing
+  fields: [arts]
+  prominence: 48
+  summary: 伶界大王，主演中国第一部电影《定军山》。 | The king of opera, and star of what is counted China's first film.
+  relations: {teacher: [cheng_changgeng], patron: [cixi]}
+
+- id: zhang_peilun
+  name: 张佩纶 | Zhang Peilun
+  gender: male
+  birth: 1848
+  death: 1903
+  polity: qing
+  fields: [politics]
+  prominence: 32
+  summary: 以弹劾闻名的清流，在马江一战身败名裂。 | A fearless critic in print who was ruined by one real battle.
+  relations: {parent_in_law: [li_hongzhang], ruler: [guangxu]}
+
+- id: chen_baochen
+  name: 陈宝琛 | Chen Baochen
+  art: [弢庵]
+  gender: male
+  birth: 1848
+  death: 1935
+  polity: qing
+  fields: [politics, literature]
+  prominence: 36
+  summary: 末代帝师，不肯到伪满任职。 | The last emperor's tutor, who would not serve in Manchukuo.
+  relations: {ruler: [guangxu]}
+
+- id: li_lianying
+  name: 李莲英 | Li Lianying
+  gender: male
+  birth: 1848
+  death: 1911
+  polity: qing
+  fields: [politics]
+  prominence: 54
+  summary: 侍奉慈禧数十年的总管太监。 | Cixi's chief eunuch for decades.
+  relations: {lord: [cixi]}
+
+- id: huang_zunxian
+  name: 黄遵宪 | Huang Zunxian
+  courtesy: [公度]
+  gender: male
+  birth: 1848
+  death: 1905
+  polity: qing
+  fields: [literature, politics]
+  prominence: 52
+  summary: 著《日本国志》，作诗主张“我手写我口”。 | A diplomat who explained Meiji Japan and put steamships into classical verse.
+  relations: {ruler: [guangxu]}
+
+- id: sun_yirang
+  name: 孙诒让 | Sun Yirang
+  gender: male
+  birth: 1848
+  death: 1908
+  polity: qing
+  fields: [philosophy]
+  prominence: 34
+  summary: 注《周礼》《墨子》，写出首部甲骨文研究著作。 | He annotated Mozi and wrote the first study of oracle bone script.
+
 - id: deng_shichang
   name: 邓世昌 | Deng Shichang
   courtesy: [正卿]
@@ -1345,6 +4013,49 @@
     - 我是致远舰的舰长。 | I was captain of the Zhiyuan.
   portrait: {headdress: qing_summer_hat, garment: magua, color: blue, age: adult, build: sturdy, beard: mustache, object: sword, background: waves, expression: stern}
   relations: {ruler: [guangxu], lord: [ding_ruchang, li_hongzhang], classmate: [liu_buchan, lin_yongsheng]}
+
+- id: shou_jingwu
+  name: 寿镜吾 | Shou Jingwu
+  gender: male
+  birth: 1849
+  death: 1930
+  polity: qing
+  fields: [philosophy]
+  prominence: 28
+  summary: 三味书屋里方正博学的老先生。 | The upright old master of Lu Xun's boyhood school.
+
+- id: shen_zengzhi
+  name: 沈曾植 | Shen Zengzhi
+  art: [寐叟]
+  gender: male
+  birth: 1850
+  death: 1922
+  polity: qing
+  fields: [history, arts]
+  prominence: 28
+  summary: 精通西北史地的遗老，章草自成一家。 | A Qing loyalist learned in Inner Asia, with a singular cursive hand.
+
+- id: liu_buchan
+  name: 刘步蟾 | Liu Buchan
+  gender: male
+  birth: 1852
+  death: 1895
+  polity: qing
+  fields: [military]
+  prominence: 42
+  summary: 定远舰管带，实践了“舰亡与亡”的誓言。 | Captain of the flagship, he scuttled her and took his own life.
+  relations: {lord: [ding_ruchang]}
+
+- id: lin_shu
+  name: 林纾 | Lin Shu
+  courtesy: [琴南]
+  gender: male
+  birth: 1852
+  death: 1924
+  polity: qing
+  fields: [literature]
+  prominence: 52
+  summary: 不懂外文，却与人合译了一百多部小说。 | He knew no foreign language and translated over a hundred novels.
 
 - id: zhang_jian_qing
   name: 张謇 | Zhang Jian
@@ -1371,6 +4082,29 @@
   portrait: {headdress: short_hair, garment: magua, color: black, age: old, build: average, beard: mustache, object: scroll, background: city, expression: stern}
   relations: {teacher: [weng_tonghe], lord: [wu_changqing], ruler: [guangxu]}
 
+- id: lin_yongsheng
+  name: 林永升 | Lin Yongsheng
+  gender: male
+  birth: 1853
+  death: 1894
+  polity: qing
+  fields: [military]
+  prominence: 32
+  summary: 经远舰管带，在黄海力战阵亡。 | Captain of the Jingyuan, killed fighting four ships at once.
+  relations: {lord: [ding_ruchang]}
+
+- id: chen_sanli
+  name: 陈三立 | Chen Sanli
+  art: [散原]
+  gender: male
+  birth: 1853
+  death: 1937
+  polity: qing
+  fields: [literature]
+  prominence: 38
+  summary: 同光体诗坛领袖，北平沦陷后拒药而死。 | The last master of the old verse, who refused medicine when Beiping fell.
+  relations: {father: [chen_baozhen]}
+
 - id: yan_fu
   name: 严复 | Yan Fu
   courtesy: [几道, 又陵]
@@ -1395,6 +4129,76 @@
     - 我翻译了《天演论》。 | I translated Evolution and Ethics.
   portrait: {headdress: skullcap, garment: magua, color: gray, age: mature, build: average, beard: mustache, object: book, background: waves, expression: pensive, accessory: glasses}
   relations: {friend: [guo_songtao, wu_rulun, lin_shu], lord: [li_hongzhang], classmate: [liu_buchan]}
+
+- id: tongzhi
+  name: 同治帝 | Tongzhi Emperor
+  birthName: [载淳]
+  temple: [穆宗]
+  aliases: [同治, 清穆宗]
+  gender: male
+  birth: 1856
+  death: 1875
+  polity: qing
+  fields: [ruler]
+  prominence: 54
+  summary: 在母亲帘前长大，亲政不到两年便病死。 | He grew up under his mother's regency and died at eighteen.
+  relations: {father: [xianfeng], mother: [cixi], teacher: [li_hongzao, weng_tonghe]}
+
+- id: wen_tingshi
+  name: 文廷式 | Wen Tingshi
+  gender: male
+  birth: 1856
+  death: 1904
+  polity: qing
+  fields: [literature, politics]
+  prominence: 28
+  summary: 帝党词人，因反对议和被逐出京。 | A lyricist of the emperor's party, expelled for opposing the peace.
+  relations: {ruler: [guangxu]}
+
+- id: huang_feihong
+  name: 黄飞鸿 | Wong Fei-hung
+  aliases: [Huang Feihong]
+  gender: male
+  birth: c. 1856
+  death: 1925
+  polity: qing
+  fields: [military, science]
+  prominence: 54
+  summary: 开宝芝林行医的洪拳师傅，后成银幕英雄。 | A Cantonese boxer and bonesetter whom a hundred films made a hero.
+
+- id: yang_rui
+  name: 杨锐 | Yang Rui
+  gender: male
+  birth: 1857
+  death: 1898
+  polity: qing
+  fields: [politics]
+  prominence: 30
+  summary: 带出光绪帝密诏的军机章京。 | The secretary who carried the emperor's secret plea and died for it.
+  relations: {teacher: [zhang_zhidong], ruler: [guangxu]}
+
+- id: liang_dunyan
+  name: 梁敦彦 | Liang Dunyan
+  gender: male
+  birth: 1857
+  death: 1924
+  polity: qing
+  fields: [politics]
+  prominence: 22
+  summary: 留美幼童中的棒球投手，官至外务部尚书。 | A star pitcher at Yale who became foreign minister.
+  relations: {lord: [zhang_zhidong]}
+
+- id: liu_e_qing
+  name: 刘鹗 | Liu E
+  courtesy: [铁云]
+  gender: male
+  birth: 1857
+  death: 1909
+  polity: qing
+  fields: [literature]
+  prominence: 50
+  summary: 写《老残游记》，又刊出第一部甲骨著录。 | Author of The Travels of Lao Can and first publisher of oracle bones.
+  relations: {friend: [luo_zhenyu]}
 
 - id: kang_youwei
   name: 康有为 | Kang Youwei
@@ -1446,6 +4250,17 @@
   portrait: {headdress: parted_hair, garment: western_suit, color: black, age: mature, build: sturdy, beard: mustache, object: compass, background: mountains, expression: stern}
   relations: {teacher: [rong_hong], classmate: [tang_shaoyi, liang_dunyan], lord: [yuan_shikai], ruler: [guangxu]}
 
+- id: qiu_fengjia
+  name: 丘逢甲 | Qiu Fengjia
+  gender: male
+  birth: 1864
+  death: 1912
+  polity: qing
+  fields: [literature, politics]
+  prominence: 40
+  summary: 组义军反对割台，内渡后以诗寄恨。 | He resisted the cession of Taiwan and mourned it in verse.
+  relations: {friend: [huang_zunxian]}
+
 - id: tan_sitong
   name: 谭嗣同 | Tan Sitong
   courtesy: [复生]
@@ -1472,6 +4287,49 @@
   portrait: {headdress: queue, garment: changshan, color: white, age: young, build: slim, beard: none, object: sword, background: mountains, expression: proud}
   relations: {ruler: [guangxu], friend: [tang_caichang, wang_wu_qing], father: [tan_jixun], associate: [kang_youwei]}
 
+- id: wu_jianren
+  name: 吴趼人 | Wu Jianren
+  birthName: [吴沃尧]
+  gender: male
+  birth: 1866
+  death: 1910
+  polity: qing
+  fields: [literature]
+  prominence: 40
+  summary: 以《二十年目睹之怪现状》讽刺世相。 | He satirised twenty years of strange goings-on in one novel.
+
+- id: kang_guangren
+  name: 康广仁 | Kang Guangren
+  gender: male
+  birth: 1867
+  death: 1898
+  polity: qing
+  fields: [politics]
+  prominence: 34
+  summary: 倡办不缠足会，代兄死于菜市口。 | A campaigner against footbinding, executed when his brother escaped.
+
+- id: tang_caichang
+  name: 唐才常 | Tang Caichang
+  gender: male
+  birth: 1867
+  death: 1900
+  polity: qing
+  fields: [politics]
+  prominence: 32
+  summary: 组织自立军，事泄在武昌被杀。 | He raised a secret army to avenge the reformers and was betrayed.
+
+- id: li_boyuan
+  name: 李伯元 | Li Boyuan
+  birthName: [李宝嘉]
+  gender: male
+  birth: 1867
+  death: 1906
+  polity: qing
+  fields: [literature]
+  prominence: 42
+  summary: 小报鼻祖，《官场现形记》的作者。 | The tabloid pioneer who wrote Officialdom Unmasked.
+  relations: {friend: [wu_jianren]}
+
 - id: huo_yuanjia
   name: 霍元甲 | Huo Yuanjia
   courtesy: [俊卿]
@@ -1493,6 +4351,28 @@
     - 我是创办精武会的武术家。 | I am the martial artist behind the Jingwu school.
   portrait: {headdress: queue, garment: changshan, color: gray, age: adult, build: sturdy, beard: none, object: none, background: city, expression: stern}
   relations: {friend: [nong_jinsun]}
+
+- id: longyu
+  name: 隆裕太后 | Empress Dowager Longyu
+  gender: female
+  birth: 1868
+  death: 1913
+  polity: qing
+  fields: [royal_family]
+  prominence: 52
+  summary: 不得丈夫欢心的皇后，最后颁下退位诏书。 | An unloved empress who signed away the dynasty.
+  relations: {spouse: [guangxu], uncle: [cixi]}
+
+- id: wu_zhiying
+  name: 吴芝瑛 | Wu Zhiying
+  gender: female
+  birth: c. 1868
+  death: c. 1934
+  polity: qing
+  fields: [arts]
+  prominence: 26
+  summary: 冒险在西湖边安葬义妹秋瑾的书法家。 | The calligrapher who dared bury her sworn sister Qiu Jin.
+  relations: {uncle: [wu_rulun]}
 
 - id: guangxu
   name: 光绪帝 | Guangxu Emperor
@@ -1546,6 +4426,27 @@
   portrait: {headdress: balding, garment: western_suit, color: black, age: adult, build: slim, beard: none, object: brush, background: study, expression: proud}
   relations: {teacher: [kang_youwei], ruler: [guangxu], friend: [tan_sitong, huang_zunxian]}
 
+- id: xu_xilin
+  name: 徐锡麟 | Xu Xilin
+  gender: male
+  birth: 1873
+  death: 1907
+  polity: qing
+  fields: [politics]
+  prominence: 48
+  summary: 捐官打入官场，枪杀安徽巡抚。 | He bought an official post in order to shoot a governor.
+
+- id: xu_zihua
+  name: 徐自华 | Xu Zihua
+  courtesy: [寄尘]
+  gender: female
+  birth: 1873
+  death: 1935
+  polity: qing
+  fields: [literature]
+  prominence: 24
+  summary: 变卖首饰资助秋瑾的女诗人。 | A poet and headmistress who gave her jewels to Qiu Jin's cause.
+
 - id: qiu_jin
   name: 秋瑾 | Qiu Jin
   courtesy: [璿卿, 竞雄]
@@ -1570,6 +4471,28 @@
   portrait: {headdress: updo, garment: kimono, color: black, age: young, build: slim, beard: none, object: sword, background: river, expression: proud}
   relations: {associate: [xu_xilin, sun_yat_sen, tao_chengzhang], friend: [wu_zhiying, xu_zihua]}
 
+- id: lin_xu_qing
+  name: 林旭 | Lin Xu
+  gender: male
+  birth: 1875
+  death: 1898
+  polity: qing
+  fields: [politics]
+  prominence: 32
+  summary: 戊戌六君子中最年轻的一位。 | Youngest of the six reformers beheaded in 1898.
+  relations: {teacher: [kang_youwei], ruler: [guangxu]}
+
+- id: chen_tianhua
+  name: 陈天华 | Chen Tianhua
+  gender: male
+  birth: 1875
+  death: 1905
+  polity: qing
+  fields: [politics, literature]
+  prominence: 48
+  summary: 写《猛回头》《警世钟》，在日本蹈海明志。 | A pamphleteer who drowned himself in Japan to rouse his countrymen.
+  relations: {associate: [huang_xing]}
+
 - id: zhen_fei_qing
   name: 珍妃 | Consort Zhen
   posthumous: [恪顺皇贵妃]
@@ -1592,6 +4515,68 @@
     - 我是被慈禧害死的光绪宠妃。 | I am Guangxu's beloved, killed on Cixi's order.
   portrait: {headdress: liangbatou, garment: qipao, color: pink, age: young, build: average, beard: none, object: flower, background: palace, expression: pensive, accessory: earrings}
   relations: {consort_of: [guangxu], teacher: [wen_tingshi]}
+
+- id: tao_chengzhang
+  name: 陶成章 | Tao Chengzhang
+  gender: male
+  birth: 1878
+  death: 1912
+  polity: qing
+  fields: [politics]
+  prominence: 34
+  summary: 联络会党的光复会领袖，死于党内暗杀。 | A revolutionary organiser murdered by his own side.
+  relations: {associate: [zhang_taiyan]}
+
+- id: nong_jinsun
+  name: 农劲荪 | Nong Jinsun
+  gender: male
+  floruit: 1909
+  polity: qing
+  fields: [commerce_exploration]
+  prominence: 18
+  summary: 天津药栈主人，促成霍元甲南下上海。 | The Tianjin herb dealer who brought Huo Yuanjia to Shanghai.
+
+- id: zaifeng
+  name: 载沣 | Zaifeng
+  gender: male
+  birth: 1883
+  death: 1951
+  polity: qing
+  fields: [royal_family, politics]
+  prominence: 52
+  summary: 二十多岁监国摄政，三年便交出了江山。 | Regent at twenty-five, he lost the empire in three years.
+  relations: {father: [yixuan], sibling: [guangxu], parent_in_law: [ronglu]}
+
+- id: feng_ru
+  name: 冯如 | Feng Ru
+  gender: male
+  birth: 1884
+  death: 1912
+  polity: qing
+  fields: [science]
+  prominence: 48
+  summary: 在美国自造飞机，回国后表演时失事。 | He built his own aeroplane in California and died flying in Canton.
+
+- id: zou_rong
+  name: 邹容 | Zou Rong
+  gender: male
+  birth: 1885
+  death: 1905
+  polity: qing
+  fields: [politics]
+  prominence: 52
+  summary: 十八岁写《革命军》，二十岁死于狱中。 | He wrote The Revolutionary Army at eighteen and died in jail.
+
+- id: lin_juemin
+  name: 林觉民 | Lin Juemin
+  gender: male
+  birth: 1887
+  death: 1911
+  polity: qing
+  fields: [politics]
+  prominence: 52
+  summary: 赴死之前，在手帕上写下《与妻书》。 | Before the rising that killed him he wrote his wife a famous farewell.
+  relations: {lord: [huang_xing]}
 
 - id: puyi
   name: 溥仪 | Puyi
@@ -1616,3 +4601,13 @@
     - 我是中国最后一个皇帝。 | I was the last emperor of China.
   portrait: {headdress: parted_hair, garment: magua, color: yellow, age: young, build: slim, beard: none, object: none, background: palace, expression: pensive, accessory: glasses}
   relations: {father: [zaifeng], uncle: [guangxu], spouse: [wanrong], teacher: [chen_baochen]}
+
+- id: wanrong
+  name: 婉容 | Wanrong
+  gender: female
+  birth: 1906
+  death: 1946
+  polity: republic
+  fields: [royal_family]
+  prominence: 54
+  summary: 末代皇后，在鸦片与幽禁中凋零。 | The last empress, who wasted away in opium and confinement.

@@ -1,3 +1,46 @@
+- id: ma_xiangbo
+  name: 马相伯 | Ma Xiangbo
+  gender: male
+  birth: 1840
+  death: 1939
+  polity: republic
+  fields: [philosophy, religion]
+  prominence: 40
+  summary: 捐出家产创办震旦、复旦的百岁老人。 | A former Jesuit who gave his fortune to found Aurora and Fudan.
+
+- id: zhang_xun_republic
+  name: 张勋 | Zhang Xun
+  gender: male
+  birth: 1854
+  death: 1923
+  polity: republic
+  fields: [military]
+  prominence: 48
+  summary: 率辫子军进京，导演了十二天的复辟。 | The pigtailed general who restored the Qing for twelve days.
+  relations: {ruler: [puyi], lord: [yuan_shikai]}
+
+- id: xu_shichang
+  name: 徐世昌 | Xu Shichang
+  gender: male
+  birth: 1855
+  death: 1939
+  polity: republic
+  fields: [politics]
+  prominence: 46
+  summary: 周旋于军阀之间的翰林总统。 | A Hanlin scholar who served as president among warlords.
+  relations: {ruler: [guangxu]}
+
+- id: gu_hongming
+  name: 辜鸿铭 | Gu Hongming
+  gender: male
+  birth: 1857
+  death: 1928
+  polity: republic
+  fields: [philosophy]
+  prominence: 52
+  summary: 通晓多国语言，却拖着辫子为旧文明辩护。 | An Edinburgh-educated polyglot who kept his queue and defended old China.
+  relations: {lord: [zhang_zhidong]}
+
 - id: yuan_shikai
   name: 袁世凯 | Yuan Shikai
   courtesy: [慰亭]
@@ -26,6 +69,61 @@
   portrait: {headdress: balding, garment: tailcoat_uniform, color: blue, age: mature, build: heavy, beard: mustache, object: sword, background: palace, expression: proud}
   relations: {ruler: [guangxu], patron: [li_hongzhang, ronglu], friend: [xu_shichang]}
 
+- id: feng_guozhang
+  name: 冯国璋 | Feng Guozhang
+  gender: male
+  birth: 1859
+  death: 1919
+  polity: republic
+  fields: [politics, military]
+  prominence: 48
+  summary: 直系首领，曾代理大总统。 | First head of the Zhili clique and an acting president.
+  relations: {lord: [yuan_shikai]}
+
+- id: yinguang
+  name: 印光 | Yinguang
+  gender: male
+  birth: c. 1861
+  death: 1940
+  polity: republic
+  fields: [religion]
+  prominence: 36
+  summary: 以书信劝人老实念佛的净土宗师。 | The Pure Land master who taught by letter.
+
+- id: cao_kun
+  name: 曹锟 | Cao Kun
+  gender: male
+  birth: 1862
+  death: 1938
+  polity: republic
+  fields: [politics, military]
+  prominence: 48
+  summary: 以每票五千元贿选总统。 | He bought the presidency at five thousand dollars a vote.
+  relations: {lord: [yuan_shikai]}
+
+- id: tang_shaoyi
+  name: 唐绍仪 | Tang Shaoyi
+  gender: male
+  birth: 1862
+  death: 1938
+  polity: republic
+  fields: [politics]
+  prominence: 46
+  summary: 民国首任总理，晚年回乡当县长。 | The Republic's first premier, who later ran his home county.
+  relations: {lord: [yuan_shikai]}
+
+- id: charlie_soong
+  name: 宋嘉树 | Charlie Soong
+  aliases: [宋耀如]
+  gender: male
+  birth: c. 1863
+  death: 1918
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 40
+  summary: 印《圣经》致富，暗中资助革命。 | He grew rich printing Bibles and secretly funded revolution.
+  relations: {friend: [sun_yat_sen]}
+
 - id: qi_baishi
   name: 齐白石 | Qi Baishi
   birthName: [齐纯芝, 齐璜]
@@ -48,6 +146,38 @@
     - 我画的虾最有名。 | I am famous for painting shrimp.
   portrait: {headdress: skullcap, garment: changshan, color: gray, age: old, build: slim, beard: long, object: brush, background: lotus, expression: kind, accessory: glasses}
   relations: {teacher: [wang_kaiyun], friend: [chen_shizeng, xu_beihong, lao_she]}
+
+- id: li_yuanhong
+  name: 黎元洪 | Li Yuanhong
+  gender: male
+  birth: 1864
+  death: 1928
+  polity: republic
+  fields: [politics, military]
+  prominence: 54
+  summary: 被起义士兵推上都督之位，后两任总统。 | Drafted by mutineers to lead a revolution, he was twice president.
+  relations: {lord: [zhang_zhidong, yuan_shikai]}
+
+- id: duan_qirui
+  name: 段祺瑞 | Duan Qirui
+  gender: male
+  birth: 1865
+  death: 1936
+  polity: republic
+  fields: [politics, military]
+  prominence: 54
+  summary: 皖系首领，数度组阁，主张对德宣战。 | The Anhui clique's chief, who took China into the First World War.
+  relations: {lord: [yuan_shikai]}
+
+- id: huang_binhong
+  name: 黄宾虹 | Huang Binhong
+  gender: male
+  birth: 1865
+  death: 1955
+  polity: republic
+  fields: [arts]
+  prominence: 52
+  summary: 晚年山水黑密厚重，浑厚华滋。 | His late landscapes glow out of dense black ink.
 
 - id: sun_yat_sen
   name: 孙中山 | Sun Yat-sen
@@ -78,6 +208,40 @@
   portrait: {headdress: short_hair, garment: zhongshan_suit, color: gray, age: mature, build: average, beard: mustache, object: book, background: city, expression: serene}
   relations: {spouse: [soong_ching_ling], associate: [huang_xing, song_jiaoren, li_dazhao]}
 
+- id: luo_zhenyu
+  name: 罗振玉 | Luo Zhenyu
+  art: [雪堂]
+  gender: male
+  birth: 1866
+  death: 1940
+  polity: republic
+  fields: [history]
+  prominence: 46
+  summary: 抢救甲骨与内阁档案，晚年出仕伪满。 | He saved oracle bones and archives, then served Manchukuo.
+  relations: {ruler: [puyi]}
+
+- id: zhang_yuanji
+  name: 张元济 | Zhang Yuanji
+  art: [菊生]
+  gender: male
+  birth: 1867
+  death: 1959
+  polity: republic
+  fields: [history, commerce_exploration]
+  prominence: 44
+  summary: 主持商务印书馆，编教科书、影印古籍。 | He made the Commercial Press the schoolroom of modern China.
+
+- id: li_ruiqing
+  name: 李瑞清 | Li Ruiqing
+  art: [清道人]
+  gender: male
+  birth: 1867
+  death: 1920
+  polity: republic
+  fields: [arts]
+  prominence: 26
+  summary: 首设图画手工科，入民国后着道装卖字。 | He began art teacher training, then sold calligraphy in Daoist dress.
+
 - id: cai_yuanpei
   name: 蔡元培 | Cai Yuanpei
   courtesy: [鹤卿]
@@ -105,6 +269,17 @@
   portrait: {headdress: short_hair, garment: magua, color: black, age: mature, build: slim, beard: goatee, object: book, background: study, expression: kind, accessory: glasses}
   relations: {lord: [sun_yat_sen], friend: [zhang_yuanji, zhang_taiyan]}
 
+- id: lin_sen
+  name: 林森 | Lin Sen
+  gender: male
+  birth: 1868
+  death: 1943
+  polity: republic
+  fields: [politics]
+  prominence: 40
+  summary: 淡泊自守，任国民政府主席十二年。 | The self-effacing head of state for twelve years.
+  relations: {lord: [sun_yat_sen]}
+
 - id: zhang_taiyan
   name: 章太炎 | Zhang Taiyan
   birthName: [章炳麟]
@@ -129,6 +304,61 @@
     - 我是鲁迅那位被叫作“疯子”的国学老师。 | I am Lu Xun's classics teacher, nicknamed the Madman.
   portrait: {headdress: parted_hair, garment: changshan, color: brown, age: mature, build: average, beard: mustache, object: feather_fan, background: study, expression: proud, accessory: glasses}
   relations: {teacher: [yu_yue], friend: [zou_rong]}
+
+- id: lu_zhengxiang
+  name: 陆征祥 | Lu Zhengxiang
+  gender: male
+  birth: 1871
+  death: 1949
+  polity: republic
+  fields: [politics, religion]
+  prominence: 38
+  summary: 巴黎和会首席代表，后在比利时做了修士。 | He led China's delegation at Versailles and ended a Benedictine monk.
+  relations: {lord: [yuan_shikai]}
+
+- id: tang_qunying
+  name: 唐群英 | Tang Qunying
+  gender: female
+  birth: 1871
+  death: 1937
+  polity: republic
+  fields: [politics]
+  prominence: 34
+  summary: 为争女子参政权，率众闯入参议院。 | She stormed the senate to demand votes for women.
+  relations: {friend: [qiu_jin]}
+
+- id: yang_changji
+  name: 杨昌济 | Yang Changji
+  gender: male
+  birth: 1871
+  death: 1920
+  polity: republic
+  fields: [philosophy]
+  prominence: 38
+  summary: 留学日英十年，在湖南一师教伦理学。 | Back from ten years abroad, he taught ethics to Hunan's future rebels.
+  relations: {friend: [zhang_shizhao]}
+
+- id: zhu_qiqian
+  name: 朱启钤 | Zhu Qiqian
+  gender: male
+  birth: 1872
+  death: 1964
+  polity: republic
+  fields: [politics, science]
+  prominence: 32
+  summary: 改造北京城，又出资创办中国营造学社。 | He modernised Beijing's streets and funded the study of its old buildings.
+  relations: {lord: [yuan_shikai]}
+
+- id: rong_zongjing
+  name: 荣宗敬 | Rong Zongjing
+  gender: male
+  birth: 1873
+  death: 1938
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 38
+  summary: 与弟弟并称面粉大王、棉纱大王。 | With his brother he was king of China's flour and cotton.
+  relations: {sibling: [rong_desheng]}
 
 - id: huang_xing
   name: 黄兴 | Huang Xing
@@ -180,6 +410,18 @@
   portrait: {headdress: short_hair, garment: western_suit, color: white, age: old, build: slim, beard: mustache, object: staff, background: waves, expression: kind, accessory: glasses}
   relations: {friend: [sun_yat_sen, huang_yanpei]}
 
+- id: wu_peifu
+  name: 吴佩孚 | Wu Peifu
+  courtesy: [子玉]
+  gender: male
+  birth: 1874
+  death: 1939
+  polity: republic
+  fields: [military]
+  prominence: 54
+  summary: 秀才出身的直系统帅，晚年不肯为日本出山。 | The scholar warlord who in defeat refused to front for Japan.
+  relations: {lord: [cao_kun]}
+
 - id: zhang_zuolin
   name: 张作霖 | Zhang Zuolin
   courtesy: [雨亭]
@@ -206,6 +448,90 @@
   portrait: {headdress: peaked_cap, garment: tailcoat_uniform, color: blue, age: mature, build: slim, beard: mustache, object: sword, background: city_wall, expression: proud}
   relations: {lord: [yuan_shikai, zhao_erxun]}
 
+- id: yang_du
+  name: 杨度 | Yang Du
+  gender: male
+  birth: 1875
+  death: 1931
+  polity: republic
+  fields: [politics]
+  prominence: 44
+  summary: 曾鼓吹帝制，晚年却秘密加入共产党。 | The theorist of Yuan's monarchy, who died a secret Communist.
+  relations: {teacher: [wang_kaiyun], lord: [yuan_shikai]}
+
+- id: shen_junru
+  name: 沈钧儒 | Shen Junru
+  gender: male
+  birth: 1875
+  death: 1963
+  polity: republic
+  fields: [politics]
+  prominence: 38
+  summary: 进士出身的律师，因呼吁抗日而入狱。 | An imperial graduate turned lawyer, jailed for demanding resistance to Japan.
+
+- id: qi_rushan
+  name: 齐如山 | Qi Rushan
+  gender: male
+  birth: c. 1875
+  death: 1962
+  polity: republic
+  fields: [arts, literature]
+  prominence: 34
+  summary: 为梅兰芳编戏，筹划访美演出。 | He wrote Mei Lanfang's plays and planned his American tour.
+
+- id: rong_desheng
+  name: 荣德生 | Rong Desheng
+  gender: male
+  birth: 1875
+  death: 1952
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 38
+  summary: 稳健经营，在无锡修桥办学的实业家。 | The steadier Rong brother, who gave Wuxi bridges and schools.
+
+- id: lin_changmin
+  name: 林长民 | Lin Changmin
+  gender: male
+  birth: 1876
+  death: 1925
+  polity: republic
+  fields: [politics]
+  prominence: 32
+  summary: 撰文披露山东交涉失败，点燃五四。 | His article on the loss of Shandong helped ignite May Fourth.
+  relations: {friend: [liang_qichao, xu_zhimo]}
+
+- id: xu_zonghan
+  name: 徐宗汉 | Xu Zonghan
+  gender: female
+  birth: c. 1876
+  death: 1944
+  polity: republic
+  fields: [politics]
+  prominence: 24
+  summary: 为广州起义运送枪弹，后办贫儿教养院。 | She smuggled arms for the Canton rising and later ran an orphanage.
+
+- id: zhang_boling
+  name: 张伯苓 | Zhang Boling
+  gender: male
+  birth: 1876
+  death: 1951
+  polity: republic
+  fields: [philosophy]
+  prominence: 48
+  summary: 弃海军而办南开，最早倡导中国参加奥运。 | He left the navy to found Nankai and dreamed of China at the Olympics.
+
+- id: chen_shizeng
+  name: 陈师曾 | Chen Shizeng
+  birthName: [陈衡恪]
+  gender: male
+  birth: 1876
+  death: 1923
+  polity: republic
+  fields: [arts]
+  prominence: 36
+  summary: 为文人画辩护，劝齐白石自创风格。 | He defended scholar painting and told Qi Baishi to go his own way.
+  relations: {father: [chen_sanli], teacher: [wu_changshuo]}
+
 - id: wang_guowei
   name: 王国维 | Wang Guowei
   courtesy: [静安]
@@ -231,6 +557,48 @@
   portrait: {headdress: skullcap, garment: magua, color: black, age: mature, build: slim, beard: mustache, object: book, background: lotus, expression: pensive, accessory: glasses}
   relations: {patron: [luo_zhenyu], ruler: [puyi], friend: [chen_yinke, liang_qichao, shen_zengzhi]}
 
+- id: shi_zhaoji
+  name: 施肇基 | Alfred Sze
+  gender: male
+  birth: 1877
+  death: 1958
+  polity: republic
+  fields: [politics]
+  prominence: 28
+  summary: 历任驻英、驻美使节，曾力荐伍连德防疫。 | A veteran envoy who chose the doctor to fight the Manchurian plague.
+
+- id: cao_rulin
+  name: 曹汝霖 | Cao Rulin
+  gender: male
+  birth: 1877
+  death: 1966
+  polity: republic
+  fields: [politics]
+  prominence: 38
+  summary: 经手对日借款，五四时住宅被学生焚烧。 | The minister whose Japanese loans got his house burned on May Fourth.
+  relations: {lord: [yuan_shikai, duan_qirui]}
+
+- id: liao_zhongkai
+  name: 廖仲恺 | Liao Zhongkai
+  gender: male
+  birth: 1877
+  death: 1925
+  polity: republic
+  fields: [politics]
+  prominence: 52
+  summary: 力行联俄容共的理财家，在党部门前遇刺。 | Sun's treasurer and leader of the left, shot outside party headquarters.
+  relations: {lord: [sun_yat_sen]}
+
+- id: xu_teli
+  name: 徐特立 | Xu Teli
+  gender: male
+  birth: 1877
+  death: 1968
+  polity: republic
+  fields: [philosophy, politics]
+  prominence: 38
+  summary: 年近六十走完长征的老教师。 | The old schoolmaster who made the Long March at nearly sixty.
+
 - id: he_xiangning
   name: 何香凝 | He Xiangning
   art: [双清楼主]
@@ -255,6 +623,50 @@
     - 我是廖仲恺的夫人。 | I was Liao Zhongkai's wife.
   portrait: {headdress: bob, garment: qipao, color: gray, age: mature, build: average, beard: none, object: brush, background: plum_blossom, expression: stern}
   relations: {spouse: [liao_zhongkai], lord: [sun_yat_sen]}
+
+- id: chen_jiongming
+  name: 陈炯明 | Chen Jiongming
+  gender: male
+  birth: 1878
+  death: 1933
+  polity: republic
+  fields: [military, politics]
+  prominence: 42
+  summary: 主张联省自治，与孙中山兵戎相见。 | A federalist whose troops shelled Sun Yat-sen out of Canton.
+  relations: {lord: [sun_yat_sen]}
+
+- id: chen_qimei
+  name: 陈其美 | Chen Qimei
+  gender: male
+  birth: 1878
+  death: 1916
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 光复上海的沪军都督，后遭暗杀。 | He took Shanghai for the revolution and was assassinated there.
+  relations: {lord: [sun_yat_sen]}
+
+- id: huang_yanpei
+  name: 黄炎培 | Huang Yanpei
+  gender: male
+  birth: 1878
+  death: 1965
+  polity: republic
+  fields: [philosophy, politics]
+  prominence: 44
+  summary: 倡导职业教育，在延安问起兴亡周期。 | A vocational educator who asked Mao how he would escape the dynastic cycle.
+  relations: {teacher: [cai_yuanpei]}
+
+- id: yang_xiaolou
+  name: 杨小楼 | Yang Xiaolou
+  gender: male
+  birth: 1878
+  death: 1938
+  polity: republic
+  fields: [arts]
+  prominence: 38
+  summary: 武戏文唱，被尊为武生宗师。 | The supreme actor of warrior roles.
+  relations: {adoptive_parent: [tan_xinpei]}
 
 - id: chen_duxiu
   name: 陈独秀 | Chen Duxiu
@@ -307,6 +719,39 @@
   portrait: {headdress: parted_hair, garment: western_suit, color: black, age: adult, build: slim, beard: none, object: flask, background: city, expression: stern, accessory: glasses}
   relations: {patron: [shi_zhaoji], associate: [yan_fuqing]}
 
+- id: hu_hanmin
+  name: 胡汉民 | Hu Hanmin
+  gender: male
+  birth: 1879
+  death: 1936
+  polity: republic
+  fields: [politics]
+  prominence: 46
+  summary: 国民党元老，因约法之争被蒋介石软禁。 | A party elder whom Chiang detained over a constitutional dispute.
+  relations: {lord: [sun_yat_sen]}
+
+- id: yu_youren
+  name: 于右任 | Yu Youren
+  gender: male
+  birth: 1879
+  death: 1964
+  polity: republic
+  fields: [politics, arts]
+  prominence: 52
+  summary: 办报起家的监察院长，创“标准草书”。 | A journalist, chief censor and the master of modern cursive.
+  relations: {lord: [sun_yat_sen]}
+
+- id: gao_jianfu
+  name: 高剑父 | Gao Jianfu
+  gender: male
+  birth: 1879
+  death: 1951
+  polity: republic
+  fields: [arts]
+  prominence: 36
+  summary: 造过炸弹的岭南画派创始人。 | A former bomb maker who founded the Lingnan school of painting.
+  relations: {lord: [sun_yat_sen]}
+
 - id: li_shutong
   name: 李叔同 | Li Shutong
   birthName: [李文涛]
@@ -329,7 +774,40 @@
     - 我三十九岁在杭州出家。 | I became a monk in Hangzhou in mid-career.
     - "“长亭外，古道边”是我写的。 | Beyond the pavilion, by the old road: that song is mine."
   portrait: {headdress: shaved, garment: monk_robe, color: gray, age: mature, build: slim, beard: goatee, object: prayer_beads, background: willow, expression: serene}
-  relations: {teacher: [cai_yuanpei], friend: [xia_mianzun, ma_yifu]}
+  relations: {teacher: [cai_yuanpei, yinguang], friend: [xia_mianzun, ma_yifu]}
+
+- id: h_h_kung
+  name: 孔祥熙 | H. H. Kung
+  gender: male
+  birth: 1880
+  death: 1967
+  polity: republic
+  fields: [politics, commerce_exploration]
+  prominence: 52
+  summary: 推行法币的财政部长，屡被指责以权谋私。 | The finance minister who took China off silver and was dogged by graft charges.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: shi_liangcai
+  name: 史量才 | Shi Liangcai
+  gender: male
+  birth: 1880
+  death: 1934
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 36
+  summary: 坚持报格的《申报》老板，遭特务暗杀。 | The independent owner of Shanghai's leading paper, killed by agents.
+
+- id: chen_yuan_republic
+  name: 陈垣 | Chen Yuan
+  art: [援庵]
+  gender: male
+  birth: 1880
+  death: 1971
+  polity: republic
+  fields: [history]
+  prominence: 42
+  summary: 考证外来宗教入华史的辅仁大学校长。 | The historian of how foreign religions came to China.
+  relations: {friend: [chen_yinke]}
 
 - id: lu_xun_republic
   name: 鲁迅 | Lu Xun
@@ -356,6 +834,37 @@
     - 我写了《狂人日记》和《阿Q正传》。 | I wrote A Madman's Diary and The True Story of Ah Q.
   portrait: {headdress: short_hair, garment: changshan, color: gray, age: mature, build: slim, beard: mustache, object: brush, background: study, expression: stern}
   relations: {teacher: [zhang_taiyan, shou_jingwu], sibling: [zhou_zuoren], spouse: [xu_guangping], friend: [qu_qiubai, xu_shouchang, yu_dafu], patron: [cai_yuanpei]}
+
+- id: zhang_shizhao
+  name: 章士钊 | Zhang Shizhao
+  courtesy: [行严]
+  gender: male
+  birth: 1881
+  death: 1973
+  polity: republic
+  fields: [politics, philosophy]
+  prominence: 42
+  summary: 办《苏报》《甲寅》，又为陈独秀出庭辩护。 | A radical editor turned conservative who defended Chen Duxiu in court.
+
+- id: wang_yaoqing
+  name: 王瑶卿 | Wang Yaoqing
+  gender: male
+  birth: 1881
+  death: 1954
+  polity: republic
+  fields: [arts]
+  prominence: 34
+  summary: 四大名旦都受过指点的“通天教主”。 | The teacher of all four great players of women's roles.
+
+- id: chen_guangfu
+  name: 陈光甫 | K. P. Chen
+  gender: male
+  birth: 1881
+  death: 1976
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 34
+  summary: 一元即可开户的银行家，创办中国旅行社。 | The banker who took one-dollar deposits and opened a travel agency.
 
 - id: song_jiaoren
   name: 宋教仁 | Song Jiaoren
@@ -433,6 +942,39 @@
   portrait: {headdress: short_hair, garment: military_uniform, color: gray, age: mature, build: heavy, beard: mustache, object: book, background: city_wall, expression: stern}
   relations: {lord: [cao_kun, chiang_kai_shek], spouse: [li_dequan]}
 
+- id: jiang_baili
+  name: 蒋百里 | Jiang Baili
+  birthName: [蒋方震]
+  gender: male
+  birth: 1882
+  death: 1938
+  polity: republic
+  fields: [military, strategy]
+  prominence: 48
+  summary: 著《国防论》，断言对日须持久作战。 | The strategist who said China could outlast Japan if it never made terms.
+  relations: {teacher: [liang_qichao]}
+
+- id: zhang_shanzi
+  name: 张善孖 | Zhang Shanzi
+  art: [虎痴]
+  gender: male
+  birth: 1882
+  death: 1940
+  polity: republic
+  fields: [arts]
+  prominence: 28
+  summary: 在网师园养虎写生，出国卖画为抗战募款。 | He kept a tiger to paint and toured abroad for war relief.
+
+- id: yan_fuqing
+  name: 颜福庆 | Yan Fuqing
+  gender: male
+  birth: 1882
+  death: 1970
+  polity: republic
+  fields: [science]
+  prominence: 32
+  summary: 先后创办湘雅和上海两所医学院。 | He founded medical schools in Changsha and Shanghai.
+
 - id: wang_jingwei
   name: 汪精卫 | Wang Jingwei
   birthName: [汪兆铭]
@@ -459,6 +1001,187 @@
   portrait: {headdress: parted_hair, garment: western_suit, color: white, age: mature, build: average, beard: none, object: scroll, background: city, expression: pensive}
   relations: {lord: [sun_yat_sen], spouse: [chen_bijun], associate: [hu_hanmin]}
 
+- id: tang_jiyao
+  name: 唐继尧 | Tang Jiyao
+  gender: male
+  birth: 1883
+  death: 1927
+  polity: republic
+  fields: [military]
+  prominence: 38
+  summary: 共举护国旗帜，此后割据云南。 | He joined the rising against Yuan and then kept Yunnan for himself.
+  relations: {associate: [cai_e]}
+
+- id: yan_xishan
+  name: 阎锡山 | Yan Xishan
+  courtesy: [百川]
+  gender: male
+  birth: 1883
+  death: 1960
+  polity: republic
+  fields: [military, politics]
+  prominence: 54
+  summary: 在各方之间周旋，统治山西三十八年。 | He balanced every side and ruled Shanxi for thirty-eight years.
+
+- id: guo_songling
+  name: 郭松龄 | Guo Songling
+  gender: male
+  birth: 1883
+  death: 1925
+  polity: republic
+  fields: [military]
+  prominence: 34
+  summary: 练成奉军精锐，倒戈反奉而败死。 | He trained Manchuria's best troops and died turning them on its ruler.
+  relations: {lord: [zhang_zuolin]}
+
+- id: xu_shouchang
+  name: 许寿裳 | Xu Shouchang
+  gender: male
+  birth: 1883
+  death: 1948
+  polity: republic
+  fields: [literature]
+  prominence: 28
+  summary: 与鲁迅相交三十五年的教育家。 | An educator and Lu Xun's friend of thirty-five years.
+  relations: {teacher: [zhang_taiyan]}
+
+- id: ma_yifu
+  name: 马一浮 | Ma Yifu
+  gender: male
+  birth: 1883
+  death: 1967
+  polity: republic
+  fields: [philosophy, arts]
+  prominence: 36
+  summary: 隐居西湖读书，战时创办复性书院。 | A West Lake recluse who revived the old-style academy in wartime.
+
+- id: lu_bicheng
+  name: 吕碧城 | Lü Bicheng
+  gender: female
+  birth: 1883
+  death: 1943
+  polity: republic
+  fields: [literature]
+  prominence: 40
+  summary: 女编辑、女校长、词人，晚年倡导护生。 | An editor, headmistress and lyricist who later campaigned for animals.
+  relations: {friend: [qiu_jin], teacher: [yan_fu]}
+
+- id: fan_xudong
+  name: 范旭东 | Fan Xudong
+  gender: male
+  birth: 1883
+  death: 1945
+  polity: republic
+  fields: [commerce_exploration, science]
+  prominence: 46
+  summary: 从精盐到纯碱，奠定中国化学工业。 | From table salt to soda, he founded China's chemical industry.
+
+- id: liu_shipei
+  name: 刘师培 | Liu Shipei
+  gender: male
+  birth: 1884
+  death: 1919
+  polity: republic
+  fields: [philosophy]
+  prominence: 34
+  summary: 经学奇才，从无政府主义一路转到拥护帝制。 | A brilliant classicist who swung from anarchism to monarchy.
+  relations: {friend: [zhang_taiyan]}
+
+- id: lu_simian
+  name: 吕思勉 | Lü Simian
+  gender: male
+  birth: 1884
+  death: 1957
+  polity: republic
+  fields: [history]
+  prominence: 42
+  summary: 遍读正史，写出第一部白话中国通史。 | He wrote the first general history of China in the vernacular.
+
+- id: su_manshu
+  name: 苏曼殊 | Su Manshu
+  gender: male
+  birth: 1884
+  death: 1918
+  polity: republic
+  fields: [literature, religion]
+  prominence: 46
+  summary: 半僧半俗，译拜伦、写哀情小说。 | A half-hearted monk who translated Byron and wrote of doomed love.
+  relations: {friend: [liu_yazi]}
+
+- id: xiao_youmei
+  name: 萧友梅 | Xiao Youmei
+  gender: male
+  birth: 1884
+  death: 1940
+  polity: republic
+  fields: [arts]
+  prominence: 36
+  summary: 在上海创办中国第一所音乐学院。 | He founded China's first conservatory.
+  relations: {patron: [cai_yuanpei]}
+
+- id: sun_chuanfang
+  name: 孙传芳 | Sun Chuanfang
+  gender: male
+  birth: 1885
+  death: 1935
+  polity: republic
+  fields: [military]
+  prominence: 44
+  summary: 五省联军总司令，在佛堂被仇家之女刺杀。 | Once lord of five provinces, he was shot at prayer by a victim's daughter.
+
+- id: xiao_fengxian
+  name: 小凤仙 | Xiao Fengxian
+  gender: female
+  floruit: 1915
+  polity: republic
+  fields: [arts]
+  prominence: 40
+  summary: 因与蔡锷的一段交往而成为传奇的京城名妓。 | The Beijing courtesan whose time with Cai E became legend.
+
+- id: song_zheyuan
+  name: 宋哲元 | Song Zheyuan
+  gender: male
+  birth: 1885
+  death: 1940
+  polity: republic
+  fields: [military]
+  prominence: 40
+  summary: 二十九军军长，卢沟桥事变时主政冀察。 | His army faced the Japanese at the Marco Polo Bridge.
+  relations: {lord: [feng_yuxiang]}
+
+- id: ma_zhanshan
+  name: 马占山 | Ma Zhanshan
+  gender: male
+  birth: 1885
+  death: 1950
+  polity: republic
+  fields: [military]
+  prominence: 44
+  summary: 在嫩江桥率先大规模抵抗日军。 | He gave the first real battle to the Japanese in Manchuria.
+  relations: {lord: [zhang_xueliang]}
+
+- id: zhou_zuoren
+  name: 周作人 | Zhou Zuoren
+  gender: male
+  birth: 1885
+  death: 1967
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 冲淡小品文的宗师，沦陷时出任伪职。 | A master of the quiet essay, disgraced by wartime collaboration.
+  relations: {teacher: [zhang_taiyan]}
+
+- id: xiong_shili
+  name: 熊十力 | Xiong Shili
+  gender: male
+  birth: 1885
+  death: 1968
+  polity: republic
+  fields: [philosophy]
+  prominence: 44
+  summary: 由佛归儒，著《新唯识论》。 | He turned from Buddhism to found a new Confucian metaphysics.
+  relations: {friend: [ma_yifu]}
+
 - id: zhu_de
   name: 朱德 | Zhu De
   courtesy: [玉阶]
@@ -483,6 +1206,49 @@
     - 我是红军的总司令。 | I was commander-in-chief of the Red Army.
   portrait: {headdress: peaked_cap, garment: military_uniform, color: gray, age: mature, build: sturdy, beard: none, object: none, background: mountains, expression: kind, skin: tan}
   relations: {lord: [cai_e], spouse: [kang_keqing], associate: [peng_dehuai]}
+
+- id: shao_piaoping
+  name: 邵飘萍 | Shao Piaoping
+  gender: male
+  birth: 1886
+  death: 1926
+  polity: republic
+  fields: [literature]
+  prominence: 38
+  summary: 《京报》创办人，因揭露军阀被枪杀。 | A Beijing editor shot for exposing the warlords.
+
+- id: jiang_menglin
+  name: 蒋梦麟 | Jiang Menglin
+  gender: male
+  birth: 1886
+  death: 1964
+  polity: republic
+  fields: [philosophy]
+  prominence: 40
+  summary: 执掌北大最久的校长之一，著《西潮》。 | A long-serving head of Peking University and author of Tides from the West.
+  relations: {teacher: [cai_yuanpei], friend: [hu_shi]}
+
+- id: huang_kan
+  name: 黄侃 | Huang Kan
+  courtesy: [季刚]
+  gender: male
+  birth: 1886
+  death: 1935
+  polity: republic
+  fields: [philosophy]
+  prominence: 38
+  summary: 性情狂傲，立誓五十岁前不著书的小学家。 | A haughty philologist who vowed not to publish before fifty, and died at forty-nine.
+  relations: {teacher: [zhang_taiyan, liu_shipei]}
+
+- id: xia_mianzun
+  name: 夏丏尊 | Xia Mianzun
+  gender: male
+  birth: 1886
+  death: 1946
+  polity: republic
+  fields: [literature]
+  prominence: 34
+  summary: 翻译《爱的教育》的语文教育家。 | A beloved teacher who translated De Amicis's Heart.
 
 - id: chiang_kai_shek
   name: 蒋介石 | Chiang Kai-shek
@@ -512,6 +1278,49 @@
   portrait: {headdress: shaved, garment: military_uniform, color: ochre, age: mature, build: slim, beard: mustache, object: sword, background: banners, expression: stern}
   relations: {lord: [sun_yat_sen], spouse: [soong_mei_ling], patron: [chen_qimei]}
 
+- id: qian_xuantong
+  name: 钱玄同 | Qian Xuantong
+  gender: male
+  birth: 1887
+  death: 1939
+  polity: republic
+  fields: [philosophy]
+  prominence: 46
+  summary: 催生《狂人日记》，力倡标点和简体字。 | He coaxed out A Madman's Diary and fought for punctuation and simpler script.
+  relations: {teacher: [zhang_taiyan], friend: [lu_xun_republic, liu_bannong]}
+
+- id: qian_jibo
+  name: 钱基博 | Qian Jibo
+  gender: male
+  birth: 1887
+  death: 1957
+  polity: republic
+  fields: [literature, history]
+  prominence: 26
+  summary: 著《现代中国文学史》的无锡古文家。 | A Wuxi classicist who chronicled the old literature's last generation.
+
+- id: liu_yazi
+  name: 柳亚子 | Liu Yazi
+  gender: male
+  birth: 1887
+  death: 1958
+  polity: republic
+  fields: [literature]
+  prominence: 42
+  summary: 以诗鼓吹革命的南社盟主。 | Leader of the Southern Society of revolutionary poets.
+  relations: {friend: [mao_zedong]}
+
+- id: ding_wenjiang
+  name: 丁文江 | Ding Wenjiang
+  gender: male
+  birth: 1887
+  death: 1936
+  polity: republic
+  fields: [science]
+  prominence: 46
+  summary: 创办地质调查所，挑起科学与玄学论战。 | He founded the Geological Survey and fought for science against metaphysics.
+  relations: {friend: [weng_wenhao, liang_qichao]}
+
 - id: gu_weijun
   name: 顾维钧 | Wellington Koo
   courtesy: [少川]
@@ -536,6 +1345,16 @@
     - 我在巴黎和会上为山东据理力争。 | I pleaded for Shandong at the Paris Peace Conference.
   portrait: {headdress: parted_hair, garment: western_suit, color: black, age: adult, build: slim, beard: none, object: scroll, background: columns, expression: proud}
   relations: {parent_in_law: [tang_shaoyi], lord: [yuan_shikai, chiang_kai_shek], friend: [zhang_xueliang]}
+
+- id: du_yuesheng
+  name: 杜月笙 | Du Yuesheng
+  gender: male
+  birth: 1888
+  death: 1951
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 54
+  summary: 水果学徒出身的上海青帮大亨。 | The fruit seller's apprentice who became boss of Shanghai's underworld.
 
 - id: li_dazhao
   name: 李大钊 | Li Dazhao
@@ -587,6 +1406,39 @@
   portrait: {headdress: parted_hair, garment: western_suit, color: gray, age: mature, build: slim, beard: none, object: compass, background: mountains, expression: pensive}
   relations: {patron: [cai_yuanpei], friend: [ding_wenjiang]}
 
+- id: soong_ai_ling
+  name: 宋霭龄 | Soong Ai-ling
+  gender: female
+  birth: 1889
+  death: 1973
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 48
+  summary: 宋家长姐，深居幕后而长于理财。 | The eldest Soong sister, who preferred money to the limelight.
+  relations: {father: [charlie_soong], spouse: [h_h_kung]}
+
+- id: mei_yiqi
+  name: 梅贻琦 | Mei Yiqi
+  gender: male
+  birth: 1889
+  death: 1962
+  polity: republic
+  fields: [philosophy]
+  prominence: 50
+  summary: 清华校长，说大学不在大楼而在大师。 | Tsinghua's president, who said great teachers, not buildings, make a university.
+  relations: {teacher: [zhang_boling], associate: [jiang_menglin]}
+
+- id: weng_wenhao
+  name: 翁文灏 | Weng Wenhao
+  gender: male
+  birth: 1889
+  death: 1971
+  polity: republic
+  fields: [science, politics]
+  prominence: 38
+  summary: 中国首位地质学博士，战时主管工矿。 | China's first doctor of geology, who ran its wartime industry.
+  relations: {lord: [chiang_kai_shek]}
+
 - id: chen_yinke
   name: 陈寅恪 | Chen Yinke
   aliases: [Chen Yinque]
@@ -595,7 +1447,7 @@
   death: 1969
   polity: republic
   fields: [history]
-  prominence: 83
+  prominence: 79
   offices:
     - 清华大学教授 | Professor at Tsinghua University
   summary: 倡“独立之精神，自由之思想”的史学家。 | The historian who stood for an independent spirit and free thought.
@@ -659,6 +1511,49 @@
     - 化学课本里的联合制碱法是我发明的。 | I invented the soda process in Chinese chemistry textbooks.
   portrait: {headdress: short_hair, garment: western_suit, color: gray, age: mature, build: average, beard: none, object: flask, background: city, expression: pensive, accessory: glasses}
   relations: {associate: [fan_xudong]}
+
+- id: he_yingqin
+  name: 何应钦 | He Yingqin
+  gender: male
+  birth: 1890
+  death: 1987
+  polity: republic
+  fields: [military]
+  prominence: 48
+  summary: 长期掌管军政，1945年在南京接受日军投降。 | The war minister who took Japan's surrender at Nanjing.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: yan_yangchu
+  name: 晏阳初 | James Yen
+  gender: male
+  birth: c. 1890
+  death: 1990
+  polity: republic
+  fields: [philosophy]
+  prominence: 44
+  summary: 从教华工识字起步，到定县做乡村建设。 | He taught labourers in France to read and took mass education to the villages.
+  relations: {associate: [tao_xingzhi]}
+
+- id: luo_ying
+  name: 罗英 | Luo Ying
+  gender: male
+  birth: 1890
+  death: 1964
+  polity: republic
+  fields: [science]
+  prominence: 18
+  summary: 钱塘江大桥的总工程师。 | Chief engineer of the Qiantang River Bridge.
+
+- id: taixu
+  name: 太虚 | Taixu
+  gender: male
+  birth: 1890
+  death: 1947
+  polity: republic
+  fields: [religion]
+  prominence: 44
+  summary: 倡导“人生佛教”的改革派僧人。 | The reforming monk who wanted a Buddhism for this life.
+  relations: {teacher: [yang_wenhui]}
 
 - id: li_zongren
   name: 李宗仁 | Li Zongren
@@ -762,6 +1657,48 @@
   portrait: {headdress: short_hair, garment: changshan, color: blue, age: mature, build: average, beard: none, object: book, background: willow, expression: kind, accessory: glasses}
   relations: {friend: [feng_yuxiang, chen_heqin], classmate: [hu_shi]}
 
+- id: sun_ke_republic
+  name: 孙科 | Sun Fo
+  gender: male
+  birth: 1891
+  death: 1973
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 广州首任市长，长期主持立法院。 | Canton's first mayor and long the head of the legislature.
+  relations: {father: [sun_yat_sen]}
+
+- id: chen_bijun
+  name: 陈璧君 | Chen Bijun
+  gender: female
+  birth: 1891
+  death: 1959
+  polity: republic
+  fields: [politics]
+  prominence: 34
+  summary: 早年同谋行刺，后来随夫投敌。 | She shared her husband's bomb plot and later his collaboration.
+
+- id: liu_bannong
+  name: 刘半农 | Liu Bannong
+  gender: male
+  birth: 1891
+  death: 1934
+  polity: republic
+  fields: [literature]
+  prominence: 44
+  summary: 推广“她”字，写下《教我如何不想她》。 | The poet and linguist who gave written Chinese its word for she.
+  relations: {friend: [zhao_yuanren]}
+
+- id: li_jinhui
+  name: 黎锦晖 | Li Jinhui
+  gender: male
+  birth: 1891
+  death: 1967
+  polity: republic
+  fields: [arts]
+  prominence: 38
+  summary: 写儿童歌舞剧，也开创了中国流行歌曲。 | He wrote children's musicals and invented Chinese pop.
+
 - id: guo_moruo
   name: 郭沫若 | Guo Moruo
   birthName: [郭开贞]
@@ -786,6 +1723,69 @@
     - 《天上的街市》是我的诗。 | The Market Street in the Sky is my poem.
   portrait: {headdress: parted_hair, garment: western_suit, color: gray, age: adult, build: slim, beard: none, object: scroll, background: stars, expression: proud, accessory: glasses}
   relations: {friend: [yu_dafu, tian_han, zong_baihua], associate: [cheng_fangwu]}
+
+- id: tong_linge
+  name: 佟麟阁 | Tong Linge
+  gender: male
+  birth: 1892
+  death: 1937
+  polity: republic
+  fields: [military]
+  prominence: 42
+  summary: 战死南苑，是全面抗战初殉国的高级将领。 | One of the first generals to fall in 1937, south of Beiping.
+  relations: {lord: [song_zheyuan, feng_yuxiang]}
+
+- id: cai_tingkai
+  name: 蔡廷锴 | Cai Tingkai
+  gender: male
+  birth: 1892
+  death: 1968
+  polity: republic
+  fields: [military]
+  prominence: 42
+  summary: 一·二八事变中率十九路军抗击日军。 | He led the 19th Route Army's stand at Shanghai in 1932.
+
+- id: liu_bocheng
+  name: 刘伯承 | Liu Bocheng
+  gender: male
+  birth: 1892
+  death: 1986
+  polity: republic
+  fields: [military, strategy]
+  prominence: 53
+  summary: 独目的“军神”，率军千里跃进大别山。 | The one-eyed tactician who thrust deep into the Dabie Mountains.
+  relations: {lord: [mao_zedong]}
+
+- id: zhang_pengchun
+  name: 张彭春 | P. C. Chang
+  gender: male
+  birth: 1892
+  death: 1957
+  polity: republic
+  fields: [philosophy, arts]
+  prominence: 36
+  summary: 话剧先驱，参与起草《世界人权宣言》。 | A theatre pioneer who helped draft the Universal Declaration of Human Rights.
+  relations: {sibling: [zhang_boling], associate: [mei_lanfang]}
+
+- id: chen_heqin
+  name: 陈鹤琴 | Chen Heqin
+  gender: male
+  birth: 1892
+  death: 1982
+  polity: republic
+  fields: [philosophy]
+  prominence: 30
+  summary: 逐日记录儿子的成长，开创中国幼儿教育研究。 | He logged his baby's every day and founded Chinese early education.
+
+- id: zhao_yuanren
+  name: 赵元任 | Yuen Ren Chao
+  gender: male
+  birth: 1892
+  death: 1982
+  polity: republic
+  fields: [philosophy, arts]
+  prominence: 53
+  summary: 会说几十种方言的语言学家兼作曲家。 | A linguist who could mimic dozens of dialects, and a songwriter too.
 
 - id: mao_zedong
   name: 毛泽东 | Mao Zedong
@@ -837,6 +1837,103 @@
   portrait: {headdress: low_bun, garment: qipao, color: black, age: adult, build: average, beard: none, object: flower, background: city, expression: serene}
   relations: {father: [charlie_soong], sibling: [soong_mei_ling, soong_ai_ling, t_v_soong], friend: [he_xiangning, lu_xun_republic]}
 
+- id: bai_chongxi
+  name: 白崇禧 | Bai Chongxi
+  courtesy: [健生]
+  gender: male
+  birth: 1893
+  death: 1966
+  polity: republic
+  fields: [military, strategy]
+  prominence: 54
+  summary: 人称“小诸葛”的桂系回族名将。 | The Muslim general from Guangxi nicknamed Little Zhuge.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: yang_hucheng
+  name: 杨虎城 | Yang Hucheng
+  gender: male
+  birth: 1893
+  death: 1949
+  polity: republic
+  fields: [military]
+  prominence: 54
+  summary: 共同发动西安事变，被囚十二年后遇害。 | Co-author of the Xi'an mutiny, jailed twelve years and then murdered.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: wu_yifang
+  name: 吴贻芳 | Wu Yifang
+  gender: female
+  birth: 1893
+  death: 1985
+  polity: republic
+  fields: [philosophy]
+  prominence: 36
+  summary: 金陵女大校长，《联合国宪章》的女签署人之一。 | A college president and one of four women to sign the UN Charter.
+
+- id: gu_jiegang
+  name: 顾颉刚 | Gu Jiegang
+  gender: male
+  birth: 1893
+  death: 1980
+  polity: republic
+  fields: [history]
+  prominence: 50
+  summary: 提出古史是“层累地造成”的。 | He showed that the later the source, the older its legends grew.
+  relations: {teacher: [hu_shi]}
+
+- id: liang_shuming
+  name: 梁漱溟 | Liang Shuming
+  gender: male
+  birth: 1893
+  death: 1988
+  polity: republic
+  fields: [philosophy]
+  prominence: 53
+  summary: 比较东西文化，又到邹平做乡村建设。 | A Confucian thinker who went to rebuild the villages.
+  relations: {patron: [cai_yuanpei], friend: [xiong_shili]}
+
+- id: xu_dishan
+  name: 许地山 | Xu Dishan
+  aliases: [落华生]
+  gender: male
+  birth: c. 1893
+  death: 1941
+  polity: republic
+  fields: [literature, religion]
+  prominence: 44
+  summary: 以《落花生》教人做有用的人。 | A scholar of religions whose essay on the peanut every pupil knows.
+
+- id: abing
+  name: 阿炳 | Abing
+  birthName: [华彦钧]
+  gender: male
+  birth: 1893
+  death: 1950
+  polity: republic
+  fields: [arts]
+  prominence: 54
+  summary: 在无锡街头拉出《二泉映月》的盲艺人。 | The blind Wuxi busker who made The Moon Reflected in the Second Spring.
+
+- id: xiong_qinglai
+  name: 熊庆来 | Xiong Qinglai
+  gender: male
+  birth: 1893
+  death: 1969
+  polity: republic
+  fields: [science]
+  prominence: 38
+  summary: 创办多所大学的数学系，慧眼识华罗庚。 | He founded mathematics departments and spotted Hua Luogeng.
+
+- id: lu_zuofu
+  name: 卢作孚 | Lu Zuofu
+  gender: male
+  birth: 1893
+  death: 1952
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 50
+  summary: 民生公司创办人，指挥宜昌大撤退。 | The shipowner who evacuated China's industry up the Yangzi gorges.
+
 - id: mei_lanfang
   name: 梅兰芳 | Mei Lanfang
   birthName: [梅澜]
@@ -859,6 +1956,50 @@
     - 我是京剧四大名旦之首。 | I head the four great female impersonators of Peking opera.
   portrait: {headdress: parted_hair, garment: changshan, color: white, age: adult, build: slim, beard: none, object: folding_fan, background: plum_blossom, expression: serene}
   relations: {teacher: [qi_baishi, wang_yaoqing], associate: [qi_rushan, yang_xiaolou], grandparent: [mei_qiaoling]}
+
+- id: t_v_soong
+  name: 宋子文 | T. V. Soong
+  gender: male
+  birth: 1894
+  death: 1971
+  polity: republic
+  fields: [politics, commerce_exploration]
+  prominence: 54
+  summary: 建立中央银行，战时赴美争取援助。 | He built the central bank and won wartime aid from Washington.
+  relations: {father: [charlie_soong], lord: [chiang_kai_shek]}
+
+- id: wu_mi
+  name: 吴宓 | Wu Mi
+  courtesy: [雨僧]
+  gender: male
+  birth: 1894
+  death: 1978
+  polity: republic
+  fields: [literature]
+  prominence: 38
+  summary: 主编《学衡》，与新文化派唱对台戏。 | His journal Critical Review stood against the New Culture.
+
+- id: ye_shengtao
+  name: 叶圣陶 | Ye Shengtao
+  birthName: [叶绍钧]
+  gender: male
+  birth: 1894
+  death: 1988
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 写童话《稻草人》，编了一辈子语文课本。 | He wrote The Scarecrow for children and spent his life on their textbooks.
+  relations: {friend: [xia_mianzun, gu_jiegang]}
+
+- id: lu_yanzhi
+  name: 吕彦直 | Lü Yanzhi
+  gender: male
+  birth: 1894
+  death: 1929
+  polity: republic
+  fields: [science, arts]
+  prominence: 34
+  summary: 设计中山陵，未及见它完工。 | He designed Sun Yat-sen's mausoleum and did not live to see it finished.
 
 - id: xu_beihong
   name: 徐悲鸿 | Xu Beihong
@@ -909,6 +2050,148 @@
   portrait: {headdress: bob, garment: qipao, color: red, age: adult, build: sturdy, beard: none, object: palette, background: city, expression: proud}
   relations: {teacher: [liu_haisu], friend: [chen_duxiu]}
 
+- id: fu_zuoyi
+  name: 傅作义 | Fu Zuoyi
+  gender: male
+  birth: 1895
+  death: 1974
+  polity: republic
+  fields: [military]
+  prominence: 52
+  summary: 善于守城，最终让北平免于战火。 | A master of defence who gave up Beiping rather than see it shelled.
+  relations: {lord: [yan_xishan, chiang_kai_shek]}
+
+- id: ji_hongchang
+  name: 吉鸿昌 | Ji Hongchang
+  gender: male
+  birth: 1895
+  death: 1934
+  polity: republic
+  fields: [military]
+  prominence: 46
+  summary: 率同盟军收复多伦，后被国民政府枪决。 | He retook Dolon Nor from Japan's puppets and was shot by his own government.
+  relations: {lord: [feng_yuxiang]}
+
+- id: cai_hesen
+  name: 蔡和森 | Cai Hesen
+  gender: male
+  birth: 1895
+  death: 1931
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 在法国写信，最早提出建立“中国共产党”。 | His letters from France were among the first to call for a Communist party.
+  relations: {teacher: [yang_changji], spouse: [xiang_jingyu]}
+
+- id: xiang_jingyu
+  name: 向警予 | Xiang Jingyu
+  gender: female
+  birth: 1895
+  death: 1928
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 中共妇女运动的先驱，在汉口就义。 | The Communists' first women's leader, executed at Hankou.
+
+- id: zou_taofen
+  name: 邹韬奋 | Zou Taofen
+  gender: male
+  birth: 1895
+  death: 1944
+  polity: republic
+  fields: [literature, politics]
+  prominence: 44
+  summary: 主编《生活》周刊，创办生活书店。 | The crusading editor of Life Weekly.
+  relations: {patron: [huang_yanpei]}
+
+- id: qian_mu
+  name: 钱穆 | Qian Mu
+  courtesy: [宾四]
+  gender: male
+  birth: 1895
+  death: 1990
+  polity: republic
+  fields: [history]
+  prominence: 54
+  summary: 乡村教师出身，战时写成《国史大纲》。 | A self-taught schoolmaster who wrote a national history in wartime.
+  relations: {teacher: [lu_simian], patron: [gu_jiegang]}
+
+- id: dong_zuobin
+  name: 董作宾 | Dong Zuobin
+  art: [彦堂]
+  gender: male
+  birth: 1895
+  death: 1963
+  polity: republic
+  fields: [history]
+  prominence: 36
+  summary: 凭贞人名字为甲骨文分期断代。 | He dated oracle bones by the names of their diviners.
+
+- id: feng_youlan
+  name: 冯友兰 | Feng Youlan
+  courtesy: [芝生]
+  gender: male
+  birth: 1895
+  death: 1990
+  polity: republic
+  fields: [philosophy]
+  prominence: 53
+  summary: 写出首部完整的现代《中国哲学史》。 | He wrote the first complete modern history of Chinese philosophy.
+  relations: {friend: [jin_yuelin]}
+
+- id: jin_yuelin
+  name: 金岳霖 | Jin Yuelin
+  gender: male
+  birth: 1895
+  death: 1984
+  polity: republic
+  fields: [philosophy]
+  prominence: 48
+  summary: 把现代逻辑引入中国，终身未娶。 | The bachelor philosopher who brought modern logic to China.
+
+- id: lin_yutang
+  name: 林语堂 | Lin Yutang
+  gender: male
+  birth: 1895
+  death: 1976
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 提倡幽默，用英文向世界讲中国人的生活。 | He championed humour and explained China to the world in English.
+  relations: {friend: [hu_shi, yu_dafu]}
+
+- id: zhang_henshui
+  name: 张恨水 | Zhang Henshui
+  gender: male
+  birth: 1895
+  death: 1967
+  polity: republic
+  fields: [literature]
+  prominence: 50
+  summary: 同时连载数部小说，《啼笑因缘》风靡全国。 | The best-selling serial novelist of the Republic.
+
+- id: zhou_xinfang
+  name: 周信芳 | Zhou Xinfang
+  aliases: [麒麟童]
+  gender: male
+  birth: 1895
+  death: 1975
+  polity: republic
+  fields: [arts]
+  prominence: 44
+  summary: 以沙哑嗓音和做功创立麒派。 | He made a hoarse voice and fierce acting into a school of opera.
+
+- id: liu_tianhua
+  name: 刘天华 | Liu Tianhua
+  gender: male
+  birth: 1895
+  death: 1932
+  polity: republic
+  fields: [arts]
+  prominence: 42
+  summary: 把二胡从街头带上了音乐会舞台。 | He took the erhu from the street to the concert hall.
+  relations: {sibling: [liu_bannong]}
+
 - id: mao_dun
   name: 茅盾 | Mao Dun
   birthName: [沈德鸿]
@@ -957,6 +2240,125 @@
   portrait: {headdress: parted_hair, garment: western_suit, color: indigo, age: adult, build: average, beard: none, object: compass, background: river, expression: stern, accessory: glasses}
   relations: {associate: [luo_ying]}
 
+- id: xue_yue
+  name: 薛岳 | Xue Yue
+  gender: male
+  birth: 1896
+  death: 1998
+  polity: republic
+  fields: [military]
+  prominence: 52
+  summary: 以“天炉战法”三次保卫长沙。 | The general who three times threw the Japanese back from Changsha.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: li_dequan
+  name: 李德全 | Li Dequan
+  gender: female
+  birth: 1896
+  death: 1972
+  polity: republic
+  fields: [politics]
+  prominence: 26
+  summary: 致力战时儿童保育的妇女领袖。 | A women's leader who organised the care of war orphans.
+
+- id: peng_pai
+  name: 彭湃 | Peng Pai
+  gender: male
+  birth: 1896
+  death: 1929
+  polity: republic
+  fields: [politics]
+  prominence: 40
+  summary: 烧掉自家田契，发动海陆丰农民。 | A landlord's son who burned his deeds and organised the peasants.
+
+- id: he_long
+  name: 贺龙 | He Long
+  gender: male
+  birth: 1896
+  death: 1969
+  polity: republic
+  fields: [military]
+  prominence: 53
+  summary: 两把菜刀起家，任南昌起义总指挥。 | He began with kitchen knives and commanded the Nanchang rising.
+  relations: {associate: [zhou_enlai]}
+
+- id: ye_ting
+  name: 叶挺 | Ye Ting
+  gender: male
+  birth: 1896
+  death: 1946
+  polity: republic
+  fields: [military]
+  prominence: 52
+  summary: 北伐名将、新四军军长，狱中作《囚歌》。 | A hero of the Northern Expedition who wrote a Prisoner's Song in jail.
+  relations: {lord: [sun_yat_sen]}
+
+- id: fu_sinian
+  name: 傅斯年 | Fu Sinian
+  courtesy: [孟真]
+  gender: male
+  birth: 1896
+  death: 1950
+  polity: republic
+  fields: [history]
+  prominence: 52
+  summary: 五四游行的总指挥，后创办史语所。 | He led the May Fourth march and founded the institute that dug Anyang.
+  relations: {teacher: [hu_shi], classmate: [luo_jialun, gu_jiegang]}
+
+- id: li_ji_republic
+  name: 李济 | Li Ji (archaeologist)
+  gender: male
+  birth: 1896
+  death: 1979
+  polity: republic
+  fields: [history, science]
+  prominence: 46
+  summary: 主持殷墟发掘，被称为中国考古学之父。 | He directed the Anyang excavations and founded Chinese archaeology.
+  relations: {associate: [fu_sinian, dong_zuobin, liang_siyong]}
+
+- id: yu_dafu
+  name: 郁达夫 | Yu Dafu
+  gender: male
+  birth: 1896
+  death: 1945
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 以《沉沦》自剖，在苏门答腊被日军杀害。 | The confessional author of Sinking, killed by the Japanese in Sumatra.
+
+- id: pu_xinyu
+  name: 溥心畬 | Pu Xinyu
+  birthName: [溥儒]
+  gender: male
+  birth: 1896
+  death: 1963
+  polity: republic
+  fields: [arts]
+  prominence: 40
+  summary: 以书画自给、不附伪满的旧王孙。 | A former prince who lived by his brush and shunned Manchukuo.
+  relations: {grandparent: [yixin]}
+
+- id: liu_haisu
+  name: 刘海粟 | Liu Haisu
+  gender: male
+  birth: 1896
+  death: 1994
+  polity: republic
+  fields: [arts]
+  prominence: 48
+  summary: 创办上海美专，为人体模特与军阀论战。 | He founded an art school and fought a warlord over nude models.
+  relations: {teacher: [kang_youwei], patron: [cai_yuanpei]}
+
+- id: yang_wuzhi
+  name: 杨武之 | Yang Wuzhi
+  gender: male
+  birth: 1896
+  death: 1973
+  polity: republic
+  fields: [science]
+  prominence: 26
+  summary: 把近代数论引入中国的清华教授。 | The Tsinghua professor who introduced modern number theory.
+
 - id: xu_zhimo
   name: 徐志摩 | Xu Zhimo
   birthName: [徐章垿]
@@ -979,6 +2381,122 @@
     - "“轻轻的我走了”是我的诗句。 | Softly I am leaving, as softly as I came: those are my lines."
   portrait: {headdress: parted_hair, garment: changshan, color: white, age: young, build: slim, beard: none, object: book, background: willow, expression: serene, accessory: glasses}
   relations: {teacher: [liang_qichao], spouse: [zhang_youyi, lu_xiaoman], friend: [lin_huiyin, yu_dafu]}
+
+- id: dai_li
+  name: 戴笠 | Dai Li
+  gender: male
+  birth: 1897
+  death: 1946
+  polity: republic
+  fields: [military, politics]
+  prominence: 53
+  summary: 令人生畏的军统首脑，死于空难。 | Chiang's dreaded spymaster, killed in a plane crash.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: yu_fengzhi
+  name: 于凤至 | Yu Fengzhi
+  gender: female
+  birth: 1897
+  death: 1990
+  polity: republic
+  fields: [politics]
+  prominence: 30
+  summary: 陪丈夫度过幽禁的头几年，后赴美治病。 | She shared the Young Marshal's first years of captivity.
+
+- id: zhang_guotao
+  name: 张国焘 | Zhang Guotao
+  gender: male
+  birth: 1897
+  death: 1979
+  polity: republic
+  fields: [politics]
+  prominence: 48
+  summary: 建党元老，长征中另立中央，后投国民党。 | A party founder who split with Mao on the march and later defected.
+  relations: {teacher: [li_dazhao]}
+
+- id: luo_jialun
+  name: 罗家伦 | Luo Jialun
+  gender: male
+  birth: 1897
+  death: 1969
+  polity: republic
+  fields: [philosophy]
+  prominence: 38
+  summary: 起草五四宣言，三十一岁任清华校长。 | He wrote the May Fourth manifesto and headed Tsinghua at thirty.
+  relations: {teacher: [hu_shi]}
+
+- id: zong_baihua
+  name: 宗白华 | Zong Baihua
+  gender: male
+  birth: 1897
+  death: 1986
+  polity: republic
+  fields: [philosophy]
+  prominence: 34
+  summary: 发现郭沫若的编辑，阐发意境的美学家。 | The editor who discovered Guo Moruo, and a philosopher of Chinese art.
+
+- id: zhu_guangqian
+  name: 朱光潜 | Zhu Guangqian
+  gender: male
+  birth: 1897
+  death: 1986
+  polity: republic
+  fields: [philosophy]
+  prominence: 44
+  summary: 以《谈美》把美学讲给青年听。 | He explained aesthetics to the young in letters anyone could read.
+  relations: {friend: [zhu_ziqing]}
+
+- id: cheng_fangwu
+  name: 成仿吾 | Cheng Fangwu
+  gender: male
+  birth: 1897
+  death: 1984
+  polity: republic
+  fields: [literature]
+  prominence: 28
+  summary: 创造社的批评家，后来走过长征。 | The Creation Society's critic, who went on the Long March.
+
+- id: liu_dunzhen
+  name: 刘敦桢 | Liu Dunzhen
+  gender: male
+  birth: 1897
+  death: 1968
+  polity: republic
+  fields: [science, history]
+  prominence: 32
+  summary: 营造学社文献部主任，有“南刘北梁”之称。 | The architectural historian who matched old texts to old buildings.
+  relations: {patron: [zhu_qiqian]}
+
+- id: wu_youxun
+  name: 吴有训 | Wu Youxun
+  gender: male
+  birth: 1897
+  death: 1977
+  polity: republic
+  fields: [science]
+  prominence: 36
+  summary: 以精密实验证实了康普顿效应。 | His X-ray experiments confirmed the Compton effect.
+
+- id: tang_feifan
+  name: 汤飞凡 | Tang Feifan
+  gender: male
+  birth: 1897
+  death: 1958
+  polity: republic
+  fields: [science]
+  prominence: 38
+  summary: 战时在昆明制出疫苗和国产青霉素。 | He made vaccines and China's first penicillin in wartime Kunming.
+  relations: {teacher: [yan_fuqing]}
+
+- id: zhang_xiaoqian
+  name: 张孝骞 | Zhang Xiaoqian
+  gender: male
+  birth: 1897
+  death: 1987
+  polity: republic
+  fields: [science]
+  prominence: 28
+  summary: 协和内科名医，战时带湘雅医学院西迁。 | A leading internist who moved his medical school inland in the war.
 
 - id: zhou_enlai
   name: 周恩来 | Zhou Enlai
@@ -1056,6 +2574,92 @@
   portrait: {headdress: parted_hair, garment: changshan, color: blue, age: adult, build: slim, beard: none, object: book, background: lotus, expression: serene, accessory: glasses}
   relations: {friend: [yu_pingbo, ye_shengtao, wen_yiduo, feng_zikai, xia_mianzun]}
 
+- id: chen_cheng_republic
+  name: 陈诚 | Chen Cheng (general)
+  gender: male
+  birth: 1898
+  death: 1965
+  polity: republic
+  fields: [military, politics]
+  prominence: 48
+  summary: 蒋介石最倚重的将领，指挥过武汉、鄂西会战。 | Chiang's most trusted general, who defended Wuhan and the Yangzi gorges.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: liu_shaoqi
+  name: 刘少奇 | Liu Shaoqi
+  gender: male
+  birth: 1898
+  death: 1969
+  polity: republic
+  fields: [politics]
+  prominence: 54
+  summary: 从安源工运和地下工作中崛起的中共第二号人物。 | A labour and underground organiser who rose to be Mao's deputy.
+  relations: {lord: [mao_zedong]}
+
+- id: peng_dehuai
+  name: 彭德怀 | Peng Dehuai
+  gender: male
+  birth: 1898
+  death: 1974
+  polity: republic
+  fields: [military]
+  prominence: 54
+  summary: 指挥百团大战，以直言敢战著称。 | The blunt commander of the Hundred Regiments Offensive.
+  relations: {lord: [mao_zedong]}
+
+- id: xu_guangping
+  name: 许广平 | Xu Guangping
+  gender: female
+  birth: 1898
+  death: 1968
+  polity: republic
+  fields: [literature]
+  prominence: 42
+  summary: 由学生成为鲁迅的伴侣，在战火中守护遗稿。 | Lu Xun's student and partner, who guarded his papers through the war.
+
+- id: tian_han
+  name: 田汉 | Tian Han
+  gender: male
+  birth: 1898
+  death: 1968
+  polity: republic
+  fields: [literature, arts]
+  prominence: 54
+  summary: 现代戏剧的开拓者，国歌的词作者。 | A pioneer of modern theatre who wrote the national anthem's words.
+
+- id: zheng_zhenduo
+  name: 郑振铎 | Zheng Zhenduo
+  gender: male
+  birth: 1898
+  death: 1958
+  polity: republic
+  fields: [literature, history]
+  prominence: 46
+  summary: 研究俗文学，在沦陷的上海抢救古籍。 | A historian of popular literature who rescued rare books in occupied Shanghai.
+  relations: {friend: [qu_qiubai]}
+
+- id: feng_zikai
+  name: 丰子恺 | Feng Zikai
+  gender: male
+  birth: 1898
+  death: 1975
+  polity: republic
+  fields: [arts, literature]
+  prominence: 54
+  summary: 寥寥几笔画儿童与人间情味的漫画家。 | He drew children and daily life in a few tender strokes.
+  relations: {teacher: [li_shutong, xia_mianzun]}
+
+- id: ye_qisun
+  name: 叶企孙 | Ye Qisun
+  gender: male
+  birth: 1898
+  death: 1977
+  polity: republic
+  fields: [science]
+  prominence: 42
+  summary: 创建清华物理系，门下名家辈出。 | He built Tsinghua's physics department and taught a generation.
+  relations: {associate: [wu_youxun]}
+
 - id: lao_she
   name: 老舍 | Lao She
   birthName: [舒庆春]
@@ -1128,6 +2732,55 @@
   portrait: {headdress: dongpo_hat, garment: changshan, color: brown, age: mature, build: sturdy, beard: long, object: brush, background: desert, expression: proud}
   relations: {teacher: [li_ruiqing], sibling: [zhang_shanzi], friend: [pu_xinyu]}
 
+- id: qu_qiubai
+  name: 瞿秋白 | Qu Qiubai
+  gender: male
+  birth: 1899
+  death: 1935
+  polity: republic
+  fields: [politics, literature]
+  prominence: 54
+  summary: 书生领袖，就义前写下《多余的话》。 | A man of letters miscast as party leader, who wrote Superfluous Words before his execution.
+
+- id: fang_zhimin
+  name: 方志敏 | Fang Zhimin
+  gender: male
+  birth: 1899
+  death: 1935
+  polity: republic
+  fields: [politics, military]
+  prominence: 50
+  summary: 在狱中写下《可爱的中国》和《清贫》。 | A captured Red commander who wrote Beloved China in his cell.
+
+- id: luo_changpei
+  name: 罗常培 | Luo Changpei
+  gender: male
+  birth: 1899
+  death: 1958
+  polity: republic
+  fields: [philosophy]
+  prominence: 26
+  summary: 研究古音和西南民族语言的满族学者。 | A Manchu linguist of old Chinese sounds and southwestern tongues.
+
+- id: jiang_biwei
+  name: 蒋碧薇 | Jiang Biwei
+  gender: female
+  birth: 1899
+  death: 1978
+  polity: republic
+  fields: [arts]
+  prominence: 26
+  summary: 为爱私奔东渡，是徐悲鸿许多画中的女子。 | She eloped with Xu Beihong and appears in many of his paintings.
+
+- id: xuyun
+  name: 虚云 | Xuyun
+  gender: male
+  death: 1959
+  polity: republic
+  fields: [religion]
+  prominence: 44
+  summary: 重修多座祖庭的禅师，相传寿至一百二十岁。 | A Chan master who rebuilt great monasteries and was said to live to 120.
+
 - id: bing_xin
   name: 冰心 | Bing Xin
   birthName: [谢婉莹]
@@ -1149,6 +2802,93 @@
     - 我写了《繁星》和《春水》。 | I wrote Stars and Spring Water.
   portrait: {headdress: low_bun, garment: qipao, color: white, age: young, build: slim, beard: none, object: book, background: stars, expression: kind}
   relations: {spouse: [wu_wenzao], friend: [liang_shiqiu, xu_dishan], teacher: [zhou_zuoren]}
+
+- id: chen_lifu
+  name: 陈立夫 | Chen Lifu
+  gender: male
+  birth: 1900
+  death: 2001
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 与兄长掌握国民党党务，战时任教育部长。 | With his brother he ran the party machine, and in wartime its schools.
+  relations: {uncle: [chen_qimei], lord: [chiang_kai_shek]}
+
+- id: sun_liren
+  name: 孙立人 | Sun Li-jen
+  gender: male
+  birth: 1900
+  death: 1990
+  polity: republic
+  fields: [military]
+  prominence: 52
+  summary: 在仁安羌解救英军，又反攻缅北。 | He rescued a British force in Burma and fought his way back in.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: zhang_wentian
+  name: 张闻天 | Zhang Wentian
+  aliases: [洛甫]
+  gender: male
+  birth: 1900
+  death: 1976
+  polity: republic
+  fields: [politics]
+  prominence: 46
+  summary: 遵义会议后在党内负总责的理论家。 | The theorist who formally led the party after Zunyi.
+  relations: {associate: [mao_zedong]}
+
+- id: yu_pingbo
+  name: 俞平伯 | Yu Pingbo
+  gender: male
+  birth: 1900
+  death: 1990
+  polity: republic
+  fields: [literature]
+  prominence: 42
+  summary: 著《红楼梦辨》，与胡适同开新红学。 | An essayist who helped found modern study of the Red Chamber.
+  relations: {ancestor: [yu_yue], teacher: [zhou_zuoren]}
+
+- id: ling_shuhua
+  name: 凌叔华 | Ling Shuhua
+  gender: female
+  birth: 1900
+  death: 1990
+  polity: republic
+  fields: [literature, arts]
+  prominence: 34
+  summary: 细写高门闺秀心事的小说家。 | She wrote delicately of women shut in great houses.
+  relations: {friend: [xu_zhimo]}
+
+- id: zhang_youyi
+  name: 张幼仪 | Zhang Youyi
+  gender: female
+  birth: 1900
+  death: 1988
+  polity: republic
+  fields: [commerce_exploration]
+  prominence: 38
+  summary: 离婚后自立，成为上海的女银行家。 | Divorced by a poet, she became a Shanghai banker.
+
+- id: lin_fengmian
+  name: 林风眠 | Lin Fengmian
+  gender: male
+  birth: 1900
+  death: 1991
+  polity: republic
+  fields: [arts]
+  prominence: 50
+  summary: 二十多岁创办国立艺术院，调和中西。 | He founded the national art academy in his twenties and blended East and West.
+  relations: {patron: [cai_yuanpei]}
+
+- id: sun_yu_republic
+  name: 孙瑜 | Sun Yu (director)
+  gender: male
+  birth: 1900
+  death: 1990
+  polity: republic
+  fields: [arts]
+  prominence: 30
+  summary: 拍出《大路》《小玩意》的“诗人导演”。 | The poet of the silent screen, who made The Big Road.
 
 - id: zhang_xueliang
   name: 张学良 | Zhang Xueliang
@@ -1183,7 +2923,7 @@
   death: 1972
   polity: republic
   fields: [science, history, arts]
-  prominence: 83
+  prominence: 79
   offices:
     - 清华大学建筑系主任 | Head of Architecture at Tsinghua University
   summary: 走遍乡野，为中国古建筑写下历史。 | He searched the countryside for old buildings and wrote their history.
@@ -1223,6 +2963,38 @@
   portrait: {headdress: low_bun, garment: qipao, color: white, age: mature, build: slim, beard: none, object: flower, background: city, expression: kind}
   relations: {associate: [zhang_xiaoqian]}
 
+- id: yang_kaihui
+  name: 杨开慧 | Yang Kaihui
+  gender: female
+  birth: 1901
+  death: 1930
+  polity: republic
+  fields: [politics]
+  prominence: 50
+  summary: 拒绝声明与丈夫脱离关系，在长沙就义。 | She was shot in Changsha for refusing to renounce her husband.
+  relations: {father: [yang_changji]}
+
+- id: chen_yi_republic
+  name: 陈毅 | Chen Yi
+  gender: male
+  birth: 1901
+  death: 1972
+  polity: republic
+  fields: [military, literature]
+  prominence: 53
+  summary: 坚持南方游击三年，重建新四军的诗人将军。 | The poet general who rebuilt the New Fourth Army.
+  relations: {associate: [su_yu, zhu_de]}
+
+- id: wu_wenzao
+  name: 吴文藻 | Wu Wenzao
+  gender: male
+  birth: 1901
+  death: 1985
+  polity: republic
+  fields: [philosophy]
+  prominence: 30
+  summary: 在燕京大学倡导社会学中国化。 | He trained sociologists to study China's own communities.
+
 - id: shen_congwen
   name: 沈从文 | Shen Congwen
   birthName: [沈岳焕]
@@ -1246,6 +3018,69 @@
     - 我写了翠翠的故事《边城》。 | I told Cuicui's story in Border Town.
   portrait: {headdress: parted_hair, garment: changshan, color: green, age: adult, build: slim, beard: none, object: brush, background: river, expression: kind, accessory: glasses}
   relations: {spouse: [zhang_zhaohe], patron: [hu_shi], friend: [xu_zhimo, ding_ling, lin_huiyin]}
+
+- id: li_gongpu
+  name: 李公朴 | Li Gongpu
+  gender: male
+  birth: 1902
+  death: 1946
+  polity: republic
+  fields: [politics]
+  prominence: 42
+  summary: 救国会“七君子”之一，在昆明遇刺。 | A democracy campaigner gunned down in Kunming.
+  relations: {associate: [shen_junru, zou_taofen]}
+
+- id: su_buqing
+  name: 苏步青 | Su Buqing
+  gender: male
+  birth: 1902
+  death: 2003
+  polity: republic
+  fields: [science]
+  prominence: 44
+  summary: 在躲空袭的山洞里办几何讨论班。 | He held geometry seminars in a cave during air raids.
+
+- id: tong_dizhou
+  name: 童第周 | Tong Dizhou
+  gender: male
+  birth: 1902
+  death: 1979
+  polity: republic
+  fields: [science]
+  prominence: 48
+  summary: 靠一台旧显微镜在李庄做胚胎实验。 | He did wartime embryology with one second-hand microscope.
+
+- id: liang_shiqiu
+  name: 梁实秋 | Liang Shiqiu
+  gender: male
+  birth: 1903
+  death: 1987
+  polity: republic
+  fields: [literature]
+  prominence: 53
+  summary: 写《雅舍小品》，发愿独译莎士比亚全集。 | A genial essayist who set out to translate all of Shakespeare.
+
+- id: hu_yepin
+  name: 胡也频 | Hu Yepin
+  gender: male
+  birth: 1903
+  death: 1931
+  polity: republic
+  fields: [literature]
+  prominence: 30
+  summary: 在龙华遇害的左联五烈士之一。 | One of five leftist writers shot at Longhua in 1931.
+  relations: {friend: [shen_congwen]}
+
+- id: lu_xiaoman
+  name: 陆小曼 | Lu Xiaoman
+  gender: female
+  birth: 1903
+  death: 1965
+  polity: republic
+  fields: [arts]
+  prominence: 46
+  summary: 京沪名媛，寡居后潜心作画。 | A society beauty who in widowhood gave herself to painting.
+  relations: {teacher: [liu_haisu]}
 
 - id: ba_jin
   name: 巴金 | Ba Jin
@@ -1315,6 +3150,103 @@
     - 我写了《太阳照在桑干河上》。 | I wrote The Sun Shines over the Sanggan River.
   portrait: {headdress: bob, garment: military_uniform, color: gray, age: adult, build: sturdy, beard: none, object: book, background: river, expression: proud}
   relations: {spouse: [hu_yepin], friend: [qu_qiubai, xiao_hong]}
+
+- id: du_yuming
+  name: 杜聿明 | Du Yuming
+  gender: male
+  birth: 1904
+  death: 1981
+  polity: republic
+  fields: [military]
+  prominence: 48
+  summary: 胜于昆仑关，败走野人山，被俘于淮海。 | Victor at Kunlun Pass, he was beaten in Burma and captured in the civil war.
+  relations: {lord: [chiang_kai_shek]}
+
+- id: dai_anlan
+  name: 戴安澜 | Dai Anlan
+  gender: male
+  birth: 1904
+  death: 1942
+  polity: republic
+  fields: [military]
+  prominence: 48
+  summary: 孤军守同古，撤退途中殉国于缅北。 | He held Toungoo against the odds and died on the retreat from Burma.
+  relations: {lord: [du_yuming]}
+
+- id: deng_yingchao
+  name: 邓颖超 | Deng Yingchao
+  gender: female
+  birth: 1904
+  death: 1992
+  polity: republic
+  fields: [politics]
+  prominence: 52
+  summary: 十五岁投身五四，带病走过长征。 | An activist at fifteen, she made the Long March with tuberculosis.
+
+- id: wang_ming_republic
+  name: 王明 | Wang Ming
+  birthName: [陈绍禹]
+  gender: male
+  birth: 1904
+  death: 1974
+  polity: republic
+  fields: [politics]
+  prominence: 44
+  summary: 受共产国际扶持，在延安失势的中共领导人。 | Moscow's man in the party, outmanoeuvred at Yan'an.
+
+- id: deng_xiaoping
+  name: 邓小平 | Deng Xiaoping
+  gender: male
+  birth: 1904
+  death: 1997
+  polity: republic
+  fields: [politics, military]
+  prominence: 54
+  summary: 留法做工出身，任淮海战役总前委书记。 | Once a factory hand in France, he was top commissar in the Huaihai campaign.
+  relations: {lord: [mao_zedong], associate: [liu_bocheng], friend: [zhou_enlai]}
+
+- id: liang_siyong
+  name: 梁思永 | Liang Siyong
+  gender: male
+  birth: 1904
+  death: 1954
+  polity: republic
+  fields: [history, science]
+  prominence: 32
+  summary: 以地层确定仰韶、龙山和商文化的先后。 | His trenches put China's prehistoric cultures in order.
+  relations: {father: [liang_qichao]}
+
+- id: pei_wenzhong
+  name: 裴文中 | Pei Wenzhong
+  gender: male
+  birth: 1904
+  death: 1982
+  polity: republic
+  fields: [science]
+  prominence: 46
+  summary: 1929年在周口店掘出第一个北京人头盖骨。 | He dug out the first skull of Peking Man in 1929.
+
+- id: fu_baoshi
+  name: 傅抱石 | Fu Baoshi
+  gender: male
+  birth: 1904
+  death: 1965
+  polity: republic
+  fields: [arts]
+  prominence: 48
+  summary: 在重庆山中以散锋画出满纸风雨。 | In wartime Sichuan he painted rain with a splayed brush.
+  relations: {patron: [xu_beihong], friend: [guo_moruo]}
+
+- id: cheng_yanqiu
+  name: 程砚秋 | Cheng Yanqiu
+  gender: male
+  birth: 1904
+  death: 1958
+  polity: republic
+  fields: [arts]
+  prominence: 48
+  summary: 唱腔幽咽，沦陷时罢演务农。 | A singer of tragic heroines who farmed rather than perform under occupation.
+  relations: {teacher: [mei_lanfang, wang_yaoqing]}
 
 - id: yang_jingyu
   name: 杨靖宇 | Yang Jingyu
@@ -1389,6 +3321,225 @@
     - 我谱写了《黄河大合唱》。 | I composed the Yellow River Cantata.
   portrait: {headdress: parted_hair, garment: zhongshan_suit, color: gray, age: adult, build: slim, beard: none, object: scroll, background: river, expression: fierce}
   relations: {associate: [guang_weiran], teacher: [xiao_youmei]}
+
+- id: xie_jinyuan
+  name: 谢晋元 | Xie Jinyuan
+  gender: male
+  birth: 1905
+  death: 1941
+  polity: republic
+  fields: [military]
+  prominence: 50
+  summary: 率“八百壮士”坚守四行仓库。 | He led the Eight Hundred in holding a Shanghai warehouse.
+
+- id: zuo_quan
+  name: 左权 | Zuo Quan
+  gender: male
+  birth: 1905
+  death: 1942
+  polity: republic
+  fields: [military]
+  prominence: 44
+  summary: 八路军副参谋长，掩护突围时牺牲于太行。 | The Eighth Route Army's staff chief, killed covering a breakout.
+  relations: {lord: [peng_dehuai]}
+
+- id: dai_wangshu
+  name: 戴望舒 | Dai Wangshu
+  gender: male
+  birth: 1905
+  death: 1950
+  polity: republic
+  fields: [literature]
+  prominence: 52
+  summary: 因一位丁香般的姑娘被称为“雨巷诗人”。 | The poet of the rainy lane and the girl like a lilac.
+
+- id: zhao_shuli
+  name: 赵树理 | Zhao Shuli
+  gender: male
+  birth: 1906
+  death: 1970
+  polity: republic
+  fields: [literature]
+  prominence: 44
+  summary: 用农民的口语写《小二黑结婚》。 | He wrote village stories in words villagers used.
+
+- id: hu_lancheng
+  name: 胡兰成 | Hu Lancheng
+  gender: male
+  birth: 1906
+  death: 1981
+  polity: republic
+  fields: [literature, politics]
+  prominence: 36
+  summary: 为汪伪政权做宣传的文人，战后逃亡。 | A stylish propagandist for the puppet regime who fled after the war.
+  relations: {lord: [wang_jingwei]}
+
+- id: cai_chusheng
+  name: 蔡楚生 | Cai Chusheng
+  gender: male
+  birth: 1906
+  death: 1968
+  polity: republic
+  fields: [arts]
+  prominence: 38
+  summary: 执导《渔光曲》《一江春水向东流》。 | He directed Song of the Fishermen and The Spring River Flows East.
+
+- id: fei_mu
+  name: 费穆 | Fei Mu
+  gender: male
+  birth: 1906
+  death: 1951
+  polity: republic
+  fields: [arts]
+  prominence: 40
+  summary: 以《小城之春》拍出含蓄的东方诗意。 | He directed the restrained masterpiece Spring in a Small Town.
+  relations: {associate: [mei_lanfang]}
+
+- id: gao_zhihang
+  name: 高志航 | Gao Zhihang
+  gender: male
+  birth: c. 1907
+  death: 1937
+  polity: republic
+  fields: [military]
+  prominence: 38
+  summary: 在笕桥上空首开击落日机的纪录。 | The fighter pilot credited with China's first air victory of 1937.
+
+- id: lin_biao
+  name: 林彪 | Lin Biao
+  gender: male
+  birth: 1907
+  death: 1971
+  polity: republic
+  fields: [military]
+  prominence: 54
+  summary: 伏击平型关，率四野从东北打到华南。 | His army swept from Manchuria to the far south.
+  relations: {lord: [mao_zedong]}
+
+- id: su_yu
+  name: 粟裕 | Su Yu
+  gender: male
+  birth: 1907
+  death: 1984
+  polity: republic
+  fields: [military]
+  prominence: 53
+  summary: 从士兵成长起来，谋划了淮海决战。 | A former private who conceived the decisive Huaihai campaign.
+  relations: {lord: [mao_zedong]}
+
+- id: xiao_jun
+  name: 萧军 | Xiao Jun
+  gender: male
+  birth: 1907
+  death: 1988
+  polity: republic
+  fields: [literature]
+  prominence: 36
+  summary: 以《八月的乡村》写东北义勇军。 | His Village in August told of Manchuria's guerrillas.
+  relations: {teacher: [lu_xun_republic]}
+
+- id: meng_xiaodong
+  name: 孟小冬 | Meng Xiaodong
+  gender: female
+  birth: c. 1907
+  death: 1977
+  polity: republic
+  fields: [arts]
+  prominence: 44
+  summary: 专演老生的女伶，人称“冬皇”。 | The woman who reigned over opera's bearded roles.
+
+- id: wu_yonggang
+  name: 吴永刚 | Wu Yonggang
+  gender: male
+  birth: 1907
+  death: 1982
+  polity: republic
+  fields: [arts]
+  prominence: 28
+  summary: 处女作《神女》即成默片经典。 | His first film, The Goddess, is a classic of silent cinema.
+
+- id: zhao_shangzhi
+  name: 赵尚志 | Zhao Shangzhi
+  gender: male
+  birth: 1908
+  death: 1942
+  polity: republic
+  fields: [military]
+  prominence: 42
+  summary: 两度被开除党籍，仍在北满抗日至死。 | Twice expelled by his party, he fought the Japanese to the death anyway.
+
+- id: fu_lei
+  name: 傅雷 | Fu Lei
+  gender: male
+  birth: 1908
+  death: 1966
+  polity: republic
+  fields: [literature]
+  prominence: 53
+  summary: 译《约翰·克利斯朵夫》和巴尔扎克，一丝不苟。 | The exacting translator of Balzac and Romain Rolland.
+  relations: {friend: [huang_binhong, liu_haisu]}
+
+- id: hu_die
+  name: 胡蝶 | Hu Die
+  gender: female
+  birth: 1908
+  death: 1989
+  polity: republic
+  fields: [arts]
+  prominence: 48
+  summary: 主演中国首部有声片的“电影皇后”。 | The elected Movie Queen and star of China's first talkie.
+  relations: {friend: [ruan_lingyu]}
+
+- id: shi_shiyuan
+  name: 施士元 | Shi Shiyuan
+  gender: male
+  birth: 1908
+  death: 2007
+  polity: republic
+  fields: [science]
+  prominence: 22
+  summary: 居里夫人的中国博士生，回国任教中央大学。 | Marie Curie's Chinese doctoral student, who taught physics in Nanjing.
+
+- id: he_zizhen
+  name: 贺子珍 | He Zizhen
+  gender: female
+  birth: 1909
+  death: 1984
+  polity: republic
+  fields: [military]
+  prominence: 42
+  summary: 井冈山的女战士，长征中身负重伤。 | A guerrilla from the Jinggang hills, gravely wounded on the Long March.
+
+- id: wei_zhengmin
+  name: 魏拯民 | Wei Zhengmin
+  gender: male
+  birth: 1909
+  death: 1941
+  polity: republic
+  fields: [military]
+  prominence: 22
+  summary: 抱病支撑抗联第一路军，病逝于密营。 | He led the Manchurian guerrillas from his sickbed in a forest camp.
+
+- id: wu_han_republic
+  name: 吴晗 | Wu Han (historian)
+  gender: male
+  birth: 1909
+  death: 1969
+  polity: republic
+  fields: [history]
+  prominence: 44
+  summary: 著《朱元璋传》的明史学者。 | A historian of the Ming and biographer of its founder.
+  relations: {teacher: [hu_shi]}
+
+- id: ke_ling
+  name: 柯灵 | Ke Ling
+  gender: male
+  birth: 1909
+  death: 2000
+  polity: republic
+  fields: [literature]
+  prominence: 24
+  summary: 在沦陷区主编《万象》的作家。 | A writer who kept a literary magazine alive in occupied Shanghai.
 
 - id: cao_yu_republic
   name: 曹禺 | Cao Yu
@@ -1483,6 +3634,71 @@
   portrait: {headdress: parted_hair, garment: zhongshan_suit, color: gray, age: adult, build: average, beard: none, object: staff, background: study, expression: pensive, accessory: glasses}
   relations: {teacher: [xiong_qinglai, yang_wuzhi], friend: [chen_xingshen]}
 
+- id: fei_xiaotong
+  name: 费孝通 | Fei Xiaotong
+  gender: male
+  birth: 1910
+  death: 2005
+  polity: republic
+  fields: [philosophy]
+  prominence: 54
+  summary: 以《江村经济》《乡土中国》解读中国乡村。 | His From the Soil explained how rural China holds together.
+  relations: {teacher: [wu_wenzao]}
+
+- id: ai_qing
+  name: 艾青 | Ai Qing
+  birthName: [蒋海澄]
+  gender: male
+  birth: 1910
+  death: 1996
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 在狱中由画转诗，写下《我爱这土地》。 | A painter who turned poet in prison and wrote I Love This Land.
+  relations: {teacher: [lin_fengmian]}
+
+- id: bian_zhilin
+  name: 卞之琳 | Bian Zhilin
+  gender: male
+  birth: 1910
+  death: 2000
+  polity: republic
+  fields: [literature]
+  prominence: 40
+  summary: 四行《断章》写尽看与被看。 | His four-line Fragment has a viewer on a bridge become the view.
+  relations: {teacher: [xu_zhimo]}
+
+- id: xiao_qian
+  name: 萧乾 | Xiao Qian
+  gender: male
+  birth: 1910
+  death: 1999
+  polity: republic
+  fields: [literature]
+  prominence: 36
+  summary: 二战时在西欧战场采访的中国记者。 | A Chinese correspondent on the western front of the Second World War.
+  relations: {teacher: [shen_congwen]}
+
+- id: zhang_zhaohe
+  name: 张兆和 | Zhang Zhaohe
+  gender: female
+  birth: 1910
+  death: 2003
+  polity: republic
+  fields: [literature]
+  prominence: 32
+  summary: 合肥张家三小姐，《湘行书简》的收信人。 | The third Zhang sister, to whom Shen Congwen wrote his river letters.
+
+- id: zhang_leping
+  name: 张乐平 | Zhang Leping
+  gender: male
+  birth: 1910
+  death: 1992
+  polity: republic
+  fields: [arts]
+  prominence: 48
+  summary: 创造了流浪儿三毛的漫画家。 | The cartoonist who created Sanmao, the three-haired orphan.
+
 - id: xiao_hong
   name: 萧红 | Xiao Hong
   birthName: [张廼莹]
@@ -1504,6 +3720,48 @@
     - 我写了《呼兰河传》。 | I wrote Tales of Hulan River.
   portrait: {headdress: bob, garment: qipao, color: red, age: young, build: slim, beard: none, object: book, background: river, expression: pensive}
   relations: {teacher: [lu_xun_republic], spouse: [xiao_jun, duanmu_hongliang]}
+
+- id: kang_keqing
+  name: 康克清 | Kang Keqing
+  gender: female
+  birth: 1911
+  death: 1992
+  polity: republic
+  fields: [military]
+  prominence: 32
+  summary: 童养媳出身的红军女指挥员。 | A former child bride who became a Red Army officer.
+
+- id: yang_jiang
+  name: 杨绛 | Yang Jiang
+  birthName: [杨季康]
+  gender: female
+  birth: 1911
+  death: 2016
+  polity: republic
+  fields: [literature]
+  prominence: 54
+  summary: 在沦陷的上海以喜剧《称心如意》成名。 | She made her name with comedies in occupied Shanghai.
+
+- id: qian_xuesen
+  name: 钱学森 | Qian Xuesen
+  gender: male
+  birth: 1911
+  death: 2009
+  polity: republic
+  fields: [science]
+  prominence: 54
+  summary: 在加州理工研究高速飞行与火箭的先驱。 | A pioneer of high-speed flight and rocketry at Caltech.
+  relations: {parent_in_law: [jiang_baili]}
+
+- id: chen_xingshen
+  name: 陈省身 | Shiing-Shen Chern
+  gender: male
+  birth: 1911
+  death: 2004
+  polity: republic
+  fields: [science]
+  prominence: 54
+  summary: 以“陈类”改写了整体微分几何。 | His characteristic classes remade differential geometry.
 
 - id: nie_er
   name: 聂耳 | Nie Er
@@ -1551,6 +3809,79 @@
   portrait: {headdress: updo, garment: qipao, color: blue, age: adult, build: slim, beard: none, object: flask, background: stars, expression: serene}
   relations: {teacher: [hu_shi, shi_shiyuan]}
 
+- id: duanmu_hongliang
+  name: 端木蕻良 | Duanmu Hongliang
+  gender: male
+  birth: 1912
+  death: 1996
+  polity: republic
+  fields: [literature]
+  prominence: 26
+  summary: 二十一岁写成《科尔沁旗草原》。 | He wrote his saga of the Khorchin plains at twenty-one.
+
+- id: zhu_shenghao
+  name: 朱生豪 | Zhu Shenghao
+  gender: male
+  birth: 1912
+  death: 1944
+  polity: republic
+  fields: [literature]
+  prominence: 42
+  summary: 贫病与战火中译出三十一部莎剧。 | Poor and ill, he translated thirty-one Shakespeare plays in wartime.
+
+- id: guang_weiran
+  name: 光未然 | Guang Weiran
+  birthName: [张光年]
+  gender: male
+  birth: 1913
+  death: 2002
+  polity: republic
+  fields: [literature]
+  prominence: 36
+  summary: 在病床上口授《黄河大合唱》歌词。 | He dictated the Yellow River Cantata's words from a hospital bed.
+
+- id: qian_sanqiang
+  name: 钱三强 | Qian Sanqiang
+  gender: male
+  birth: 1913
+  death: 1992
+  polity: republic
+  fields: [science]
+  prominence: 52
+  summary: 在巴黎与妻子发现铀核三分裂。 | In Paris he and his wife found that uranium can split in three.
+  relations: {father: [qian_xuantong], teacher: [wu_youxun, ye_qisun], spouse: [he_zehui]}
+
+- id: su_qing
+  name: 苏青 | Su Qing
+  gender: female
+  birth: 1914
+  death: 1982
+  polity: republic
+  fields: [literature]
+  prominence: 32
+  summary: 以坦率的《结婚十年》走红上海。 | Her frank Ten Years of Marriage was a Shanghai sensation.
+
+- id: he_zehui
+  name: 何泽慧 | He Zehui
+  gender: female
+  birth: 1914
+  death: 2011
+  polity: republic
+  fields: [science]
+  prominence: 40
+  summary: 首先观测到铀核四分裂的物理学家。 | The physicist who first saw a uranium nucleus split in four.
+
+- id: mu_dan
+  name: 穆旦 | Mu Dan
+  birthName: [查良铮]
+  gender: male
+  birth: 1918
+  death: 1977
+  polity: republic
+  fields: [literature]
+  prominence: 40
+  summary: 从野人山生还的现代派诗人。 | A modernist poet who survived the retreat through Burma's jungle.
+
 - id: zhang_ailing
   name: 张爱玲 | Eileen Chang
   birthName: [张煐]
@@ -1573,3 +3904,35 @@
     - 我写了《倾城之恋》。 | I wrote Love in a Fallen City.
   portrait: {headdress: updo, garment: qipao, color: crimson, age: young, build: slim, beard: none, object: book, background: moon, expression: proud, accessory: earrings}
   relations: {grandparent: [zhang_peilun], ancestor: [li_hongzhang], spouse: [hu_lancheng], friend: [su_qing, ke_ling], teacher: [xu_dishan]}
+
+- id: jiang_zhuyun
+  name: 江竹筠 | Jiang Zhuyun
+  aliases: [江姐]
+  gender: female
+  birth: 1920
+  death: 1949
+  polity: republic
+  fields: [politics]
+  prominence: 52
+  summary: 受酷刑而不吐一字，是“江姐”的原型。 | The underground worker who kept silent under torture, remembered as Sister Jiang.
+
+- id: zhou_xuan_republic
+  name: 周璇 | Zhou Xuan
+  gender: female
+  birth: c. 1920
+  death: 1957
+  polity: republic
+  fields: [arts]
+  prominence: 54
+  summary: 唱红《天涯歌女》《夜上海》的“金嗓子”。 | The Golden Voice of The Wandering Songstress and Night Shanghai.
+  relations: {teacher: [li_jinhui]}
+
+- id: liu_hulan
+  name: 刘胡兰 | Liu Hulan
+  gender: female
+  birth: 1932
+  death: 1947
+  polity: republic
+  fields: [politics]
+  prominence: 54
+  summary: 不满十五岁，死在铡刀之下的山西少女。 | A village activist of fourteen, beheaded with a hay cutter.
