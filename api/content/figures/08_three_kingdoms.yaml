@@ -2728,7 +2728,7 @@
     - 我在剑阁挡住了钟会的大军。 | I stopped Zhong Hui's army at Jiange.
     - 小说里我是诸葛亮的传人，九伐中原。 | In the novel I am Zhuge Liang's heir and march north nine times.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: green, age: mature, build: average, beard: goatee, object: spear, background: mountains, expression: stern}
-  relations: {ruler: [liu_shan], patron: [zhuge_liang], lord: [jiang_wan, fei_yi], associate: [zhong_hui]}
+  relations: {ruler: [liu_shan], patron: [zhuge_liang], lord: [jiang_wan, fei_yi_shu_han], associate: [zhong_hui]}
 
 - id: lu_an
   name: 吕安 | Lü An
