@@ -1375,7 +1375,7 @@
   fields: [literature]
   prominence: 35
   summary: 一句“江南草长”的劝降信，召回了叛将。 | His letter about spring in the south brought a defector home.
-  relations: {ruler: [liang_wudi], lord: [xiao_hong]}
+  relations: {ruler: [liang_wudi], lord: [xiao_hong_liang]}
 
 - id: sengfu
   name: 僧副 | Sengfu
@@ -1423,7 +1423,7 @@
     - 我说“操千曲而后晓声，观千剑而后识器”。 | I said you must play a thousand tunes to understand music.
     - 我写了《文心雕龙》。 | I wrote The Literary Mind and the Carving of Dragons.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: goatee, object: brush, background: pagoda, expression: pensive}
-  relations: {teacher: [sengyou], patron: [shen_yue], lord: [xiao_tong, xiao_hong], ruler: [liang_wudi]}
+  relations: {teacher: [sengyou], patron: [shen_yue], lord: [xiao_tong, xiao_hong_liang], ruler: [liang_wudi]}
 
 - id: su_xiaoxiao
   name: 苏小小 | Su Xiaoxiao
@@ -1487,7 +1487,7 @@
   name: 宋顺帝 | Emperor Shun of Song
   birthName: [刘准]
   gender: male
-  birth: 467
+  birth: c. 467
   death: 479
   polity: liu_song
   fields: [ruler]
@@ -1894,6 +1894,17 @@
   summary: 在邙山持槊追赶高欢，只差一点便刺中。 | At Mangshan his lance came within inches of Gao Huan.
   relations: {lord: [erzhu_rong, yuwen_tai]}
 
+- id: liu_renzhi
+  name: 刘仁之 | Liu Renzhi
+  courtesy: [山静]
+  gender: male
+  death: 544
+  polity: eastern_wei
+  fields: [politics, science]
+  prominence: 14
+  summary: 西兖州刺史，他的区田试验被记入《齐民要术》。 | A governor whose trial of pit farming is reported in the Qimin Yaoshu.
+  relations: {friend: [jia_sixie]}
+
 - id: yu_jianwu
   name: 庾肩吾 | Yu Jianwu
   courtesy: [子慎]
@@ -1967,7 +1978,7 @@
   fields: [royal_family]
   prominence: 22
   summary: 为当皇帝接应侯景渡江，事成即被杀。 | He ferried Hou Jing over for a crown and was killed once he had served.
-  relations: {father: [xiao_hong], associate: [hou_jing]}
+  relations: {father: [xiao_hong_liang], associate: [hou_jing]}
 
 - id: xiao_zixian
   name: 萧子显 | Xiao Zixian
@@ -2675,7 +2686,7 @@
   fields: [science]
   prominence: 20
   summary: 思考算题时连雷声都听不见的历算家。 | A mathematician so absorbed that he did not hear thunder.
-  relations: {teacher: [zu_geng], lord: [gao_huan]}
+  relations: {teacher: [zu_geng_liang], lord: [gao_huan]}
 
 - id: yang_yin
   name: 杨愔 | Yang Yin
@@ -2723,7 +2734,7 @@
     - 我的丈夫是高凉太守冯宝。 | My husband was Feng Bao, governor of Gaoliang.
     - 我是岭南的俚族女首领，高州等地都有我的庙。 | I am the woman chief of the Li whose temples dot Guangdong and Hainan.
   portrait: {headdress: high_bun, garment: armor_with_robe, color: crimson, age: mature, build: average, beard: none, object: staff, background: waves, expression: stern, skin: tan, accessory: earrings}
-  relations: {spouse: [feng_bao], ruler: [chen_baxian, chen_xuandi, chen_shubao, sui_wendi]}
+  relations: {spouse: [feng_bao_liang], ruler: [chen_baxian, chen_xuandi, chen_shubao, sui_wendi]}
 
 - id: wu_mingche
   name: 吴明彻 | Wu Mingche
