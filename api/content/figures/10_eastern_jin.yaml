@@ -538,8 +538,8 @@
   name: 虞喜 | Yu Xi
   courtesy: [仲宁]
   gender: male
-  birth: 281
-  death: 356
+  birth: c. 281
+  death: c. 356
   polity: eastern_jin
   fields: [science]
   prominence: 37
