@@ -1,3 +1,25 @@
+- id: lu_deming
+  name: 陆德明 | Lu Deming
+  gender: male
+  birth: c. 550
+  death: 630
+  polity: tang
+  fields: [philosophy]
+  prominence: 28
+  summary: 《经典释文》保存了大量古音古注。 | His glossary of the classics preserves centuries of old readings.
+  relations: {ruler: [tang_gaozu]}
+
+- id: fu_yi_tang
+  name: 傅奕 | Fu Yi
+  gender: male
+  birth: 555
+  death: 639
+  polity: tang
+  fields: [science, philosophy]
+  prominence: 26
+  summary: 屡次上疏请求废除佛教的太史令。 | The court astronomer who kept petitioning to abolish Buddhism.
+  relations: {ruler: [tang_gaozu, tang_taizong]}
+
 - id: ouyang_xun
   name: 欧阳询 | Ouyang Xun
   courtesy: [信本]
@@ -23,6 +45,50 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: old, build: slim, beard: goatee, object: brush, background: study, expression: stern}
   relations: {ruler: [tang_gaozu, tang_taizong, sui_yangdi, dou_jiande]}
 
+- id: qutu_tong
+  name: 屈突通 | Qutu Tong
+  gender: male
+  birth: 557
+  death: 628
+  polity: tang
+  fields: [military]
+  prominence: 28
+  summary: 为隋力战到最后，降唐后同样尽忠。 | He fought for the Sui to the end, then served the Tang as faithfully.
+  relations: {ruler: [sui_wendi, sui_yangdi, tang_gaozu]}
+
+- id: yao_silian
+  name: 姚思廉 | Yao Silian
+  gender: male
+  birth: 557
+  death: 637
+  polity: tang
+  fields: [history]
+  prominence: 28
+  summary: 继父业撰成《梁书》《陈书》。 | He completed his father's histories of the Liang and Chen.
+  relations: {ruler: [tang_taizong], associate: [wei_zheng]}
+
+- id: yu_shinan
+  name: 虞世南 | Yu Shinan
+  courtesy: [伯施]
+  gender: male
+  birth: 558
+  death: 638
+  polity: tang
+  fields: [arts, literature]
+  prominence: 52
+  summary: 太宗的书法老师，被赞德行文辞等五绝。 | Taizong's calligraphy mentor, praised for five kinds of excellence.
+  relations: {ruler: [sui_yangdi, tang_taizong], sibling: [yu_shiji], friend: [ouyang_xun]}
+
+- id: daochuo
+  name: 道绰 | Daochuo
+  gender: male
+  birth: 562
+  death: 645
+  polity: tang
+  fields: [religion]
+  prominence: 24
+  summary: 在玄中寺教人以豆计数念佛。 | He had villagers count their recitations of the Buddha's name with beans.
+
 - id: pingyang_gongzhu
   name: 平阳昭公主 | Princess Zhao of Pingyang
   aliases: [李娘子]
@@ -43,6 +109,17 @@
     - 我是李渊的女儿，统领“娘子军”。 | Li Yuan's daughter, I led the Lady's Army.
   portrait: {headdress: high_bun, garment: mingguang_armor, color: red, age: young, build: average, beard: none, object: sword, background: city_wall, expression: proud}
   relations: {father: [tang_gaozu]}
+
+- id: li_baiyao
+  name: 李百药 | Li Baiyao
+  gender: male
+  birth: 565
+  death: 648
+  polity: tang
+  fields: [history]
+  prominence: 26
+  summary: 因幼年多病得名，撰《北齐书》。 | Named Hundred Medicines as a sickly child, he wrote the Northern Qi history.
+  relations: {father: [li_delin], ruler: [tang_taizong]}
 
 - id: tang_gaozu
   name: 唐高祖 | Emperor Gaozu of Tang
@@ -72,6 +149,29 @@
   portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: old, build: sturdy, beard: full, object: bow, background: palace, expression: serene}
   relations: {ruler: [sui_yangdi, sui_wendi], maternal_uncle: [dugu_qieluo]}
 
+- id: liu_wenjing
+  name: 刘文静 | Liu Wenjing
+  courtesy: [肇仁]
+  gender: male
+  birth: 568
+  death: 619
+  polity: tang
+  fields: [strategy, politics]
+  prominence: 36
+  summary: 太原起兵的谋主，因酒后怨言被杀。 | He planned the Taiyuan rising and died for a drunken complaint.
+  relations: {ruler: [tang_gaozu], friend: [tang_taizong]}
+
+- id: dou_huanghou_tang
+  name: 太穆皇后 | Empress Taimu
+  gender: female
+  birth: c. 569
+  death: c. 613
+  polity: tang
+  fields: [royal_family]
+  prominence: 30
+  summary: 李渊之妻窦氏，少时恨自己不是男儿。 | Li Yuan's wife, who as a girl wished she were a man to avenge the Zhou.
+  relations: {spouse: [tang_gaozu]}
+
 - id: li_jing
   name: 李靖 | Li Jing
   courtesy: [药师]
@@ -99,6 +199,97 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: crimson, age: old, build: sturdy, beard: long, object: sword, background: steppe, expression: stern}
   relations: {ruler: [tang_gaozu, tang_taizong], maternal_uncle: [han_qinhu], associate: [li_ji]}
 
+- id: wang_gui_tang
+  name: 王珪 | Wang Gui
+  courtesy: [叔玠]
+  gender: male
+  birth: 571
+  death: 639
+  polity: tang
+  fields: [politics]
+  prominence: 30
+  summary: 东宫旧臣，以激浊扬清自许的贞观宰相。 | Once the rival prince's man, he became one of Taizong's frankest chancellors.
+  relations: {lord: [li_jiancheng], ruler: [tang_taizong]}
+
+- id: pei_ji_tang
+  name: 裴寂 | Pei Ji
+  courtesy: [玄真]
+  gender: male
+  birth: c. 573
+  death: c. 632
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: 李渊的酒友，以晋阳宫物资助其起兵。 | Li Yuan's drinking companion, who supplied his revolt from a Sui palace.
+  relations: {ruler: [tang_gaozu], friend: [liu_wenjing]}
+
+- id: dai_zhou
+  name: 戴胄 | Dai Zhou
+  gender: male
+  death: 633
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 坚持依法量刑，不从皇帝一时之怒。 | A judge who put the statute above the emperor's temper.
+  relations: {ruler: [tang_taizong]}
+
+- id: kong_yingda
+  name: 孔颖达 | Kong Yingda
+  gender: male
+  birth: 574
+  death: 648
+  polity: tang
+  fields: [philosophy]
+  prominence: 46
+  summary: 主编《五经正义》，统一了经学解释。 | His Correct Meaning of the Five Classics set the official reading.
+  relations: {ruler: [tang_taizong], teacher: [liu_zhuo], associate: [yan_shigu]}
+
+- id: yuan_tiangang
+  name: 袁天罡 | Yuan Tiangang
+  aliases: [袁天纲]
+  gender: male
+  death: c. 634
+  polity: tang
+  fields: [religion]
+  prominence: 46
+  summary: 相士，传说曾预言襁褓中的武则天为天下主。 | The face reader said to have seen a ruler in the infant Wu Zetian.
+  relations: {patron: [tang_taizong]}
+
+- id: xiao_yu_tang
+  name: 萧瑀 | Xiao Yu
+  courtesy: [时文]
+  gender: male
+  birth: 575
+  death: 648
+  polity: tang
+  fields: [politics]
+  prominence: 38
+  summary: 屡罢屡起，太宗赠他“疾风知劲草”。 | Often dismissed and recalled, he was the tough grass that Taizong said a gale reveals.
+  relations: {sibling: [xiao_huanghou], ruler: [sui_yangdi, tang_gaozu, tang_taizong]}
+
+- id: gao_shilian
+  name: 高士廉 | Gao Shilian
+  birthName: [高俭]
+  gender: male
+  birth: c. 576
+  death: 647
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: 抚养长孙兄妹成人，主编《氏族志》。 | He raised the Zhangsun children and compiled the register of great clans.
+  relations: {ruler: [tang_taizong], relative: [zhangsun_huanghou, zhangsun_wuji]}
+
+- id: wu_shiyue
+  name: 武士彟 | Wu Shiyue
+  gender: male
+  birth: 577
+  death: 635
+  polity: tang
+  fields: [politics, commerce_exploration]
+  prominence: 30
+  summary: 资助李渊起兵的木材商，武则天之父。 | The timber merchant who backed Li Yuan and fathered Wu Zetian.
+  relations: {ruler: [tang_gaozu]}
+
 - id: qin_qiong
   name: 秦琼 | Qin Qiong
   courtesy: [叔宝]
@@ -122,7 +313,7 @@
     - 相声里有人硬要关公和我打一仗。 | A comic routine makes Guan Yu fight me across the centuries.
     - 我手持双锏，和尉迟恭一起当门神。 | With twin maces I stand beside Yuchi Gong as a door god.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: yellow, age: adult, build: sturdy, beard: three_strand, object: spear, background: banners, expression: stern}
-  relations: {ruler: [tang_taizong, tang_gaozu], lord: [li_mi_sui, wang_shichong], associate: [cheng_yaojin]}
+  relations: {ruler: [tang_taizong, tang_gaozu], lord: [li_mi_sui, wang_shichong, zhang_xutuo], associate: [cheng_yaojin]}
 
 - id: fang_xuanling
   name: 房玄龄 | Fang Xuanling
@@ -149,6 +340,18 @@
     - 贞观年间，我出谋，杜如晦决断。 | In Taizong's government I made the plans and Du Ruhui made the decisions.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: average, beard: three_strand, object: scroll, background: study, expression: kind}
   relations: {ruler: [tang_taizong], associate: [du_ruhui, zhangsun_wuji, wei_zheng]}
+
+- id: tang_jian
+  name: 唐俭 | Tang Jian
+  courtesy: [茂约]
+  gender: male
+  birth: 579
+  death: 656
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 正在突厥议和时遭己方突袭，侥幸脱身。 | He was negotiating in the Turkic camp when his own side attacked it.
+  relations: {ruler: [tang_gaozu, tang_taizong]}
 
 - id: wei_zheng
   name: 魏征 | Wei Zheng
@@ -177,6 +380,17 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: court_tablet, background: palace, expression: stern}
   relations: {ruler: [tang_taizong, tang_gaozu, dou_jiande], lord: [li_jiancheng, li_mi_sui]}
 
+- id: daoxin
+  name: 道信 | Daoxin
+  gender: male
+  birth: 580
+  death: 651
+  polity: tang
+  fields: [religion]
+  prominence: 28
+  summary: 禅宗四祖，在黄梅聚众定居修行。 | The Fourth Chan Patriarch, who gave wandering monks a settled home.
+  relations: {teacher: [sengcan]}
+
 - id: sun_simiao
   name: 孙思邈 | Sun Simiao
   aliases: [药王, 孙真人]
@@ -198,6 +412,38 @@
     - 我写了《千金方》。 | I wrote the Prescriptions Worth a Thousand in Gold.
   portrait: {headdress: headcloth, garment: daoist_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: pine, expression: kind}
   relations: {patron: [tang_taizong, tang_gaozong]}
+
+- id: yan_shigu
+  name: 颜师古 | Yan Shigu
+  gender: male
+  birth: 581
+  death: 645
+  polity: tang
+  fields: [history, philosophy]
+  prominence: 38
+  summary: 考定五经文字，注《汉书》最为精审。 | He fixed the text of the classics and wrote the great Han history commentary.
+  relations: {grandparent: [yan_zhitui], ruler: [tang_gaozu, tang_taizong]}
+
+- id: hou_junji
+  name: 侯君集 | Hou Junji
+  gender: male
+  death: 643
+  polity: tang
+  fields: [military]
+  prominence: 42
+  summary: 灭高昌的功臣，因卷入太子谋反被杀。 | Conqueror of Gaochang, executed for joining the crown prince's plot.
+  relations: {ruler: [tang_taizong], teacher: [li_jing], associate: [li_chengqian]}
+
+- id: linghu_defen
+  name: 令狐德棻 | Linghu Defen
+  gender: male
+  birth: 583
+  death: 666
+  polity: tang
+  fields: [history]
+  prominence: 28
+  summary: 首倡为前代修史，主编《周书》。 | He proposed the early Tang history project and edited the Book of Zhou.
+  relations: {ruler: [tang_gaozu, tang_taizong]}
 
 - id: du_ruhui
   name: 杜如晦 | Du Ruhui
@@ -251,6 +497,17 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: bristling, object: spear, background: city_wall, expression: fierce, skin: brown}
   relations: {ruler: [tang_taizong]}
 
+- id: chai_shao
+  name: 柴绍 | Chai Shao
+  gender: male
+  birth: 588
+  death: 638
+  polity: tang
+  fields: [military]
+  prominence: 36
+  summary: 用琵琶歌舞分散敌军注意而取胜的驸马。 | The royal son-in-law who distracted an enemy with dancing girls and won.
+  relations: {spouse: [pingyang_gongzhu], ruler: [tang_gaozu, tang_taizong]}
+
 - id: cheng_yaojin
   name: 程咬金 | Cheng Yaojin
   courtesy: [义贞]
@@ -302,6 +559,40 @@
   portrait: {headdress: small_crown, garment: round_collar_robe, color: crimson, age: adult, build: average, beard: short, object: sword, background: city_wall, expression: pensive}
   relations: {father: [tang_gaozu]}
 
+- id: wang_ji_tang
+  name: 王绩 | Wang Ji
+  courtesy: [无功]
+  art: [东皋子]
+  gender: male
+  birth: c. 589
+  death: 644
+  polity: tang
+  fields: [literature]
+  prominence: 38
+  summary: 为美酒而求官的隐士，《野望》开唐律先声。 | A recluse who took office only for the wine ration.
+  relations: {sibling: [wang_tong]}
+
+- id: bianji
+  name: 辩机 | Bianji
+  gender: male
+  death: c. 649
+  polity: tang
+  fields: [religion]
+  prominence: 32
+  summary: 执笔《大唐西域记》，因与公主私通被杀。 | He wrote up Xuanzang's travels and was executed over an affair with a princess.
+  relations: {teacher: [xuanzang]}
+
+- id: li_xiaogong
+  name: 李孝恭 | Li Xiaogong
+  gender: male
+  birth: 591
+  death: 640
+  polity: tang
+  fields: [military, royal_family]
+  prominence: 40
+  summary: 为唐朝平定巴蜀与江南的宗室统帅。 | The imperial cousin who won the south for the Tang.
+  relations: {ruler: [tang_gaozu], associate: [li_jing]}
+
 - id: su_dingfang
   name: 苏定方 | Su Dingfang
   birthName: [苏烈]
@@ -325,6 +616,47 @@
     - 我是西灭西突厥、东灭百济的唐将。 | I am the Tang general who conquered both the Western Turks and Baekje.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: blue, age: old, build: sturdy, beard: full, object: spear, background: steppe, expression: stern}
   relations: {ruler: [tang_gaozong, tang_taizong], lord: [dou_jiande, li_jing]}
+
+- id: xu_jingzong
+  name: 许敬宗 | Xu Jingzong
+  courtesy: [延族]
+  gender: male
+  birth: 592
+  death: 672
+  polity: tang
+  fields: [politics, history]
+  prominence: 36
+  summary: 助武氏登后位，修史多有曲笔。 | He helped make Wu empress and bent the official history to suit.
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: xue_wanche
+  name: 薛万彻 | Xue Wanche
+  gender: male
+  death: 653
+  polity: tang
+  fields: [military]
+  prominence: 26
+  summary: 太宗评他用兵不是大胜就是大败。 | A general who, said Taizong, either won big or lost big.
+  relations: {lord: [li_jiancheng], ruler: [tang_taizong]}
+
+- id: gaoyang_gongzhu
+  name: 高阳公主 | Princess Gaoyang
+  gender: female
+  death: 653
+  polity: tang
+  fields: [royal_family]
+  prominence: 36
+  summary: 恃宠骄纵，因谋反案被赐死。 | Taizong's headstrong daughter, ordered to die for conspiracy.
+  relations: {father: [tang_taizong], parent_in_law: [fang_xuanling]}
+
+- id: chen_shuozhen
+  name: 陈硕真 | Chen Shuozhen
+  gender: female
+  death: 653
+  polity: tang
+  fields: [military]
+  prominence: 30
+  summary: 在睦州起事，自称“文佳皇帝”的女子。 | A rebel who called herself emperor decades before Wu Zetian.
 
 - id: li_ji
   name: 李勣 | Li Ji
@@ -378,6 +710,28 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: heavy, beard: full, object: book, background: palace, expression: proud}
   relations: {ruler: [tang_taizong, tang_gaozong], sibling: [zhangsun_huanghou]}
 
+- id: cen_wenben
+  name: 岑文本 | Cen Wenben
+  courtesy: [景仁]
+  gender: male
+  birth: 595
+  death: 645
+  polity: tang
+  fields: [politics, literature]
+  prominence: 26
+  summary: 能同时口授数道诏书，累死于征辽途中。 | He could dictate several edicts at once and worked himself to death on campaign.
+  relations: {ruler: [xiao_xian, tang_taizong]}
+
+- id: wang_huanghou_tang
+  name: 王皇后 | Empress Wang of Tang
+  gender: female
+  death: 655
+  polity: tang
+  fields: [royal_family]
+  prominence: 36
+  summary: 引武氏回宫争宠，反被其取代杀害。 | She brought Wu back to the palace as an ally and was destroyed by her.
+  relations: {spouse: [tang_gaozong]}
+
 - id: chu_suiliang
   name: 褚遂良 | Chu Suiliang
   courtesy: [登善]
@@ -402,6 +756,38 @@
     - 我是初唐书法家，写了《雁塔圣教序》。 | I am the early Tang calligrapher of the Wild Goose Pagoda preface.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: brush, background: pagoda, expression: stern}
   relations: {ruler: [tang_taizong, tang_gaozong], associate: [zhangsun_wuji]}
+
+- id: yan_lide
+  name: 阎立德 | Yan Lide
+  gender: male
+  birth: c. 596
+  death: 656
+  polity: tang
+  fields: [science, arts]
+  prominence: 28
+  summary: 营建昭陵与多座离宫的将作大匠。 | The master builder of Taizong's tomb and summer palaces.
+  relations: {father: [yan_pi], sibling: [yan_liben], ruler: [tang_taizong]}
+
+- id: wang_xiaotong
+  name: 王孝通 | Wang Xiaotong
+  gender: male
+  floruit: 626
+  polity: tang
+  fields: [science]
+  prominence: 26
+  summary: 《缉古算经》用三次方程解土木难题。 | He solved earthwork problems with cubic equations.
+  relations: {ruler: [tang_gaozu]}
+
+- id: daoxuan
+  name: 道宣 | Daoxuan
+  gender: male
+  birth: 596
+  death: 667
+  polity: tang
+  fields: [religion, history]
+  prominence: 34
+  summary: 南山律宗之祖，撰《续高僧传》。 | Founder of the Vinaya school and biographer of eminent monks.
+  relations: {friend: [sun_simiao], associate: [xuanzang]}
 
 - id: tang_taizong
   name: 唐太宗 | Emperor Taizong of Tang
@@ -430,7 +816,40 @@
     - 我发动了玄武门之变。 | I staged the coup at the Xuanwu Gate.
     - 我开创了贞观之治。 | My reign is the good government of the Zhenguan era.
   portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: adult, build: sturdy, beard: curled, object: bow, background: palace, expression: proud}
-  relations: {father: [tang_gaozu], spouse: [zhangsun_huanghou], sibling: [li_jiancheng, pingyang_gongzhu]}
+  relations: {father: [tang_gaozu], spouse: [zhangsun_huanghou], sibling: [li_jiancheng, pingyang_gongzhu], mother: [dou_huanghou_tang]}
+
+- id: su_jing
+  name: 苏敬 | Su Jing
+  gender: male
+  birth: 599
+  death: 674
+  polity: tang
+  fields: [science]
+  prominence: 28
+  summary: 主持编成第一部官修药典《新修本草》。 | He led the compiling of the first state pharmacopoeia.
+  relations: {ruler: [tang_gaozong]}
+
+- id: li_daozong
+  name: 李道宗 | Li Daozong
+  gender: male
+  birth: c. 600
+  death: 653
+  polity: tang
+  fields: [military, royal_family]
+  prominence: 38
+  summary: 屡立边功的江夏王，曾护送文成公主。 | A prince of many campaigns who escorted Princess Wencheng west.
+  relations: {ruler: [tang_taizong], relative: [wencheng_gongzhu]}
+
+- id: luo_shixin
+  name: 罗士信 | Luo Shixin
+  gender: male
+  birth: c. 600
+  death: 622
+  polity: tang
+  fields: [military]
+  prominence: 36
+  summary: 十四岁上阵的少年猛将，常被视为罗成原型。 | A warrior at fourteen, often seen as the model for fiction's Luo Cheng.
+  relations: {lord: [zhang_xutuo], ruler: [tang_gaozu], associate: [qin_qiong]}
 
 - id: zhangsun_huanghou
   name: 长孙皇后 | Empress Zhangsun
@@ -477,7 +896,42 @@
     - 凌烟阁的功臣像是我画的。 | I painted the portraits in the Lingyan Pavilion.
     - 我的名作是《步辇图》。 | My best-known picture is The Imperial Sedan.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: brush, background: palace, expression: pensive}
+  relations: {ruler: [tang_taizong, tang_gaozong], father: [yan_pi]}
+
+- id: ma_zhou
+  name: 马周 | Ma Zhou
+  courtesy: [宾王]
+  gender: male
+  birth: 601
+  death: 648
+  polity: tang
+  fields: [politics]
+  prominence: 40
+  summary: 替主人代写奏疏，从门客一跃成为重臣。 | A ghost-written memorial lifted him from lodger to chief minister.
+  relations: {ruler: [tang_taizong]}
+
+- id: liu_rengui
+  name: 刘仁轨 | Liu Rengui
+  courtesy: [正则]
+  gender: male
+  birth: c. 601
+  death: 685
+  polity: tang
+  fields: [military, politics]
+  prominence: 44
+  summary: 六十岁领兵，在白江口大破倭国水军。 | He took up command at sixty and burned a Japanese fleet at the Baek River.
   relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: hongren
+  name: 弘忍 | Hongren
+  gender: male
+  birth: c. 601
+  death: c. 674
+  polity: tang
+  fields: [religion]
+  prominence: 40
+  summary: 禅宗五祖，门下分出南北两宗。 | The Fifth Patriarch, from whose pupils Chan split north and south.
+  relations: {teacher: [daoxin]}
 
 - id: xuanzang
   name: 玄奘 | Xuanzang
@@ -526,6 +980,82 @@
   portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: mature, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
   relations: {ruler: [tang_taizong, tang_gaozong]}
 
+- id: li_yuanji
+  name: 李元吉 | Li Yuanji
+  gender: male
+  birth: 603
+  death: 626
+  polity: tang
+  fields: [royal_family]
+  prominence: 48
+  summary: 骁勇骄横的齐王，与太子同死于玄武门。 | The violent Prince of Qi, killed beside the crown prince at the Xuanwu Gate.
+  relations: {father: [tang_gaozu], sibling: [li_jiancheng, tang_taizong]}
+
+- id: ashina_sheer
+  name: 阿史那社尔 | Ashina She'er
+  gender: male
+  birth: c. 604
+  death: 655
+  polity: tang
+  fields: [military]
+  prominence: 32
+  summary: 突厥王子，为唐攻取龟兹。 | The Turkic prince who conquered Kucha for the Tang.
+  relations: {ruler: [tang_taizong]}
+
+- id: aluoben
+  name: 阿罗本 | Alopen
+  gender: male
+  floruit: 635
+  polity: tang
+  fields: [religion]
+  prominence: 36
+  summary: 贞观九年抵达长安，传入景教。 | The missionary who brought Christianity to Chang'an in 635.
+  relations: {patron: [tang_taizong]}
+
+- id: shenxiu
+  name: 神秀 | Shenxiu
+  gender: male
+  birth: c. 606
+  death: 706
+  polity: tang
+  fields: [religion]
+  prominence: 44
+  summary: 北宗禅领袖，主张“时时勤拂拭”。 | Leader of Northern Chan, who taught constant polishing of the mind's mirror.
+  relations: {teacher: [hongren], classmate: [huineng], patron: [wu_zetian]}
+
+- id: shangguan_yi
+  name: 上官仪 | Shangguan Yi
+  courtesy: [游韶]
+  gender: male
+  birth: c. 608
+  death: 665
+  polity: tang
+  fields: [literature, politics]
+  prominence: 38
+  summary: 宫廷诗人，因起草废后诏书被杀。 | A court poet killed for drafting an edict to depose Empress Wu.
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: cheng_xuanying
+  name: 成玄英 | Cheng Xuanying
+  gender: male
+  floruit: 640
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 26
+  summary: 以“重玄”之理疏解《庄子》的道士。 | The Daoist whose Twofold Mystery commentary explains the Zhuangzi.
+  relations: {patron: [tang_taizong]}
+
+- id: shandao
+  name: 善导 | Shandao
+  gender: male
+  birth: 613
+  death: 681
+  polity: tang
+  fields: [religion]
+  prominence: 36
+  summary: 劝人专念佛名，奠定净土宗。 | He taught that calling Amitabha's name is enough for rebirth.
+  relations: {teacher: [daochuo]}
+
 - id: xue_rengui
   name: 薛仁贵 | Xue Rengui
   birthName: [薛礼]
@@ -550,6 +1080,37 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: white, age: adult, build: sturdy, beard: mustache, object: bow, background: mountains, expression: proud}
   relations: {ruler: [tang_taizong, tang_gaozong], lord: [li_ji]}
 
+- id: li_yifu
+  name: 李义府 | Li Yifu
+  gender: male
+  birth: 614
+  death: 666
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: “笑里藏刀”说的就是这位宰相。 | The chancellor of whom it was first said that his smile hid a knife.
+  relations: {ruler: [tang_gaozong], associate: [xu_jingzong]}
+
+- id: qibi_heli
+  name: 契苾何力 | Qibi Heli
+  gender: male
+  death: 677
+  polity: tang
+  fields: [military]
+  prominence: 32
+  summary: 铁勒名将，被劫后割耳明志不肯叛唐。 | A Tiele general who cut off his ear rather than renounce the Tang.
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
+- id: wang_xuance
+  name: 王玄策 | Wang Xuance
+  gender: male
+  floruit: 648
+  polity: tang
+  fields: [commerce_exploration, military]
+  prominence: 44
+  summary: 出使印度遭劫，借吐蕃、泥婆罗兵反击。 | Attacked on an embassy to India, he borrowed Tibetan and Nepalese troops and won.
+  relations: {ruler: [tang_taizong, tang_gaozong]}
+
 - id: li_chengqian
   name: 李承乾 | Li Chengqian
   courtesy: [高明]
@@ -573,6 +1134,60 @@
     - 我是唐太宗被废掉的长子。 | I am Taizong's eldest son, the heir he deposed.
   portrait: {headdress: small_crown, garment: round_collar_robe, color: crimson, age: young, build: slim, beard: none, object: bow, background: palace, expression: pensive}
   relations: {father: [tang_taizong], mother: [zhangsun_huanghou], sibling: [tang_gaozong]}
+
+- id: pei_xingjian
+  name: 裴行俭 | Pei Xingjian
+  courtesy: [守约]
+  gender: male
+  birth: 619
+  death: 682
+  polity: tang
+  fields: [military, politics]
+  prominence: 44
+  summary: 借护送波斯王子之名，智擒西突厥可汗。 | He seized a Turkic khagan while pretending to escort a Persian prince home.
+  relations: {teacher: [su_dingfang], ruler: [tang_gaozong]}
+
+- id: li_ke_wu
+  name: 李恪 | Li Ke
+  gender: male
+  birth: c. 619
+  death: 653
+  polity: tang
+  fields: [royal_family]
+  prominence: 36
+  summary: 太宗说他最像自己，后被冤杀。 | The son Taizong thought most like himself, later framed and killed.
+  relations: {father: [tang_taizong], grandparent: [sui_yangdi]}
+
+- id: li_tai
+  name: 李泰 | Li Tai
+  gender: male
+  birth: 620
+  death: c. 653
+  polity: tang
+  fields: [royal_family]
+  prominence: 34
+  summary: 主编《括地志》的魏王，夺嫡不成被贬。 | The scholarly Prince of Wei, who overreached for the succession.
+  relations: {father: [tang_taizong], mother: [zhangsun_huanghou], sibling: [li_chengqian]}
+
+- id: wang_fanzhi
+  name: 王梵志 | Wang Fanzhi
+  gender: male
+  floruit: 650
+  polity: tang
+  fields: [literature, religion]
+  prominence: 28
+  summary: 用大白话讽世，诗卷重见于敦煌。 | His blunt vernacular verses came to light again at Dunhuang.
+
+- id: meng_shen
+  name: 孟诜 | Meng Shen
+  gender: male
+  birth: 621
+  death: 713
+  polity: tang
+  fields: [science]
+  prominence: 24
+  summary: 著《食疗本草》，讲以食物治病。 | Author of an early book on healing with food.
+  relations: {teacher: [sun_simiao], ruler: [wu_zetian]}
 
 - id: wu_zetian
   name: 武则天 | Wu Zetian
@@ -601,7 +1216,28 @@
     - 我的陵前立着一块无字碑。 | A blank stele stands before my tomb.
     - 我是中国唯一的女皇帝。 | I am China's only female emperor.
   portrait: {headdress: mianguan, garment: imperial_robe, color: yellow, age: mature, build: average, beard: none, object: seal, background: palace, expression: stern}
-  relations: {spouse: [tang_gaozong], consort_of: [tang_taizong]}
+  relations: {spouse: [tang_gaozong], consort_of: [tang_taizong], father: [wu_shiyue]}
+
+- id: pei_yan
+  name: 裴炎 | Pei Yan
+  gender: male
+  death: 684
+  polity: tang
+  fields: [politics]
+  prominence: 28
+  summary: 助太后废中宗，又因请她还政被斩。 | He helped Wu depose one son and was beheaded for asking her to yield to another.
+  relations: {ruler: [tang_gaozong, wu_zetian]}
+
+- id: xu_jingye
+  name: 徐敬业 | Xu Jingye
+  aliases: [李敬业]
+  gender: male
+  death: 684
+  polity: tang
+  fields: [military]
+  prominence: 38
+  summary: 在扬州起兵讨武，不到两个月即败亡。 | His Yangzhou revolt against Empress Wu collapsed within weeks.
+  relations: {grandparent: [li_ji], associate: [luo_binwang]}
 
 - id: wencheng_gongzhu
   name: 文成公主 | Princess Wencheng
@@ -624,6 +1260,18 @@
     - 我从长安远嫁给松赞干布。 | I travelled from Chang'an to marry Songtsen Gampo.
   portrait: {headdress: high_bun, garment: ruqun, color: red, age: young, build: average, beard: none, object: prayer_beads, background: mountains, expression: kind}
   relations: {relative: [tang_taizong]}
+
+- id: zhang_jianzhi
+  name: 张柬之 | Zhang Jianzhi
+  courtesy: [孟将]
+  gender: male
+  birth: 625
+  death: 706
+  polity: tang
+  fields: [politics]
+  prominence: 48
+  summary: 八十岁发动政变，恢复李唐。 | At eighty he led the coup that restored the Tang.
+  relations: {ruler: [wu_zetian, tang_zhongzong], patron: [di_renjie]}
 
 - id: luo_binwang
   name: 骆宾王 | Luo Binwang
@@ -648,6 +1296,18 @@
     - 我七岁写下“鹅，鹅，鹅”。 | At seven I wrote, Goose, goose, goose.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: mature, build: slim, beard: goatee, object: scroll, background: lotus, expression: stern}
   relations: {ruler: [tang_gaozong], associate: [wang_bo]}
+
+- id: xu_hui_tang
+  name: 徐惠 | Xu Hui
+  aliases: [徐贤妃]
+  gender: female
+  birth: 627
+  death: 650
+  polity: tang
+  fields: [literature, royal_family]
+  prominence: 32
+  summary: 八岁能文的才女，上疏劝太宗息兵罢役。 | A child prodigy and consort who urged Taizong to stop his wars and building.
+  relations: {consort_of: [tang_taizong]}
 
 - id: tang_gaozong
   name: 唐高宗 | Emperor Gaozong of Tang
@@ -675,6 +1335,16 @@
     - 我的皇后是武则天。 | My empress was Wu Zetian.
   portrait: {headdress: tongtian_crown, garment: imperial_robe, color: crimson, age: adult, build: slim, beard: goatee, object: seal, background: palace, expression: kind}
   relations: {father: [tang_taizong], mother: [zhangsun_huanghou], maternal_uncle: [zhangsun_wuji]}
+
+- id: li_yanshou
+  name: 李延寿 | Li Yanshou
+  gender: male
+  floruit: 659
+  polity: tang
+  fields: [history]
+  prominence: 30
+  summary: 用十六年写成《南史》《北史》。 | He spent sixteen years on the Southern and Northern Histories.
+  relations: {ruler: [tang_gaozong], associate: [linghu_defen]}
 
 - id: di_renjie
   name: 狄仁杰 | Di Renjie
@@ -704,6 +1374,136 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: heavy, beard: long, object: court_tablet, background: palace, expression: pensive}
   relations: {ruler: [wu_zetian, tang_gaozong], patron: [yan_liben]}
 
+- id: heichi_changzhi
+  name: 黑齿常之 | Heichi Changzhi
+  gender: male
+  birth: 630
+  death: 689
+  polity: tang
+  fields: [military]
+  prominence: 30
+  summary: 百济降将，守河源七年，死于酷吏之手。 | A Baekje general who held off Tibet for the Tang and died in the terror.
+  relations: {ruler: [tang_gaozong, wu_zetian]}
+
+- id: lou_shide
+  name: 娄师德 | Lou Shide
+  courtesy: [宗仁]
+  gender: male
+  birth: 630
+  death: 699
+  polity: tang
+  fields: [politics, military]
+  prominence: 38
+  summary: 教弟弟“唾面自干”，暗中举荐狄仁杰。 | He advised letting spit dry on one's face, and quietly recommended Di Renjie.
+  relations: {ruler: [tang_gaozong, wu_zetian]}
+
+- id: yuchi_yiseng
+  name: 尉迟乙僧 | Yuchi Yiseng
+  gender: male
+  floruit: 660
+  polity: tang
+  fields: [arts]
+  prominence: 26
+  summary: 于阗画家，以凹凸晕染法画佛像。 | A Khotanese painter whose shaded Buddhas seemed to stand out from the wall.
+
+- id: li_shan_tang
+  name: 李善 | Li Shan
+  gender: male
+  birth: c. 630
+  death: 689
+  polity: tang
+  fields: [literature]
+  prominence: 30
+  summary: 注《文选》征引浩博，人称“书簏”。 | The walking bookcase who annotated the Wen Xuan anthology.
+  relations: {ruler: [tang_gaozong]}
+
+- id: zhou_xing_tang
+  name: 周兴 | Zhou Xing
+  gender: male
+  death: 691
+  polity: tang
+  fields: [politics]
+  prominence: 32
+  summary: 想出火瓮逼供之法，反被用在自己身上。 | He devised the heated vat and was the first to be offered it.
+  relations: {ruler: [wu_zetian]}
+
+- id: ouyang_tong
+  name: 欧阳通 | Ouyang Tong
+  gender: male
+  death: 691
+  polity: tang
+  fields: [arts]
+  prominence: 24
+  summary: 苦学亡父笔法，人称“小欧阳”。 | He bought back his dead father's writings to learn his hand.
+  relations: {father: [ouyang_xun], ruler: [wu_zetian]}
+
+- id: kuiji
+  name: 窥基 | Kuiji
+  gender: male
+  birth: 632
+  death: 682
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 34
+  summary: 将门之子，光大唯识宗的“百部疏主”。 | A general's nephew who systematized the Consciousness-Only school.
+  relations: {teacher: [xuanzang], uncle: [yuchi_gong]}
+
+- id: xue_huaiyi
+  name: 薛怀义 | Xue Huaiyi
+  birthName: [冯小宝]
+  gender: male
+  death: c. 695
+  polity: tang
+  fields: [religion, politics]
+  prominence: 34
+  summary: 卖药人变成白马寺主，督造明堂又将其烧毁。 | A pedlar made abbot, who built the empress's Bright Hall and then burned it.
+  relations: {ruler: [wu_zetian]}
+
+- id: yijing
+  name: 义净 | Yijing
+  gender: male
+  birth: 635
+  death: 713
+  polity: tang
+  fields: [religion, commerce_exploration]
+  prominence: 46
+  summary: 由海路赴印度，记下南海诸国的佛教。 | He sailed to India and left a record of Buddhist Southeast Asia.
+  relations: {patron: [wu_zetian]}
+
+- id: lu_zhaolin
+  name: 卢照邻 | Lu Zhaolin
+  courtesy: [升之]
+  art: [幽忧子]
+  gender: male
+  birth: c. 636
+  death: c. 689
+  polity: tang
+  fields: [literature]
+  prominence: 46
+  summary: 写《长安古意》，不堪病痛而投水。 | Poet of Chang'an's splendour, who drowned himself to end a crippling illness.
+  relations: {teacher: [sun_simiao], friend: [wang_bo, luo_binwang]}
+
+- id: shanwuwei
+  name: 善无畏 | Subhakarasimha
+  gender: male
+  birth: 637
+  death: 735
+  polity: tang
+  fields: [religion]
+  prominence: 32
+  summary: 八十岁来到长安，译出《大日经》。 | He reached Chang'an from India at eighty and translated the Mahavairocana Sutra.
+  relations: {patron: [tang_xuanzong], associate: [yi_xing]}
+
+- id: wang_xiaojie
+  name: 王孝杰 | Wang Xiaojie
+  gender: male
+  death: 697
+  polity: tang
+  fields: [military]
+  prominence: 26
+  summary: 收复安西四镇，后在对契丹作战中坠崖。 | He retook the Tarim garrisons and fell from a cliff fighting the Khitans.
+  relations: {ruler: [wu_zetian]}
+
 - id: huineng
   name: 惠能 | Huineng
   aliases: [慧能, 六祖, 大鉴禅师]
@@ -724,6 +1524,141 @@
     - 《坛经》记的是我的话。 | The Platform Sutra records my words.
     - 我说“本来无一物，何处惹尘埃”。 | I asked where dust could settle when there has never been a thing.
   portrait: {headdress: shaved, garment: monk_robe, color: brown, age: old, build: slim, beard: none, object: prayer_beads, background: lotus, expression: serene}
+  relations: {teacher: [hongren]}
+
+- id: xu_yougong
+  name: 徐有功 | Xu Yougong
+  gender: male
+  birth: c. 640
+  death: 702
+  polity: tang
+  fields: [politics]
+  prominence: 28
+  summary: 酷吏横行时坚持守法，救下数百家。 | The judge who saved hundreds of families during the terror.
+  relations: {ruler: [wu_zetian]}
+
+- id: fazang
+  name: 法藏 | Fazang
+  aliases: [贤首国师]
+  gender: male
+  birth: 643
+  death: 712
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 40
+  summary: 以殿前金狮子为喻，向女皇讲华严。 | He explained Huayan philosophy to the empress with a golden lion.
+  relations: {patron: [wu_zetian], associate: [yijing]}
+
+- id: zhang_yizhi
+  name: 张易之 | Zhang Yizhi
+  gender: male
+  death: 705
+  polity: tang
+  fields: [politics]
+  prominence: 38
+  summary: 女皇晚年的男宠，在神龙政变中被杀。 | The aged empress's favourite, cut down in the coup of 705.
+  relations: {ruler: [wu_zetian], sibling: [zhang_changzong]}
+
+- id: zhang_changzong
+  name: 张昌宗 | Zhang Changzong
+  gender: male
+  death: 705
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: 人夸莲花像他的“六郎”，与兄同擅朝权。 | The favourite whom flatterers said the lotus resembled.
+  relations: {ruler: [wu_zetian], patron: [taiping_gongzhu]}
+
+- id: li_qiao
+  name: 李峤 | Li Qiao
+  courtesy: [巨山]
+  gender: male
+  birth: c. 645
+  death: c. 714
+  polity: tang
+  fields: [literature, politics]
+  prominence: 36
+  summary: 写《风》诗“解落三秋叶”的文章宿老。 | A chancellor whose riddling quatrain on the wind children still learn.
+  relations: {ruler: [wu_zetian, tang_zhongzong]}
+
+- id: du_shenyan
+  name: 杜审言 | Du Shenyan
+  courtesy: [必简]
+  gender: male
+  birth: c. 645
+  death: 708
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 恃才傲物，为五律定型出力。 | A vain, gifted shaper of regulated verse, and Du Fu's grandfather.
+  relations: {ruler: [wu_zetian], friend: [li_qiao, song_zhiwen, chen_ziang]}
+
+- id: sun_guoting
+  name: 孙过庭 | Sun Guoting
+  gender: male
+  birth: c. 646
+  death: c. 691
+  polity: tang
+  fields: [arts]
+  prominence: 40
+  summary: 《书谱》既是书论名篇，也是草书范本。 | His Treatise on Calligraphy is both a classic of theory and a model of cursive.
+  relations: {friend: [chen_ziang]}
+
+- id: sima_chengzhen
+  name: 司马承祯 | Sima Chengzhen
+  courtesy: [子微]
+  gender: male
+  birth: 647
+  death: 735
+  polity: tang
+  fields: [religion]
+  prominence: 38
+  summary: 上清派宗师，著《坐忘论》。 | The Daoist patriarch who taught sitting in forgetfulness.
+  relations: {patron: [tang_ruizong, tang_xuanzong], friend: [li_bai, chen_ziang]}
+
+- id: wu_sansi
+  name: 武三思 | Wu Sansi
+  gender: male
+  death: 707
+  polity: tang
+  fields: [politics, royal_family]
+  prominence: 40
+  summary: 武周亡后依然得势，死于太子兵变。 | The Wu nephew who outlasted the Zhou and died in a crown prince's coup.
+  relations: {uncle: [wu_zetian], ruler: [tang_zhongzong], associate: [wei_huanghou, shangguan_waner]}
+
+- id: su_weidao
+  name: 苏味道 | Su Weidao
+  gender: male
+  birth: 648
+  death: 705
+  polity: tang
+  fields: [politics, literature]
+  prominence: 32
+  summary: 遇事模棱两可的宰相，元宵诗却写得好。 | The chancellor proverbial for fence-sitting, and a fine Lantern Festival poet.
+  relations: {ruler: [wu_zetian], friend: [li_qiao]}
+
+- id: wu_chengsi
+  name: 武承嗣 | Wu Chengsi
+  gender: male
+  birth: 649
+  death: 698
+  polity: tang
+  fields: [politics, royal_family]
+  prominence: 34
+  summary: 为姑母造祥瑞，谋求太子之位而不得。 | He forged omens for his aunt but never became her heir.
+  relations: {uncle: [wu_zetian]}
+
+- id: xue_ji
+  name: 薛稷 | Xue Ji
+  courtesy: [嗣通]
+  gender: male
+  birth: 649
+  death: 713
+  polity: tang
+  fields: [arts]
+  prominence: 32
+  summary: 书学褚遂良，画鹤尤为一绝。 | A calligrapher in Chu Suiliang's manner and a famed painter of cranes.
+  relations: {ruler: [tang_ruizong], relative: [wei_zheng]}
 
 - id: wang_bo
   name: 王勃 | Wang Bo
@@ -796,6 +1731,73 @@
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: crimson, age: mature, build: average, beard: none, object: seal, background: palace, expression: proud}
   relations: {parent_in_law: [wu_zetian]}
 
+- id: yang_jiong
+  name: 杨炯 | Yang Jiong
+  gender: male
+  birth: 650
+  death: c. 693
+  polity: tang
+  fields: [literature]
+  prominence: 46
+  summary: 宁为百夫长的书生，自称“耻居王后”。 | One of the Four Talents, who said he was ashamed to rank after Wang Bo.
+  relations: {associate: [wang_bo, lu_zhaolin], friend: [song_zhiwen]}
+
+- id: li_sixun
+  name: 李思训 | Li Sixun
+  aliases: [大李将军]
+  gender: male
+  birth: c. 651
+  death: c. 716
+  polity: tang
+  fields: [arts]
+  prominence: 44
+  summary: 宗室将军，金碧山水的开创者。 | The imperial kinsman who pioneered gold-and-green landscape.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: lai_junchen
+  name: 来俊臣 | Lai Junchen
+  gender: male
+  birth: 651
+  death: 697
+  polity: tang
+  fields: [politics]
+  prominence: 48
+  summary: 以罗织罪名为业，“请君入瓮”的酷吏。 | The torturer who invited a colleague to step into his own heated vat.
+  relations: {ruler: [wu_zetian]}
+
+- id: liu_xiyi
+  name: 刘希夷 | Liu Xiyi
+  gender: male
+  birth: c. 651
+  death: c. 680
+  polity: tang
+  fields: [literature]
+  prominence: 32
+  summary: 感叹年年花相似、岁岁人不同的早逝诗人。 | He wrote that the flowers are alike each year and the people never, and died young.
+
+- id: li_hong_tang
+  name: 李弘 | Li Hong
+  gender: male
+  birth: 652
+  death: 675
+  polity: tang
+  fields: [royal_family]
+  prominence: 30
+  summary: 仁厚多病的太子，猝死后被追尊为帝。 | A gentle, sickly heir whose sudden death was later blamed on his mother.
+  relations: {father: [tang_gaozong], mother: [wu_zetian]}
+
+- id: li_xian_zhanghuai
+  name: 李贤 | Li Xian, Crown Prince Zhanghuai
+  aliases: [章怀太子]
+  gender: male
+  birth: 655
+  death: 684
+  polity: tang
+  fields: [royal_family, history]
+  prominence: 42
+  summary: 主持注《后汉书》，被母亲废黜逼死。 | He annotated the Later Han history and was driven to death by his mother.
+  relations: {father: [tang_gaozong], mother: [wu_zetian]}
+
 - id: tang_zhongzong
   name: 唐中宗 | Emperor Zhongzong of Tang
   birthName: [李显]
@@ -821,6 +1823,63 @@
     - 武则天退位后，是我恢复了唐朝。 | I restored the Tang when Wu Zetian stepped down.
   portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: mature, build: heavy, beard: short, object: none, background: palace, expression: pensive}
   relations: {father: [tang_gaozong], mother: [wu_zetian], spouse: [wei_huanghou]}
+
+- id: lu_huaishen
+  name: 卢怀慎 | Lu Huaishen
+  gender: male
+  death: 716
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 清廉而事事推让，被称为“伴食宰相”。 | So deferential that he was called the chancellor who came for lunch.
+  relations: {ruler: [tang_xuanzong], associate: [yao_chong]}
+
+- id: guo_yuanzhen
+  name: 郭元振 | Guo Yuanzhen
+  birthName: [郭震]
+  gender: male
+  birth: 656
+  death: 713
+  polity: tang
+  fields: [military, politics]
+  prominence: 30
+  summary: 以离间与屯田安定河西，又献《宝剑篇》。 | He secured the northwest by diplomacy and farming rather than battle.
+  relations: {ruler: [wu_zetian, tang_ruizong]}
+
+- id: song_zhiwen
+  name: 宋之问 | Song Zhiwen
+  courtesy: [延清]
+  gender: male
+  birth: c. 656
+  death: c. 712
+  polity: tang
+  fields: [literature]
+  prominence: 44
+  summary: 品行为人所讥，却写出“近乡情更怯”。 | A notorious toady who caught exactly the dread of nearing home.
+  relations: {ruler: [wu_zetian, tang_zhongzong], friend: [shen_quanqi, luo_binwang], patron: [shangguan_waner]}
+
+- id: shen_quanqi
+  name: 沈佺期 | Shen Quanqi
+  courtesy: [云卿]
+  gender: male
+  birth: c. 656
+  death: c. 715
+  polity: tang
+  fields: [literature]
+  prominence: 36
+  summary: 与宋之问一同确立律诗的格式。 | With Song Zhiwen he fixed the rules of regulated verse.
+  relations: {ruler: [wu_zetian, tang_zhongzong]}
+
+- id: zhang_zhuo
+  name: 张鷟 | Zhang Zhuo
+  courtesy: [文成]
+  gender: male
+  birth: c. 658
+  death: c. 730
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 所作《游仙窟》在中国失传，却流行于日本。 | His love story The Fairy Grotto was lost in China and treasured in Japan.
 
 - id: chen_ziang
   name: 陈子昂 | Chen Zi'ang
@@ -873,6 +1932,27 @@
   portrait: {headdress: headcloth, garment: crane_cloak, color: ochre, age: old, build: average, beard: long, object: wine_cup, background: willow, expression: kind}
   relations: {ruler: [tang_xuanzong, wu_zetian]}
 
+- id: da_zuorong
+  name: 大祚荣 | Dae Joyeong
+  aliases: [Da Zuorong]
+  gender: male
+  death: 719
+  polity: tang
+  fields: [ruler]
+  prominence: 38
+  summary: 率众东走建国，受唐封为渤海郡王。 | He led Mohe and Goguryeo people east and founded Balhae.
+
+- id: zhang_ruoxu
+  name: 张若虚 | Zhang Ruoxu
+  gender: male
+  birth: c. 660
+  death: c. 720
+  polity: tang
+  fields: [literature]
+  prominence: 54
+  summary: 存诗仅两首，《春江花月夜》独步千古。 | Two poems survive, and one is the peerless Spring River in the Flower Moon Night.
+  relations: {associate: [he_zhizhang, zhang_xu]}
+
 - id: liu_zhiji
   name: 刘知几 | Liu Zhiji
   courtesy: [子玄]
@@ -896,6 +1976,19 @@
     - 我写了《史通》。 | I wrote the Shitong, on the craft of history.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: book, background: study, expression: stern}
   relations: {ruler: [wu_zetian, tang_zhongzong, tang_xuanzong]}
+
+- id: tang_ruizong
+  name: 唐睿宗 | Emperor Ruizong of Tang
+  birthName: [李旦]
+  temple: [睿宗]
+  gender: male
+  birth: 662
+  death: 716
+  polity: tang
+  fields: [ruler]
+  prominence: 54
+  summary: 两度登基，先让位于母，再让位于子。 | Twice emperor, he gave way first to his mother and then to his son.
+  relations: {father: [tang_gaozong], mother: [wu_zetian], sibling: [tang_zhongzong]}
 
 - id: song_jing
   name: 宋璟 | Song Jing
@@ -945,7 +2038,7 @@
     - 我侍奉的女主，正是杀我祖父的人。 | The woman I served had killed my grandfather.
     - 我替武则天起草诏书，人称“巾帼宰相”。 | I wrote Wu Zetian's edicts and am called her woman chancellor.
   portrait: {headdress: high_bun, garment: ruqun, color: teal, age: adult, build: slim, beard: none, object: brush, background: palace, expression: pensive}
-  relations: {ruler: [wu_zetian], consort_of: [tang_zhongzong], associate: [taiping_gongzhu, wei_huanghou]}
+  relations: {ruler: [wu_zetian], consort_of: [tang_zhongzong], associate: [taiping_gongzhu, wei_huanghou], grandparent: [shangguan_yi]}
 
 - id: taiping_gongzhu
   name: 太平公主 | Princess Taiping
@@ -968,6 +2061,96 @@
     - 我是武则天最宠爱的小女儿。 | I was Wu Zetian's youngest and favourite daughter.
   portrait: {headdress: flower_bun, garment: ruqun, color: purple, age: adult, build: sturdy, beard: none, object: round_fan, background: palace, expression: proud}
   relations: {father: [tang_gaozong], mother: [wu_zetian], sibling: [tang_zhongzong, tang_ruizong]}
+
+- id: zhang_yue
+  name: 张说 | Zhang Yue
+  courtesy: [道济]
+  posthumous: [文贞]
+  gender: male
+  birth: 667
+  death: c. 730
+  polity: tang
+  fields: [politics, literature]
+  prominence: 52
+  summary: 三度为相的文坛领袖，号称“大手笔”。 | Three times chancellor and the commanding pen of his day.
+  relations: {ruler: [wu_zetian, tang_ruizong, tang_xuanzong], friend: [zhang_jiuling, he_zhizhang]}
+
+- id: wang_tao_tang
+  name: 王焘 | Wang Tao
+  gender: male
+  birth: c. 670
+  death: 755
+  polity: tang
+  fields: [science]
+  prominence: 28
+  summary: 在馆阁抄书二十年，辑成《外台秘要》。 | Twenty years in the palace library yielded his huge medical anthology.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: su_ting
+  name: 苏颋 | Su Ting
+  courtesy: [廷硕]
+  gender: male
+  birth: 670
+  death: 727
+  polity: tang
+  fields: [politics, literature]
+  prominence: 30
+  summary: 草诏敏捷，与张说并称“燕许”。 | He dictated edicts faster than the clerks could write.
+  relations: {ruler: [tang_xuanzong], associate: [song_jing]}
+
+- id: yuwen_rong
+  name: 宇文融 | Yuwen Rong
+  gender: male
+  death: c. 730
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 检括逃户，为朝廷查出八十余万户。 | He put eight hundred thousand vagrant households back on the tax rolls.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: wu_jing_tang
+  name: 吴兢 | Wu Jing
+  gender: male
+  birth: 670
+  death: 749
+  polity: tang
+  fields: [history]
+  prominence: 38
+  summary: 编《贞观政要》，宰相求改史也不答应。 | He compiled the Zhenguan Essentials and would not alter a word for a chancellor.
+  relations: {ruler: [tang_xuanzong], associate: [liu_zhiji]}
+
+- id: jingangzhi
+  name: 金刚智 | Vajrabodhi
+  gender: male
+  birth: c. 671
+  death: 741
+  polity: tang
+  fields: [religion]
+  prominence: 30
+  summary: 由海路来华，传入金刚界密法。 | He came by sea from India with the Diamond Realm rites.
+  relations: {patron: [tang_xuanzong]}
+
+- id: qingyuan_xingsi
+  name: 青原行思 | Qingyuan Xingsi
+  gender: male
+  birth: c. 671
+  death: 740
+  polity: tang
+  fields: [religion]
+  prominence: 26
+  summary: 曹洞、云门、法眼三宗都溯源于他。 | Three of the five Chan houses trace their descent to him.
+  relations: {teacher: [huineng]}
+
+- id: han_xiu
+  name: 韩休 | Han Xiu
+  gender: male
+  birth: c. 673
+  death: c. 740
+  polity: tang
+  fields: [politics]
+  prominence: 28
+  summary: 直谏不休，玄宗说自己瘦了而天下肥了。 | His nagging, said Xuanzong, made the emperor thin and the empire fat.
+  relations: {ruler: [tang_xuanzong]}
 
 - id: zhang_xu
   name: 张旭 | Zhang Xu
@@ -993,6 +2176,17 @@
     - 我的草书与李白的诗、裴旻的剑并称三绝。 | My cursive, Li Bai's verse and Pei Min's sword were the Three Wonders.
   portrait: {headdress: loose_hair, garment: cross_collar_robe, color: gray, age: mature, build: average, beard: full, object: brush, background: clouds, expression: proud}
   relations: {friend: [he_zhizhang, li_bai]}
+
+- id: nanyue_huairang
+  name: 南岳怀让 | Nanyue Huairang
+  gender: male
+  birth: 677
+  death: 744
+  polity: tang
+  fields: [religion]
+  prominence: 28
+  summary: 以磨砖不能成镜点醒弟子。 | He polished a brick to show that sitting will not make a Buddha.
+  relations: {teacher: [huineng]}
 
 - id: zhang_jiuling
   name: 张九龄 | Zhang Jiuling
@@ -1020,6 +2214,31 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: goatee, object: scroll, background: moon, expression: serene}
   relations: {ruler: [tang_xuanzong]}
 
+- id: li_yong_tang
+  name: 李邕 | Li Yong
+  courtesy: [泰和]
+  aliases: [李北海]
+  gender: male
+  birth: 678
+  death: 747
+  polity: tang
+  fields: [arts, literature]
+  prominence: 44
+  summary: 以行书写碑名满天下，被李林甫杖杀。 | The most sought-after writer of steles, beaten to death on Li Linfu's order.
+  relations: {father: [li_shan_tang], ruler: [tang_xuanzong], friend: [du_fu]}
+
+- id: li_xian_ning
+  name: 李宪 | Li Xian, Prince of Ning
+  birthName: [李成器]
+  gender: male
+  birth: 679
+  death: 742
+  polity: tang
+  fields: [royal_family]
+  prominence: 34
+  summary: 把太子之位让给弟弟，身后追谥“让皇帝”。 | He gave up the succession to his brother and was honoured as the Emperor Who Yielded.
+  relations: {father: [tang_ruizong], sibling: [tang_xuanzong]}
+
 - id: wu_daozi
   name: 吴道子 | Wu Daozi
   aliases: [吴道玄, 画圣]
@@ -1043,6 +2262,18 @@
     - 我是唐代最有名的画家，画的衣带好像被风吹起。 | I am the Tang's most famous painter, known for sashes that fly in the wind.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: ochre, age: mature, build: average, beard: goatee, object: brush, background: clouds, expression: proud}
   relations: {ruler: [tang_xuanzong], teacher: [zhang_xu]}
+
+- id: pei_yaoqing
+  name: 裴耀卿 | Pei Yaoqing
+  courtesy: [焕之]
+  gender: male
+  birth: 681
+  death: 743
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 沿河设仓分段转运，解决长安缺粮。 | His chain of river granaries ended Chang'an's food shortages.
+  relations: {ruler: [tang_xuanzong], friend: [zhang_jiuling]}
 
 - id: yi_xing
   name: 一行 | Yi Xing
@@ -1115,6 +2346,41 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: heavy, beard: none, object: whisk, background: palace, expression: serene}
   relations: {ruler: [tang_xuanzong, wu_zetian]}
 
+- id: zhang_shougui
+  name: 张守珪 | Zhang Shougui
+  gender: male
+  birth: 684
+  death: c. 740
+  polity: tang
+  fields: [military]
+  prominence: 30
+  summary: 在瓜州摆过空城计，后来提拔了安禄山。 | He bluffed the Tibetans from a ruined wall, and later promoted An Lushan.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: shenhui
+  name: 神会 | Shenhui
+  aliases: [荷泽神会]
+  gender: male
+  birth: c. 684
+  death: 758
+  polity: tang
+  fields: [religion]
+  prominence: 36
+  summary: 北上论战，为惠能争得六祖之位。 | His polemics won Huineng recognition as the Sixth Patriarch.
+  relations: {teacher: [huineng], friend: [wang_wei]}
+
+- id: anle_gongzhu
+  name: 安乐公主 | Princess Anle
+  aliases: [李裹儿]
+  gender: female
+  birth: c. 684
+  death: 710
+  polity: tang
+  fields: [royal_family]
+  prominence: 40
+  summary: 卖官鬻爵，还想当“皇太女”。 | She sold offices and demanded to be named crown princess.
+  relations: {father: [tang_zhongzong], mother: [wei_huanghou]}
+
 - id: tang_xuanzong
   name: 唐玄宗 | Emperor Xuanzong of Tang
   birthName: [李隆基]
@@ -1142,6 +2408,38 @@
   portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: mature, build: sturdy, beard: three_strand, object: flute, background: palace, expression: proud}
   relations: {father: [tang_ruizong], grandparent: [wu_zetian, tang_gaozong], uncle: [taiping_gongzhu]}
 
+- id: wang_wan_tang
+  name: 王湾 | Wang Wan
+  gender: male
+  floruit: 715
+  polity: tang
+  fields: [literature]
+  prominence: 38
+  summary: “海日生残夜”一联，被宰相题在政事堂。 | A chancellor wrote his couplet on the sea sunrise on the council wall.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: han_chaozong
+  name: 韩朝宗 | Han Chaozong
+  aliases: [韩荆州]
+  gender: male
+  birth: 686
+  death: 750
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 以奖掖后进闻名，李白但愿一识的韩荆州。 | The talent-spotting governor whom Li Bai wrote begging to meet.
+  relations: {ruler: [tang_xuanzong], friend: [meng_haoran]}
+
+- id: zhao_rui_tang
+  name: 赵蕤 | Zhao Rui
+  gender: male
+  floruit: 716
+  polity: tang
+  fields: [strategy, philosophy]
+  prominence: 26
+  summary: 隐居梓州，著《长短经》论王霸权变。 | A Sichuan recluse who wrote a handbook of power and expediency.
+  relations: {friend: [li_bai]}
+
 - id: gongsun_daniang
   name: 公孙大娘 | Lady Gongsun
   aliases: [Gongsun Daniang]
@@ -1162,6 +2460,16 @@
     - 我是唐朝最会舞剑的女子。 | I am the Tang's most famous sword dancer.
   portrait: {headdress: high_bun, garment: ruqun, color: crimson, age: young, build: slim, beard: none, object: sword, background: clouds, expression: proud}
   relations: {ruler: [tang_xuanzong]}
+
+- id: chen_cangqi
+  name: 陈藏器 | Chen Cangqi
+  gender: male
+  birth: c. 687
+  death: 757
+  polity: tang
+  fields: [science]
+  prominence: 20
+  summary: 著《本草拾遗》，补官修药典之缺。 | He gathered the drugs the official pharmacopoeia had missed.
 
 - id: jianzhen
   name: 鉴真 | Jianzhen
@@ -1209,6 +2517,16 @@
     - 我写下“欲穷千里目，更上一层楼”。 | I wrote that to see a thousand miles you must climb one more storey.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: wine_cup, background: river, expression: proud}
 
+- id: qutan_xida
+  name: 瞿昙悉达 | Gautama Siddha
+  gender: male
+  floruit: 718
+  polity: tang
+  fields: [science]
+  prominence: 28
+  summary: 印度裔太史监，译《九执历》，编《开元占经》。 | The court astronomer of Indian descent who translated an Indian calendar.
+  relations: {ruler: [tang_xuanzong]}
+
 - id: meng_haoran
   name: 孟浩然 | Meng Haoran
   aliases: [孟襄阳]
@@ -1230,6 +2548,146 @@
     - 我写下“春眠不觉晓，处处闻啼鸟”。 | I wrote of sleeping through a spring dawn and waking to birdsong.
   portrait: {headdress: headcloth, garment: hemp_robe, color: white, age: mature, build: slim, beard: three_strand, object: staff, background: plum_blossom, expression: kind}
   relations: {friend: [wang_changling], patron: [zhang_jiuling]}
+
+- id: sima_zhen
+  name: 司马贞 | Sima Zhen
+  gender: male
+  floruit: 719
+  polity: tang
+  fields: [history]
+  prominence: 26
+  summary: 著《史记索隐》，自号“小司马”。 | The Lesser Sima, author of a standard commentary on the Shiji.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: li_qi_tang
+  name: 李颀 | Li Qi
+  gender: male
+  birth: c. 690
+  death: c. 751
+  polity: tang
+  fields: [literature]
+  prominence: 42
+  summary: 擅以歌行写边塞、音乐与人物。 | His ballads portray frontier war, musicians and eccentric friends.
+  relations: {friend: [wang_wei, gao_shi, wang_changling, zhang_xu]}
+
+- id: wang_han_tang
+  name: 王翰 | Wang Han
+  courtesy: [子羽]
+  gender: male
+  floruit: 720
+  polity: tang
+  fields: [literature]
+  prominence: 45
+  summary: 豪放好酒，写下“葡萄美酒夜光杯”。 | The hard-drinking poet of grape wine in cups that glow by night.
+  relations: {patron: [zhang_yue], friend: [zu_yong]}
+
+- id: zheng_qian
+  name: 郑虔 | Zheng Qian
+  gender: male
+  birth: c. 691
+  death: c. 759
+  polity: tang
+  fields: [arts, literature]
+  prominence: 32
+  summary: 诗书画被玄宗题为“三绝”的穷博士。 | The threadbare professor whose poetry, script and painting were Three Perfections.
+  relations: {ruler: [tang_xuanzong], friend: [du_fu]}
+
+- id: qiwu_qian
+  name: 綦毋潜 | Qiwu Qian
+  gender: male
+  birth: c. 692
+  death: c. 749
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 善写方外之情，以若耶溪泛舟诗传世。 | A poet of temples and retreats, known for a night drifting on Ruoye Stream.
+  relations: {friend: [wang_wei, li_qi_tang]}
+
+- id: yan_gaoqing
+  name: 颜杲卿 | Yan Gaoqing
+  gender: male
+  birth: 692
+  death: 756
+  polity: tang
+  fields: [politics, military]
+  prominence: 44
+  summary: 常山城破被俘，骂贼至死。 | Taken at Changshan, he cursed An Lushan until his last breath.
+  relations: {cousin: [yan_zhenqing], ruler: [tang_xuanzong]}
+
+- id: yuzhen_gongzhu
+  name: 玉真公主 | Princess Yuzhen
+  gender: female
+  birth: c. 692
+  death: 762
+  polity: tang
+  fields: [royal_family, religion]
+  prominence: 34
+  summary: 入道的公主，文士争相出入其门。 | A princess turned Daoist priestess, courted by the poets of the day.
+  relations: {father: [tang_ruizong], sibling: [tang_xuanzong], teacher: [sima_chengzhen]}
+
+- id: liang_lingzan
+  name: 梁令瓒 | Liang Lingzan
+  gender: male
+  floruit: 723
+  polity: tang
+  fields: [science, arts]
+  prominence: 28
+  summary: 造出能自动报时的水运浑天仪。 | He built a water-driven celestial globe that struck the hours.
+  relations: {associate: [yi_xing], ruler: [tang_xuanzong]}
+
+- id: nangong_yue
+  name: 南宫说 | Nangong Yue
+  gender: male
+  floruit: 724
+  polity: tang
+  fields: [science]
+  prominence: 20
+  summary: 在河南四地实测日影与北极高度。 | He measured shadows and the pole's height along a line through Henan.
+  relations: {associate: [yi_xing]}
+
+- id: li_shizhi
+  name: 李适之 | Li Shizhi
+  gender: male
+  birth: 694
+  death: 747
+  polity: tang
+  fields: [politics]
+  prominence: 28
+  summary: 饮中八仙里的左相，被李林甫逼死。 | The chancellor among the Eight Drinking Immortals, hounded to suicide.
+  relations: {grandparent: [li_chengqian], ruler: [tang_xuanzong]}
+
+- id: tang_shangdi
+  name: 唐殇帝 | Emperor Shang of Tang
+  birthName: [李重茂]
+  gender: male
+  birth: c. 695
+  death: 714
+  polity: tang
+  fields: [ruler]
+  prominence: 28
+  summary: 韦后扶立的少年天子，在位不足一月。 | Empress Wei's boy emperor, who reigned less than a month.
+  relations: {father: [tang_zhongzong]}
+
+- id: dong_tinglan
+  name: 董庭兰 | Dong Tinglan
+  gender: male
+  birth: c. 695
+  death: c. 765
+  polity: tang
+  fields: [arts]
+  prominence: 30
+  summary: 琴师，一般认为就是高适送别的“董大”。 | A zither master, usually taken to be the Dong Da of Gao Shi's farewell.
+  relations: {patron: [fang_guan], friend: [gao_shi]}
+
+- id: pei_min
+  name: 裴旻 | Pei Min
+  gender: male
+  floruit: 725
+  polity: tang
+  fields: [military, arts]
+  prominence: 32
+  summary: 善射的将军，剑舞名列唐代三绝。 | A general whose sword dance was one of the Three Wonders of the Tang.
+  relations: {ruler: [tang_xuanzong], friend: [wu_daozi]}
 
 - id: yang_guozhong
   name: 杨国忠 | Yang Guozhong
@@ -1276,6 +2734,36 @@
     - 怛罗斯之战，唐军的统帅是我。 | I commanded the Tang army at the Battle of Talas.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: white, age: adult, build: average, beard: mustache, object: bow, background: mountains, expression: proud}
   relations: {ruler: [tang_xuanzong]}
+
+- id: lei_haiqing
+  name: 雷海青 | Lei Haiqing
+  gender: male
+  death: 756
+  polity: tang
+  fields: [arts]
+  prominence: 26
+  summary: 在安禄山宴上摔碎乐器，被肢解而死。 | A musician who smashed his instrument at An Lushan's feast and died for it.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: feng_changqing
+  name: 封常清 | Feng Changqing
+  gender: male
+  death: 756
+  polity: tang
+  fields: [military]
+  prominence: 40
+  summary: 跛足的侍从做到安西节度使，兵败被斩。 | A lame orderly who rose to govern the far west and was executed for one defeat.
+  relations: {lord: [gao_xianzhi], ruler: [tang_xuanzong], friend: [cen_shen]}
+
+- id: guoguo_furen
+  name: 虢国夫人 | Lady of Guo
+  gender: female
+  death: 756
+  polity: tang
+  fields: [royal_family]
+  prominence: 38
+  summary: 杨贵妃之姊，素面朝天而豪奢无度。 | Yang Guifei's extravagant sister, who met the emperor without make-up.
+  relations: {sibling: [yang_guifei]}
 
 - id: guo_ziyi
   name: 郭子仪 | Guo Ziyi
@@ -1324,7 +2812,71 @@
     - 民歌唱我夜里带刀，北斗七星正高。 | A folk song has me wearing my blade by night under the Dipper.
     - 我痛哭着出潼关迎战，败给了安禄山的军队。 | I marched from Tong Pass in tears and lost to An Lushan's army.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: brown, age: old, build: heavy, beard: curled, object: spear, background: stars, expression: stern}
+  relations: {ruler: [tang_xuanzong], lord: [wang_zhongsi]}
+
+- id: chang_jian
+  name: 常建 | Chang Jian
+  gender: male
+  floruit: 727
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: “曲径通幽处”的作者，仕途失意而隐居。 | A disappointed official who wrote of the winding path to a hidden temple.
+  relations: {friend: [wang_changling]}
+
+- id: zhang_huaiguan
+  name: 张怀瓘 | Zhang Huaiguan
+  gender: male
+  floruit: 727
+  polity: tang
+  fields: [arts]
+  prominence: 24
+  summary: 著《书断》，把历代书家分为神、妙、能三品。 | A critic who ranked calligraphers as divine, marvellous or competent.
   relations: {ruler: [tang_xuanzong]}
+
+- id: fang_guan
+  name: 房琯 | Fang Guan
+  courtesy: [次律]
+  gender: male
+  birth: 697
+  death: 763
+  polity: tang
+  fields: [politics]
+  prominence: 32
+  summary: 照古书用牛车作战，在陈涛斜全军覆没。 | He fought with ox chariots out of ancient books and lost his army.
+  relations: {ruler: [tang_xuanzong, tang_suzong], friend: [du_fu]}
+
+- id: nan_jiyun
+  name: 南霁云 | Nan Jiyun
+  gender: male
+  death: 757
+  polity: tang
+  fields: [military]
+  prominence: 34
+  summary: 突围求援不得，断指明志，回城赴死。 | Refused a relief force, he severed a finger and rode back to die at Suiyang.
+  relations: {lord: [zhang_xun_tang]}
+
+- id: li_lin_yong
+  name: 李璘 | Li Lin
+  aliases: [永王]
+  gender: male
+  death: 757
+  polity: tang
+  fields: [royal_family]
+  prominence: 32
+  summary: 永王，擅自引兵东下而败死，牵连李白。 | Prince Yong, whose unauthorized march down the Yangtze ruined Li Bai.
+  relations: {father: [tang_xuanzong], sibling: [tang_suzong]}
+
+- id: piluoge
+  name: 皮逻阁 | Piluoge
+  gender: male
+  birth: 697
+  death: 748
+  polity: tang
+  fields: [ruler]
+  prominence: 36
+  summary: 统一六诏，受唐册封为云南王。 | He united the six kingdoms of Lake Erhai and founded Nanzhao.
+  relations: {patron: [tang_xuanzong]}
 
 - id: wang_changling
   name: 王昌龄 | Wang Changling
@@ -1351,6 +2903,102 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: adult, build: average, beard: goatee, object: scroll, background: city_wall, expression: pensive}
   relations: {friend: [cen_shen, wang_wei, wang_zhihuan]}
 
+- id: jincheng_gongzhu
+  name: 金城公主 | Princess Jincheng
+  gender: female
+  birth: c. 698
+  death: 739
+  polity: tang
+  fields: [royal_family]
+  prominence: 42
+  summary: 继文成之后入藏，促成唐蕃赤岭会盟。 | The second Tang bride in Tibet, who helped settle the border.
+  relations: {adoptive_parent: [tang_zhongzong]}
+
+- id: zu_yong
+  name: 祖咏 | Zu Yong
+  gender: male
+  birth: c. 699
+  death: c. 746
+  polity: tang
+  fields: [literature]
+  prominence: 30
+  summary: 应试只写四句便交卷，说意思已尽。 | He handed in four lines at his examination, saying there was no more to say.
+  relations: {friend: [wang_wei]}
+
+- id: li_siye
+  name: 李嗣业 | Li Siye
+  gender: male
+  death: 759
+  polity: tang
+  fields: [military]
+  prominence: 38
+  summary: 陌刀猛将，在香积寺袒衣力战稳住阵脚。 | Stripped to the waist, he held the line at Xiangji Temple with his long blade.
+  relations: {lord: [gao_xianzhi], ruler: [tang_suzong], friend: [duan_xiushi]}
+
+- id: an_qingxu
+  name: 安庆绪 | An Qingxu
+  gender: male
+  death: 759
+  polity: tang
+  fields: [ruler, military]
+  prominence: 36
+  summary: 弑父自立，两年后死于史思明之手。 | He murdered his father for the rebel throne and was killed by Shi Siming.
+  relations: {father: [an_lushan]}
+
+- id: wu_huifei
+  name: 武惠妃 | Consort Wu
+  posthumous: [贞顺皇后]
+  gender: female
+  birth: c. 699
+  death: c. 737
+  polity: tang
+  fields: [royal_family]
+  prominence: 34
+  summary: 玄宗宠妃，构陷太子致三王同日被杀。 | Xuanzong's earlier favourite, whose slander killed three princes in a day.
+  relations: {consort_of: [tang_xuanzong], relative: [wu_zetian]}
+
+- id: li_zhaodao
+  name: 李昭道 | Li Zhaodao
+  gender: male
+  floruit: 730
+  polity: tang
+  fields: [arts]
+  prominence: 32
+  summary: 承父画风而更精巧，人称小李将军。 | The Younger General Li, who refined his father's jewelled landscapes.
+  relations: {father: [li_sixun]}
+
+- id: yang_huizhi
+  name: 杨惠之 | Yang Huizhi
+  gender: male
+  floruit: 730
+  polity: tang
+  fields: [arts]
+  prominence: 30
+  summary: 画名不敌吴道子，改攻雕塑而成第一。 | Outshone as a painter by Wu Daozi, he became the foremost sculptor instead.
+  relations: {classmate: [wu_daozi]}
+
+- id: wang_jin_tang
+  name: 王缙 | Wang Jin
+  gender: male
+  birth: 700
+  death: 781
+  polity: tang
+  fields: [politics]
+  prominence: 24
+  summary: 愿削官为兄赎罪，后为宰相而佞佛。 | He offered his rank to save his brother Wang Wei, and became a pious chancellor.
+  relations: {sibling: [wang_wei], ruler: [tang_daizong]}
+
+- id: shitou_xiqian
+  name: 石头希迁 | Shitou Xiqian
+  gender: male
+  birth: 700
+  death: 790
+  polity: tang
+  fields: [religion]
+  prominence: 30
+  summary: 在南岳巨石上结庵，作《参同契》。 | He built his hut on a rock and wrote the Harmony of Difference and Sameness.
+  relations: {teacher: [qingyuan_xingsi]}
+
 - id: li_bai
   name: 李白 | Li Bai
   courtesy: [太白]
@@ -1376,7 +3024,7 @@
     - 我说桃花潭水再深，也不及汪伦的情谊。 | I said Peach Blossom Pool was not as deep as Wang Lun's friendship.
     - 我写下“床前明月光，疑是地上霜”。 | I wrote of moonlight before my bed that looked like frost on the ground.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: white, age: adult, build: slim, beard: three_strand, object: wine_cup, background: moon, expression: proud}
-  relations: {ruler: [tang_xuanzong], friend: [du_fu, meng_haoran, he_zhizhang, wang_changling, gao_shi]}
+  relations: {ruler: [tang_xuanzong], friend: [du_fu, meng_haoran, he_zhizhang, wang_changling, gao_shi], lord: [li_lin_yong]}
 
 - id: wang_wei
   name: 王维 | Wang Wei
@@ -1426,7 +3074,7 @@
     - 我认了比自己年轻的贵妃做母亲。 | I called the emperor's consort mother, though she was younger than I.
     - 我和史思明发动叛乱，使唐朝由盛转衰。 | Shi Siming and I raised the revolt that sent the Tang into decline.
   portrait: {headdress: fur_hat, garment: armor_with_robe, color: crimson, age: mature, build: heavy, beard: curled, object: sword, background: banners, expression: fierce}
-  relations: {ruler: [tang_xuanzong]}
+  relations: {ruler: [tang_xuanzong], lord: [zhang_shougui]}
 
 - id: shi_siming
   name: 史思明 | Shi Siming
@@ -1451,6 +3099,39 @@
     - "那场以两个姓氏命名的唐朝大乱，我是安禄山之外的另一个。 | The great Tang revolt had two leaders: An Lushan and me."
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: black, age: mature, build: slim, beard: sideburns, object: bow, background: steppe, expression: fierce}
   relations: {lord: [an_lushan], ruler: [tang_xuanzong]}
+
+- id: xu_hao_tang
+  name: 徐浩 | Xu Hao
+  courtesy: [季海]
+  gender: male
+  birth: 703
+  death: 782
+  polity: tang
+  fields: [arts]
+  prominence: 26
+  summary: 肃宗朝诏令多出其手，书法圆劲。 | He penned Suzong's edicts in a full, forceful hand.
+  relations: {ruler: [tang_suzong, tang_daizong]}
+
+- id: shi_chaoyi
+  name: 史朝义 | Shi Chaoyi
+  gender: male
+  death: 763
+  polity: tang
+  fields: [ruler, military]
+  prominence: 32
+  summary: 叛军最后一位皇帝，众叛亲离而自缢。 | The last rebel emperor, who hanged himself when all had deserted him.
+  relations: {father: [shi_siming]}
+
+- id: zhang_guo
+  name: 张果 | Zhang Guo
+  aliases: [张果老]
+  gender: male
+  floruit: 733
+  polity: tang
+  fields: [religion]
+  prominence: 45
+  summary: 自称数百岁的方士，八仙中张果老的原型。 | A magician who claimed centuries of age and became one of the Eight Immortals.
+  relations: {patron: [tang_xuanzong]}
 
 - id: gao_shi
   name: 高适 | Gao Shi
@@ -1501,6 +3182,103 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: green, age: adult, build: average, beard: mustache, object: brush, background: pagoda, expression: pensive}
   relations: {ruler: [tang_xuanzong]}
 
+- id: li_fuguo
+  name: 李辅国 | Li Fuguo
+  gender: male
+  birth: 704
+  death: 762
+  polity: tang
+  fields: [politics]
+  prominence: 40
+  summary: 当上宰相的宦官，叫皇帝只管在宫里坐着。 | The eunuch chancellor who told the emperor just to sit indoors.
+  relations: {ruler: [tang_suzong, tang_daizong]}
+
+- id: yuan_danqiu
+  name: 元丹丘 | Yuan Danqiu
+  gender: male
+  floruit: 735
+  polity: tang
+  fields: [religion]
+  prominence: 28
+  summary: 《将进酒》里被劝酒的道士“丹丘生”。 | The Daoist friend urged to keep drinking in Bring In the Wine.
+  relations: {friend: [li_bai]}
+
+- id: zhang_xuan_tang
+  name: 张萱 | Zhang Xuan
+  gender: male
+  floruit: 735
+  polity: tang
+  fields: [arts]
+  prominence: 48
+  summary: 画《捣练图》《虢国夫人游春图》的仕女画家。 | Painter of court ladies preparing silk and riding out in spring.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: wang_zhongsi
+  name: 王忠嗣 | Wang Zhongsi
+  gender: male
+  birth: c. 705
+  death: 749
+  polity: tang
+  fields: [military]
+  prominence: 44
+  summary: 身佩四镇将印，不肯用数万人命换一座城。 | He held four commands and lost them for refusing to waste lives on one fort.
+  relations: {ruler: [tang_xuanzong], friend: [tang_suzong]}
+
+- id: pugu_huaien
+  name: 仆固怀恩 | Pugu Huai'en
+  gender: male
+  death: 765
+  polity: tang
+  fields: [military]
+  prominence: 40
+  summary: 满门四十六人为国战死，自己却被逼反。 | Forty-six of his kin died for the Tang before suspicion drove him to revolt.
+  relations: {lord: [guo_ziyi], ruler: [tang_suzong, tang_daizong]}
+
+- id: tian_chengsi
+  name: 田承嗣 | Tian Chengsi
+  gender: male
+  birth: 705
+  death: 779
+  polity: tang
+  fields: [military]
+  prominence: 32
+  summary: 安史降将，把魏博变成世袭的独立王国。 | A pardoned rebel who made Weibo a hereditary domain.
+  relations: {lord: [an_lushan, shi_siming], ruler: [tang_daizong]}
+
+- id: bukong
+  name: 不空 | Amoghavajra
+  gender: male
+  birth: 705
+  death: 774
+  polity: tang
+  fields: [religion]
+  prominence: 40
+  summary: 三朝国师，把密宗推向极盛。 | Priest to three emperors, he brought esoteric Buddhism to its height.
+  relations: {teacher: [jingangzhi], patron: [tang_xuanzong, tang_suzong, tang_daizong]}
+
+- id: chu_guangxi
+  name: 储光羲 | Chu Guangxi
+  gender: male
+  birth: c. 706
+  death: c. 763
+  polity: tang
+  fields: [literature]
+  prominence: 38
+  summary: 田园诗质朴，因受伪职贬死岭南。 | A plain-spoken pastoral poet, exiled for taking office under the rebels.
+  relations: {friend: [wang_wei, qiwu_qian]}
+
+- id: han_gan
+  name: 韩干 | Han Gan
+  aliases: [韩幹]
+  gender: male
+  birth: c. 706
+  death: c. 783
+  polity: tang
+  fields: [arts]
+  prominence: 48
+  summary: 以御厩骏马为师，画出《照夜白》。 | He took the imperial horses as his teachers and painted Night-Shining White.
+  relations: {teacher: [cao_ba], patron: [wang_wei], ruler: [tang_xuanzong]}
+
 - id: li_guangbi
   name: 李光弼 | Li Guangbi
   posthumous: [武穆]
@@ -1524,7 +3302,7 @@
     - 我是契丹人，靠地道守住了太原。 | A Khitan by birth, I saved Taiyuan with tunnels.
     - 平定安史之乱，我与郭子仪齐名。 | I share with Guo Ziyi the fame of defeating the An Lushan rebels.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: sturdy, beard: short, object: spear, background: city_wall, expression: stern}
-  relations: {ruler: [tang_suzong, tang_daizong]}
+  relations: {ruler: [tang_suzong, tang_daizong], lord: [wang_zhongsi]}
 
 - id: yan_zhenqing
   name: 颜真卿 | Yan Zhenqing
@@ -1578,6 +3356,49 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: red, age: mature, build: slim, beard: long, object: sword, background: city_wall, expression: fierce}
   relations: {ruler: [tang_suzong, tang_xuanzong]}
 
+- id: xu_yuan_tang
+  name: 许远 | Xu Yuan
+  gender: male
+  birth: 709
+  death: 757
+  polity: tang
+  fields: [military]
+  prominence: 34
+  summary: 身为睢阳太守，甘把指挥权让给张巡。 | Suiyang's governor, who yielded command to the abler Zhang Xun.
+  relations: {associate: [zhang_xun_tang], ruler: [tang_suzong]}
+
+- id: mazu_daoyi
+  name: 马祖道一 | Mazu Daoyi
+  gender: male
+  birth: 709
+  death: 788
+  polity: tang
+  fields: [religion]
+  prominence: 44
+  summary: 以棒喝接人，说“平常心是道”。 | He taught with shouts and kicks that the ordinary mind is the Way.
+  relations: {teacher: [nanyue_huairang]}
+
+- id: li_guinian
+  name: 李龟年 | Li Guinian
+  gender: male
+  floruit: 740
+  polity: tang
+  fields: [arts]
+  prominence: 45
+  summary: 开元第一歌手，落花时节流落江南。 | The court's star singer, whom Du Fu met again in the season of falling flowers.
+  relations: {ruler: [tang_xuanzong], friend: [du_fu, wang_wei]}
+
+- id: wang_bing_tang
+  name: 王冰 | Wang Bing
+  art: [启玄子]
+  gender: male
+  birth: c. 710
+  death: c. 805
+  polity: tang
+  fields: [science]
+  prominence: 28
+  summary: 重编注释《素问》，成为通行本。 | His edition of the Yellow Emperor's Basic Questions is the one still read.
+
 - id: tang_suzong
   name: 唐肃宗 | Emperor Suzong of Tang
   birthName: [李亨]
@@ -1603,6 +3424,17 @@
     - 我是唐玄宗的儿子，在安史之乱中接过皇位。 | Xuanzong's son, I took over the throne during the An Lushan revolt.
   portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: mature, build: slim, beard: goatee, object: seal, background: banners, expression: pensive}
   relations: {father: [tang_xuanzong]}
+
+- id: zhanran
+  name: 湛然 | Zhanran
+  aliases: [荆溪湛然]
+  gender: male
+  birth: 711
+  death: 782
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 26
+  summary: 中兴天台宗，主张草木也有佛性。 | He revived Tiantai and argued that even grass and stones have Buddha nature.
 
 - id: du_fu
   name: 杜甫 | Du Fu
@@ -1630,7 +3462,29 @@
     - 我的作品被称为“诗史”。 | My poems are called history in verse.
     - 我写下“国破山河在，城春草木深”。 | I wrote that the state is shattered, yet its hills and rivers remain.
   portrait: {headdress: futou_soft, garment: hemp_robe, color: gray, age: mature, build: slim, beard: goatee, object: brush, background: river, expression: pensive}
-  relations: {ruler: [tang_suzong], friend: [gao_shi, cen_shen]}
+  relations: {ruler: [tang_suzong], friend: [gao_shi, cen_shen], grandparent: [du_shenyan]}
+
+- id: diwu_qi
+  name: 第五琦 | Diwu Qi
+  gender: male
+  birth: c. 712
+  death: 782
+  polity: tang
+  fields: [politics]
+  prominence: 24
+  summary: 为筹军费首创唐代食盐专卖。 | He began the Tang salt monopoly to pay for the war.
+  relations: {ruler: [tang_suzong]}
+
+- id: geluofeng
+  name: 阁罗凤 | Geluofeng
+  gender: male
+  birth: 712
+  death: 779
+  polity: tang
+  fields: [ruler]
+  prominence: 32
+  summary: 两败唐军的南诏王，立碑自陈叛唐非本意。 | The Nanzhao king who beat two Tang armies and carved his regrets in stone.
+  relations: {father: [piluoge]}
 
 - id: cen_shen
   name: 岑参 | Cen Shen
@@ -1656,6 +3510,49 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: indigo, age: adult, build: slim, beard: mustache, object: brush, background: desert, expression: proud}
   relations: {lord: [gao_xianzhi], ruler: [tang_suzong]}
 
+- id: li_hua_tang
+  name: 李华 | Li Hua
+  courtesy: [遐叔]
+  gender: male
+  birth: c. 715
+  death: c. 774
+  polity: tang
+  fields: [literature]
+  prominence: 32
+  summary: 以《吊古战场文》哀悼战死者。 | Author of the great Lament on an Ancient Battlefield.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: cao_ba
+  name: 曹霸 | Cao Ba
+  gender: male
+  floruit: 745
+  polity: tang
+  fields: [arts]
+  prominence: 30
+  summary: 画马名家，乱后流落成都为路人写真。 | A court horse painter reduced by the war to sketching passers-by.
+  relations: {ruler: [tang_xuanzong], friend: [du_fu]}
+
+- id: xu_hezi
+  name: 许和子 | Xu Hezi
+  aliases: [永新]
+  gender: female
+  floruit: 745
+  polity: tang
+  fields: [arts]
+  prominence: 24
+  summary: 宫廷歌手，据说一曲能让万人广场寂静。 | A palace singer whose voice could hush a festival crowd.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: li_mao_shou
+  name: 李瑁 | Li Mao
+  gender: male
+  death: 775
+  polity: tang
+  fields: [royal_family]
+  prominence: 30
+  summary: 寿王，妻子杨玉环被父亲夺去。 | The Prince of Shou, whose wife was taken by his father.
+  relations: {father: [tang_xuanzong], mother: [wu_huifei], spouse: [yang_guifei]}
+
 - id: liu_yan_tang
   name: 刘晏 | Liu Yan
   courtesy: [士安]
@@ -1679,6 +3576,61 @@
     - 《三字经》说我七岁就被举为神童，做了正字。 | The Three Character Classic says I was a court proofreader at seven.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: short, object: book, background: river, expression: pensive}
   relations: {ruler: [tang_suzong, tang_daizong, tang_dezong]}
+
+- id: pei_di
+  name: 裴迪 | Pei Di
+  gender: male
+  birth: c. 716
+  polity: tang
+  fields: [literature]
+  prominence: 34
+  summary: 在辋川与王维一景一诗地唱和。 | He matched Wang Wei poem for poem around the Wang River estate.
+  relations: {friend: [wang_wei, du_fu]}
+
+- id: xiao_yingshi
+  name: 萧颖士 | Xiao Yingshi
+  courtesy: [茂挺]
+  gender: male
+  birth: c. 717
+  death: c. 760
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 古文先驱，文名远达新罗。 | A forerunner of the classical prose revival, famed as far as Silla.
+  relations: {friend: [li_hua_tang, yan_zhenqing]}
+
+- id: yuan_zai
+  name: 元载 | Yuan Zai
+  courtesy: [公辅]
+  gender: male
+  death: 777
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: 贪权的宰相，抄家时搜出胡椒八百石。 | A grasping chancellor found to own tons of pepper when he fell.
+  relations: {ruler: [tang_daizong], parent_in_law: [wang_zhongsi]}
+
+- id: jia_zhi
+  name: 贾至 | Jia Zhi
+  gender: male
+  birth: 718
+  death: 772
+  polity: tang
+  fields: [literature, politics]
+  prominence: 27
+  summary: 起草玄宗传位册文，早朝诗引得名家唱和。 | He drafted Xuanzong's abdication, and great poets matched his dawn audience poem.
+  relations: {ruler: [tang_xuanzong, tang_suzong], friend: [du_fu, li_bai, wang_wei]}
+
+- id: wu_yun_tang
+  name: 吴筠 | Wu Yun
+  courtesy: [贞节]
+  gender: male
+  death: 778
+  polity: tang
+  fields: [religion, literature]
+  prominence: 24
+  summary: 待诏翰林的道士，论证神仙可学。 | A Daoist poet at court who argued that immortality can be learned.
+  relations: {patron: [tang_xuanzong]}
 
 - id: yang_guifei
   name: 杨贵妃 | Yang Guifei
@@ -1706,6 +3658,74 @@
   portrait: {headdress: flower_bun, garment: ruqun, color: red, age: adult, build: heavy, beard: none, object: flower, background: palace, expression: serene}
   relations: {consort_of: [tang_xuanzong], cousin: [yang_guozhong]}
 
+- id: zhang_ji_yisun
+  name: 张继 | Zhang Ji (Yisun)
+  courtesy: [懿孙]
+  gender: male
+  death: c. 779
+  polity: tang
+  fields: [literature]
+  prominence: 50
+  summary: 一首《枫桥夜泊》让寒山寺钟声传遍天下。 | One sleepless night at Maple Bridge made a temple bell world-famous.
+  relations: {friend: [liu_changqing]}
+
+- id: yuan_jie
+  name: 元结 | Yuan Jie
+  courtesy: [次山]
+  gender: male
+  birth: c. 719
+  death: 772
+  polity: tang
+  fields: [literature, politics]
+  prominence: 42
+  summary: 任道州刺史，宁可获罪也不催逼赋税。 | A poet-prefect who risked punishment rather than tax the starving.
+  relations: {ruler: [tang_suzong, tang_daizong], friend: [yan_zhenqing]}
+
+- id: duan_xiushi
+  name: 段秀实 | Duan Xiushi
+  courtesy: [成公]
+  gender: male
+  birth: 719
+  death: 783
+  polity: tang
+  fields: [military]
+  prominence: 36
+  summary: 夺笏痛击篡位的朱泚，当场遇害。 | He struck a usurper with a court tablet and was killed on the spot.
+  relations: {ruler: [tang_daizong, tang_dezong]}
+
+- id: sikong_shu
+  name: 司空曙 | Sikong Shu
+  gender: male
+  birth: c. 720
+  death: c. 790
+  polity: tang
+  fields: [literature]
+  prominence: 28
+  summary: 善写乱后的贫病与久别重逢。 | A poet of poverty, grey hair and reunions after the war.
+  relations: {lord: [wei_gao]}
+
+- id: jiaoran
+  name: 皎然 | Jiaoran
+  gender: male
+  birth: c. 720
+  death: c. 798
+  polity: tang
+  fields: [literature, religion]
+  prominence: 36
+  summary: 爱茶的诗僧，著有诗论《诗式》。 | A tea-loving monk who wrote a treatise on poetic form.
+  relations: {friend: [lu_yu, yan_zhenqing, wei_yingwu]}
+
+- id: baizhang_huaihai
+  name: 百丈怀海 | Baizhang Huaihai
+  gender: male
+  birth: c. 720
+  death: 814
+  polity: tang
+  fields: [religion]
+  prominence: 42
+  summary: "立禅门清规，一日不作，一日不食。 | His monastic rule was: a day without work is a day without food."
+  relations: {teacher: [mazu_daoyi]}
+
 - id: li_bi
   name: 李泌 | Li Bi
   courtesy: [长源]
@@ -1730,6 +3750,279 @@
     - 我是辅佐唐朝四位皇帝、好谈神仙的“白衣山人”。 | I am the white-robed Daoist recluse who advised four Tang emperors.
   portrait: {headdress: daoist_crown, garment: daoist_robe, color: white, age: adult, build: slim, beard: goatee, object: whisk, background: mountains, expression: serene}
   relations: {ruler: [tang_xuanzong, tang_suzong, tang_daizong, tang_dezong]}
+
+- id: qian_qi
+  name: 钱起 | Qian Qi
+  courtesy: [仲文]
+  gender: male
+  birth: c. 722
+  death: c. 780
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 大历十才子之冠，有“曲终人不见”之句。 | First of the Ten Talents of Dali, poet of the vanished river zither player.
+  relations: {friend: [wang_wei, lang_shiyuan]}
+
+- id: yu_chaoen
+  name: 鱼朝恩 | Yu Chao'en
+  gender: male
+  birth: 722
+  death: 770
+  polity: tang
+  fields: [politics]
+  prominence: 34
+  summary: 以宦官监九节度之军，专横被诛。 | The eunuch set over nine armies, strangled at last for his arrogance.
+  relations: {ruler: [tang_suzong, tang_daizong]}
+
+- id: han_huang
+  name: 韩滉 | Han Huang
+  courtesy: [太冲]
+  gender: male
+  birth: 723
+  death: 787
+  polity: tang
+  fields: [arts, politics]
+  prominence: 48
+  summary: 坐镇江南的宰相，也是《五牛图》的作者。 | The chancellor who ran the southeast and painted Five Oxen.
+  relations: {father: [han_xiu], ruler: [tang_dezong]}
+
+- id: li_ye_tang
+  name: 李冶 | Li Ye
+  courtesy: [季兰]
+  aliases: [李季兰]
+  gender: female
+  death: 784
+  polity: tang
+  fields: [literature, religion]
+  prominence: 40
+  summary: 写“至亲至疏夫妻”的女道士，因献诗叛将被杀。 | A Daoist poet of worldly wit, executed for verses written to a usurper.
+  relations: {friend: [lu_yu, jiaoran]}
+
+- id: dugu_ji
+  name: 独孤及 | Dugu Ji
+  courtesy: [至之]
+  gender: male
+  birth: 725
+  death: 777
+  polity: tang
+  fields: [literature]
+  prominence: 24
+  summary: 主张文章本于经义，为韩愈开路。 | He preached prose rooted in the classics a generation before Han Yu.
+  relations: {ruler: [tang_daizong], friend: [li_hua_tang]}
+
+- id: wang_lun_tang
+  name: 汪伦 | Wang Lun
+  gender: male
+  floruit: 755
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 踏歌送别李白，因一首赠诗而不朽。 | He sang Li Bai on his way and was made immortal in four lines.
+  relations: {friend: [li_bai]}
+
+- id: du_huan
+  name: 杜环 | Du Huan
+  gender: male
+  floruit: 755
+  polity: tang
+  fields: [commerce_exploration]
+  prominence: 36
+  summary: 怛罗斯被俘，游历西亚十年后乘商船归国。 | Captured at Talas, he saw the Abbasid world and sailed home a decade later.
+  relations: {relative: [du_you], lord: [gao_xianzhi]}
+
+- id: lu_qi_tang
+  name: 卢杞 | Lu Qi
+  gender: male
+  death: c. 785
+  polity: tang
+  fields: [politics]
+  prominence: 32
+  summary: 阴狠的宰相，把颜真卿送入叛军之手。 | The spiteful chancellor who sent Yan Zhenqing to his death.
+  relations: {ruler: [tang_dezong]}
+
+- id: tang_daizong
+  name: 唐代宗 | Emperor Daizong of Tang
+  birthName: [李豫, 李俶]
+  temple: [代宗]
+  gender: male
+  birth: c. 726
+  death: 779
+  polity: tang
+  fields: [ruler]
+  prominence: 52
+  summary: 结束安史之乱，却只能姑息藩镇。 | He ended the great rebellion but had to indulge the warlords it left.
+  relations: {father: [tang_suzong], grandparent: [tang_xuanzong]}
+
+- id: liu_changqing
+  name: 刘长卿 | Liu Changqing
+  courtesy: [文房]
+  gender: male
+  birth: c. 726
+  death: c. 790
+  polity: tang
+  fields: [literature]
+  prominence: 50
+  summary: 自许“五言长城”，写风雪夜归人。 | Self-styled Great Wall of five-character verse, poet of the snowy night's return.
+  relations: {ruler: [tang_daizong], friend: [li_ye_tang]}
+
+- id: yan_wu
+  name: 严武 | Yan Wu
+  courtesy: [季鹰]
+  gender: male
+  birth: 726
+  death: 765
+  polity: tang
+  fields: [military, politics]
+  prominence: 34
+  summary: 镇蜀破吐蕃，是杜甫在成都的依靠。 | The Sichuan governor who beat the Tibetans and kept Du Fu fed.
+  relations: {ruler: [tang_suzong, tang_daizong], friend: [du_fu]}
+
+- id: chen_xuanli
+  name: 陈玄礼 | Chen Xuanli
+  gender: male
+  floruit: 756
+  polity: tang
+  fields: [military]
+  prominence: 30
+  summary: 马嵬驿兵变时的禁军统帅。 | Commander of the guards who mutinied at Mawei.
+  relations: {ruler: [tang_xuanzong]}
+
+- id: ma_sui
+  name: 马燧 | Ma Sui
+  courtesy: [洵美]
+  gender: male
+  birth: 726
+  death: 795
+  polity: tang
+  fields: [military]
+  prominence: 26
+  summary: 屡破河北叛镇，晚年误信吐蕃求盟。 | He beat the Hebei rebels but was duped by a Tibetan peace offer.
+  relations: {ruler: [tang_dezong]}
+
+- id: li_xilie
+  name: 李希烈 | Li Xilie
+  gender: male
+  death: 786
+  polity: tang
+  fields: [military]
+  prominence: 28
+  summary: 据淮西称帝，杀害颜真卿。 | The Huaixi warlord who claimed a throne and had Yan Zhenqing strangled.
+  relations: {ruler: [tang_dezong]}
+
+- id: gu_kuang
+  name: 顾况 | Gu Kuang
+  courtesy: [逋翁]
+  gender: male
+  birth: c. 727
+  death: c. 815
+  polity: tang
+  fields: [literature, arts]
+  prominence: 36
+  summary: 诙谐傲世，因写诗嘲讽权贵而被贬。 | A mocking poet and painter, demoted for lampooning the great.
+  relations: {friend: [li_bi], lord: [han_huang]}
+
+- id: yang_yan
+  name: 杨炎 | Yang Yan
+  courtesy: [公南]
+  gender: male
+  birth: 727
+  death: 781
+  polity: tang
+  fields: [politics]
+  prominence: 48
+  summary: 创立两税法，却因挟私报怨而丧命。 | He created the Two-Tax system and was destroyed by his own vendettas.
+  relations: {ruler: [tang_dezong], patron: [yuan_zai]}
+
+- id: li_sheng_tang
+  name: 李晟 | Li Sheng
+  courtesy: [良器]
+  gender: male
+  birth: 727
+  death: 793
+  polity: tang
+  fields: [military]
+  prominence: 44
+  summary: 孤军收复长安，入城秋毫无犯。 | He retook Chang'an with one isolated army and allowed no looting.
+  relations: {ruler: [tang_dezong]}
+
+- id: zhou_fang_tang
+  name: 周昉 | Zhou Fang
+  courtesy: [仲朗]
+  gender: male
+  birth: c. 730
+  death: c. 800
+  polity: tang
+  fields: [arts]
+  prominence: 48
+  summary: 笔下贵妇丰腴慵懒，又创水月观音像。 | He painted plump, languid ladies and devised the Water-Moon Guanyin.
+  relations: {ruler: [tang_dezong]}
+
+- id: jia_dan
+  name: 贾耽 | Jia Dan
+  courtesy: [敦诗]
+  gender: male
+  birth: 730
+  death: 805
+  polity: tang
+  fields: [science, politics]
+  prominence: 34
+  summary: 绘《海内华夷图》的宰相地理学家。 | The chancellor who mapped China and its neighbours and listed the sea routes.
+  relations: {ruler: [tang_dezong]}
+
+- id: hanshan
+  name: 寒山 | Hanshan
+  aliases: [寒山子, Cold Mountain]
+  gender: male
+  floruit: 760
+  polity: tang
+  fields: [literature, religion]
+  prominence: 50
+  summary: 天台山的隐者，把白话诗题在岩壁上。 | The Cold Mountain hermit who left plain-spoken poems on rocks and trees.
+  relations: {friend: [shide]}
+
+- id: shide
+  name: 拾得 | Shide
+  gender: male
+  floruit: 760
+  polity: tang
+  fields: [religion, literature]
+  prominence: 34
+  summary: 相传是国清寺厨下的弃儿，寒山的伙伴。 | Tradition's foundling kitchen monk and Hanshan's laughing companion.
+
+- id: dai_shulun
+  name: 戴叔伦 | Dai Shulun
+  courtesy: [幼公]
+  gender: male
+  birth: c. 732
+  death: c. 789
+  polity: tang
+  fields: [literature]
+  prominence: 30
+  summary: 能吏兼诗人，写过女子耕田的艰辛。 | An able administrator who wrote of women left to plough alone.
+  relations: {lord: [liu_yan_tang], teacher: [xiao_yingshi]}
+
+- id: zhang_zhihe
+  name: 张志和 | Zhang Zhihe
+  art: [烟波钓徒, 玄真子]
+  gender: male
+  birth: c. 732
+  death: c. 774
+  polity: tang
+  fields: [literature, religion]
+  prominence: 45
+  summary: 弃官垂钓，唱出“斜风细雨不须归”。 | He left office to fish, singing that slanting rain is no reason to go home.
+  relations: {friend: [yan_zhenqing, lu_yu]}
+
+- id: li_yangbing
+  name: 李阳冰 | Li Yangbing
+  courtesy: [少温]
+  gender: male
+  floruit: 762
+  polity: tang
+  fields: [arts]
+  prominence: 38
+  summary: 篆书名家，受李白临终之托编集诗稿。 | The seal-script master to whom the dying Li Bai entrusted his poems.
+  relations: {relative: [li_bai], friend: [yan_zhenqing]}
 
 - id: lu_yu
   name: 陆羽 | Lu Yu
@@ -1780,6 +4073,38 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: average, beard: long, object: book, background: study, expression: serene}
   relations: {ruler: [tang_dezong, tang_xianzong]}
 
+- id: han_hong_tang
+  name: 韩翃 | Han Hong
+  courtesy: [君平]
+  gender: male
+  floruit: 765
+  polity: tang
+  fields: [literature]
+  prominence: 38
+  summary: 凭“春城无处不飞花”被皇帝点名任用。 | The emperor picked him for office by quoting his Cold Food poem.
+  relations: {ruler: [tang_dezong]}
+
+- id: lang_shiyuan
+  name: 郎士元 | Lang Shiyuan
+  courtesy: [君胄]
+  gender: male
+  floruit: 766
+  polity: tang
+  fields: [literature]
+  prominence: 22
+  summary: 饯别诗名重一时，官员出京都求他一首。 | No official felt properly seen off without one of his farewell poems.
+
+- id: hun_jian
+  name: 浑瑊 | Hun Jian
+  gender: male
+  birth: 736
+  death: c. 800
+  polity: tang
+  fields: [military]
+  prominence: 30
+  summary: 铁勒族将领，死守奉天保住德宗。 | The Tiele general who held Fengtian with the emperor inside.
+  relations: {lord: [guo_ziyi], ruler: [tang_dezong]}
+
 - id: huai_su
   name: 怀素 | Huaisu
   courtesy: [藏真]
@@ -1827,6 +4152,29 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: three_strand, object: scroll, background: river, expression: serene}
   relations: {ruler: [tang_xuanzong, tang_dezong]}
 
+- id: chengguan
+  name: 澄观 | Chengguan
+  gender: male
+  birth: c. 738
+  death: c. 839
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 26
+  summary: 华严四祖，为八十卷《华严经》作疏。 | The Huayan patriarch who wrote the great commentary on its sutra.
+  relations: {teacher: [zhanran], patron: [tang_dezong]}
+
+- id: lu_lun
+  name: 卢纶 | Lu Lun
+  courtesy: [允言]
+  gender: male
+  birth: c. 739
+  death: c. 799
+  polity: tang
+  fields: [literature]
+  prominence: 44
+  summary: 《塞下曲》写月黑雁飞、大雪满弓刀。 | His frontier songs tell of moonless pursuit and snow on bow and blade.
+  relations: {lord: [hun_jian], friend: [sikong_shu, li_yi_junyu]}
+
 - id: tang_dezong
   name: 唐德宗 | Emperor Dezong of Tang
   birthName: [李适]
@@ -1852,6 +4200,74 @@
   portrait: {headdress: futou_soft, garment: dragon_robe, color: ochre, age: mature, build: average, beard: three_strand, object: seal, background: city_wall, expression: stern}
   relations: {father: [tang_daizong], grandparent: [tang_suzong]}
 
+- id: zhu_ci
+  name: 朱泚 | Zhu Ci
+  gender: male
+  birth: 742
+  death: 784
+  polity: tang
+  fields: [military, ruler]
+  prominence: 32
+  summary: 被泾原乱兵拥立，在长安称帝。 | Mutineers made him emperor in Chang'an for less than a year.
+  relations: {ruler: [tang_daizong]}
+
+- id: wei_gao
+  name: 韦皋 | Wei Gao
+  courtesy: [城武]
+  gender: male
+  birth: 745
+  death: 805
+  polity: tang
+  fields: [military, politics]
+  prominence: 40
+  summary: 镇蜀二十一年，联南诏破吐蕃，续成乐山大佛。 | In twenty-one years over Sichuan he won back Nanzhao and finished the Leshan Buddha.
+  relations: {ruler: [tang_dezong]}
+
+- id: huiguo
+  name: 惠果 | Huiguo
+  gender: male
+  birth: 746
+  death: c. 805
+  polity: tang
+  fields: [religion]
+  prominence: 32
+  summary: 青龙寺阿阇梨，临终前把密法传给空海。 | The Chang'an master who passed his whole teaching to Kukai before dying.
+  relations: {teacher: [bukong], patron: [tang_daizong]}
+
+- id: li_yi_junyu
+  name: 李益 | Li Yi
+  courtesy: [君虞]
+  gender: male
+  birth: c. 748
+  death: c. 829
+  polity: tang
+  fields: [literature]
+  prominence: 44
+  summary: 中唐边塞诗之冠，写受降城外的月与笛。 | The best mid-Tang frontier poet, of moonlit sand and homesick flutes.
+  relations: {ruler: [tang_xianzong]}
+
+- id: nanquan_puyuan
+  name: 南泉普愿 | Nanquan Puyuan
+  gender: male
+  birth: 748
+  death: c. 834
+  polity: tang
+  fields: [religion]
+  prominence: 26
+  summary: 以“斩猫”公案著称的禅师。 | The Chan master of the notorious koan about cutting a cat in two.
+  relations: {teacher: [mazu_daoyi]}
+
+- id: shen_jiji
+  name: 沈既济 | Shen Jiji
+  gender: male
+  birth: c. 750
+  death: c. 800
+  polity: tang
+  fields: [literature, history]
+  prominence: 28
+  summary: 《枕中记》留下了“黄粱一梦”。 | His Pillow Tale fits a lifetime into the cooking of a pot of millet.
+  relations: {patron: [yang_yan]}
+
 - id: meng_jiao
   name: 孟郊 | Meng Jiao
   courtesy: [东野]
@@ -1875,6 +4291,99 @@
     - 我考中后“一日看尽长安花”。 | On passing I saw all the flowers of Chang'an in a day.
     - 我写下“慈母手中线，游子身上衣”。 | I wrote of the thread in a mother's hand and the coat on her wandering son.
   portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: old, build: slim, beard: goatee, object: scroll, background: pine, expression: pensive}
+
+- id: wang_shuwen
+  name: 王叔文 | Wang Shuwen
+  gender: male
+  birth: 753
+  death: 806
+  polity: tang
+  fields: [politics]
+  prominence: 44
+  summary: 以棋艺侍奉太子，成为永贞革新的主持者。 | The heir's go partner, who led the short-lived reform of 805.
+  relations: {ruler: [tang_shunzong], associate: [liu_zongyuan, liu_yuxi]}
+
+- id: lu_zhi_tang
+  name: 陆贽 | Lu Zhi
+  courtesy: [敬舆]
+  aliases: [陆宣公]
+  gender: male
+  birth: 754
+  death: 805
+  polity: tang
+  fields: [politics, literature]
+  prominence: 50
+  summary: 所草罪己诏令骄兵落泪，奏议为后世典范。 | His edicts made mutineers weep, and his memorials became models.
+  relations: {ruler: [tang_dezong]}
+
+- id: wu_yuanji
+  name: 吴元济 | Wu Yuanji
+  gender: male
+  death: 817
+  polity: tang
+  fields: [military]
+  prominence: 32
+  summary: 据淮西抗命三年，雪夜被擒。 | He defied the court for three years and was caught asleep in a snowstorm.
+
+- id: wu_yuanheng
+  name: 武元衡 | Wu Yuanheng
+  courtesy: [伯苍]
+  gender: male
+  birth: 758
+  death: 815
+  polity: tang
+  fields: [politics, literature]
+  prominence: 36
+  summary: 力主削藩，在上朝路上遇刺。 | The hawkish chancellor assassinated on his way to dawn court.
+  relations: {ruler: [tang_xianzong], associate: [pei_du], friend: [xue_tao]}
+
+- id: li_jifu
+  name: 李吉甫 | Li Jifu
+  courtesy: [弘宪]
+  gender: male
+  birth: 758
+  death: 814
+  polity: tang
+  fields: [politics, history]
+  prominence: 36
+  summary: 元和宰相，撰现存最早的全国总志。 | A chancellor who wrote the oldest surviving gazetteer of the whole empire.
+  relations: {ruler: [tang_xianzong]}
+
+- id: tang_shunzong
+  name: 唐顺宗 | Emperor Shunzong of Tang
+  birthName: [李诵]
+  temple: [顺宗]
+  gender: male
+  birth: 761
+  death: 806
+  polity: tang
+  fields: [ruler]
+  prominence: 42
+  summary: 当了二十五年太子，即位时已中风失语。 | Heir for twenty-five years, he reached the throne mute from a stroke.
+  relations: {father: [tang_dezong]}
+
+- id: song_ruozhao
+  name: 宋若昭 | Song Ruozhao
+  gender: female
+  birth: 761
+  death: 828
+  polity: tang
+  fields: [literature, philosophy]
+  prominence: 28
+  summary: 不嫁而入宫为女学士，阐释《女论语》。 | She chose scholarship over marriage and expounded the Analects for Women.
+  relations: {ruler: [tang_dezong, tang_muzong]}
+
+- id: li_jiang_tang
+  name: 李绛 | Li Jiang
+  courtesy: [深之]
+  gender: male
+  birth: 764
+  death: 830
+  polity: tang
+  fields: [politics]
+  prominence: 24
+  summary: 献策不战而使魏博归顺。 | His advice brought Weibo back to the throne without a fight.
+  relations: {ruler: [tang_xianzong]}
 
 - id: pei_du
   name: 裴度 | Pei Du
@@ -1901,6 +4410,42 @@
     - 我是替唐宪宗平定淮西的宰相。 | I am the chancellor who pacified Huaixi for Xianzong.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: full, object: court_tablet, background: banners, expression: serene}
   relations: {ruler: [tang_xianzong], friend: [liu_yuxi]}
+
+- id: linghu_chu
+  name: 令狐楚 | Linghu Chu
+  courtesy: [壳士]
+  gender: male
+  birth: c. 766
+  death: 837
+  polity: tang
+  fields: [politics, literature]
+  prominence: 30
+  summary: 骈文名家，把章奏之学传给李商隐。 | A master of parallel prose who taught it to Li Shangyin.
+  relations: {ruler: [tang_xianzong], friend: [liu_yuxi, bai_juyi]}
+
+- id: zhang_ji_wenchang
+  name: 张籍 | Zhang Ji (Wenchang)
+  courtesy: [文昌]
+  gender: male
+  birth: c. 766
+  death: c. 830
+  polity: tang
+  fields: [literature]
+  prominence: 48
+  summary: 乐府名家，以“恨不相逢未嫁时”婉拒藩镇。 | A ballad writer who turned down a warlord in the voice of a faithful wife.
+  relations: {teacher: [han_yu], friend: [wang_jian_tang, bai_juyi, meng_jiao]}
+
+- id: wang_jian_tang
+  name: 王建 | Wang Jian (poet)
+  courtesy: [仲初]
+  gender: male
+  birth: c. 767
+  death: c. 830
+  polity: tang
+  fields: [literature]
+  prominence: 42
+  summary: 写《宫词》百首，也写中秋望月的秋思。 | Author of a hundred palace poems and a much-loved Mid-Autumn quatrain.
+  relations: {friend: [xue_tao, jia_dao]}
 
 - id: han_yu
   name: 韩愈 | Han Yu
@@ -1950,7 +4495,17 @@
     - 成都望江楼公园是纪念我的。 | Chengdu's Wangjiang Tower Park commemorates me.
     - 我是唐代女诗人，一种红色小笺以我命名。 | A red poem paper is named after me, a woman poet of the Tang.
   portrait: {headdress: high_bun, garment: ruqun, color: red, age: adult, build: slim, beard: none, object: brush, background: bamboo, expression: serene}
-  relations: {friend: [liu_yuxi, bai_juyi]}
+  relations: {friend: [liu_yuxi, bai_juyi], patron: [wei_gao]}
+
+- id: cui_hu
+  name: 崔护 | Cui Hu
+  courtesy: [殷功]
+  gender: male
+  death: c. 831
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 因“人面桃花相映红”留下一段传奇。 | His poem of a face among peach blossoms grew into a love legend.
 
 - id: bai_juyi
   name: 白居易 | Bai Juyi
@@ -2032,6 +4587,18 @@
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: green, age: adult, build: slim, beard: goatee, object: scroll, background: willow, expression: stern}
   relations: {ruler: [tang_wuzong]}
 
+- id: li_ao_tang
+  name: 李翱 | Li Ao
+  courtesy: [习之]
+  gender: male
+  birth: 772
+  death: c. 841
+  polity: tang
+  fields: [philosophy, literature]
+  prominence: 34
+  summary: 著《复性书》，开宋代理学先声。 | His essay on recovering one's nature foreshadowed Neo-Confucianism.
+  relations: {teacher: [han_yu]}
+
 - id: liu_zongyuan
   name: 柳宗元 | Liu Zongyuan
   courtesy: [子厚]
@@ -2057,7 +4624,7 @@
     - “黔驴技穷”出自我的寓言。 | The donkey of Guizhou that ran out of tricks is my fable.
     - 我写下“孤舟蓑笠翁，独钓寒江雪”。 | I wrote of an old man in a lone boat, fishing the cold river snow.
   portrait: {headdress: straw_hat, garment: hemp_robe, color: gray, age: adult, build: slim, beard: goatee, object: scroll, background: river, expression: pensive}
-  relations: {ruler: [tang_dezong, tang_xianzong], friend: [liu_yuxi]}
+  relations: {ruler: [tang_dezong, tang_xianzong, tang_shunzong], friend: [liu_yuxi]}
 
 - id: li_su_tang
   name: 李愬 | Li Su
@@ -2081,7 +4648,61 @@
     - 我活捉了吴元济。 | I took Wu Yuanji alive.
     - 课文里“雪夜入蔡州”的是我。 | In the school text, I enter Caizhou on a snowy night.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: white, age: adult, build: average, beard: short, object: sword, background: city_wall, expression: stern}
-  relations: {ruler: [tang_xianzong], lord: [pei_du]}
+  relations: {ruler: [tang_xianzong], lord: [pei_du], father: [li_sheng_tang]}
+
+- id: li_xun_tang
+  name: 李训 | Li Xun
+  gender: male
+  death: 835
+  polity: tang
+  fields: [politics]
+  prominence: 30
+  summary: 设下甘露之计，事败被杀。 | He laid the Sweet Dew trap for the eunuchs and died when it failed.
+  relations: {ruler: [tang_wenzong], associate: [zheng_zhu]}
+
+- id: zheng_zhu
+  name: 郑注 | Zheng Zhu
+  gender: male
+  death: 835
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 以医术得宠，与文宗密谋诛宦官。 | A physician who became the emperor's partner in plotting against the eunuchs.
+  relations: {ruler: [tang_wenzong]}
+
+- id: bai_xingjian
+  name: 白行简 | Bai Xingjian
+  courtesy: [知退]
+  gender: male
+  birth: 776
+  death: 826
+  polity: tang
+  fields: [literature]
+  prominence: 34
+  summary: 写出传奇名篇《李娃传》。 | Author of the classic Tang love story The Tale of Li Wa.
+  relations: {sibling: [bai_juyi], friend: [yuan_zhen]}
+
+- id: du_qiuniang
+  name: 杜秋娘 | Du Qiuniang
+  gender: female
+  floruit: 807
+  polity: tang
+  fields: [arts, literature]
+  prominence: 36
+  summary: 以唱《金缕衣》闻名，晚年穷老还乡。 | Famed for singing The Gold-Threaded Robe, she ended old and poor.
+  relations: {consort_of: [tang_xianzong]}
+
+- id: huangfu_shi
+  name: 皇甫湜 | Huangfu Shi
+  courtesy: [持正]
+  gender: male
+  birth: c. 777
+  death: c. 835
+  polity: tang
+  fields: [literature]
+  prominence: 24
+  summary: 文风奇崛，写碑按字索酬。 | A prickly prose stylist who charged for epitaphs by the character.
+  relations: {teacher: [han_yu], patron: [pei_du], friend: [li_he]}
 
 - id: liu_gongquan
   name: 柳公权 | Liu Gongquan
@@ -2106,7 +4727,7 @@
     - 《玄秘塔碑》是我写的。 | I wrote out the Xuanmi Pagoda Stele.
     - 颜真卿的字有筋，我的字有骨。 | Yan Zhenqing's writing has sinew; mine has bone.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: slim, beard: long, object: brush, background: pagoda, expression: stern}
-  relations: {ruler: [tang_xianzong, tang_xuanzong_li_chen]}
+  relations: {ruler: [tang_xianzong, tang_xuanzong_li_chen, tang_muzong, tang_wenzong]}
 
 - id: tang_xianzong
   name: 唐宪宗 | Emperor Xianzong of Tang
@@ -2133,6 +4754,17 @@
   portrait: {headdress: futou_soft, garment: dragon_robe, color: yellow, age: adult, build: sturdy, beard: short, object: sword, background: palace, expression: stern}
   relations: {father: [tang_shunzong], grandparent: [tang_dezong]}
 
+- id: zhaozhou_congshen
+  name: 赵州从谂 | Zhaozhou Congshen
+  gender: male
+  birth: c. 778
+  death: 897
+  polity: tang
+  fields: [religion]
+  prominence: 40
+  summary: 无论谁来问道，都答一句“吃茶去”。 | Whoever came seeking the Way, he told them to go and have some tea.
+  relations: {teacher: [nanquan_puyuan]}
+
 - id: yuan_zhen
   name: 元稹 | Yuan Zhen
   courtesy: [微之]
@@ -2155,7 +4787,7 @@
     - 我与白居易齐名，也是他最好的朋友。 | I was Bai Juyi's equal in fame and his best friend.
     - 我写下“曾经沧海难为水”。 | I wrote that no water will do for one who has seen the ocean.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: adult, build: slim, beard: mustache, object: brush, background: waves, expression: pensive}
-  relations: {ruler: [tang_xianzong], friend: [li_shen, xue_tao]}
+  relations: {ruler: [tang_xianzong, tang_muzong], friend: [li_shen, xue_tao]}
 
 - id: jia_dao
   name: 贾岛 | Jia Dao
@@ -2182,6 +4814,17 @@
   portrait: {headdress: futou_soft, garment: hemp_robe, color: brown, age: adult, build: slim, beard: mustache, object: brush, background: moon, expression: pensive}
   relations: {teacher: [han_yu], friend: [meng_jiao]}
 
+- id: yao_he
+  name: 姚合 | Yao He
+  gender: male
+  birth: c. 779
+  death: c. 846
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 写小县闲官生活，与贾岛并称。 | A poet of sleepy county posts, paired with Jia Dao.
+  relations: {friend: [jia_dao]}
+
 - id: niu_sengru
   name: 牛僧孺 | Niu Sengru
   courtesy: [思黯]
@@ -2204,7 +4847,71 @@
     - 杜牧在扬州做过我的幕僚。 | Du Mu was on my staff at Yangzhou.
     - 晚唐党争，李德裕的对头是我。 | Li Deyu led one late Tang faction and I the other.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: slim, beard: goatee, object: book, background: study, expression: serene}
-  relations: {ruler: [tang_xianzong]}
+  relations: {ruler: [tang_xianzong, tang_muzong, tang_wenzong]}
+
+- id: li_gongzuo
+  name: 李公佐 | Li Gongzuo
+  gender: male
+  floruit: 810
+  polity: tang
+  fields: [literature]
+  prominence: 28
+  summary: “南柯一梦”出自他的传奇。 | He wrote of a man who dreams a whole career inside an anthill.
+  relations: {friend: [bai_xingjian]}
+
+- id: zongmi
+  name: 宗密 | Zongmi
+  gender: male
+  birth: 780
+  death: 841
+  polity: tang
+  fields: [religion, philosophy]
+  prominence: 32
+  summary: 著《原人论》，调和禅与教、儒与佛。 | He worked to reconcile meditation with doctrine and Buddhism with Confucius.
+  relations: {teacher: [chengguan], friend: [pei_xiu_tang, bai_juyi]}
+
+- id: qiu_shiliang
+  name: 仇士良 | Qiu Shiliang
+  gender: male
+  birth: 781
+  death: 843
+  polity: tang
+  fields: [politics]
+  prominence: 38
+  summary: 权阉，教同党别让皇帝有空读书。 | The eunuch who advised his juniors never to leave an emperor time to read.
+  relations: {ruler: [tang_wenzong, tang_wuzong]}
+
+- id: zhang_hu_tang
+  name: 张祜 | Zhang Hu
+  courtesy: [承吉]
+  gender: male
+  birth: c. 785
+  death: c. 852
+  polity: tang
+  fields: [literature]
+  prominence: 34
+  summary: 终身不仕，以“故国三千里”宫词得名。 | A lifelong commoner famed for twenty characters on a homesick palace lady.
+  relations: {friend: [du_mu]}
+
+- id: li_zongmin
+  name: 李宗闵 | Li Zongmin
+  gender: male
+  death: c. 846
+  polity: tang
+  fields: [politics]
+  prominence: 28
+  summary: 牛党实际的组织者，与李德裕互相排挤。 | The real organizer of the Niu faction.
+  relations: {ruler: [tang_wenzong], associate: [niu_sengru]}
+
+- id: zhao_guizhen
+  name: 赵归真 | Zhao Guizhen
+  gender: male
+  death: 846
+  polity: tang
+  fields: [religion]
+  prominence: 22
+  summary: 鼓动武宗灭佛的道士，新君即位后被杖杀。 | The Daoist who urged on the purge of Buddhism and was flogged to death after.
+  relations: {patron: [tang_wuzong]}
 
 - id: li_deyu
   name: 李德裕 | Li Deyu
@@ -2231,7 +4938,28 @@
     - 我辅佐唐武宗，最后死在崖州。 | I served Wuzong and died at Yazhou.
     - 晚唐党争，牛僧孺的对头是我。 | In the late Tang party strife I was Niu Sengru's opponent.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: average, beard: three_strand, object: scroll, background: waves, expression: proud}
-  relations: {ruler: [tang_wuzong], friend: [li_shen, yuan_zhen]}
+  relations: {ruler: [tang_wuzong], friend: [li_shen, yuan_zhen], father: [li_jifu]}
+
+- id: liu_fen
+  name: 刘蕡 | Liu Fen
+  courtesy: [去华]
+  gender: male
+  death: c. 848
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 对策痛斥宦官，考官叹服却不敢录取。 | His examiners admired his attack on the eunuchs and dared not pass him.
+  relations: {friend: [li_shangyin]}
+
+- id: guo_guifei_tang
+  name: 懿安皇后 | Empress Dowager Guo
+  gender: female
+  death: 848
+  polity: tang
+  fields: [royal_family]
+  prominence: 26
+  summary: 郭子仪的孙女，历七朝而拒绝临朝。 | Guo Ziyi's granddaughter, who lived through seven reigns and refused a regency.
+  relations: {grandparent: [guo_ziyi], spouse: [tang_xianzong]}
 
 - id: li_he
   name: 李贺 | Li He
@@ -2257,6 +4985,87 @@
     - 我写下“黑云压城城欲摧”。 | I wrote of black clouds pressing on a city until it must break.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: black, age: young, build: slim, beard: none, object: scroll, background: stars, expression: pensive}
   relations: {patron: [han_yu]}
+
+- id: huangbo_xiyun
+  name: 黄檗希运 | Huangbo Xiyun
+  gender: male
+  death: c. 850
+  polity: tang
+  fields: [religion]
+  prominence: 34
+  summary: 以《传心法要》讲即心是佛。 | The Chan master of the Transmission of Mind.
+  relations: {teacher: [baizhang_huaihai]}
+
+- id: xu_hun
+  name: 许浑 | Xu Hun
+  courtesy: [用晦]
+  gender: male
+  birth: c. 791
+  death: c. 858
+  polity: tang
+  fields: [literature]
+  prominence: 34
+  summary: 诗中多水，名句是“山雨欲来风满楼”。 | He wrote of the wind that fills the tower before a mountain storm.
+  relations: {friend: [du_mu]}
+
+- id: pei_xiu_tang
+  name: 裴休 | Pei Xiu
+  courtesy: [公美]
+  gender: male
+  birth: 791
+  death: 864
+  polity: tang
+  fields: [politics, religion]
+  prominence: 28
+  summary: 整顿漕运的宰相，也是记录禅师语录的居士。 | A chancellor who fixed grain transport and took down a Chan master's sermons.
+  relations: {ruler: [tang_xuanzong_li_chen], teacher: [huangbo_xiyun]}
+
+- id: tang_muzong
+  name: 唐穆宗 | Emperor Muzong of Tang
+  birthName: [李恒]
+  temple: [穆宗]
+  gender: male
+  birth: 795
+  death: 824
+  polity: tang
+  fields: [ruler]
+  prominence: 38
+  summary: 耽于宴游，河朔三镇在他手中再度失控。 | While he feasted, the three Hebei provinces broke away again.
+  relations: {father: [tang_xianzong]}
+
+- id: linghu_tao
+  name: 令狐绹 | Linghu Tao
+  courtesy: [子直]
+  gender: male
+  birth: c. 795
+  death: c. 879
+  polity: tang
+  fields: [politics]
+  prominence: 26
+  summary: 为相十年，冷落了少时的朋友李商隐。 | Ten years a chancellor, he cold-shouldered his boyhood friend Li Shangyin.
+  relations: {father: [linghu_chu], ruler: [tang_xuanzong_li_chen], friend: [li_shangyin]}
+
+- id: lu_tong_tang
+  name: 卢仝 | Lu Tong
+  art: [玉川子]
+  gender: male
+  birth: c. 795
+  death: 835
+  polity: tang
+  fields: [literature]
+  prominence: 36
+  summary: 以“七碗茶”诗被茶人传诵。 | Tea drinkers still quote his poem of the seven bowls.
+  relations: {friend: [han_yu, meng_jiao]}
+
+- id: zhu_qingyu
+  name: 朱庆馀 | Zhu Qingyu
+  gender: male
+  floruit: 826
+  polity: tang
+  fields: [literature]
+  prominence: 28
+  summary: 借新娘问画眉深浅，向前辈探问考运。 | He asked about his examination chances as a bride asking about her eyebrows.
+  relations: {patron: [zhang_ji_wenchang]}
 
 - id: zhang_yichao
   name: 张议潮 | Zhang Yichao
@@ -2306,6 +5115,74 @@
     - 我写下“霜叶红于二月花”。 | I found frosted leaves redder than spring flowers.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: adult, build: slim, beard: mustache, object: wine_cup, background: willow, expression: proud}
   relations: {grandparent: [du_you], lord: [niu_sengru], ruler: [tang_wuzong, tang_xuanzong_li_chen], associate: [li_shangyin]}
+
+- id: duan_chengshi
+  name: 段成式 | Duan Chengshi
+  courtesy: [柯古]
+  gender: male
+  birth: c. 803
+  death: 863
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 《酉阳杂俎》包罗奇闻，记下中国的灰姑娘。 | His miscellany of marvels includes an early Cinderella story.
+  relations: {friend: [wen_tingyun, li_shangyin]}
+
+- id: linji_yixuan
+  name: 临济义玄 | Linji Yixuan
+  gender: male
+  death: c. 866
+  polity: tang
+  fields: [religion]
+  prominence: 44
+  summary: 以当头一喝闻名，开创临济宗。 | Founder of the Linji or Rinzai school, famous for his shout.
+  relations: {teacher: [huangbo_xiyun]}
+
+- id: dongshan_liangjie
+  name: 洞山良价 | Dongshan Liangjie
+  gender: male
+  birth: 807
+  death: 869
+  polity: tang
+  fields: [religion]
+  prominence: 34
+  summary: 过水见影而悟，开创曹洞宗。 | Awakened by his reflection in a stream, he founded the Caodong or Soto school.
+  relations: {teacher: [nanquan_puyuan]}
+
+- id: tang_jingzong
+  name: 唐敬宗 | Emperor Jingzong of Tang
+  birthName: [李湛]
+  temple: [敬宗]
+  gender: male
+  birth: 809
+  death: 827
+  polity: tang
+  fields: [ruler]
+  prominence: 35
+  summary: 爱打马球、夜猎狐狸，十八岁被宦官所杀。 | A teenager fond of polo and night fox hunts, murdered by his eunuchs.
+  relations: {father: [tang_muzong]}
+
+- id: tang_wenzong
+  name: 唐文宗 | Emperor Wenzong of Tang
+  birthName: [李昂]
+  temple: [文宗]
+  gender: male
+  birth: 809
+  death: 840
+  polity: tang
+  fields: [ruler]
+  prominence: 48
+  summary: 勤俭好学，却自叹受制于家奴。 | Studious and frugal, he lamented being ruled by his own servants.
+  relations: {father: [tang_muzong], sibling: [tang_jingzong, tang_wuzong]}
+
+- id: pang_xun
+  name: 庞勋 | Pang Xun
+  gender: male
+  death: 869
+  polity: tang
+  fields: [military]
+  prominence: 28
+  summary: 率超期戍卒从桂林打回徐州。 | He led overdue garrison troops from Guilin home to Xuzhou in revolt.
 
 - id: tang_xuanzong_li_chen
   name: 唐宣宗 | Emperor Xuanzong II of Tang
@@ -2381,7 +5258,7 @@
     - 我的许多诗都叫《无题》。 | Many of my poems are called Untitled.
     - 我写下“春蚕到死丝方尽”。 | I wrote that the silkworm spins until it dies.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: indigo, age: adult, build: slim, beard: goatee, object: qin_zither, background: moon, expression: pensive}
-  relations: {friend: [wen_tingyun], ruler: [tang_wuzong, tang_xuanzong_li_chen]}
+  relations: {friend: [wen_tingyun], ruler: [tang_wuzong, tang_xuanzong_li_chen], teacher: [linghu_chu]}
 
 - id: tang_wuzong
   name: 唐武宗 | Emperor Wuzong of Tang
@@ -2408,6 +5285,59 @@
   portrait: {headdress: tongtian_crown, garment: imperial_robe, color: black, age: adult, build: sturdy, beard: mustache, object: whisk, background: palace, expression: fierce}
   relations: {father: [tang_muzong], grandparent: [tang_xianzong]}
 
+- id: zhang_yanyuan
+  name: 张彦远 | Zhang Yanyuan
+  courtesy: [爱宾]
+  gender: male
+  birth: c. 815
+  death: c. 877
+  polity: tang
+  fields: [arts, history]
+  prominence: 38
+  summary: 著中国第一部绘画通史《历代名画记》。 | Author of China's first general history of painting.
+
+- id: wang_xianzhi_tang
+  name: 王仙芝 | Wang Xianzhi (rebel)
+  gender: male
+  death: 878
+  polity: tang
+  fields: [military]
+  prominence: 42
+  summary: 首举义旗的私盐贩，自称天补平均大将军。 | The salt smuggler who began the great revolt as Heaven's Equalizing General.
+  relations: {associate: [huang_chao]}
+
+- id: gao_pian
+  name: 高骈 | Gao Pian
+  courtesy: [千里]
+  gender: male
+  birth: 821
+  death: 887
+  polity: tang
+  fields: [military, literature]
+  prominence: 38
+  summary: 收复安南的名将，晚年拥兵求仙，坐视黄巢北上。 | He recovered Annam, then sat among magicians while Huang Chao marched past.
+  relations: {ruler: [tang_yizong, tang_xizong]}
+
+- id: lu_guimeng
+  name: 陆龟蒙 | Lu Guimeng
+  courtesy: [鲁望]
+  art: [天随子]
+  gender: male
+  death: c. 881
+  polity: tang
+  fields: [literature, science]
+  prominence: 38
+  summary: 隐居甫里，在《耒耜经》里记下曲辕犁。 | A poet-farmer who left the first description of the curved-beam plough.
+
+- id: zan_yin
+  name: 昝殷 | Zan Yin
+  gender: male
+  floruit: 852
+  polity: tang
+  fields: [science]
+  prominence: 18
+  summary: 所撰《经效产宝》是现存最早的产科专书。 | He wrote China's oldest surviving book on obstetrics.
+
 - id: huang_chao
   name: 黄巢 | Huang Chao
   aliases: [冲天大将军]
@@ -2430,6 +5360,109 @@
     - “满城尽带黄金甲”相传是我咏菊的诗。 | The chrysanthemum poem about a city in golden armour is credited to me.
   portrait: {headdress: headcloth, garment: armor_with_robe, color: yellow, age: mature, build: sturdy, beard: full, object: sword, background: city_wall, expression: fierce}
 
+- id: zheng_tian
+  name: 郑畋 | Zheng Tian
+  courtesy: [台文]
+  gender: male
+  birth: c. 825
+  death: c. 883
+  polity: tang
+  fields: [politics]
+  prominence: 24
+  summary: 长安失陷后在凤翔传檄，号召诸镇勤王。 | He rallied the provinces from Fengxiang after the capital fell.
+  relations: {ruler: [tang_xizong]}
+
+- id: tang_yizong
+  name: 唐懿宗 | Emperor Yizong of Tang
+  birthName: [李漼]
+  temple: [懿宗]
+  gender: male
+  birth: 833
+  death: 873
+  polity: tang
+  fields: [ruler]
+  prominence: 36
+  summary: 奢侈佞佛，在位时民变兵变接连而起。 | He spent lavishly on music and relics as the revolts began.
+  relations: {father: [tang_xuanzong_li_chen]}
+
+- id: tian_lingzi
+  name: 田令孜 | Tian Lingzi
+  gender: male
+  death: 893
+  polity: tang
+  fields: [politics]
+  prominence: 30
+  summary: 被僖宗称作“阿父”的宦官。 | The eunuch whom Emperor Xizong called Dad.
+  relations: {ruler: [tang_xizong]}
+
+- id: luo_yin
+  name: 罗隐 | Luo Yin
+  courtesy: [昭谏]
+  gender: male
+  birth: 833
+  death: c. 910
+  polity: tang
+  fields: [literature]
+  prominence: 44
+  summary: 十试不第，写下“今朝有酒今朝醉”。 | He failed ten examinations and advised drinking today's wine today.
+  relations: {ruler: [qian_liu]}
+
+- id: fan_chuo
+  name: 樊绰 | Fan Chuo
+  gender: male
+  floruit: 863
+  polity: tang
+  fields: [history]
+  prominence: 22
+  summary: 在安南幕府写成《蛮书》，详记南诏。 | His Book of the Southern Peoples is the chief source on Nanzhao.
+
+- id: pi_rixiu
+  name: 皮日休 | Pi Rixiu
+  courtesy: [袭美]
+  gender: male
+  birth: c. 834
+  death: c. 883
+  polity: tang
+  fields: [literature]
+  prominence: 40
+  summary: 讽世的小品文家，后来做了黄巢的学士。 | A biting essayist who ended up in Huang Chao's government.
+  relations: {friend: [lu_guimeng], ruler: [huang_chao]}
+
+- id: sikong_tu
+  name: 司空图 | Sikong Tu
+  courtesy: [表圣]
+  gender: male
+  birth: 837
+  death: 908
+  polity: tang
+  fields: [literature]
+  prominence: 38
+  summary: 论诗讲“味外之旨”，闻哀帝被杀绝食而死。 | A critic who sought the flavour beyond flavour and starved himself when the Tang ended.
+  relations: {ruler: [tang_xizong]}
+
+- id: lu_dongbin
+  name: 吕洞宾 | Lü Dongbin
+  birthName: [吕岩]
+  art: [纯阳子]
+  gender: male
+  floruit: 870
+  polity: tang
+  fields: [religion]
+  prominence: 54
+  summary: 生平难考的唐末道士，传说中的八仙之一。 | A shadowy late Tang Daoist who became the best loved of the Eight Immortals.
+
+- id: han_wo
+  name: 韩偓 | Han Wo
+  courtesy: [致尧]
+  gender: male
+  birth: c. 842
+  death: c. 923
+  polity: tang
+  fields: [literature, politics]
+  prominence: 34
+  summary: 十岁被赞“雏凤清于老凤声”，终身忠于唐室。 | Praised at ten as a young phoenix, he stayed loyal to the Tang in exile.
+  relations: {ruler: [tang_zhaozong], relative: [li_shangyin]}
+
 - id: yu_xuanji
   name: 鱼玄机 | Yu Xuanji
   courtesy: [幼微, 蕙兰]
@@ -2450,3 +5483,76 @@
     - 我是咸宜观的女道士，与温庭筠有诗往来。 | A nun of Xianyi Convent, I traded poems with Wen Tingyun.
     - 我写下“易求无价宝，难得有心郎”。 | I wrote that a priceless jewel is easier to find than a true lover.
   portrait: {headdress: daoist_crown, garment: daoist_robe, color: white, age: young, build: slim, beard: none, object: scroll, background: willow, expression: pensive}
+
+- id: du_xunhe
+  name: 杜荀鹤 | Du Xunhe
+  courtesy: [彦之]
+  gender: male
+  birth: 846
+  death: c. 904
+  polity: tang
+  fields: [literature]
+  prominence: 32
+  summary: 用浅白的律诗写乱世里的寡妇与荒村。 | He put war widows and ruined villages into plain regulated verse.
+  relations: {patron: [zhu_wen]}
+
+- id: shang_rang
+  name: 尚让 | Shang Rang
+  gender: male
+  floruit: 881
+  polity: tang
+  fields: [military]
+  prominence: 20
+  summary: 黄巢的副帅，兵败前降唐。 | Huang Chao's second in command, who surrendered before the end.
+  relations: {lord: [huang_chao, wang_xianzhi_tang]}
+
+- id: zheng_gu
+  name: 郑谷 | Zheng Gu
+  courtesy: [守愚]
+  gender: male
+  birth: c. 851
+  death: c. 910
+  polity: tang
+  fields: [literature]
+  prominence: 28
+  summary: 以鹧鸪诗得名，是齐己的“一字师”。 | Known for a partridge poem, and for improving a friend's verse by one word.
+  relations: {friend: [qiji]}
+
+- id: tang_xizong
+  name: 唐僖宗 | Emperor Xizong of Tang
+  birthName: [李儇]
+  temple: [僖宗]
+  gender: male
+  birth: 862
+  death: 888
+  polity: tang
+  fields: [ruler]
+  prominence: 42
+  summary: 自夸能中马球状元，两度逃出长安。 | He boasted he could top an examination in polo, and twice fled his capital.
+  relations: {father: [tang_yizong]}
+
+- id: tang_zhaozong
+  name: 唐昭宗 | Emperor Zhaozong of Tang
+  birthName: [李晔]
+  temple: [昭宗]
+  gender: male
+  birth: 867
+  death: 904
+  polity: tang
+  fields: [ruler]
+  prominence: 46
+  summary: 有心振作，却被军阀轮番劫持，终遭弑杀。 | He tried to revive the dynasty and was passed between warlords until one killed him.
+  relations: {father: [tang_yizong], sibling: [tang_xizong]}
+
+- id: tang_aidi
+  name: 唐哀帝 | Emperor Ai of Tang
+  birthName: [李柷]
+  aliases: [唐昭宣帝]
+  gender: male
+  birth: 892
+  death: 908
+  polity: tang
+  fields: [ruler]
+  prominence: 42
+  summary: 唐朝末帝，禅位次年即被毒死。 | The last Tang emperor, poisoned the year after he abdicated.
+  relations: {father: [tang_zhaozong]}
