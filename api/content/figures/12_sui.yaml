@@ -1,3 +1,37 @@
+- id: li_delin
+  name: 李德林 | Li Delin
+  courtesy: [公辅]
+  gender: male
+  birth: c. 531
+  death: c. 591
+  polity: sui
+  fields: [politics, history]
+  prominence: 32
+  summary: 开国文诰出其手，因反对诛宇文氏而失宠。 | He wrote the founding edicts but lost favour for opposing a royal massacre.
+  relations: {ruler: [sui_wendi]}
+
+- id: lu_sidao
+  name: 卢思道 | Lu Sidao
+  courtesy: [子行]
+  gender: male
+  birth: c. 535
+  death: c. 586
+  polity: sui
+  fields: [literature]
+  prominence: 26
+  summary: 《从军行》开唐代边塞歌行的先河。 | His army ballad pointed the way to Tang frontier verse.
+  relations: {friend: [xue_daoheng]}
+
+- id: wan_baochang
+  name: 万宝常 | Wan Baochang
+  gender: male
+  death: c. 595
+  polity: sui
+  fields: [arts]
+  prominence: 24
+  summary: 身为乐户的音律天才，饿死前烧掉著作。 | A bonded musician of genius who burned his books before starving.
+  relations: {ruler: [sui_wendi]}
+
 - id: han_qinhu
   name: 韩擒虎 | Han Qinhu
   courtesy: [子通]
@@ -21,6 +55,30 @@
     - 我是把陈后主从井里捉出来的隋将。 | I am the Sui general who pulled the last Chen emperor from a well.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: full, object: sword, background: river, expression: fierce}
   relations: {ruler: [sui_wendi], patron: [gao_jiong]}
+
+- id: zhiyi
+  name: 智顗 | Zhiyi
+  aliases: [智者大师]
+  gender: male
+  birth: 538
+  death: 597
+  polity: sui
+  fields: [religion, philosophy]
+  prominence: 50
+  summary: 创立天台宗，第一个中国化的佛教宗派。 | Founder of Tiantai, the first distinctly Chinese school of Buddhism.
+  relations: {patron: [sui_yangdi]}
+
+- id: xue_daoheng
+  name: 薛道衡 | Xue Daoheng
+  courtesy: [玄卿]
+  gender: male
+  birth: 540
+  death: 609
+  polity: sui
+  fields: [literature]
+  prominence: 42
+  summary: 以“空梁落燕泥”闻名，被炀帝赐死。 | The Sui's best poet, put to death by an emperor said to envy him.
+  relations: {ruler: [sui_wendi, sui_yangdi], friend: [yang_su, gao_jiong]}
 
 - id: sui_wendi
   name: 隋文帝 | Emperor Wen of Sui
@@ -74,6 +132,18 @@
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: crimson, age: mature, build: average, beard: three_strand, object: court_tablet, background: palace, expression: pensive}
   relations: {ruler: [sui_wendi, sui_yangdi], associate: [yang_su]}
 
+- id: su_wei
+  name: 苏威 | Su Wei
+  courtesy: [无畏]
+  gender: male
+  birth: 542
+  death: 623
+  polity: sui
+  fields: [politics]
+  prominence: 36
+  summary: 主持修订律令、减轻赋役，晚节随波逐流。 | He shaped Sui law and taxes, then bowed to every rebel in turn.
+  relations: {ruler: [sui_wendi, sui_yangdi], associate: [gao_jiong]}
+
 - id: dugu_qieluo
   name: 独孤伽罗 | Dugu Qieluo
   posthumous: [文献皇后]
@@ -123,6 +193,161 @@
   portrait: {headdress: cage_cap, garment: armor_with_robe, color: purple, age: mature, build: sturdy, beard: long, object: sword, background: river, expression: proud}
   relations: {ruler: [sui_wendi, sui_yangdi]}
 
+- id: yang_yong
+  name: 杨勇 | Yang Yong
+  gender: male
+  death: 604
+  polity: sui
+  fields: [royal_family]
+  prominence: 44
+  summary: 率性不知掩饰的太子，被弟弟取代。 | The heir too artless to hide his faults, supplanted by his brother.
+  relations: {father: [sui_wendi], mother: [dugu_qieluo], sibling: [sui_yangdi]}
+
+- id: he_ruobi
+  name: 贺若弼 | He Ruobi
+  courtesy: [辅伯]
+  gender: male
+  birth: 544
+  death: 607
+  polity: sui
+  fields: [military]
+  prominence: 44
+  summary: 灭陈名将，没能记住父亲慎言的遗训。 | A conqueror of Chen who forgot his father's dying warning to hold his tongue.
+  relations: {ruler: [sui_wendi, sui_yangdi], patron: [gao_jiong]}
+
+- id: liu_zhuo
+  name: 刘焯 | Liu Zhuo
+  courtesy: [士元]
+  gender: male
+  birth: 544
+  death: 610
+  polity: sui
+  fields: [science, philosophy]
+  prominence: 32
+  summary: 在《皇极历》中首创二次内插法。 | His calendar introduced quadratic interpolation.
+  relations: {friend: [liu_xuan_sui]}
+
+- id: niu_hong
+  name: 牛弘 | Niu Hong
+  courtesy: [里仁]
+  gender: male
+  birth: 545
+  death: 610
+  polity: sui
+  fields: [politics, philosophy]
+  prominence: 32
+  summary: 奏请悬赏征书，为隋朝重建藏书与礼乐。 | He rebuilt the imperial library by paying silk for every scroll lent.
+  relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: zhan_ziqian
+  name: 展子虔 | Zhan Ziqian
+  gender: male
+  birth: c. 545
+  death: c. 618
+  polity: sui
+  fields: [arts]
+  prominence: 44
+  summary: 名下的《游春图》是存世最早的山水卷轴之一。 | Spring Excursion, attributed to him, is among the oldest landscape scrolls.
+  relations: {ruler: [sui_wendi]}
+
+- id: yuwen_shu
+  name: 宇文述 | Yuwen Shu
+  courtesy: [伯通]
+  gender: male
+  birth: c. 546
+  death: 617
+  polity: sui
+  fields: [military, politics]
+  prominence: 34
+  summary: 助杨广夺嫡，在萨水丧师三十万。 | He helped Yang Guang to the throne and lost an army at the Salsu River.
+  relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: liu_xuan_sui
+  name: 刘炫 | Liu Xuan
+  courtesy: [光伯]
+  gender: male
+  birth: c. 546
+  death: c. 613
+  polity: sui
+  fields: [philosophy]
+  prominence: 22
+  summary: 博学的经师，曾伪造古书领赏，冻饿而死。 | A prodigious classicist who once forged books for a reward and died of hunger.
+
+- id: sengcan
+  name: 僧璨 | Sengcan
+  gender: male
+  death: 606
+  polity: sui
+  fields: [religion]
+  prominence: 30
+  summary: 禅宗三祖，《信心铭》托名于他。 | The obscure Third Chan Patriarch, credited with Faith in Mind.
+
+- id: pei_ju
+  name: 裴矩 | Pei Ju
+  courtesy: [弘大]
+  gender: male
+  birth: c. 547
+  death: 627
+  polity: sui
+  fields: [politics, commerce_exploration]
+  prominence: 40
+  summary: 撰《西域图记》，在隋逢迎，入唐敢谏。 | He mapped the western trade routes, flattered one emperor and corrected another.
+  relations: {ruler: [sui_yangdi, dou_jiande, tang_taizong]}
+
+- id: shi_wansui
+  name: 史万岁 | Shi Wansui
+  gender: male
+  birth: c. 549
+  death: 600
+  polity: sui
+  fields: [military]
+  prominence: 34
+  summary: 突厥闻名而退的猛将，被冤杀于朝堂。 | His name alone turned back the Turks; slander got him beaten to death at court.
+  relations: {ruler: [sui_wendi]}
+
+- id: jizang
+  name: 吉藏 | Jizang
+  gender: male
+  birth: 549
+  death: 623
+  polity: sui
+  fields: [religion, philosophy]
+  prominence: 30
+  summary: 安息人后裔，三论宗的集大成者。 | A monk of Parthian descent who perfected the Three Treatise school.
+  relations: {patron: [sui_yangdi]}
+
+- id: zhangsun_sheng
+  name: 长孙晟 | Zhangsun Sheng
+  courtesy: [季晟]
+  gender: male
+  birth: c. 552
+  death: 609
+  polity: sui
+  fields: [strategy, military]
+  prominence: 42
+  summary: 一箭双雕的使者，以离间分化突厥。 | The envoy who shot two eagles with one arrow and split the Turks by intrigue.
+  relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: mai_tiezhang
+  name: 麦铁杖 | Mai Tiezhang
+  gender: male
+  death: 612
+  polity: sui
+  fields: [military]
+  prominence: 22
+  summary: 善跑的盗贼变成大将，战死于辽水。 | A fleet-footed bandit turned general, killed crossing the Liao River.
+  relations: {ruler: [sui_yangdi], lord: [yang_su]}
+
+- id: yang_xuangan
+  name: 杨玄感 | Yang Xuangan
+  gender: male
+  death: 613
+  polity: sui
+  fields: [military]
+  prominence: 42
+  summary: 趁炀帝东征在黎阳起兵，贵族反隋由他开始。 | The first great noble to revolt, striking while the emperor was in the northeast.
+  relations: {father: [yang_su], friend: [li_mi_sui], ruler: [sui_yangdi]}
+
 - id: yuwen_kai
   name: 宇文恺 | Yuwen Kai
   courtesy: [安乐]
@@ -146,6 +371,125 @@
     - 棋盘一样的隋唐长安城，是我设计的。 | I designed the chessboard city of Sui and Tang Chang'an.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: blue, age: adult, build: average, beard: goatee, object: scroll, background: city_wall, expression: pensive}
   relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: zhai_rang
+  name: 翟让 | Zhai Rang
+  gender: male
+  death: 617
+  polity: sui
+  fields: [military]
+  prominence: 44
+  summary: 瓦岗军的创建者，让位之后仍被杀。 | He founded the Wagang army, gave up its leadership and was murdered anyway.
+  relations: {associate: [li_mi_sui, shan_xiongxin, li_ji]}
+
+- id: yu_shiji
+  name: 虞世基 | Yu Shiji
+  courtesy: [茂世]
+  gender: male
+  death: 618
+  polity: sui
+  fields: [politics]
+  prominence: 28
+  summary: 扣下各地告急文书，只向炀帝报平安。 | He kept news of the revolts from an emperor who did not want it.
+  relations: {ruler: [sui_yangdi]}
+
+- id: lai_huer
+  name: 来护儿 | Lai Hu'er
+  courtesy: [崇善]
+  gender: male
+  death: 618
+  polity: sui
+  fields: [military]
+  prominence: 30
+  summary: 三次率水军渡海攻高句丽。 | The admiral of the sea campaigns against Goguryeo.
+  relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: zu_junyan
+  name: 祖君彦 | Zu Junyan
+  gender: male
+  death: 618
+  polity: sui
+  fields: [literature]
+  prominence: 22
+  summary: 替李密写檄文，历数炀帝十大罪。 | He wrote Li Mi's manifesto listing the emperor's ten crimes.
+  relations: {lord: [li_mi_sui]}
+
+- id: xue_ju
+  name: 薛举 | Xue Ju
+  gender: male
+  death: 618
+  polity: sui
+  fields: [military, ruler]
+  prominence: 30
+  summary: 陇西的西秦霸王，大败唐军后暴病而亡。 | The Gansu warlord who routed the Tang and died before he could follow up.
+
+- id: yuwen_huaji
+  name: 宇文化及 | Yuwen Huaji
+  gender: male
+  death: 619
+  polity: sui
+  fields: [military, ruler]
+  prominence: 50
+  summary: 江都弑君，明知必败也要当一天皇帝。 | The regicide who, knowing he was doomed, wanted to be emperor for a day.
+  relations: {father: [yuwen_shu], ruler: [sui_yangdi]}
+
+- id: wang_bodang
+  name: 王伯当 | Wang Bodang
+  gender: male
+  death: 619
+  polity: sui
+  fields: [military]
+  prominence: 32
+  summary: 明知事不可为，仍随李密同死。 | He knew Li Mi's last gamble was hopeless and died with him regardless.
+  relations: {lord: [li_mi_sui]}
+
+- id: pei_renji
+  name: 裴仁基 | Pei Renji
+  gender: male
+  death: 619
+  polity: sui
+  fields: [military]
+  prominence: 24
+  summary: 献虎牢投瓦岗，后谋杀王世充事泄被诛。 | He gave Hulao to the Wagang rebels and died plotting against Wang Shichong.
+  relations: {lord: [li_mi_sui], ruler: [sui_yangdi]}
+
+- id: pei_xingyan
+  name: 裴行俨 | Pei Xingyan
+  gender: male
+  death: 619
+  polity: sui
+  fields: [military]
+  prominence: 28
+  summary: 号称万人敌，演义中裴元庆的原型。 | A match for ten thousand, and the model for fiction's Pei Yuanqing.
+  relations: {father: [pei_renji], lord: [li_mi_sui], associate: [cheng_yaojin]}
+
+- id: li_gui_sui
+  name: 李轨 | Li Gui
+  gender: male
+  death: 619
+  polity: sui
+  fields: [ruler]
+  prominence: 24
+  summary: 据河西称凉帝，被部下擒献唐朝。 | He ruled the Gansu corridor until his own officers handed him over.
+
+- id: liu_wuzhou
+  name: 刘武周 | Liu Wuzhou
+  gender: male
+  death: c. 620
+  polity: sui
+  fields: [military, ruler]
+  prominence: 32
+  summary: 依附突厥，一度夺下李唐的老家太原。 | A client of the Turks who briefly took the Tang's home base of Taiyuan.
+
+- id: song_jingang
+  name: 宋金刚 | Song Jingang
+  gender: male
+  death: 620
+  polity: sui
+  fields: [military]
+  prominence: 22
+  summary: 席卷河东，在雀鼠谷被李世民追垮。 | He swept Shanxi until Li Shimin ran him down in Sparrow and Rat Valley.
+  relations: {ruler: [liu_wuzhou]}
 
 - id: wang_shichong
   name: 王世充 | Wang Shichong
@@ -194,6 +538,66 @@
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: green, age: adult, build: sturdy, beard: bristling, object: spear, background: banners, expression: fierce}
   relations: {lord: [li_mi_sui], ruler: [wang_shichong]}
 
+- id: wang_bo_sui
+  name: 王薄 | Wang Bo (rebel)
+  gender: male
+  death: 622
+  polity: sui
+  fields: [military]
+  prominence: 28
+  summary: 作歌劝人别去辽东送死，首举反隋之旗。 | He began the revolts with a song about not dying for nothing in Liaodong.
+
+- id: liu_heita
+  name: 刘黑闼 | Liu Heita
+  gender: male
+  death: 623
+  polity: sui
+  fields: [military]
+  prominence: 38
+  summary: 为窦建德复仇，半年尽复河北旧地。 | Avenging Dou Jiande, he retook Hebei in six months.
+  relations: {ruler: [dou_jiande]}
+
+- id: du_fuwei
+  name: 杜伏威 | Du Fuwei
+  gender: male
+  death: 624
+  polity: sui
+  fields: [military]
+  prominence: 38
+  summary: 少年起事称雄江淮，降唐后暴卒。 | A teenage outlaw who mastered the Huai and died suddenly as a Tang guest.
+  relations: {friend: [fu_gongshi], ruler: [tang_gaozu]}
+
+- id: fu_gongshi
+  name: 辅公祏 | Fu Gongshi
+  gender: male
+  death: 624
+  polity: sui
+  fields: [military]
+  prominence: 28
+  summary: 在丹阳称帝反唐，被李孝恭讨平。 | He turned his friend's old army against the Tang and was crushed.
+
+- id: yan_pi
+  name: 阎毗 | Yan Pi
+  gender: male
+  birth: 564
+  death: 613
+  polity: sui
+  fields: [science, arts]
+  prominence: 24
+  summary: 督开永济渠的巧匠，两个儿子都成名家。 | The engineer of the canal's northern arm and father of two famous artists.
+  relations: {ruler: [sui_yangdi]}
+
+- id: zhang_xutuo
+  name: 张须陀 | Zhang Xutuo
+  gender: male
+  birth: 565
+  death: 616
+  polity: sui
+  fields: [military]
+  prominence: 36
+  summary: 屡败义军，为救部下战死于大海寺。 | The rebels' scourge, killed riding back into an ambush for his men.
+  relations: {ruler: [sui_yangdi]}
+
 - id: xiao_huanghou
   name: 萧皇后 | Empress Xiao
   posthumous: [愍皇后]
@@ -217,6 +621,26 @@
     - 2013年，扬州出土了我的凤冠。 | My crown was dug up at Yangzhou in 2013.
     - 我是隋炀帝的正妻。 | I was the wife of Emperor Yang of Sui.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: teal, age: mature, build: slim, beard: none, object: scroll, background: steppe, expression: pensive}
+
+- id: luo_yi
+  name: 罗艺 | Luo Yi
+  aliases: [李艺]
+  gender: male
+  death: 627
+  polity: sui
+  fields: [military]
+  prominence: 32
+  summary: 据幽州归唐，太宗即位后惧而反叛。 | The Youzhou warlord who joined the Tang and rebelled in fear of Taizong.
+  relations: {ruler: [tang_gaozu]}
+
+- id: liang_shidu
+  name: 梁师都 | Liang Shidu
+  gender: male
+  death: 628
+  polity: sui
+  fields: [ruler]
+  prominence: 24
+  summary: 隋末群雄中最后一个被平定的。 | The last of the Sui-end warlords to fall.
 
 - id: sui_yangdi
   name: 隋炀帝 | Emperor Yang of Sui
@@ -245,6 +669,26 @@
   portrait: {headdress: mianguan, garment: imperial_robe, color: crimson, age: adult, build: average, beard: three_strand, object: wine_cup, background: river, expression: proud}
   relations: {father: [sui_wendi], mother: [dugu_qieluo], spouse: [xiao_huanghou]}
 
+- id: yicheng_gongzhu
+  name: 义成公主 | Princess Yicheng
+  gender: female
+  death: 630
+  polity: sui
+  fields: [royal_family]
+  prominence: 34
+  summary: 先后嫁四位突厥可汗，至死图谋复隋。 | Wife to four Turkic khagans, she plotted a Sui restoration to the end.
+  relations: {relative: [sui_wendi]}
+
+- id: lu_fayan
+  name: 陆法言 | Lu Fayan
+  gender: male
+  floruit: 601
+  polity: sui
+  fields: [philosophy]
+  prominence: 36
+  summary: 编《切韵》，是研究中古汉语语音的基石。 | His Qieyun dictionary is the key to how medieval Chinese sounded.
+  relations: {associate: [yan_zhitui, xue_daoheng]}
+
 - id: dou_jiande
   name: 窦建德 | Dou Jiande
   aliases: [夏王]
@@ -268,6 +712,17 @@
     - 我是隋末河北起义军的领袖，国号夏。 | I led Hebei's rebels at the end of the Sui and named my state Xia.
   portrait: {headdress: headcloth, garment: lamellar_armor, color: brown, age: mature, build: sturdy, beard: full, object: spear, background: banners, expression: kind}
 
+- id: yang_xiu_sui
+  name: 杨秀 | Yang Xiu, Prince of Shu
+  gender: male
+  birth: 573
+  death: 618
+  polity: sui
+  fields: [royal_family]
+  prominence: 22
+  summary: 镇蜀奢僭，被诬以巫蛊而废。 | The extravagant Prince of Shu, deposed on a planted charge of sorcery.
+  relations: {father: [sui_wendi]}
+
 - id: li_chun
   name: 李春 | Li Chun
   gender: male
@@ -286,6 +741,77 @@
     - 我在大拱的两肩各加了两个小拱。 | I set two small arches on each shoulder of a big one.
     - 我设计建造了赵州桥。 | I designed and built Zhaozhou Bridge.
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: mature, build: sturdy, beard: short, object: none, background: river, expression: kind}
+  relations: {ruler: [sui_yangdi]}
+
+- id: yang_liang_sui
+  name: 杨谅 | Yang Liang
+  gender: male
+  birth: c. 575
+  death: 605
+  polity: sui
+  fields: [royal_family]
+  prominence: 26
+  summary: 在并州起兵反对兄长即位，兵败幽死。 | He rose against his brother's accession and died in confinement.
+  relations: {father: [sui_wendi], sibling: [sui_yangdi]}
+
+- id: he_chou
+  name: 何稠 | He Chou
+  gender: male
+  floruit: 605
+  polity: sui
+  fields: [science]
+  prominence: 24
+  summary: 仿制波斯锦，又以绿瓷重现琉璃。 | A craftsman of Sogdian stock who reproduced Persian brocade and glass.
+  relations: {ruler: [sui_wendi, sui_yangdi]}
+
+- id: xuanhua_furen
+  name: 宣华夫人 | Lady Xuanhua
+  gender: female
+  birth: 577
+  death: 605
+  polity: sui
+  fields: [royal_family]
+  prominence: 28
+  summary: 陈朝公主，卷入文帝之死的宫闱疑案。 | A Chen princess at the centre of the mystery of Emperor Wen's death.
+  relations: {consort_of: [sui_wendi]}
+
+- id: chang_jun
+  name: 常骏 | Chang Jun
+  gender: male
+  floruit: 607
+  polity: sui
+  fields: [commerce_exploration]
+  prominence: 22
+  summary: 自南海郡出航，出使马来半岛的赤土国。 | He sailed from Guangzhou as envoy to the Red Earth kingdom of Malaya.
+  relations: {ruler: [sui_yangdi]}
+
+- id: pei_shiqing
+  name: 裴世清 | Pei Shiqing
+  gender: male
+  floruit: 608
+  polity: sui
+  fields: [commerce_exploration]
+  prominence: 26
+  summary: 随小野妹子回访倭国的隋使。 | The Sui envoy who returned Japan's embassy in 608.
+  relations: {ruler: [sui_yangdi]}
+
+- id: jingwan
+  name: 静琬 | Jingwan
+  gender: male
+  death: 639
+  polity: sui
+  fields: [religion]
+  prominence: 24
+  summary: 在房山发愿刻石经，后人续刻千年。 | He began carving the canon in stone at Fangshan; others went on for a millennium.
+
+- id: chao_yuanfang
+  name: 巢元方 | Chao Yuanfang
+  gender: male
+  floruit: 610
+  polity: sui
+  fields: [science]
+  prominence: 36
+  summary: 主编《诸病源候论》，专论病因与症候。 | He edited the first Chinese treatise on the causes and signs of disease.
   relations: {ruler: [sui_yangdi]}
 
 - id: li_mi_sui
@@ -313,3 +839,69 @@
     - 我是瓦岗军全盛时的首领。 | I led the Wagang army at its height.
   portrait: {headdress: futou_soft, garment: armor_with_robe, color: indigo, age: adult, build: slim, beard: goatee, object: book, background: banners, expression: proud}
   relations: {ruler: [tang_gaozu]}
+
+- id: xiao_xian
+  name: 萧铣 | Xiao Xian
+  gender: male
+  birth: 583
+  death: 621
+  polity: sui
+  fields: [ruler]
+  prominence: 32
+  summary: 在江陵重建梁国，为保全百姓而出降。 | He revived the Liang on the Yangtze and surrendered to spare his city.
+
+- id: wang_tong
+  name: 王通 | Wang Tong
+  courtesy: [仲淹]
+  aliases: [文中子]
+  gender: male
+  birth: c. 584
+  death: 617
+  polity: sui
+  fields: [philosophy]
+  prominence: 42
+  summary: 在河汾讲学，仿孔子续作六经。 | He taught by the Fen River and wrote sequels to the Confucian classics.
+
+- id: nanyang_gongzhu
+  name: 南阳公主 | Princess Nanyang
+  gender: female
+  birth: c. 586
+  polity: sui
+  fields: [royal_family]
+  prominence: 24
+  summary: 国破后出家，拒与出身弑君之家的丈夫复合。 | She became a nun rather than rejoin a husband whose brother killed her father.
+  relations: {father: [sui_yangdi]}
+
+- id: feng_ang
+  name: 冯盎 | Feng Ang
+  gender: male
+  death: 646
+  polity: sui
+  fields: [military, politics]
+  prominence: 26
+  summary: 据岭南二十余州而不肯称王。 | Master of the far south, he declined to make himself its king.
+  relations: {grandparent: [xian_furen], ruler: [sui_wendi, tang_gaozu]}
+
+- id: yang_tong
+  name: 杨侗 | Yang Tong
+  aliases: [皇泰主]
+  gender: male
+  birth: c. 604
+  death: 619
+  polity: sui
+  fields: [ruler]
+  prominence: 30
+  summary: 洛阳的皇泰主，临死愿不再生于帝王家。 | The Luoyang claimant who prayed never to be born royal again.
+  relations: {grandparent: [sui_yangdi], sibling: [sui_gongdi]}
+
+- id: sui_gongdi
+  name: 隋恭帝 | Emperor Gong of Sui
+  birthName: [杨侑]
+  gender: male
+  birth: 605
+  death: 619
+  polity: sui
+  fields: [ruler]
+  prominence: 34
+  summary: 被李渊拥立半年，随即禅位。 | Li Yuan's puppet for six months before signing the empire over.
+  relations: {grandparent: [sui_yangdi]}
