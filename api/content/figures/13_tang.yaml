@@ -495,7 +495,7 @@
     - 玄武门前，我射死了李元吉。 | I shot Li Yuanji at the Xuanwu Gate.
     - 两位门神里，黑脸持鞭的是我。 | Of the two door gods, I am the dark-faced one with the iron rod.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: bristling, object: spear, background: city_wall, expression: fierce, skin: brown}
-  relations: {ruler: [tang_taizong]}
+  relations: {ruler: [tang_taizong, liu_wuzhou]}
 
 - id: chai_shao
   name: 柴绍 | Chai Shao
@@ -708,7 +708,7 @@
     - 凌烟阁二十四功臣，我排第一。 | Of the twenty-four portraits in the Lingyan Pavilion, mine came first.
     - 我的妹妹是唐太宗的皇后。 | My younger sister was Taizong's empress.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: heavy, beard: full, object: book, background: palace, expression: proud}
-  relations: {ruler: [tang_taizong, tang_gaozong], sibling: [zhangsun_huanghou]}
+  relations: {ruler: [tang_taizong, tang_gaozong], sibling: [zhangsun_huanghou], father: [zhangsun_sheng]}
 
 - id: cen_wenben
   name: 岑文本 | Cen Wenben
@@ -874,6 +874,7 @@
     - 我换上朝服向丈夫道贺，救下了魏征。 | I saved Wei Zheng by putting on court dress and congratulating my husband.
     - 我是李世民的结发妻子。 | I was Li Shimin's wife from his youth.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: adult, build: slim, beard: none, object: book, background: palace, expression: kind}
+  relations: {father: [zhangsun_sheng]}
 
 - id: yan_liben
   name: 阎立本 | Yan Liben
@@ -1145,7 +1146,7 @@
   fields: [military, politics]
   prominence: 44
   summary: 借护送波斯王子之名，智擒西突厥可汗。 | He seized a Turkic khagan while pretending to escort a Persian prince home.
-  relations: {teacher: [su_dingfang], ruler: [tang_gaozong]}
+  relations: {teacher: [su_dingfang], ruler: [tang_gaozong], father: [pei_renji]}
 
 - id: li_ke_wu
   name: 李恪 | Li Ke
@@ -1682,6 +1683,7 @@
     - 我写下“落霞与孤鹜齐飞”。 | I wrote of sunset clouds flying with a lone wild duck.
     - 我写下“海内存知己，天涯若比邻”。 | I wrote that a true friend makes the ends of the earth next door.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: blue, age: young, build: slim, beard: none, object: brush, background: river, expression: proud}
+  relations: {grandparent: [wang_tong]}
 
 - id: yao_chong
   name: 姚崇 | Yao Chong
