@@ -1,3 +1,69 @@
+- id: du_taihou
+  name: 杜太后 | Empress Dowager Du
+  posthumous: [昭宪太后]
+  gender: female
+  birth: c. 902
+  death: 961
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 34
+  summary: 两位皇帝的母亲，相传遗命兄终弟及。 | Mother of two emperors, said to have willed that brother succeed brother.
+
+- id: xiao_siwen
+  name: 萧思温 | Xiao Siwen
+  gender: male
+  death: 970
+  polity: liao
+  fields: [politics]
+  prominence: 24
+  summary: 拥立景宗，次年在猎场遇刺。 | He put Jingzong on the throne and was murdered on a hunt the next year.
+  relations: {ruler: [liao_muzong, liao_jingzong]}
+
+- id: xue_juzheng
+  name: 薛居正 | Xue Juzheng
+  courtesy: [子平]
+  gender: male
+  birth: 912
+  death: 981
+  polity: northern_song
+  fields: [history, politics]
+  prominence: 30
+  summary: 监修《旧五代史》的宋初宰相。 | The chancellor who oversaw the Old History of the Five Dynasties.
+  relations: {ruler: [zhao_kuangyin, song_taizong]}
+
+- id: guo_zhongshu
+  name: 郭忠恕 | Guo Zhongshu
+  courtesy: [恕先]
+  gender: male
+  death: 977
+  polity: northern_song
+  fields: [arts]
+  prominence: 28
+  summary: 狂放不羁，界画楼阁却分毫不差。 | A wild drinker whose painted buildings were exact enough to build from.
+  relations: {ruler: [song_taizong]}
+
+- id: li_cheng_song
+  name: 李成 | Li Cheng
+  courtesy: [咸熙]
+  gender: male
+  birth: 919
+  death: 967
+  polity: northern_song
+  fields: [arts]
+  prominence: 46
+  summary: 惜墨如金，画寒林平远。 | He hoarded ink like gold in his wintry groves and level distances.
+
+- id: zanning
+  name: 赞宁 | Zanning
+  gender: male
+  birth: 919
+  death: 1001
+  polity: northern_song
+  fields: [religion, history]
+  prominence: 24
+  summary: 撰《宋高僧传》，还写过《笋谱》。 | He wrote the lives of eminent monks, and a book on bamboo shoots.
+  relations: {patron: [qian_chu, song_taizong]}
+
 - id: zhao_pu
   name: 赵普 | Zhao Pu
   courtesy: [则平]
@@ -23,6 +89,30 @@
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: average, beard: three_strand, object: book, background: study, expression: stern}
   relations: {ruler: [zhao_kuangyin, song_taizong]}
 
+- id: pan_mei
+  name: 潘美 | Pan Mei
+  courtesy: [仲询]
+  gender: male
+  birth: 925
+  death: 991
+  polity: northern_song
+  fields: [military]
+  prominence: 46
+  summary: 灭南汉的名将，被小说写成奸臣潘仁美。 | Conqueror of Southern Han, blackened by fiction for failing Yang Ye.
+  relations: {ruler: [zhao_kuangyin, song_taizong], associate: [cao_bin]}
+
+- id: li_fang_song
+  name: 李昉 | Li Fang
+  courtesy: [明远]
+  gender: male
+  birth: 925
+  death: 996
+  polity: northern_song
+  fields: [literature, politics]
+  prominence: 36
+  summary: 主编《太平御览》《太平广记》等三部大书。 | Chief editor of three giant anthologies, including the Taiping tales.
+  relations: {ruler: [song_taizong], associate: [xu_xuan]}
+
 - id: yang_ye
   name: 杨业 | Yang Ye
   aliases: [杨继业, 杨无敌, 杨令公, 刘继业]
@@ -44,7 +134,7 @@
     - 戏里说我撞死在李陵碑前。 | On stage I dash my head against Li Ling's stele.
     - 故事里，我是佘太君的丈夫、七郎八虎的父亲。 | In the tales I am Lady She's husband and father of seven warrior sons.
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: ochre, age: old, build: sturdy, beard: long, object: sword, background: city_wall, expression: stern}
-  relations: {ruler: [song_taizong]}
+  relations: {ruler: [song_taizong, liu_jiyuan, liu_chong], lord: [pan_mei]}
 
 - id: zhao_kuangyin
   name: 赵匡胤 | Zhao Kuangyin
@@ -71,7 +161,39 @@
     - 我在陈桥驿黄袍加身。 | At Chenqiao they put the yellow robe on me.
     - 我是宋朝的开国皇帝。 | I founded the Song dynasty.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: white, age: mature, build: heavy, beard: goatee, object: wine_cup, background: palace, expression: stern, skin: tan}
-  relations: {ruler: [chai_rong, guo_wei], sibling: [song_taizong]}
+  relations: {ruler: [chai_rong, guo_wei], sibling: [song_taizong], mother: [du_taihou]}
+
+- id: shi_shouxin
+  name: 石守信 | Shi Shouxin
+  gender: male
+  birth: 928
+  death: 984
+  polity: northern_song
+  fields: [military]
+  prominence: 38
+  summary: 拥立太祖的义社兄弟，酒宴后交出兵权。 | The founder's sworn brother, who gave up his command after the famous banquet.
+  relations: {ruler: [zhao_kuangyin, chai_rong]}
+
+- id: yu_hao
+  name: 喻皓 | Yu Hao
+  gender: male
+  death: c. 989
+  polity: northern_song
+  fields: [science]
+  prominence: 32
+  summary: 造塔名匠，故意让塔斜向西北以抗风。 | The master carpenter who built a pagoda leaning into the prevailing wind.
+
+- id: yue_shi
+  name: 乐史 | Yue Shi
+  courtesy: [子正]
+  gender: male
+  birth: 930
+  death: 1007
+  polity: northern_song
+  fields: [history]
+  prominence: 24
+  summary: 撰《太平寰宇记》，把风俗人物写入地志。 | His world gazetteer added customs and people to geography.
+  relations: {ruler: [song_taizong]}
 
 - id: cao_bin
   name: 曹彬 | Cao Bin
@@ -98,6 +220,48 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: blue, age: mature, build: average, beard: three_strand, object: sword, background: river, expression: kind}
   relations: {ruler: [zhao_kuangyin, song_taizong, chai_rong]}
 
+- id: wang_xiaobo
+  name: 王小波 | Wang Xiaobo
+  gender: male
+  death: c. 994
+  polity: northern_song
+  fields: [military]
+  prominence: 36
+  summary: 在青城起事，喊出“均贫富”。 | The Sichuan rebel who promised to level rich and poor.
+  relations: {associate: [li_shun_song]}
+
+- id: li_shun_song
+  name: 李顺 | Li Shun
+  gender: male
+  death: c. 994
+  polity: northern_song
+  fields: [military]
+  prominence: 28
+  summary: 继王小波之后攻占成都，称大蜀王。 | He carried on Wang Xiaobo's revolt and briefly ruled Chengdu.
+
+- id: lu_duan
+  name: 吕端 | Lü Duan
+  courtesy: [易直]
+  gender: male
+  birth: 935
+  death: 1000
+  polity: northern_song
+  fields: [politics]
+  prominence: 38
+  summary: 小事糊涂，大事不糊涂。 | Muddled in small things, said his emperor, but never in great ones.
+  relations: {ruler: [song_taizong, song_zhenzong], associate: [kou_zhun]}
+
+- id: yelu_xiuge
+  name: 耶律休哥 | Yelü Xiuge
+  courtesy: [逊宁]
+  gender: male
+  death: 998
+  polity: liao
+  fields: [military]
+  prominence: 42
+  summary: 在高梁河、岐沟关两度大破宋军。 | He shattered both Song invasions, at the Gaoliang River and Qigou Pass.
+  relations: {ruler: [liao_jingzong, liao_shengzong]}
+
 - id: song_taizong
   name: 宋太宗 | Emperor Taizong of Song
   birthName: [赵光义, 赵匡义, 赵炅]
@@ -122,6 +286,131 @@
     - “烛影斧声”的疑案与我有关。 | The mystery of candle shadows and axe sounds hangs over me.
     - 我是赵匡胤的弟弟，宋朝第二位皇帝。 | Zhao Kuangyin's brother, I was the second Song emperor.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: yellow, age: mature, build: sturdy, beard: three_strand, object: book, background: palace, expression: pensive}
+  relations: {mother: [du_taihou]}
+
+- id: wang_yande
+  name: 王延德 | Wang Yande
+  gender: male
+  birth: 939
+  death: 1006
+  polity: northern_song
+  fields: [commerce_exploration]
+  prominence: 20
+  summary: 穿越大漠出使高昌，留下回鹘见闻。 | He crossed the desert to the Uyghurs of Turfan and described their life.
+  relations: {ruler: [song_taizong]}
+
+- id: yelu_xiezhen
+  name: 耶律斜轸 | Yelü Xiezhen
+  gender: male
+  death: 999
+  polity: liao
+  fields: [military]
+  prominence: 32
+  summary: 设伏生擒杨业的辽将。 | The Liao general whose ambush captured Yang Ye.
+  relations: {ruler: [liao_shengzong], patron: [xiao_chuo]}
+
+- id: huyan_zan
+  name: 呼延赞 | Huyan Zan
+  gender: male
+  death: 1000
+  polity: northern_song
+  fields: [military]
+  prominence: 28
+  summary: 全家身上都刺着“赤心杀贼”的猛将。 | A warrior who had his whole household tattooed with a vow to kill the foe.
+  relations: {ruler: [song_taizong]}
+
+- id: han_derang
+  name: 韩德让 | Han Derang
+  aliases: [耶律隆运]
+  gender: male
+  birth: 941
+  death: 1011
+  polity: liao
+  fields: [politics, military]
+  prominence: 48
+  summary: 总揽辽朝军政的汉臣，获赐国姓。 | The Chinese minister who ran the Liao and was adopted into its royal clan.
+  relations: {ruler: [liao_jingzong, liao_shengzong], patron: [xiao_chuo]}
+
+- id: lu_mengzheng
+  name: 吕蒙正 | Lü Mengzheng
+  courtesy: [圣功]
+  gender: male
+  birth: c. 944
+  death: 1011
+  polity: northern_song
+  fields: [politics]
+  prominence: 44
+  summary: 寒士状元，三度为相，不问讥笑者姓名。 | A poor boy turned chancellor who refused to learn the name of a man who mocked him.
+  relations: {ruler: [song_taizong, song_zhenzong]}
+
+- id: xiao_talin
+  name: 萧挞凛 | Xiao Talin
+  gender: male
+  death: 1004
+  polity: liao
+  fields: [military]
+  prominence: 24
+  summary: 在澶州城下中弩身亡，促成了和议。 | His death by crossbow at Chanzhou hastened the peace.
+  relations: {ruler: [liao_shengzong]}
+
+- id: zhang_yong_song
+  name: 张咏 | Zhang Yong
+  art: [乖崖]
+  gender: male
+  birth: 946
+  death: 1015
+  polity: northern_song
+  fields: [politics]
+  prominence: 32
+  summary: 两度治蜀，曾劝寇准读《霍光传》。 | Sichuan's great governor, who hinted that Kou Zhun should read more.
+  relations: {ruler: [song_taizong, song_zhenzong], friend: [kou_zhun]}
+
+- id: li_hang
+  name: 李沆 | Li Hang
+  courtesy: [太初]
+  gender: male
+  birth: 947
+  death: 1004
+  polity: northern_song
+  fields: [politics]
+  prominence: 28
+  summary: 天天报告灾情，免得年轻皇帝生出骄心。 | He reported disasters daily to keep a young emperor humble.
+  relations: {ruler: [song_zhenzong]}
+
+- id: liu_kai
+  name: 柳开 | Liu Kai
+  courtesy: [仲涂]
+  gender: male
+  birth: 947
+  death: 1000
+  polity: northern_song
+  fields: [literature]
+  prominence: 24
+  summary: 任侠好勇，在宋初首倡古文。 | A swashbuckler who was the Song's first champion of classical prose.
+  relations: {ruler: [song_taizong]}
+
+- id: liao_jingzong
+  name: 辽景宗 | Emperor Jingzong of Liao
+  birthName: [耶律贤]
+  temple: [景宗]
+  gender: male
+  birth: 948
+  death: 982
+  polity: liao
+  fields: [ruler]
+  prominence: 34
+  summary: 体弱多病，把国事交给皇后萧绰。 | A sickly reformer who left government to his empress.
+  relations: {father: [liao_shizong], spouse: [xiao_chuo]}
+
+- id: zhang_sixun
+  name: 张思训 | Zhang Sixun
+  gender: male
+  floruit: 979
+  polity: northern_song
+  fields: [science]
+  prominence: 20
+  summary: 用水银代水驱动浑仪，冬天也不会冻住。 | He drove his astronomical clock with mercury so that it would not freeze.
+  relations: {ruler: [song_taizong]}
 
 - id: fan_kuan
   name: 范宽 | Fan Kuan
@@ -144,6 +433,29 @@
     - 我用雨点般的笔触画关陕大山。 | I built northern cliffs from strokes like raindrops.
     - 我画了《溪山行旅图》。 | I painted Travellers Among Mountains and Streams.
   portrait: {headdress: straw_hat, garment: hemp_robe, color: brown, age: mature, build: sturdy, beard: full, object: brush, background: mountains, expression: serene}
+
+- id: li_jilong
+  name: 李继隆 | Li Jilong
+  courtesy: [霸图]
+  gender: male
+  birth: 950
+  death: 1005
+  polity: northern_song
+  fields: [military]
+  prominence: 26
+  summary: 在唐河击退辽军，晚年坐镇澶州。 | He beat the Liao at the Tang River and commanded at Chanzhou.
+  relations: {ruler: [song_taizong, song_zhenzong]}
+
+- id: zhao_dezhao
+  name: 赵德昭 | Zhao Dezhao
+  gender: male
+  birth: 951
+  death: 979
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 28
+  summary: 太祖之子，遭叔父一句斥责后自刎。 | The founder's son, who cut his throat after one rebuke from his uncle.
+  relations: {father: [zhao_kuangyin], uncle: [song_taizong]}
 
 - id: xiao_chuo
   name: 萧绰 | Xiao Chuo
@@ -168,6 +480,63 @@
     - 我带着儿子南征，与宋订下澶渊之盟。 | I took my son south to war and made the Chanyuan peace.
     - 杨家将故事里，辽国的当家人是我。 | In the tales of the Yang generals, I rule the Liao.
   portrait: {headdress: fur_hat, garment: steppe_robe, color: purple, age: mature, build: average, beard: none, object: seal, background: banners, expression: proud, accessory: earrings}
+  relations: {father: [xiao_siwen]}
+
+- id: wang_yucheng
+  name: 王禹偁 | Wang Yucheng
+  courtesy: [元之]
+  gender: male
+  birth: 954
+  death: 1001
+  polity: northern_song
+  fields: [literature]
+  prominence: 40
+  summary: 三次被贬不改直道，开宋代诗文新风。 | Thrice demoted for candour, he began the Song's plainer style.
+  relations: {ruler: [song_taizong, song_zhenzong]}
+
+- id: wang_dan
+  name: 王旦 | Wang Dan
+  courtesy: [子明]
+  gender: male
+  birth: 957
+  death: 1017
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 度量宽宏的宰相，终身悔恨未谏天书。 | A magnanimous chancellor who never forgave himself for the heavenly letters.
+  relations: {ruler: [song_zhenzong], classmate: [kou_zhun]}
+
+- id: huichong
+  name: 惠崇 | Huichong
+  gender: male
+  death: c. 1017
+  polity: northern_song
+  fields: [arts, literature]
+  prominence: 32
+  summary: 善画江南小景，因苏轼题诗而家喻户晓。 | A monk whose ducks on a spring river live on in Su Shi's poem.
+
+- id: yang_yanzhao
+  name: 杨延昭 | Yang Yanzhao
+  aliases: [杨六郎, 杨延朗]
+  gender: male
+  birth: 958
+  death: 1014
+  polity: northern_song
+  fields: [military]
+  prominence: 52
+  summary: 守边二十余年，契丹人称他杨六郎。 | He guarded the border for twenty years and was feared as Sixth Son Yang.
+  relations: {father: [yang_ye], ruler: [song_zhenzong]}
+
+- id: zhao_defang
+  name: 赵德芳 | Zhao Defang
+  gender: male
+  birth: 959
+  death: 981
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 34
+  summary: 早逝的皇子，戏曲里“八贤王”借用其名。 | A short-lived prince whose name opera gave to its Eighth Wise Prince.
+  relations: {father: [zhao_kuangyin]}
 
 - id: lin_mo
   name: 林默 | Lin Mo
@@ -215,6 +584,66 @@
     - 我是力劝宋真宗亲征澶州的宰相。 | I am the chancellor who made Zhenzong go to Chanzhou.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: sturdy, beard: full, object: court_tablet, background: city_wall, expression: proud}
   relations: {ruler: [song_taizong, song_zhenzong]}
+
+- id: yan_su
+  name: 燕肃 | Yan Su
+  courtesy: [穆之]
+  gender: male
+  birth: 961
+  death: 1040
+  polity: northern_song
+  fields: [science, arts]
+  prominence: 30
+  summary: 复原指南车，创莲花漏，研究海潮。 | He rebuilt the south-pointing chariot, improved the water clock and charted tides.
+  relations: {ruler: [song_renzong]}
+
+- id: wang_qinruo
+  name: 王钦若 | Wang Qinruo
+  courtesy: [定国]
+  gender: male
+  birth: 962
+  death: 1025
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 进谗排挤寇准，怂恿真宗封禅。 | He undermined Kou Zhun and talked the emperor into faking omens.
+  relations: {ruler: [song_zhenzong]}
+
+- id: li_jiqian
+  name: 李继迁 | Li Jiqian
+  temple: [太祖]
+  gender: male
+  birth: 963
+  death: 1004
+  polity: western_xia
+  fields: [ruler, military]
+  prominence: 40
+  summary: 不肯内迁，出走大漠，为西夏奠基。 | He fled into the desert rather than submit and laid the base of Xia.
+
+- id: ding_wei
+  name: 丁谓 | Ding Wei
+  courtesy: [谓之]
+  gender: male
+  birth: 966
+  death: 1037
+  polity: northern_song
+  fields: [politics]
+  prominence: 38
+  summary: 修宫殿一举三得的能臣，也是“溜须”的权奸。 | A brilliant project manager and the proverbial beard-wiping flatterer.
+  relations: {ruler: [song_zhenzong], patron: [kou_zhun]}
+
+- id: lin_bu
+  name: 林逋 | Lin Bu
+  courtesy: [君复]
+  aliases: [林和靖]
+  gender: male
+  birth: 967
+  death: 1028
+  polity: northern_song
+  fields: [literature]
+  prominence: 50
+  summary: 隐居西湖孤山，以梅为妻、以鹤为子。 | The West Lake hermit with a plum tree for a wife and cranes for sons.
+  relations: {friend: [mei_yaochen, fan_zhongyan]}
 
 - id: song_zhenzong
   name: 宋真宗 | Emperor Zhenzong of Song
@@ -265,6 +694,99 @@
     - “狸猫换太子”的故事把我写成了坏人。 | The tale of the cat swapped for a prince makes me its villain.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: mature, build: average, beard: none, object: seal, background: palace, expression: stern}
 
+- id: cao_liyong
+  name: 曹利用 | Cao Liyong
+  gender: male
+  death: 1029
+  polity: northern_song
+  fields: [politics, military]
+  prominence: 28
+  summary: 入辽营谈判，把岁币定在三十万。 | The negotiator who held the Chanyuan payment to three hundred thousand.
+  relations: {ruler: [song_zhenzong]}
+
+- id: liao_shengzong
+  name: 辽圣宗 | Emperor Shengzong of Liao
+  birthName: [耶律隆绪]
+  temple: [圣宗]
+  gender: male
+  birth: 972
+  death: 1031
+  polity: liao
+  fields: [ruler]
+  prominence: 48
+  summary: 在位四十九年，辽朝臻于极盛。 | His forty-nine years were the Liao's golden age.
+  relations: {father: [liao_jingzong], mother: [xiao_chuo]}
+
+- id: yang_yi_song
+  name: 杨亿 | Yang Yi
+  courtesy: [大年]
+  gender: male
+  birth: 974
+  death: 1020
+  polity: northern_song
+  fields: [literature]
+  prominence: 32
+  summary: 十一岁入仕的神童，西昆体的领袖。 | An official at eleven and leader of the ornate Xikun poets.
+  relations: {ruler: [song_zhenzong], friend: [qian_weiyan, kou_zhun]}
+
+- id: qian_weiyan
+  name: 钱惟演 | Qian Weiyan
+  courtesy: [希圣]
+  gender: male
+  birth: 977
+  death: 1034
+  polity: northern_song
+  fields: [literature, politics]
+  prominence: 26
+  summary: 吴越王子，在洛阳厚待一群青年文士。 | A Wuyue prince who indulged a brilliant young staff at Luoyang.
+  relations: {father: [qian_chu], relative: [liu_e]}
+
+- id: wang_zeng
+  name: 王曾 | Wang Zeng
+  courtesy: [孝先]
+  gender: male
+  birth: 978
+  death: 1038
+  polity: northern_song
+  fields: [politics]
+  prominence: 28
+  summary: 连中三元，设计扳倒丁谓。 | First in all three examinations, he engineered Ding Wei's fall.
+  relations: {ruler: [song_zhenzong, song_renzong]}
+
+- id: lu_yijian
+  name: 吕夷简 | Lü Yijian
+  courtesy: [坦夫]
+  gender: male
+  birth: 979
+  death: 1044
+  polity: northern_song
+  fields: [politics]
+  prominence: 36
+  summary: 老练的宰相，劝刘太后厚葬仁宗生母。 | The shrewd chancellor who made the regent bury the emperor's mother properly.
+  relations: {ruler: [song_renzong], relative: [lu_mengzheng], patron: [liu_e]}
+
+- id: li_deming
+  name: 李德明 | Li Deming
+  temple: [太宗]
+  gender: male
+  birth: 981
+  death: 1032
+  polity: western_xia
+  fields: [ruler]
+  prominence: 32
+  summary: 与宋辽两面修好，向西夺取河西。 | He kept peace with both Song and Liao while expanding west.
+  relations: {father: [li_jiqian]}
+
+- id: yeli_renrong
+  name: 野利仁荣 | Yeli Renrong
+  gender: male
+  death: 1042
+  polity: western_xia
+  fields: [philosophy]
+  prominence: 34
+  summary: 创制约六千字的西夏文。 | He devised the six thousand characters of the Tangut script.
+  relations: {ruler: [li_yuanhao]}
+
 - id: liu_yong
   name: 柳永 | Liu Yong
   birthName: [柳三变]
@@ -289,6 +811,73 @@
     - 我写下“衣带渐宽终不悔”。 | I wrote that my belt grows loose and I have no regrets.
     - 我写下“杨柳岸，晓风残月”。 | I woke to a willow bank, a dawn wind and a waning moon.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: white, age: adult, build: slim, beard: mustache, object: flute, background: willow, expression: pensive}
+  relations: {ruler: [song_renzong]}
+
+- id: zhang_yuan_xia
+  name: 张元 | Zhang Yuan
+  gender: male
+  death: 1044
+  polity: western_xia
+  fields: [strategy]
+  prominence: 28
+  summary: 宋朝落第书生，投夏成为元昊的谋主。 | A failed Song candidate who became Yuanhao's chief strategist.
+  relations: {ruler: [li_yuanhao]}
+
+- id: chong_shiheng
+  name: 种世衡 | Chong Shiheng
+  courtesy: [仲平]
+  gender: male
+  birth: 985
+  death: 1045
+  polity: northern_song
+  fields: [military, strategy]
+  prominence: 30
+  summary: 筑青涧城，用反间计除掉西夏大将。 | He built Qingjian fort and tricked the Xia ruler into killing his best generals.
+  relations: {lord: [fan_zhongyan]}
+
+- id: li_chenfei
+  name: 李宸妃 | Consort Li
+  gender: female
+  birth: 987
+  death: 1032
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 32
+  summary: 仁宗生母，至死未能与儿子相认。 | Renzong's real mother, who died without his knowing it.
+  relations: {consort_of: [song_zhenzong]}
+
+- id: wang_weiyi
+  name: 王惟一 | Wang Weiyi
+  gender: male
+  birth: c. 987
+  death: c. 1067
+  polity: northern_song
+  fields: [science]
+  prominence: 34
+  summary: 铸两具针灸铜人，用于教学与考试。 | He cast two life-size bronze men for teaching and testing acupuncture.
+  relations: {ruler: [song_renzong]}
+
+- id: zhang_boduan
+  name: 张伯端 | Zhang Boduan
+  art: [紫阳]
+  gender: male
+  birth: c. 987
+  death: 1082
+  polity: northern_song
+  fields: [religion]
+  prominence: 34
+  summary: 著《悟真篇》，被尊为内丹南宗之祖。 | His Awakening to Reality founded the southern school of inner alchemy.
+
+- id: pang_ji_song
+  name: 庞籍 | Pang Ji
+  courtesy: [醇之]
+  gender: male
+  birth: 988
+  death: 1063
+  polity: northern_song
+  fields: [politics]
+  prominence: 28
+  summary: 提携司马光与狄青，却被小说附会成奸臣。 | Mentor to Sima Guang and Di Qing, unfairly confused with a stage villain.
   relations: {ruler: [song_renzong]}
 
 - id: fan_zhongyan
@@ -317,6 +906,28 @@
     - 我写下“先天下之忧而忧，后天下之乐而乐”。 | I vowed to worry before the world worries and rejoice after it rejoices.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: three_strand, object: brush, background: river, expression: pensive}
   relations: {ruler: [song_renzong], patron: [yan_shu], friend: [ouyang_xiu, han_qi]}
+
+- id: zhang_xian_song
+  name: 张先 | Zhang Xian
+  courtesy: [子野]
+  gender: male
+  birth: 990
+  death: 1078
+  polity: northern_song
+  fields: [literature]
+  prominence: 42
+  summary: 善写影，人称“张三影”。 | Nicknamed Three Shadows for his three best lines.
+  relations: {friend: [yan_shu, su_shi]}
+
+- id: wu_zongyuan
+  name: 武宗元 | Wu Zongyuan
+  gender: male
+  death: 1050
+  polity: northern_song
+  fields: [arts]
+  prominence: 24
+  summary: 道教壁画名手，传有《朝元仙仗图》。 | A Daoist muralist credited with the Procession of Immortals.
+  relations: {ruler: [song_zhenzong]}
 
 - id: yan_shu
   name: 晏殊 | Yan Shu
@@ -364,6 +975,66 @@
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: mature, build: average, beard: short, object: seal, background: study, expression: kind}
   relations: {ruler: [song_renzong]}
 
+- id: teng_zongliang
+  name: 滕宗谅 | Teng Zongliang
+  courtesy: [子京]
+  aliases: [滕子京]
+  gender: male
+  birth: c. 991
+  death: 1047
+  polity: northern_song
+  fields: [politics]
+  prominence: 40
+  summary: 谪守巴陵，重修了岳阳楼。 | The demoted prefect who rebuilt Yueyang Tower.
+  relations: {friend: [fan_zhongyan], ruler: [song_renzong]}
+
+- id: sun_fu_song
+  name: 孙复 | Sun Fu
+  courtesy: [明复]
+  gender: male
+  birth: 992
+  death: 1057
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 28
+  summary: 在泰山讲《春秋》，不守旧注。 | He taught the Annals on Mount Tai without the old commentaries.
+  relations: {patron: [fan_zhongyan]}
+
+- id: hu_yuan
+  name: 胡瑗 | Hu Yuan
+  courtesy: [翼之]
+  aliases: [安定先生]
+  gender: male
+  birth: 993
+  death: 1059
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 40
+  summary: 分经义、治事两斋教学的教育家。 | The educator who taught practical subjects alongside the classics.
+  relations: {patron: [fan_zhongyan], classmate: [sun_fu_song, shi_jie]}
+
+- id: gusiluo
+  name: 唃厮啰 | Gusiluo
+  gender: male
+  birth: 997
+  death: 1065
+  polity: northern_song
+  fields: [ruler]
+  prominence: 28
+  summary: 青唐吐蕃之主，联宋抗夏。 | The Tibetan ruler of Qingtang, allied with the Song against Xia.
+
+- id: song_qi
+  name: 宋祁 | Song Qi
+  courtesy: [子京]
+  gender: male
+  birth: 998
+  death: 1061
+  polity: northern_song
+  fields: [literature, history]
+  prominence: 42
+  summary: 修《新唐书》列传，以“红杏枝头春意闹”得名。 | Co-author of the New Tang history, famed for one line on noisy apricot blossom.
+  relations: {ruler: [song_renzong], associate: [ouyang_xiu], teacher: [yan_shu]}
+
 - id: bao_zheng
   name: 包拯 | Bao Zheng
   courtesy: [希仁]
@@ -389,7 +1060,55 @@
     - 戏里我铡了陈世美。 | On stage I behead the faithless Chen Shimei.
     - 故事里我脸黑，额上有月牙，坐镇开封府。 | In stories I judge at Kaifeng, black-faced, with a crescent on my brow.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: black, age: mature, build: sturdy, beard: long, object: court_tablet, background: moon, expression: stern, skin: tan}
-  relations: {ruler: [song_renzong]}
+  relations: {ruler: [song_renzong], associate: [zhao_bian], classmate: [han_qi]}
+
+- id: zeng_gongliang
+  name: 曾公亮 | Zeng Gongliang
+  courtesy: [明仲]
+  gender: male
+  birth: 999
+  death: 1078
+  polity: northern_song
+  fields: [politics, science]
+  prominence: 36
+  summary: 主编《武经总要》，载有最早的火药配方。 | His military compendium holds the earliest formulas for gunpowder weapons.
+  relations: {ruler: [song_renzong, song_shenzong]}
+
+- id: yu_jing_song
+  name: 余靖 | Yu Jing
+  courtesy: [安道]
+  gender: male
+  birth: 1000
+  death: 1064
+  polity: northern_song
+  fields: [politics]
+  prominence: 24
+  summary: 庆历谏官，因用契丹语作诗被贬。 | A reformist censor demoted for composing verse in Khitan.
+  relations: {ruler: [song_renzong], associate: [ouyang_xiu, fan_zhongyan]}
+
+- id: yin_zhu
+  name: 尹洙 | Yin Zhu
+  courtesy: [师鲁]
+  gender: male
+  birth: 1001
+  death: 1047
+  polity: northern_song
+  fields: [literature]
+  prominence: 26
+  summary: 古文简而有法，自请与范仲淹同贬。 | A terse prose stylist who asked to be demoted along with Fan Zhongyan.
+  relations: {friend: [ouyang_xiu, fan_zhongyan]}
+
+- id: mei_yaochen
+  name: 梅尧臣 | Mei Yaochen
+  courtesy: [圣俞]
+  gender: male
+  birth: 1002
+  death: 1060
+  polity: northern_song
+  fields: [literature]
+  prominence: 48
+  summary: 追求平淡，连虱子蚯蚓也写进诗里。 | He sought plainness and found poetry even in lice and earthworms.
+  relations: {friend: [ouyang_xiu, su_shunqin], lord: [qian_weiyan]}
 
 - id: li_yuanhao
   name: 李元昊 | Li Yuanhao
@@ -414,6 +1133,43 @@
     - 我是党项人，下令创制了自己的文字。 | A Tangut, I ordered a script for my people.
     - 我是西夏的开国皇帝。 | I was the first emperor of Western Xia.
   portrait: {headdress: khitan_hair, garment: steppe_robe, color: white, age: adult, build: sturdy, beard: mustache, object: bow, background: desert, expression: fierce, accessory: earrings}
+  relations: {father: [li_deming], grandparent: [li_jiqian]}
+
+- id: fu_bi
+  name: 富弼 | Fu Bi
+  courtesy: [彦国]
+  gender: male
+  birth: 1004
+  death: 1083
+  polity: northern_song
+  fields: [politics]
+  prominence: 48
+  summary: 两使契丹拒割地，在青州救活数十万饥民。 | He refused the Liao any land and fed half a million flood refugees.
+  relations: {ruler: [song_renzong, song_shenzong], parent_in_law: [yan_shu], friend: [fan_zhongyan, shao_yong]}
+
+- id: shi_jie
+  name: 石介 | Shi Jie
+  courtesy: [守道]
+  gender: male
+  birth: 1005
+  death: 1045
+  polity: northern_song
+  fields: [philosophy, literature]
+  prominence: 28
+  summary: 作诗颂新政而招祸，死后险被开棺。 | His ode to the reformers made such enemies that his grave was nearly opened.
+  relations: {teacher: [sun_fu_song], friend: [ouyang_xiu]}
+
+- id: wen_yanbo
+  name: 文彦博 | Wen Yanbo
+  courtesy: [宽夫]
+  gender: male
+  birth: 1006
+  death: 1097
+  polity: northern_song
+  fields: [politics]
+  prominence: 46
+  summary: 出将入相五十年，相传幼时灌水取球。 | Fifty years a statesman; as a boy, they say, he floated a ball out of a hollow tree.
+  relations: {ruler: [song_renzong, song_shenzong, song_zhezong], friend: [bao_zheng, sima_guang, fu_bi]}
 
 - id: ouyang_xiu
   name: 欧阳修 | Ouyang Xiu
@@ -441,7 +1197,30 @@
     - 我当主考官时录取了苏轼。 | I was the examiner who passed Su Shi.
     - 我在滁州做太守，说自己的心意不在酒，在山水之间。 | As prefect of Chuzhou I said my heart was not in the wine but in the hills.
   portrait: {headdress: dongpo_hat, garment: crane_cloak, color: gray, age: old, build: slim, beard: three_strand, object: wine_cup, background: mountains, expression: kind}
-  relations: {ruler: [song_renzong, song_shenzong], teacher: [yan_shu], friend: [han_qi]}
+  relations: {ruler: [song_renzong, song_shenzong], teacher: [yan_shu], friend: [han_qi], lord: [qian_weiyan]}
+
+- id: zhang_fangping
+  name: 张方平 | Zhang Fangping
+  courtesy: [安道]
+  gender: male
+  birth: 1007
+  death: 1091
+  polity: northern_song
+  fields: [politics]
+  prominence: 28
+  summary: 通晓财政，最早赏识苏氏父子。 | A finance expert and the first to see the Su family's genius.
+  relations: {ruler: [song_renzong, song_shenzong], friend: [su_xun, su_shi]}
+
+- id: qisong
+  name: 契嵩 | Qisong
+  gender: male
+  birth: 1007
+  death: 1072
+  polity: northern_song
+  fields: [religion, philosophy]
+  prominence: 24
+  summary: 以古文为佛教辩护，主张儒佛一贯。 | A monk who defended Buddhism in the Confucians' own prose.
+  relations: {patron: [song_renzong]}
 
 - id: di_qing
   name: 狄青 | Di Qing
@@ -494,7 +1273,31 @@
     - 我扶立了英宗和神宗。 | I saw Yingzong and Shenzong onto the throne.
     - 边地歌谣把我和范仲淹并称，说西夏闻之胆寒。 | A frontier rhyme said Fan Zhongyan and I chilled the hearts of Xia.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: sturdy, beard: three_strand, object: court_tablet, background: palace, expression: serene}
-  relations: {ruler: [song_renzong, song_shenzong]}
+  relations: {ruler: [song_renzong, song_shenzong, song_yingzong]}
+
+- id: zhao_bian
+  name: 赵抃 | Zhao Bian
+  courtesy: [阅道]
+  gender: male
+  birth: 1008
+  death: 1084
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 铁面御史，入蜀只带一琴一鹤。 | The iron-faced censor who took only a zither and a crane to his post.
+  relations: {ruler: [song_renzong, song_shenzong], friend: [zhou_dunyi]}
+
+- id: su_shunqin
+  name: 苏舜钦 | Su Shunqin
+  courtesy: [子美]
+  gender: male
+  birth: 1008
+  death: 1048
+  polity: northern_song
+  fields: [literature]
+  prominence: 40
+  summary: 因卖废纸宴客被除名，在苏州筑沧浪亭。 | Cashiered over a party paid for with scrap paper, he built Canglang Pavilion.
+  relations: {friend: [ouyang_xiu], patron: [fan_zhongyan]}
 
 - id: su_xun
   name: 苏洵 | Su Xun
@@ -521,6 +1324,18 @@
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: brown, age: mature, build: average, beard: full, object: book, background: study, expression: stern}
   relations: {patron: [ouyang_xiu, han_qi], ruler: [song_renzong]}
 
+- id: li_gou
+  name: 李觏 | Li Gou
+  courtesy: [泰伯]
+  gender: male
+  birth: 1009
+  death: 1059
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 28
+  summary: 公开主张言利与富国的儒者。 | A Confucian who said openly that profit and national wealth matter.
+  relations: {patron: [fan_zhongyan]}
+
 - id: song_renzong
   name: 宋仁宗 | Emperor Renzong of Song
   birthName: [赵祯]
@@ -544,7 +1359,7 @@
     - 我是宋朝在位最久的皇帝。 | I reigned longer than any other Song emperor.
     - “狸猫换太子”里的太子就是我。 | I am the baby prince swapped for a cat in the story.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: red, age: adult, build: average, beard: goatee, object: none, background: palace, expression: kind}
-  relations: {father: [song_zhenzong], adoptive_parent: [liu_e]}
+  relations: {father: [song_zhenzong], adoptive_parent: [liu_e], mother: [li_chenfei]}
 
 - id: shao_yong
   name: 邵雍 | Shao Yong
@@ -569,6 +1384,54 @@
     - 我写了《皇极经世》，住处叫“安乐窝”。 | I wrote on cosmic cycles in a house called the Nest of Peace and Joy.
     - “一去二三里，烟村四五家”相传是我的诗。 | The counting rhyme about two or three miles and four or five homes is ascribed to me.
   portrait: {headdress: headcloth, garment: crane_cloak, color: ochre, age: old, build: average, beard: long, object: staff, background: stars, expression: kind}
+
+- id: cai_xiang
+  name: 蔡襄 | Cai Xiang
+  courtesy: [君谟]
+  gender: male
+  birth: 1012
+  death: 1067
+  polity: northern_song
+  fields: [arts, politics, science]
+  prominence: 52
+  summary: 书法名家，建洛阳桥，著《茶录》《荔枝谱》。 | A great calligrapher who built a sea bridge and wrote on tea and lychees.
+  relations: {ruler: [song_renzong], friend: [ouyang_xiu]}
+
+- id: yang_wenguang
+  name: 杨文广 | Yang Wenguang
+  courtesy: [仲容]
+  gender: male
+  death: 1074
+  polity: northern_song
+  fields: [military]
+  prominence: 34
+  summary: 杨家第三代，在西北筑城御夏。 | Third of the Yang generals, a builder of forts against Xia.
+  relations: {father: [yang_yanzhao], lord: [fan_zhongyan, di_qing]}
+
+- id: cao_huanghou
+  name: 曹皇后 | Empress Cao of Song
+  posthumous: [慈圣光献皇后]
+  gender: female
+  birth: 1016
+  death: 1079
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 40
+  summary: 镇定平息宫变，病中还为苏轼说情。 | She faced down a palace riot and, on her deathbed, pleaded for Su Shi.
+  relations: {spouse: [song_renzong], grandparent: [cao_bin]}
+
+- id: liao_xingzong
+  name: 辽兴宗 | Emperor Xingzong of Liao
+  birthName: [耶律宗真]
+  temple: [兴宗]
+  gender: male
+  birth: 1016
+  death: 1055
+  polity: liao
+  fields: [ruler]
+  prominence: 32
+  summary: 趁宋夏交战索增岁币，亲征西夏却大败。 | He squeezed more silver from the Song and was routed by Xia.
+  relations: {father: [liao_shengzong]}
 
 - id: zhou_dunyi
   name: 周敦颐 | Zhou Dunyi
@@ -595,7 +1458,31 @@
     - 我写了《太极图说》。 | I explained the Diagram of the Supreme Polarity.
     - 我独爱莲之“出淤泥而不染”。 | I love the lotus, which rises from mud unstained.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: green, age: mature, build: slim, beard: three_strand, object: flower, background: lotus, expression: serene}
-  relations: {ruler: [song_renzong, song_shenzong]}
+  relations: {ruler: [song_renzong, song_shenzong], friend: [pan_xingsi]}
+
+- id: lu_gongzhu
+  name: 吕公著 | Lü Gongzhu
+  courtesy: [晦叔]
+  gender: male
+  birth: 1018
+  death: 1089
+  polity: northern_song
+  fields: [politics]
+  prominence: 30
+  summary: 沉静寡言，与司马光同掌元祐之政。 | The taciturn partner of Sima Guang's restoration.
+  relations: {father: [lu_yijian], ruler: [song_zhezong], friend: [sima_guang]}
+
+- id: wen_tong
+  name: 文同 | Wen Tong
+  courtesy: [与可]
+  gender: male
+  birth: 1018
+  death: 1079
+  polity: northern_song
+  fields: [arts]
+  prominence: 48
+  summary: 墨竹宗师，下笔前已“胸有成竹”。 | The ink bamboo master who had the whole plant in his breast before he began.
+  relations: {friend: [su_shi, su_zhe]}
 
 - id: sima_guang
   name: 司马光 | Sima Guang
@@ -623,7 +1510,7 @@
     - 我主编了《资治通鉴》。 | I compiled the Comprehensive Mirror in Aid of Governance.
     - 我小时候砸破水缸，救出了同伴。 | As a boy I smashed a water vat to save a playmate.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: black, age: old, build: slim, beard: three_strand, object: book, background: study, expression: stern}
-  relations: {ruler: [song_renzong, song_shenzong], friend: [wang_anshi, shao_yong], patron: [gao_taotao]}
+  relations: {ruler: [song_renzong, song_shenzong, song_yingzong, song_zhezong], friend: [wang_anshi, shao_yong], patron: [gao_taotao, pang_ji_song]}
 
 - id: zeng_gong
   name: 曾巩 | Zeng Gong
@@ -673,7 +1560,7 @@
     - 我的机器里有类似钟表擒纵器的装置。 | My machine had a forerunner of the clock escapement.
     - 我主持建造了水运仪象台。 | I built the great water-powered clock tower of Kaifeng.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: old, build: average, beard: long, object: globe, background: stars, expression: serene}
-  relations: {ruler: [song_renzong, song_shenzong]}
+  relations: {ruler: [song_renzong, song_shenzong, song_zhezong]}
 
 - id: zhang_zai
   name: 张载 | Zhang Zai
@@ -700,6 +1587,27 @@
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: brown, age: mature, build: sturdy, beard: full, object: book, background: mountains, expression: stern}
   relations: {patron: [fan_zhongyan], ruler: [song_shenzong], friend: [cheng_hao, cheng_yi]}
 
+- id: guo_xi
+  name: 郭熙 | Guo Xi
+  courtesy: [淳夫]
+  gender: male
+  birth: c. 1020
+  death: c. 1090
+  polity: northern_song
+  fields: [arts]
+  prominence: 48
+  summary: 画《早春图》，提出山水的“三远”。 | Painter of Early Spring and theorist of landscape's three distances.
+  relations: {ruler: [song_shenzong]}
+
+- id: jia_xian
+  name: 贾宪 | Jia Xian
+  gender: male
+  floruit: 1050
+  polity: northern_song
+  fields: [science]
+  prominence: 38
+  summary: 最早列出二项式系数三角，创增乘开方法。 | He set out the binomial triangle six centuries before Pascal.
+
 - id: wang_anshi
   name: 王安石 | Wang Anshi
   courtesy: [介甫]
@@ -722,12 +1630,126 @@
     - 改科举以经义取士，颁行《三经新义》。 | Replaced poetry with classics and policy in the examinations.
     - 两度罢相后退居江宁，晚年绝句精丽。 | Twice dismissed, he retired to Nanjing and wrote exquisite quatrains.
   clues:
-    - 我不爱洗脸换衣，据说还误吃了一碟鱼饵。 | I seldom washed, and is said to have eaten a dish of fish bait unawares.
+    - 我不爱洗脸换衣，据说还误吃了一碟鱼饵。 | I seldom washed, and am said to have eaten a dish of fish bait unawares.
     - 我写过一个神童变成常人的故事。 | I wrote of a prodigy who grew up ordinary.
     - 我写下“春风又绿江南岸”。 | I wrote that the spring wind has greened the southern shore again.
     - 我在宋神宗时主持变法，推行青苗法。 | I led Shenzong's reforms and brought in the Green Sprouts loans.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: average, beard: short, object: scroll, background: plum_blossom, expression: stern, skin: tan}
   relations: {ruler: [song_shenzong, song_renzong], friend: [zeng_gong], patron: [ouyang_xiu]}
+
+- id: liu_ban
+  name: 刘攽 | Liu Ban
+  courtesy: [贡父]
+  gender: male
+  birth: 1023
+  death: 1089
+  polity: northern_song
+  fields: [history]
+  prominence: 26
+  summary: 爱开玩笑的汉史专家。 | An incorrigible joker and the Mirror's expert on the Han.
+  relations: {associate: [sima_guang], friend: [wang_anshi, su_shi]}
+
+- id: yelu_yixin
+  name: 耶律乙辛 | Yelü Yixin
+  gender: male
+  death: 1083
+  polity: liao
+  fields: [politics]
+  prominence: 28
+  summary: 牧羊儿出身的权臣，构陷皇后与太子。 | A shepherd boy turned minister who framed an empress and a crown prince.
+  relations: {ruler: [liao_daozong]}
+
+- id: pan_xingsi
+  name: 潘兴嗣 | Pan Xingsi
+  courtesy: [延之]
+  gender: male
+  birth: c. 1023
+  death: 1100
+  polity: northern_song
+  fields: [literature]
+  prominence: 16
+  summary: 辞官隐居南昌，为周敦颐写下墓志。 | A Nanchang recluse whose epitaph is the main source on Zhou Dunyi's life.
+  relations: {friend: [zeng_gong]}
+
+- id: nong_zhigao
+  name: 侬智高 | Nong Zhigao
+  gender: male
+  birth: 1025
+  death: c. 1055
+  polity: northern_song
+  fields: [military, ruler]
+  prominence: 34
+  summary: 求内附不成而起兵，一度围困广州。 | Rebuffed as a vassal, the Zhuang chief rose and besieged Guangzhou.
+
+- id: liang_taihou_xia
+  name: 西夏梁太后 | Empress Dowager Liang of Xia
+  gender: female
+  death: 1085
+  polity: western_xia
+  fields: [royal_family, politics]
+  prominence: 30
+  summary: 汉人出身却恢复蕃礼，屡次对宋用兵。 | A regent of Chinese birth who restored Tangut ways and warred on the Song.
+  relations: {spouse: [li_liangzuo]}
+
+- id: zhang_jie_song
+  name: 章楶 | Zhang Jie
+  courtesy: [质夫]
+  gender: male
+  birth: 1027
+  death: 1102
+  polity: northern_song
+  fields: [military]
+  prominence: 26
+  summary: 筑平夏城大破西夏，也写过杨花词。 | He broke a Xia army at Pingxia and wrote a noted lyric on willow catkins.
+  relations: {ruler: [song_zhezong], friend: [su_shi]}
+
+- id: fan_chunren
+  name: 范纯仁 | Fan Chunren
+  courtesy: [尧夫]
+  gender: male
+  birth: 1027
+  death: 1101
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 以忠恕待政敌，反对尽废新法。 | A conservative who opposed both total repeal and revenge.
+  relations: {father: [fan_zhongyan], teacher: [hu_yuan], ruler: [song_zhezong]}
+
+- id: lu_dafang
+  name: 吕大防 | Lü Dafang
+  courtesy: [微仲]
+  gender: male
+  birth: 1027
+  death: 1097
+  polity: northern_song
+  fields: [politics]
+  prominence: 24
+  summary: 元祐宰相，曾刻石绘制唐长安城图。 | A Yuanyou chancellor who had a map of Tang Chang'an cut in stone.
+  relations: {ruler: [song_zhezong]}
+
+- id: wang_anguo
+  name: 王安国 | Wang Anguo
+  courtesy: [平甫]
+  gender: male
+  birth: 1028
+  death: 1074
+  polity: northern_song
+  fields: [literature]
+  prominence: 22
+  summary: 当着皇帝的面也不赞同兄长的新法。 | He would not endorse his brother's reforms even to the emperor.
+  relations: {sibling: [wang_anshi]}
+
+- id: wang_shao_song
+  name: 王韶 | Wang Shao
+  courtesy: [子纯]
+  gender: male
+  birth: 1030
+  death: 1081
+  polity: northern_song
+  fields: [military, strategy]
+  prominence: 36
+  summary: 上《平戎策》，以文臣开拓熙河。 | A scholar who proposed, and then led, the conquest of the Xihe frontier.
+  relations: {ruler: [song_shenzong], patron: [wang_anshi]}
 
 - id: shen_kuo
   name: 沈括 | Shen Kuo
@@ -754,7 +1776,18 @@
     - 多亏我的记载，后人才知道毕昇。 | But for me no one would know of Bi Sheng.
     - 我写了《梦溪笔谈》。 | I wrote the Dream Pool Essays.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: compass, background: stars, expression: pensive}
-  relations: {ruler: [song_shenzong, song_renzong], patron: [wang_anshi]}
+  relations: {ruler: [song_shenzong, song_renzong], patron: [wang_anshi], associate: [su_shi]}
+
+- id: cui_bai
+  name: 崔白 | Cui Bai
+  courtesy: [子西]
+  gender: male
+  floruit: 1061
+  polity: northern_song
+  fields: [arts]
+  prominence: 32
+  summary: 以《双喜图》的野趣改变画院花鸟。 | His windblown magpies and hare loosened up the academy style.
+  relations: {ruler: [song_shenzong]}
 
 - id: cheng_hao
   name: 程颢 | Cheng Hao
@@ -816,22 +1849,71 @@
   death: 1111
   polity: northern_song
   fields: [politics]
-  faction: new_policies_party
-  prominence: 60
-  offices:
-    - 参知政事 | Vice chancellor
+  prominence: 52
   summary: 新法的头号干将，后与王安石反目。 | Wang Anshi's chief lieutenant, and then his enemy.
-  highlights:
-    - 在制置三司条例司起草多项新法。 | Drafted much of the reform legislation.
-    - 王安石首次罢相后继续推行新法，创手实法。 | Kept reform alive in Wang's absence and added a self-assessed property tax.
-    - 与王安石交恶后外放，长期镇守西北。 | After their quarrel he spent long years governing the northwest frontier.
-  clues:
-    - 我推行过让百姓自报家产的手实法。 | I made households declare their own wealth.
-    - 人们叫我新法的“护法善神”。 | I was nicknamed guardian god of the New Policies.
-    - 据说恩人晚年常写“福建子”三字骂我。 | My old patron, they say, kept scribbling That Fujian fellow.
-    - 我是王安石变法的第二号人物，后来揭发了他的私信。 | Second man of Wang Anshi's reform, I later exposed his private letters.
-  portrait: {headdress: futou_winged, garment: round_collar_robe, color: crimson, age: adult, build: slim, beard: mustache, object: scroll, background: palace, expression: proud}
   relations: {ruler: [song_shenzong], patron: [wang_anshi]}
+
+- id: song_yingzong
+  name: 宋英宗 | Emperor Yingzong of Song
+  birthName: [赵曙]
+  temple: [英宗]
+  gender: male
+  birth: 1032
+  death: 1067
+  polity: northern_song
+  fields: [ruler]
+  prominence: 46
+  summary: 在位四年，朝廷为如何称呼其生父争了一年半。 | His short reign was consumed by a quarrel over what to call his father.
+  relations: {adoptive_parent: [song_renzong]}
+
+- id: foyin
+  name: 佛印 | Foyin
+  aliases: [了元]
+  gender: male
+  birth: 1032
+  death: 1098
+  polity: northern_song
+  fields: [religion]
+  prominence: 40
+  summary: 金山寺住持，民间故事里总与东坡斗机锋。 | The abbot who, in folk tales, always gets the better of Su Dongpo.
+  relations: {friend: [su_shi, zhou_dunyi]}
+
+- id: liu_shu_song
+  name: 刘恕 | Liu Shu
+  courtesy: [道原]
+  gender: male
+  birth: 1032
+  death: 1078
+  polity: northern_song
+  fields: [history]
+  prominence: 28
+  summary: 博闻强记，替《通鉴》梳理最纷乱的史事。 | The prodigious memory behind the Comprehensive Mirror's most tangled periods.
+  relations: {associate: [sima_guang]}
+
+- id: qian_yi_song
+  name: 钱乙 | Qian Yi
+  courtesy: [仲阳]
+  gender: male
+  birth: c. 1032
+  death: c. 1113
+  polity: northern_song
+  fields: [science]
+  prominence: 38
+  summary: 儿科宗师，六味地黄丸出自其方。 | The father of Chinese paediatrics and of a six-herb pill still sold today.
+  relations: {ruler: [song_shenzong]}
+
+- id: liao_daozong
+  name: 辽道宗 | Emperor Daozong of Liao
+  birthName: [耶律洪基]
+  temple: [道宗]
+  gender: male
+  birth: 1032
+  death: 1101
+  polity: liao
+  fields: [ruler]
+  prominence: 42
+  summary: 崇佛而信谗，害死了皇后与太子。 | A devout Buddhist whose credulity killed his wife and heir.
+  relations: {father: [liao_xingzong], spouse: [xiao_guanyin]}
 
 - id: cheng_yi
   name: 程颐 | Cheng Yi
@@ -857,7 +1939,17 @@
     - 理学家“二程”中，我是弟弟。 | I am the younger of the two Cheng philosophers.
     - 杨时在我门外等候，积雪深达一尺。 | Yang Shi waited at my door until the snow lay a foot deep.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: black, age: old, build: slim, beard: long, object: book, background: pine, expression: stern}
-  relations: {teacher: [zhou_dunyi], patron: [sima_guang], friend: [shao_yong]}
+  relations: {teacher: [zhou_dunyi, hu_yuan], patron: [sima_guang], friend: [shao_yong], ruler: [song_zhezong]}
+
+- id: yi_yuanji
+  name: 易元吉 | Yi Yuanji
+  gender: male
+  floruit: 1064
+  polity: northern_song
+  fields: [arts]
+  prominence: 22
+  summary: 深入山林观察，专画猿猴。 | He lived in the forests to learn how to paint gibbons.
+  relations: {ruler: [song_yingzong]}
 
 - id: zhang_dun
   name: 章惇 | Zhang Dun
@@ -882,7 +1974,19 @@
     - 我说端王轻佻，不可以君天下。 | I said the future Huizong was too frivolous to rule.
     - 我原是苏轼的好友，当宰相后却把他贬到海南。 | Once Su Shi's friend, as chancellor I banished him to Hainan.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: sturdy, beard: full, object: court_tablet, background: mountains, expression: fierce}
-  relations: {ruler: [song_shenzong], patron: [wang_anshi]}
+  relations: {ruler: [song_shenzong, song_zhezong], patron: [wang_anshi]}
+
+- id: zeng_bu
+  name: 曾布 | Zeng Bu
+  courtesy: [子宣]
+  gender: male
+  birth: 1036
+  death: 1107
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 新法骨干，晚年被蔡京排挤。 | An architect of the New Policies, squeezed out at last by Cai Jing.
+  relations: {sibling: [zeng_gong], patron: [wang_anshi], ruler: [song_shenzong, song_huizong]}
 
 - id: su_shi
   name: 苏轼 | Su Shi
@@ -912,7 +2016,32 @@
     - 西湖的一道长堤和一道红烧肉都因我得名。 | A West Lake causeway and a braised pork dish are named for me.
     - 我写下“但愿人长久，千里共婵娟”。 | I wished that we might live long and share the moon a thousand miles apart.
   portrait: {headdress: dongpo_hat, garment: crane_cloak, color: teal, age: mature, build: sturdy, beard: three_strand, object: staff, background: moon, expression: kind}
-  relations: {father: [su_xun], sibling: [su_zhe], teacher: [ouyang_xiu], ruler: [song_shenzong, song_renzong], friend: [mi_fu, zhang_dun], patron: [gao_taotao]}
+  relations: {father: [su_xun], sibling: [su_zhe], teacher: [ouyang_xiu], ruler: [song_shenzong, song_renzong, song_zhezong], friend: [mi_fu, zhang_dun], patron: [gao_taotao]}
+
+- id: cai_que
+  name: 蔡确 | Cai Que
+  courtesy: [持正]
+  gender: male
+  birth: 1037
+  death: 1093
+  polity: northern_song
+  fields: [politics]
+  prominence: 26
+  summary: 新党宰相，因十首诗被贬死岭南。 | A reformist chancellor exiled to his death over ten poems.
+  relations: {ruler: [song_shenzong]}
+
+- id: yan_jidao
+  name: 晏几道 | Yan Jidao
+  courtesy: [叔原]
+  art: [小山]
+  gender: male
+  birth: 1038
+  death: 1110
+  polity: northern_song
+  fields: [literature]
+  prominence: 48
+  summary: 落魄的相门公子，词里全是旧梦。 | A chancellor's son come down in the world, whose lyrics are all old dreams.
+  relations: {father: [yan_shu], friend: [huang_tingjian, zheng_xia]}
 
 - id: su_zhe
   name: 苏辙 | Su Zhe
@@ -940,7 +2069,112 @@
     - “明月几时有”是中秋夜想念我而写的。 | The most famous Mid-Autumn poem was written in longing for me.
     - 我是“三苏”中年纪最小的。 | I am the youngest of the Three Sus.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: blue, age: mature, build: slim, beard: goatee, object: book, background: moon, expression: serene}
-  relations: {father: [su_xun], teacher: [ouyang_xiu], ruler: [song_shenzong, song_renzong]}
+  relations: {father: [su_xun], teacher: [ouyang_xiu], ruler: [song_shenzong, song_renzong, song_zhezong]}
+
+- id: wang_fu_su
+  name: 王弗 | Wang Fu (wife of Su Shi)
+  gender: female
+  birth: 1039
+  death: 1065
+  polity: northern_song
+  fields: [literature]
+  prominence: 38
+  summary: 苏轼的发妻，“十年生死两茫茫”为她而写。 | Su Shi's first wife, mourned ten years on in his most famous elegy.
+  relations: {spouse: [su_shi], parent_in_law: [su_xun]}
+
+- id: lu_dalin
+  name: 吕大临 | Lü Dalin
+  courtesy: [与叔]
+  gender: male
+  birth: c. 1040
+  death: c. 1092
+  polity: northern_song
+  fields: [history, philosophy]
+  prominence: 28
+  summary: 编《考古图》，最早的古器物图录之一。 | He compiled the oldest surviving illustrated catalogue of ancient bronzes.
+  relations: {sibling: [lu_dafang], teacher: [zhang_zai, cheng_yi]}
+
+- id: zhao_tingzhi
+  name: 赵挺之 | Zhao Tingzhi
+  courtesy: [正夫]
+  gender: male
+  birth: 1040
+  death: 1107
+  polity: northern_song
+  fields: [politics]
+  prominence: 22
+  summary: 先附蔡京、后与之争权的宰相。 | A chancellor who rose with Cai Jing and then fought him.
+  relations: {ruler: [song_huizong]}
+
+- id: zheng_xia
+  name: 郑侠 | Zheng Xia
+  courtesy: [介夫]
+  gender: male
+  birth: 1041
+  death: 1119
+  polity: northern_song
+  fields: [politics]
+  prominence: 30
+  summary: 看城门的小官，一幅《流民图》撼动新法。 | A gatekeeper whose picture of famine refugees shook the reforms.
+  relations: {teacher: [wang_anshi], ruler: [song_shenzong]}
+
+- id: fan_zuyu
+  name: 范祖禹 | Fan Zuyu
+  courtesy: [淳甫]
+  gender: male
+  birth: 1041
+  death: 1098
+  polity: northern_song
+  fields: [history]
+  prominence: 30
+  summary: 在洛阳十五年，承担《通鉴》唐代部分。 | He spent fifteen years drafting the Tang part of the Comprehensive Mirror.
+  relations: {associate: [sima_guang], ruler: [song_zhezong]}
+
+- id: pang_anshi
+  name: 庞安时 | Pang Anshi
+  courtesy: [安常]
+  gender: male
+  birth: c. 1042
+  death: 1099
+  polity: northern_song
+  fields: [science]
+  prominence: 24
+  summary: 耳聋的伤寒名医，与苏轼以笔交谈。 | A deaf fever specialist who chatted with Su Shi in writing.
+  relations: {friend: [su_shi]}
+
+- id: daoqian
+  name: 道潜 | Daoqian
+  art: [参寥子]
+  gender: male
+  birth: 1043
+  death: c. 1106
+  polity: northern_song
+  fields: [literature, religion]
+  prominence: 24
+  summary: 诗僧，因与苏轼交好被勒令还俗。 | A poet-monk defrocked for his friendship with Su Shi.
+  relations: {friend: [su_shi, qin_guan]}
+
+- id: wang_pang
+  name: 王雱 | Wang Pang
+  courtesy: [元泽]
+  gender: male
+  birth: 1044
+  death: 1076
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 26
+  summary: 早慧而早逝，助父撰《三经新义》。 | A prodigy who helped write his father's commentaries and died at thirty-two.
+  relations: {father: [wang_anshi]}
+
+- id: wei_pu
+  name: 卫朴 | Wei Pu
+  gender: male
+  floruit: 1074
+  polity: northern_song
+  fields: [science]
+  prominence: 24
+  summary: 双目失明的平民历算家，编《奉元历》。 | A blind commoner who computed a new calendar in his head.
+  relations: {patron: [shen_kuo]}
 
 - id: huang_tingjian
   name: 黄庭坚 | Huang Tingjian
@@ -969,6 +2203,18 @@
   portrait: {headdress: dongpo_hat, garment: crane_cloak, color: gray, age: mature, build: slim, beard: goatee, object: brush, background: pine, expression: serene}
   relations: {teacher: [su_shi], friend: [qin_guan, mi_fu], ruler: [song_shenzong]}
 
+- id: li_gefei
+  name: 李格非 | Li Gefei
+  courtesy: [文叔]
+  gender: male
+  birth: c. 1045
+  death: c. 1105
+  polity: northern_song
+  fields: [literature]
+  prominence: 30
+  summary: 著《洛阳名园记》，李清照之父。 | Chronicler of Luoyang's gardens and father of Li Qingzhao.
+  relations: {teacher: [su_shi], friend: [chao_buzhi]}
+
 - id: cai_jing
   name: 蔡京 | Cai Jing
   courtesy: [元长]
@@ -993,6 +2239,18 @@
     - 《水浒传》里的生辰纲，是送给我的寿礼。 | The birthday convoy robbed in Water Margin was meant for me.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: old, build: average, beard: three_strand, object: brush, background: palace, expression: proud}
   relations: {ruler: [song_huizong, song_shenzong], associate: [tong_guan]}
+
+- id: li_liangzuo
+  name: 李谅祚 | Li Liangzuo
+  temple: [毅宗]
+  gender: male
+  birth: 1047
+  death: 1068
+  polity: western_xia
+  fields: [ruler]
+  prominence: 28
+  summary: 周岁即位，少年时诛舅亲政，改用汉礼。 | Enthroned as a baby, he killed his regent uncle and adopted Chinese rites.
+  relations: {father: [li_yuanhao]}
 
 - id: song_shenzong
   name: 宋神宗 | Emperor Shenzong of Song
@@ -1020,6 +2278,42 @@
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: red, age: young, build: slim, beard: mustache, object: scroll, background: palace, expression: pensive}
   relations: {father: [song_yingzong], mother: [gao_taotao]}
 
+- id: cai_bian
+  name: 蔡卞 | Cai Bian
+  courtesy: [元度]
+  gender: male
+  birth: c. 1048
+  death: 1117
+  polity: northern_song
+  fields: [politics, arts]
+  prominence: 26
+  summary: 王安石的女婿，力尊新学。 | Wang Anshi's son-in-law and the guardian of his doctrine.
+  relations: {sibling: [cai_jing], parent_in_law: [wang_anshi], ruler: [song_zhezong]}
+
+- id: li_zhiyi
+  name: 李之仪 | Li Zhiyi
+  courtesy: [端叔]
+  gender: male
+  birth: c. 1048
+  death: c. 1117
+  polity: northern_song
+  fields: [literature]
+  prominence: 36
+  summary: 写下“我住长江头，君住长江尾”。 | He wrote of lovers at opposite ends of the Yangtze, drinking the same water.
+  relations: {friend: [su_shi], teacher: [fan_chunren]}
+
+- id: wang_shen_song
+  name: 王诜 | Wang Shen
+  courtesy: [晋卿]
+  gender: male
+  birth: c. 1048
+  death: c. 1104
+  polity: northern_song
+  fields: [arts]
+  prominence: 34
+  summary: 驸马画家，西园雅集相传在他家举行。 | A painter and royal son-in-law, legendary host of the Western Garden gathering.
+  relations: {parent_in_law: [song_yingzong], friend: [su_shi, song_huizong]}
+
 - id: qin_guan
   name: 秦观 | Qin Guan
   courtesy: [少游, 太虚]
@@ -1046,6 +2340,19 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: indigo, age: adult, build: slim, beard: full, object: scroll, background: stars, expression: pensive}
   relations: {teacher: [su_shi]}
 
+- id: li_gonglin
+  name: 李公麟 | Li Gonglin
+  courtesy: [伯时]
+  art: [龙眠居士]
+  gender: male
+  birth: 1049
+  death: 1106
+  polity: northern_song
+  fields: [arts]
+  prominence: 48
+  summary: 只用墨线，画出《五马图》。 | He needed only plain ink line for his Five Horses.
+  relations: {friend: [su_shi, huang_tingjian, mi_fu]}
+
 - id: li_jie_song
   name: 李诫 | Li Jie
   courtesy: [明仲]
@@ -1068,6 +2375,41 @@
     - 我编写了《营造法式》。 | I compiled the Yingzao Fashi building manual.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: green, age: adult, build: average, beard: goatee, object: book, background: pagoda, expression: pensive}
   relations: {ruler: [song_huizong]}
+
+- id: wei_wan
+  name: 魏玩 | Lady Wei
+  aliases: [魏夫人]
+  gender: female
+  floruit: 1080
+  polity: northern_song
+  fields: [literature]
+  prominence: 26
+  summary: 朱熹把她与李清照并举的女词人。 | The one woman writer Zhu Xi ranked with Li Qingzhao.
+  relations: {spouse: [zeng_bu]}
+
+- id: chen_zao
+  name: 陈慥 | Chen Zao
+  courtesy: [季常]
+  art: [方山子]
+  gender: male
+  floruit: 1080
+  polity: northern_song
+  fields: [literature]
+  prominence: 30
+  summary: 弃富隐居的豪士，“河东狮吼”的当事人。 | A rich man turned hermit, teased for trembling at his wife's lion roar.
+  relations: {friend: [su_shi]}
+
+- id: xie_liangzuo
+  name: 谢良佐 | Xie Liangzuo
+  courtesy: [显道]
+  gender: male
+  birth: 1050
+  death: 1103
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 24
+  summary: 被老师批评记诵是玩物丧志，转而以觉言仁。 | Scolded for rote learning, he came to define humanity as awareness.
+  relations: {teacher: [cheng_hao, cheng_yi]}
 
 - id: mi_fu
   name: 米芾 | Mi Fu
@@ -1095,6 +2437,90 @@
   portrait: {headdress: futou_soft, garment: crane_cloak, color: white, age: mature, build: average, beard: three_strand, object: brush, background: mountains, expression: proud}
   relations: {ruler: [song_huizong]}
 
+- id: chong_shidao
+  name: 种师道 | Chong Shidao
+  courtesy: [彝叔]
+  gender: male
+  birth: 1051
+  death: 1126
+  polity: northern_song
+  fields: [military]
+  prominence: 36
+  summary: 抱病勤王的西军老将，良策不被采纳。 | The ailing western general who relieved Kaifeng and whose advice was ignored.
+  relations: {grandparent: [chong_shiheng], teacher: [zhang_zai], ruler: [song_huizong, song_qinzong]}
+
+- id: he_zhu
+  name: 贺铸 | He Zhu
+  courtesy: [方回]
+  gender: male
+  birth: 1052
+  death: 1125
+  polity: northern_song
+  fields: [literature]
+  prominence: 44
+  summary: 貌丑而任侠，把闲愁写成梅子黄时雨。 | An ugly swordsman who likened idle sorrow to rain when plums turn yellow.
+  relations: {friend: [mi_fu, huang_tingjian]}
+
+- id: chao_buzhi
+  name: 晁补之 | Chao Buzhi
+  courtesy: [无咎]
+  gender: male
+  birth: 1053
+  death: 1110
+  polity: northern_song
+  fields: [literature]
+  prominence: 34
+  summary: 苏门四学士之一，晚年自号归来子。 | One of Su Shi's four disciples, who retired in imitation of Tao Yuanming.
+  relations: {teacher: [su_shi], friend: [zhang_lei, qin_guan]}
+
+- id: chen_shidao
+  name: 陈师道 | Chen Shidao
+  courtesy: [履常, 无己]
+  art: [后山居士]
+  gender: male
+  birth: 1053
+  death: 1102
+  polity: northern_song
+  fields: [literature]
+  prominence: 36
+  summary: 闭门觅句，宁可受冻也不穿政敌的棉衣。 | He composed under a quilt and froze rather than wear a rival's coat.
+  relations: {teacher: [zeng_gong], friend: [huang_tingjian, su_shi]}
+
+- id: zhang_huaimin
+  name: 张怀民 | Zhang Huaimin
+  gender: male
+  floruit: 1083
+  polity: northern_song
+  fields: [literature]
+  prominence: 32
+  summary: 承天寺那个月夜里，同样没睡的闲人。 | The other idler still awake on that moonlit night at Chengtian Temple.
+  relations: {friend: [su_shi]}
+
+- id: yang_shi_song
+  name: 杨时 | Yang Shi
+  courtesy: [中立]
+  art: [龟山]
+  gender: male
+  birth: 1053
+  death: 1135
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 46
+  summary: 程门立雪的弟子，把洛学带到南方。 | The pupil who waited in the snow, and carried the Chengs' teaching south.
+  relations: {teacher: [cheng_hao, cheng_yi], classmate: [you_zuo, xie_liangzuo]}
+
+- id: you_zuo
+  name: 游酢 | You Zuo
+  courtesy: [定夫]
+  gender: male
+  birth: 1053
+  death: 1123
+  polity: northern_song
+  fields: [philosophy]
+  prominence: 28
+  summary: 与杨时一同立雪程门。 | He stood in the snow beside Yang Shi at their teacher's door.
+  relations: {teacher: [cheng_hao, cheng_yi]}
+
 - id: tong_guan
   name: 童贯 | Tong Guan
   courtesy: [道夫]
@@ -1118,6 +2544,18 @@
     - 我是《水浒传》四大奸臣里带兵的太监。 | Of the four wicked ministers in Water Margin, I am the eunuch general.
   portrait: {headdress: futou_winged, garment: armor_with_robe, color: purple, age: mature, build: sturdy, beard: none, object: sword, background: banners, expression: proud}
   relations: {ruler: [song_huizong]}
+
+- id: zhang_lei
+  name: 张耒 | Zhang Lei
+  courtesy: [文潜]
+  gender: male
+  birth: 1054
+  death: 1114
+  polity: northern_song
+  fields: [literature]
+  prominence: 32
+  summary: 因为苏轼举哀而再遭贬谪的门生。 | The disciple demoted again for mourning Su Shi.
+  relations: {teacher: [su_shi, su_zhe], friend: [huang_tingjian]}
 
 - id: zhou_bangyan
   name: 周邦彦 | Zhou Bangyan
@@ -1144,6 +2582,26 @@
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: green, age: mature, build: slim, beard: goatee, object: flute, background: lotus, expression: serene}
   relations: {ruler: [song_shenzong, song_huizong]}
 
+- id: han_gonglian
+  name: 韩公廉 | Han Gonglian
+  gender: male
+  floruit: 1088
+  polity: northern_song
+  fields: [science]
+  prominence: 24
+  summary: 吏部小吏，设计了水运仪象台的机械。 | The clerk who designed the machinery of the great clock tower.
+  relations: {associate: [su_song]}
+
+- id: tang_shenwei
+  name: 唐慎微 | Tang Shenwei
+  courtesy: [审元]
+  gender: male
+  floruit: 1090
+  polity: northern_song
+  fields: [science]
+  prominence: 28
+  summary: 看病不收钱只求药方，编成《证类本草》。 | He took recipes instead of fees and built a great materia medica from them.
+
 - id: fang_la
   name: 方腊 | Fang La
   aliases: [圣公]
@@ -1163,6 +2621,166 @@
     - 我因花石纲起兵，攻下杭州。 | I rebelled against the rock convoys and took Hangzhou.
     - 《水浒传》里，梁山好汉最后征讨的是我。 | In Water Margin the heroes' last campaign is against me.
   portrait: {headdress: headcloth, garment: hemp_robe, color: red, age: adult, build: sturdy, beard: short, object: spear, background: bamboo, expression: fierce}
+
+- id: xiao_sese
+  name: 萧瑟瑟 | Xiao Sese
+  gender: female
+  death: 1121
+  polity: liao
+  fields: [literature, royal_family]
+  prominence: 24
+  summary: 作歌讽谏天祚帝，被诬赐死。 | A consort who warned the last emperor in song and was put to death.
+  relations: {consort_of: [liao_tianzuodi]}
+
+- id: li_bingchang
+  name: 李秉常 | Li Bingchang
+  temple: [惠宗]
+  gender: male
+  birth: 1061
+  death: 1086
+  polity: western_xia
+  fields: [ruler]
+  prominence: 24
+  summary: 被母后囚禁，引来宋军五路来攻。 | His imprisonment by his mother gave the Song a pretext to invade.
+  relations: {father: [li_liangzuo]}
+
+- id: wang_zhaoyun
+  name: 王朝云 | Wang Zhaoyun
+  courtesy: [子霞]
+  gender: female
+  birth: c. 1062
+  death: 1096
+  polity: northern_song
+  fields: [arts]
+  prominence: 36
+  summary: 说苏轼一肚皮不合时宜，随他贬死惠州。 | The singer who said Su Shi's belly was full of unfashionable ideas, and shared his exile.
+  relations: {consort_of: [su_shi]}
+
+- id: yuanwu_keqin
+  name: 圆悟克勤 | Yuanwu Keqin
+  gender: male
+  birth: 1063
+  death: 1135
+  polity: northern_song
+  fields: [religion]
+  prominence: 30
+  summary: 评唱百则公案，成《碧岩录》。 | His talks on a hundred koans became the Blue Cliff Record.
+  relations: {patron: [song_huizong]}
+
+- id: zhang_shuye
+  name: 张叔夜 | Zhang Shuye
+  courtesy: [嵇仲]
+  gender: male
+  birth: 1065
+  death: 1127
+  polity: northern_song
+  fields: [military]
+  prominence: 32
+  summary: 招降宋江，勤王被俘，过界河而死。 | He captured Song Jiang, and died at the border as a Jin prisoner.
+  relations: {ruler: [song_huizong, song_qinzong]}
+
+- id: gao_qiu
+  name: 高俅 | Gao Qiu
+  gender: male
+  death: 1126
+  polity: northern_song
+  fields: [military, politics]
+  prominence: 52
+  summary: 凭一脚好球得宠，掌禁军而军政废弛。 | His footwork at kickball won him the palace army, which he let rot.
+  relations: {ruler: [song_huizong], patron: [su_shi, wang_shen_song]}
+
+- id: huihong
+  name: 惠洪 | Huihong
+  gender: male
+  birth: 1071
+  death: 1128
+  polity: northern_song
+  fields: [literature, religion]
+  prominence: 26
+  summary: 屡次入狱的诗僧，著《冷斋夜话》。 | An often-jailed monk who championed literary Chan.
+  relations: {friend: [huang_tingjian]}
+
+- id: su_guo
+  name: 苏过 | Su Guo
+  courtesy: [叔党]
+  gender: male
+  birth: 1072
+  death: 1123
+  polity: northern_song
+  fields: [literature]
+  prominence: 26
+  summary: 陪父亲渡海到儋州的幼子。 | The youngest son, who went with Su Shi all the way to Hainan.
+  relations: {father: [su_shi], uncle: [su_zhe]}
+
+- id: meng_huanghou
+  name: 孟皇后 | Empress Meng
+  aliases: [隆祐太后, 元祐皇后]
+  gender: female
+  birth: 1073
+  death: 1131
+  polity: northern_song
+  fields: [royal_family]
+  prominence: 36
+  summary: 因被废而躲过靖康之难，出面扶立高宗。 | Being deposed saved her from capture, and she lived to legitimize Gaozong.
+  relations: {spouse: [song_zhezong]}
+
+- id: zhu_mian
+  name: 朱勔 | Zhu Mian
+  gender: male
+  birth: 1075
+  death: 1126
+  polity: northern_song
+  fields: [politics]
+  prominence: 28
+  summary: 主持花石纲，为一块石头拆桥毁屋。 | He ran the rock convoys, wrecking bridges and homes to move one stone.
+  relations: {ruler: [song_huizong], patron: [cai_jing]}
+
+- id: liao_tianzuodi
+  name: 辽天祚帝 | Emperor Tianzuo of Liao
+  birthName: [耶律延禧]
+  gender: male
+  birth: 1075
+  death: c. 1128
+  polity: liao
+  fields: [ruler]
+  prominence: 42
+  summary: 辽朝末帝，国破之际仍在游猎。 | The last Liao emperor, who kept hunting as his empire fell.
+  relations: {grandparent: [liao_daozong, xiao_guanyin]}
+
+- id: lin_lingsu
+  name: 林灵素 | Lin Lingsu
+  gender: male
+  birth: c. 1076
+  death: c. 1120
+  polity: northern_song
+  fields: [religion]
+  prominence: 28
+  summary: 宣称徽宗是天帝长子的道士。 | The Daoist who told Huizong he was the eldest son of God.
+  relations: {patron: [song_huizong]}
+
+- id: song_zhezong
+  name: 宋哲宗 | Emperor Zhezong of Song
+  birthName: [赵煦]
+  temple: [哲宗]
+  gender: male
+  birth: 1077
+  death: 1100
+  polity: northern_song
+  fields: [ruler]
+  prominence: 50
+  summary: 在祖母帘前沉默八年，亲政后重行新法。 | Silent for eight years under his grandmother, he then restored the New Policies.
+  relations: {father: [song_shenzong], grandparent: [gao_taotao], sibling: [song_huizong]}
+
+- id: wang_fu_song
+  name: 王黼 | Wang Fu
+  gender: male
+  birth: 1079
+  death: 1126
+  polity: northern_song
+  fields: [politics]
+  prominence: 26
+  summary: 明码卖官的宰相，“六贼”之一。 | One of the Six Villains, a chancellor who sold offices at fixed prices.
+  relations: {ruler: [song_huizong]}
 
 - id: zhang_zeduan
   name: 张择端 | Zhang Zeduan
@@ -1184,6 +2802,30 @@
     - 我画了《清明上河图》。 | I painted Along the River During the Qingming Festival.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: ochre, age: adult, build: average, beard: goatee, object: brush, background: river, expression: kind}
   relations: {ruler: [song_huizong]}
+
+- id: zhang_bangchang
+  name: 张邦昌 | Zhang Bangchang
+  courtesy: [子能]
+  gender: male
+  birth: 1081
+  death: 1127
+  polity: northern_song
+  fields: [politics]
+  prominence: 38
+  summary: 被金人立为楚帝，三十余天后还政于赵氏。 | Made puppet emperor by the Jin, he handed power back in a month.
+  relations: {ruler: [song_qinzong]}
+
+- id: zhao_mingcheng
+  name: 赵明诚 | Zhao Mingcheng
+  courtesy: [德甫]
+  gender: male
+  birth: 1081
+  death: 1129
+  polity: northern_song
+  fields: [history]
+  prominence: 46
+  summary: 典衣买碑帖，著《金石录》。 | He pawned his clothes for rubbings and catalogued two thousand inscriptions.
+  relations: {spouse: [li_qingzhao], father: [zhao_tingzhi]}
 
 - id: song_huizong
   name: 宋徽宗 | Emperor Huizong of Song
@@ -1211,6 +2853,18 @@
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: red, age: adult, build: slim, beard: goatee, object: brush, background: pine, expression: serene}
   relations: {father: [song_shenzong]}
 
+- id: li_qianshun
+  name: 李乾顺 | Li Qianshun
+  temple: [崇宗]
+  gender: male
+  birth: 1083
+  death: 1139
+  polity: western_xia
+  fields: [ruler]
+  prominence: 28
+  summary: 在位五十余年，弃辽附金而扩地。 | In a reign of over fifty years he switched from Liao to Jin and gained land.
+  relations: {father: [li_bingchang]}
+
 - id: li_shishi
   name: 李师师 | Li Shishi
   gender: female
@@ -1230,6 +2884,17 @@
     - 我是让宋徽宗微服出宫的京城名妓。 | I am the courtesan for whom Huizong slipped out of his palace.
   portrait: {headdress: flower_bun, garment: beizi, color: pink, age: young, build: slim, beard: none, object: pipa, background: willow, expression: serene}
   relations: {patron: [song_huizong]}
+
+- id: chen_dong
+  name: 陈东 | Chen Dong
+  courtesy: [少阳]
+  gender: male
+  birth: 1086
+  death: 1127
+  polity: northern_song
+  fields: [politics]
+  prominence: 34
+  summary: 率太学生伏阙上书，终被高宗处死。 | The student leader whose petitions finally got him executed.
 
 - id: song_jiang
   name: 宋江 | Song Jiang
@@ -1251,6 +2916,28 @@
     - 梁山一百零八将，我坐第一把交椅。 | Of the 108 heroes of Liangshan, I hold the first seat.
   portrait: {headdress: headcloth, garment: armor_with_robe, color: red, age: adult, build: sturdy, beard: three_strand, object: sword, background: banners, expression: kind, skin: tan}
   relations: {ruler: [song_huizong]}
+
+- id: xu_jing_song
+  name: 徐兢 | Xu Jing
+  gender: male
+  birth: 1091
+  death: 1153
+  polity: northern_song
+  fields: [commerce_exploration]
+  prominence: 24
+  summary: 随船出使高丽，记下航路与指南浮针。 | His account of a voyage to Goryeo describes steering by compass.
+  relations: {ruler: [song_huizong]}
+
+- id: li_ruoshui
+  name: 李若水 | Li Ruoshui
+  gender: male
+  birth: 1093
+  death: 1127
+  polity: northern_song
+  fields: [politics]
+  prominence: 24
+  summary: 抱住被剥去龙袍的钦宗，骂敌而死。 | He clung to his disrobed emperor and died cursing the Jin.
+  relations: {ruler: [song_qinzong]}
 
 - id: wang_ximeng
   name: 王希孟 | Wang Ximeng
