@@ -220,7 +220,7 @@
     - 马可·波罗说他在我的朝廷做过事。 | Marco Polo said he served at my court.
     - 我是成吉思汗的孙子，建立了元朝。 | I am Genghis Khan's grandson, and I founded the Yuan.
   portrait: {headdress: mongol_hat, garment: steppe_robe, color: white, age: mature, build: heavy, beard: goatee, object: bow, background: steppe, expression: proud}
-  relations: {grandparent: [genghis_khan], spouse: [chabi]}
+  relations: {grandparent: [genghis_khan], spouse: [chabi], mother: [sorghaghtani]}
 
 - id: liu_bingzhong
   name: 刘秉忠 | Liu Bingzhong
@@ -794,7 +794,7 @@
     - 我是宋朝宗室，却做了元朝的官。 | Born to the Song royal house, I took office under the Yuan.
     - 楷书四大家里，只有我不是唐朝人。 | Of the four masters of regular script, only I am not of the Tang.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: white, age: mature, build: slim, beard: three_strand, object: brush, background: pine, expression: serene}
-  relations: {spouse: [guan_daosheng], ruler: [kublai_khan, yuan_renzong], friend: [xianyu_shu, qian_xuan, gao_kegong], ancestor: [song_taizu]}
+  relations: {spouse: [guan_daosheng], ruler: [kublai_khan, yuan_renzong], friend: [xianyu_shu, qian_xuan, gao_kegong], ancestor: [zhao_kuangyin]}
 
 - id: ma_duanlin
   name: 马端临 | Ma Duanlin

@@ -95,7 +95,7 @@
     - 传说我前知五百年，后知五百年。 | Legend says I saw five centuries back and five ahead.
     - 我是朱元璋身边诸葛亮般的军师。 | I was Zhu Yuanzhang's own Zhuge Liang.
   portrait: {headdress: square_cap, garment: crane_cloak, color: indigo, age: mature, build: slim, beard: long, object: feather_fan, background: stars, expression: pensive}
-  relations: {ruler: [zhu_yuanzhang], friend: [song_lian, zhang_yi_ming, ye_chen_ming]}
+  relations: {ruler: [zhu_yuanzhang], friend: [song_lian, zhang_yi_ming, ye_chen_ming, gao_ming_yuan]}
 
 - id: li_shanchang
   name: 李善长 | Li Shanchang
@@ -1012,6 +1012,16 @@
   summary: 景泰朝大学士，与于谦同日被杀。 | A grand secretary executed on the same day as Yu Qian.
   relations: {ruler: [ming_daizong]}
 
+- id: esen
+  name: 也先 | Esen
+  aliases: [Esen Taishi]
+  gender: male
+  death: c. 1455
+  polity: inner_asia
+  fields: [ruler, military]
+  prominence: 54
+  summary: 在土木堡俘获明朝皇帝的瓦剌首领。 | The Oirat leader who captured a Ming emperor at Tumu.
+
 - id: yu_qian
   name: 于谦 | Yu Qian
   courtesy: [廷益]
@@ -1508,7 +1518,7 @@
   clues:
     - 我的母亲纪氏来自广西。 | My mother, Lady Ji, came from Guangxi.
     - 我小时候被藏起来，躲避万贵妃。 | As a child I was hidden from Consort Wan.
-    - 我的独子是爱玩的正德皇帝。 | My heir was the playful Zhengde Emperor.
+    - 我的继承人是爱玩的正德皇帝。 | My heir was the playful Zhengde Emperor.
     - 我是明朝坚持一夫一妻的皇帝。 | I am the Ming's one monogamous emperor.
   portrait: {headdress: yishan_crown, garment: dragon_robe, color: yellow, age: adult, build: slim, beard: three_strand, object: scroll, background: palace, expression: kind}
   relations: {father: [ming_xianzong]}
@@ -2072,6 +2082,17 @@
   fields: [military]
   prominence: 20
   summary: 淮安状元，居丧时练乡兵抗倭。 | A top graduate who raised a militia against the pirates at Huai'an.
+
+- id: altan_khan
+  name: 俺答汗 | Altan Khan
+  aliases: [阿勒坦汗]
+  gender: male
+  birth: 1507
+  death: 1582
+  polity: inner_asia
+  fields: [ruler, military]
+  prominence: 54
+  summary: 曾兵围北京，后与明朝互市，皈依格鲁派。 | He raided to Beijing's walls, then made peace and embraced Tibetan Buddhism.
 
 - id: li_chunfang
   name: 李春芳 | Li Chunfang

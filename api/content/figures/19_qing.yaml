@@ -537,6 +537,17 @@
   summary: 官至总督仍天天吃青菜，被誉为廉吏第一。 | A governor-general who lived on greens, praised as the cleanest of officials.
   relations: {ruler: [kangxi]}
 
+- id: fifth_dalai_lama
+  name: 五世达赖 | Fifth Dalai Lama
+  birthName: [阿旺罗桑嘉措]
+  gender: male
+  birth: 1617
+  death: 1682
+  polity: qing
+  fields: [religion, politics]
+  prominence: 54
+  summary: 确立格鲁派在西藏的统治，重建布达拉宫。 | He established Gelug rule over Tibet and raised the Potala Palace.
+
 - id: shi_runzhang
   name: 施闰章 | Shi Runzhang
   art: [愚山]
@@ -1137,6 +1148,17 @@
   summary: 据福建叛清的靖南王，降后仍被凌迟。 | The rebel prince of Fujian, executed despite his surrender.
   relations: {ruler: [kangxi]}
 
+- id: galdan
+  name: 噶尔丹 | Galdan
+  gender: male
+  birth: 1644
+  death: 1697
+  polity: inner_asia
+  fields: [ruler, military]
+  prominence: 54
+  summary: 还俗夺位的准噶尔大汗，败于康熙帝亲征。 | The former monk who built a Dzungar empire and lost it to Kangxi.
+  relations: {teacher: [fifth_dalai_lama]}
+
 - id: gao_shiqi
   name: 高士奇 | Gao Shiqi
   art: [江村]
@@ -1195,6 +1217,7 @@
   fields: [politics, science]
   prominence: 38
   summary: 扩建布达拉宫，隐瞒五世达赖死讯的第巴。 | The regent who finished the Potala and hid his master's death.
+  relations: {lord: [fifth_dalai_lama]}
 
 - id: dai_mingshi
   name: 戴名世 | Dai Mingshi
@@ -1951,6 +1974,16 @@
   prominence: 30
   summary: 以《十七史商榷》校订历代正史。 | He wrote a critical commentary on seventeen histories.
   relations: {teacher: [hui_dong], relative: [qian_daxin]}
+
+- id: amursana
+  name: 阿睦尔撒纳 | Amursana
+  gender: male
+  birth: 1723
+  death: 1757
+  polity: inner_asia
+  fields: [military]
+  prominence: 38
+  summary: 引清军灭准噶尔，旋即反清，病死俄境。 | He led the Qing into Dzungaria, rebelled and died a fugitive in Russia.
 
 - id: ji_xiaolan
   name: 纪晓岚 | Ji Xiaolan
@@ -4248,7 +4281,7 @@
     - 我设计了“人”字形线路。 | I designed a famous switchback.
     - 我主持修建了京张铁路。 | I built the Beijing–Zhangjiakou Railway.
   portrait: {headdress: parted_hair, garment: western_suit, color: black, age: mature, build: sturdy, beard: mustache, object: compass, background: mountains, expression: stern}
-  relations: {teacher: [rong_hong], classmate: [tang_shaoyi, liang_dunyan], lord: [yuan_shikai], ruler: [guangxu]}
+  relations: {classmate: [tang_shaoyi, liang_dunyan], lord: [yuan_shikai], ruler: [guangxu], patron: [rong_hong]}
 
 - id: qiu_fengjia
   name: 丘逢甲 | Qiu Fengjia

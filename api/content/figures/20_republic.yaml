@@ -666,7 +666,7 @@
   fields: [arts]
   prominence: 38
   summary: 武戏文唱，被尊为武生宗师。 | The supreme actor of warrior roles.
-  relations: {adoptive_parent: [tan_xinpei]}
+  relations: {teacher: [tan_xinpei]}
 
 - id: chen_duxiu
   name: 陈独秀 | Chen Duxiu
@@ -1210,7 +1210,7 @@
 - id: shao_piaoping
   name: 邵飘萍 | Shao Piaoping
   gender: male
-  birth: 1886
+  birth: c. 1886
   death: 1926
   polity: republic
   fields: [literature]
