@@ -2740,7 +2740,7 @@
   polity: republic
   fields: [politics, literature]
   prominence: 54
-  summary: 书生领袖，就义前写下《多余的话》。 | A man of letters miscast as party leader, who wrote Superfluous Words before his execution.
+  summary: 书生领袖，就义前写下《多余的话》。 | A man of letters miscast as party leader, who wrote Superfluous Words in jail.
 
 - id: fang_zhimin
   name: 方志敏 | Fang Zhimin
