@@ -273,7 +273,7 @@
   portrait: {headdress: chinese_helmet, garment: armor_with_robe, color: brown, age: old, build: sturdy, beard: long, object: spear, background: waves, expression: proud}
   relations: {ruler: [liu_xiu], lord: [wei_xiao], friend: [gongsun_shu]}
 
-- id: zhu_hu
+- id: zhu_you_han
   name: 朱祐 | Zhu You
   courtesy: [仲先]
   gender: male
@@ -1569,7 +1569,7 @@
   relations: {father: [dou_wu]}
 
 - id: wang_chang_daoist
-  name: 王长 | Wang Zhang
+  name: 王长 | Wang Chang
   gender: male
   floruit: 142
   polity: eastern_han
@@ -1645,7 +1645,7 @@
   summary: 来自安息，第一位可考的汉译佛经大家。 | A Parthian, the first known major translator of Buddhist texts into Chinese.
 
 - id: zhang_heng_tianshi
-  name: 张衡（嗣天师） | Zhang Heng the Celestial Master
+  name: 张衡 | Zhang Heng
   gender: male
   death: c. 179
   polity: eastern_han
@@ -1686,8 +1686,9 @@
   relations: {teacher: [xu_shen]}
 
 - id: cao_jie_eunuch
-  name: 曹节（宦官） | Cao Jie the Eunuch
+  name: 曹节 | Cao Jie
   courtesy: [汉丰]
+  wikidata: Q180920
   gender: male
   death: 181
   polity: eastern_han
@@ -2813,7 +2814,7 @@
     - 有人说我“小时了了，大未必佳”。 | A guest told me that clever boys seldom make clever men.
     - 我四岁就懂得让梨。 | At four I knew to give up the bigger pear.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: green, age: mature, build: average, beard: three_strand, object: wine_cup, background: study, expression: proud}
-  relations: {ancestor: [kong_zi], ruler: [han_xiandi], friend: [mi_heng, cai_yong, yang_xiu]}
+  relations: {ancestor: [confucius], ruler: [han_xiandi], friend: [mi_heng, cai_yong, yang_xiu]}
 
 - id: fu_shou
   name: 伏寿 | Fu Shou
@@ -3169,7 +3170,7 @@
   relations: {teacher: [zhang_zhongjing]}
 
 - id: du_du_physician
-  name: 杜度（医家） | Du Du the Physician
+  name: 杜度 | Du Du
   gender: male
   floruit: 210
   polity: eastern_han
@@ -3257,6 +3258,7 @@
 - id: cao_jie_empress
   name: 曹节 | Cao Jie
   posthumous: [献穆皇后]
+  aliases: [献穆皇后]
   gender: female
   death: 260
   polity: eastern_han

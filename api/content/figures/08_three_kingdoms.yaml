@@ -1231,7 +1231,7 @@
   relations: {lord: [cao_cao], ruler: [cao_pi, cao_rui]}
 
 - id: jia_kui_wei
-  name: 贾逵（曹魏） | Jia Kui of Wei
+  name: 贾逵 | Jia Kui
   courtesy: [梁道]
   gender: male
   birth: 174
@@ -2963,7 +2963,7 @@
   summary: 以卜筮闻名，曾当面警告何晏盛极将衰。 | A famed diviner who warned He Yan of his fall to his face.
 
 - id: sun_deng_wu
-  name: 孙登（吴太子） | Sun Deng of Wu
+  name: 孙登 | Sun Deng
   courtesy: [子高]
   gender: male
   birth: 209

@@ -81,7 +81,7 @@
   relations: {ancestor: [huangfu_song]}
 
 - id: liu_yi_xijin
-  name: 刘毅（西晋） | Liu Yi of Western Jin
+  name: 刘毅 | Liu Yi
   courtesy: [仲雄]
   gender: male
   birth: 216
@@ -152,7 +152,7 @@
     - 敌将生病，我送去的药他照喝不疑。 | The enemy commander took my medicine without a second thought.
     - 襄阳岘山上的堕泪碑是为我立的。 | The Stele of Tears on Mount Xian was raised for me.
   portrait: {headdress: lunjin, garment: crane_cloak, color: white, age: mature, build: slim, beard: three_strand, object: scroll, background: mountains, expression: kind}
-  relations: {ruler: [sima_yan], friend: [lu_kang], sibling: [yang_huiyu], parent_in_law: [xiahou_ba]}
+  relations: {ruler: [sima_yan], friend: [lu_kang], sibling: [yang_huiyu], parent_in_law: [xiahou_ba], grandparent: [cai_yong], maternal_uncle: [cai_wenji]}
 
 - id: du_yu
   name: 杜预 | Du Yu
@@ -871,7 +871,7 @@
   relations: {father: [wang_su], sibling: [wang_yuanji]}
 
 - id: zhang_zai_jin
-  name: 张载（西晋） | Zhang Zai of Jin
+  name: 张载 | Zhang Zai
   courtesy: [孟阳]
   gender: male
   floruit: 285

@@ -1022,7 +1022,7 @@
   relations: {parent_in_law: [jin_mingdi], friend: [wang_xizhi, xu_xun_poet]}
 
 - id: fu_jian_jingming
-  name: 苻健 | Fu Jian (Jingming)
+  name: 苻健 | Emperor Jingming of Former Qin
   courtesy: [建业]
   gender: male
   birth: 317

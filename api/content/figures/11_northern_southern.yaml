@@ -685,7 +685,7 @@
   relations: {ruler: [song_xiaowudi]}
 
 - id: liu_shao_song
-  name: 刘劭（刘宋） | Liu Shao of Song
+  name: 刘劭 | Liu Shao
   courtesy: [休远]
   gender: male
   birth: c. 424
@@ -1351,7 +1351,7 @@
   prominence: 85
   offices:
     - 梁皇帝 | Emperor of Liang
-  summary: 在位四十八年的菩萨皇帝，最终饿死台城。 | The Buddhist emperor who reigned forty-seven years and starved in his own palace.
+  summary: 在位近半世纪的菩萨皇帝，最终饿死台城。 | The Buddhist emperor who reigned nearly fifty years and starved in his own palace.
   highlights:
     - 自襄阳起兵，502年代齐，兴学修律，文物大盛。 | He took the throne in 502 and presided over the south's cultural height.
     - 数次舍身同泰寺，由群臣出巨资赎回。 | He repeatedly gave himself to a temple, and his ministers paid fortunes to ransom him.
@@ -1389,7 +1389,7 @@
   relations: {teacher: [bodhidharma], patron: [liang_wudi]}
 
 - id: wang_su_wei
-  name: 王肃（北魏） | Wang Su of Northern Wei
+  name: 王肃 | Wang Su
   courtesy: [恭懿]
   gender: male
   birth: 464
