@@ -1260,7 +1260,7 @@
     - 传说我在日月山摔了宝镜。 | Legend says I threw down my mirror at Sun and Moon Mountain.
     - 我从长安远嫁给松赞干布。 | I travelled from Chang'an to marry Songtsen Gampo.
   portrait: {headdress: high_bun, garment: ruqun, color: red, age: young, build: average, beard: none, object: prayer_beads, background: mountains, expression: kind}
-  relations: {relative: [tang_taizong]}
+  relations: {relative: [tang_taizong, jincheng_gongzhu, tang_gaozong]}
 
 - id: zhang_jianzhi
   name: 张柬之 | Zhang Jianzhi
@@ -1449,6 +1449,17 @@
   summary: 将门之子，光大唯识宗的“百部疏主”。 | A general's nephew who systematized the Consciousness-Only school.
   relations: {teacher: [xuanzang], uncle: [yuchi_gong]}
 
+- id: hongjing_tang
+  name: 弘景 | Hongjing
+  gender: male
+  birth: 634
+  death: 712
+  polity: tang
+  fields: [religion]
+  prominence: 18
+  summary: 兼通天台与律学，鉴真受具足戒的戒师。 | The Tiantai and Vinaya scholar who ordained Jianzhen at Chang'an.
+  relations: {patron: [wu_zetian, tang_zhongzong]}
+
 - id: xue_huaiyi
   name: 薛怀义 | Xue Huaiyi
   birthName: [冯小宝]
@@ -1537,6 +1548,16 @@
   prominence: 28
   summary: 酷吏横行时坚持守法，救下数百家。 | The judge who saved hundreds of families during the terror.
   relations: {ruler: [wu_zetian]}
+
+- id: wang_fuzhi_tang
+  name: 王福畤 | Wang Fuzhi (father of Wang Bo)
+  gender: male
+  floruit: 670
+  polity: tang
+  fields: [politics]
+  prominence: 16
+  summary: 爱夸儿子成癖，也因儿子获罪远贬交趾。 | Addicted to praising his sons, he was banished to Vietnam for one son's crime.
+  relations: {father: [wang_tong]}
 
 - id: fazang
   name: 法藏 | Fazang
@@ -1683,7 +1704,7 @@
     - 我写下“落霞与孤鹜齐飞”。 | I wrote of sunset clouds flying with a lone wild duck.
     - 我写下“海内存知己，天涯若比邻”。 | I wrote that a true friend makes the ends of the earth next door.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: blue, age: young, build: slim, beard: none, object: brush, background: river, expression: proud}
-  relations: {grandparent: [wang_tong]}
+  relations: {grandparent: [wang_tong], father: [wang_fuzhi_tang], relative: [wang_ji_tang]}
 
 - id: yao_chong
   name: 姚崇 | Yao Chong
@@ -1787,6 +1808,17 @@
   prominence: 30
   summary: 仁厚多病的太子，猝死后被追尊为帝。 | A gentle, sickly heir whose sudden death was later blamed on his mother.
   relations: {father: [tang_gaozong], mother: [wu_zetian]}
+
+- id: daoan_tang
+  name: 道岸 | Dao'an (Vinaya master)
+  gender: male
+  birth: 654
+  death: 717
+  polity: tang
+  fields: [religion]
+  prominence: 18
+  summary: 把南山律推广到江淮，为鉴真授菩萨戒。 | He spread the Nanshan monastic rule in the south and gave Jianzhen the bodhisattva precepts.
+  relations: {patron: [tang_zhongzong]}
 
 - id: li_xian_zhanghuai
   name: 李贤 | Li Xian, Crown Prince Zhanghuai
@@ -2179,6 +2211,17 @@
   portrait: {headdress: loose_hair, garment: cross_collar_robe, color: gray, age: mature, build: average, beard: full, object: brush, background: clouds, expression: proud}
   relations: {friend: [he_zhizhang, li_bai]}
 
+- id: niu_xianke
+  name: 牛仙客 | Niu Xianke
+  gender: male
+  birth: 675
+  death: 742
+  polity: tang
+  fields: [politics]
+  prominence: 22
+  summary: 县吏出身，善于积储，为相后唯唯诺诺。 | A thrifty clerk who rose to chancellor and then only ever agreed.
+  relations: {ruler: [tang_xuanzong], patron: [li_linfu]}
+
 - id: nanyue_huairang
   name: 南岳怀让 | Nanyue Huairang
   gender: male
@@ -2323,6 +2366,15 @@
     - 成语“口蜜腹剑”说的就是我。 | The saying about a honeyed mouth and a sword in the belly was coined for me.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: goatee, object: court_tablet, background: palace, expression: kind}
   relations: {ruler: [tang_xuanzong]}
+
+- id: haitong
+  name: 海通 | Haitong
+  gender: male
+  floruit: 713
+  polity: tang
+  fields: [religion, arts]
+  prominence: 26
+  summary: 为镇江水，募资开凿乐山大佛。 | The monk who began the Leshan Giant Buddha to calm the rivers below.
 
 - id: gao_lishi
   name: 高力士 | Gao Lishi
@@ -2473,6 +2525,16 @@
   prominence: 20
   summary: 著《本草拾遗》，补官修药典之缺。 | He gathered the drugs the official pharmacopoeia had missed.
 
+- id: wei_jian_tang
+  name: 韦坚 | Wei Jian
+  gender: male
+  death: c. 747
+  polity: tang
+  fields: [politics]
+  prominence: 22
+  summary: 开广运潭，让各地货船在长安列队献宝。 | He dug a harbour at Chang'an and paraded the empire's produce through it.
+  relations: {ruler: [tang_xuanzong], friend: [li_shizhi]}
+
 - id: jianzhen
   name: 鉴真 | Jianzhen
   aliases: [过海大师, Ganjin]
@@ -2495,6 +2557,7 @@
     - 奈良的唐招提寺是我建的。 | I built Toshodaiji in Nara.
     - 我是六次东渡、终于到达日本的唐朝高僧。 | I am the Tang monk who reached Japan on the sixth try.
   portrait: {headdress: shaved, garment: monk_robe, color: brown, age: old, build: average, beard: none, object: prayer_beads, background: waves, expression: serene}
+  relations: {teacher: [daoan_tang, hongjing_tang]}
 
 - id: wang_zhihuan
   name: 王之涣 | Wang Zhihuan
@@ -2561,6 +2624,25 @@
   summary: 著《史记索隐》，自号“小司马”。 | The Lesser Sima, author of a standard commentary on the Shiji.
   relations: {ruler: [tang_xuanzong]}
 
+- id: yang_xuanyan
+  name: 杨玄琰 | Yang Xuanyan
+  gender: male
+  floruit: 719
+  polity: tang
+  fields: [politics]
+  prominence: 14
+  summary: 早逝的蜀州司户，因女儿显贵而获追封。 | A minor Sichuan official ennobled after death for his daughter's sake.
+
+- id: xiao_song_tang
+  name: 萧嵩 | Xiao Song
+  gender: male
+  death: 749
+  polity: tang
+  fields: [politics, military]
+  prominence: 22
+  summary: 以反间计稳住河西，监修《开元礼》。 | He secured Gansu by a ruse and oversaw the Kaiyuan ritual code.
+  relations: {ruler: [tang_xuanzong]}
+
 - id: li_qi_tang
   name: 李颀 | Li Qi
   gender: male
@@ -2582,6 +2664,16 @@
   prominence: 45
   summary: 豪放好酒，写下“葡萄美酒夜光杯”。 | The hard-drinking poet of grape wine in cups that glow by night.
   relations: {patron: [zhang_yue], friend: [zu_yong]}
+
+- id: xiangyan_tang
+  name: 祥彦 | Xiangyan
+  gender: male
+  death: c. 750
+  polity: tang
+  fields: [religion]
+  prominence: 14
+  summary: 第一个应声愿随师东渡，却病死途中。 | The first disciple to volunteer for Japan, who died on the road.
+  relations: {teacher: [jianzhen]}
 
 - id: zheng_qian
   name: 郑虔 | Zheng Qian
@@ -2766,6 +2858,17 @@
   prominence: 38
   summary: 杨贵妃之姊，素面朝天而豪奢无度。 | Yang Guifei's extravagant sister, who met the emperor without make-up.
   relations: {sibling: [yang_guifei]}
+
+- id: jin_qiaojue
+  name: 金乔觉 | Jin Qiaojue
+  aliases: [金地藏]
+  gender: male
+  birth: c. 696
+  death: 794
+  polity: tang
+  fields: [religion]
+  prominence: 32
+  summary: 在九华山苦修的新罗僧，被奉为地藏化身。 | A Silla ascetic of Mount Jiuhua, venerated as the bodhisattva Dizang.
 
 - id: guo_ziyi
   name: 郭子仪 | Guo Ziyi
@@ -3034,7 +3137,7 @@
   aliases: [诗佛, 王右丞]
   gender: male
   birth: c. 701
-  death: 761
+  death: c. 761
   polity: tang
   fields: [literature, arts]
   prominence: 92
@@ -3194,6 +3297,17 @@
   prominence: 40
   summary: 当上宰相的宦官，叫皇帝只管在宫里坐着。 | The eunuch chancellor who told the emperor just to sit indoors.
   relations: {ruler: [tang_suzong, tang_daizong]}
+
+- id: zhang_hao_tang
+  name: 张镐 | Zhang Hao
+  courtesy: [从周]
+  gender: male
+  death: 764
+  polity: tang
+  fields: [politics, military]
+  prominence: 24
+  summary: 驰援睢阳迟到三日，杖杀了坐视的闾丘晓。 | Three days late to save Suiyang, he executed the prefect who had dawdled.
+  relations: {ruler: [tang_suzong]}
 
 - id: yuan_danqiu
   name: 元丹丘 | Yuan Danqiu
@@ -3380,6 +3494,17 @@
   summary: 以棒喝接人，说“平常心是道”。 | He taught with shouts and kicks that the ordinary mind is the Way.
   relations: {teacher: [nanyue_huairang]}
 
+- id: fajin
+  name: 法进 | Fajin
+  gender: male
+  birth: 709
+  death: 778
+  polity: tang
+  fields: [religion]
+  prominence: 18
+  summary: 随师赴日，继掌东大寺戒坛院。 | He followed his master to Japan and succeeded him at Todaiji's ordination hall.
+  relations: {teacher: [jianzhen]}
+
 - id: li_guinian
   name: 李龟年 | Li Guinian
   gender: male
@@ -3487,6 +3612,16 @@
   prominence: 32
   summary: 两败唐军的南诏王，立碑自陈叛唐非本意。 | The Nanzhao king who beat two Tang armies and carved his regrets in stone.
   relations: {father: [piluoge]}
+
+- id: qiu_wei_tang
+  name: 丘为 | Qiu Wei
+  gender: male
+  floruit: 743
+  polity: tang
+  fields: [literature]
+  prominence: 20
+  summary: 上山访隐者不遇，反觉兴尽而归最好。 | He climbed to see a hermit, found him out and went home content.
+  relations: {friend: [wang_wei, liu_changqing]}
 
 - id: cen_shen
   name: 岑参 | Cen Shen
@@ -3612,6 +3747,18 @@
   summary: 贪权的宰相，抄家时搜出胡椒八百石。 | A grasping chancellor found to own tons of pepper when he fell.
   relations: {ruler: [tang_daizong], parent_in_law: [wang_zhongsi]}
 
+- id: huangfu_ran
+  name: 皇甫冉 | Huangfu Ran
+  courtesy: [茂政]
+  gender: male
+  birth: c. 717
+  death: c. 770
+  polity: tang
+  fields: [literature]
+  prominence: 20
+  summary: 避乱江南，多写漂泊与送别。 | A war refugee in the south, whose poems are mostly partings.
+  relations: {friend: [lu_yu, liu_changqing]}
+
 - id: jia_zhi
   name: 贾至 | Jia Zhi
   gender: male
@@ -3658,7 +3805,7 @@
     - 四大美人中，“羞花”说的是我。 | Of the Four Beauties, I am the one who shamed the flowers.
     - 快马千里送荔枝，只为博我一笑。 | Riders galloped across the empire with lychees to make me smile.
   portrait: {headdress: flower_bun, garment: ruqun, color: red, age: adult, build: heavy, beard: none, object: flower, background: palace, expression: serene}
-  relations: {consort_of: [tang_xuanzong], cousin: [yang_guozhong]}
+  relations: {consort_of: [tang_xuanzong], cousin: [yang_guozhong], father: [yang_xuanyan]}
 
 - id: zhang_ji_yisun
   name: 张继 | Zhang Ji (Yisun)
@@ -3728,6 +3875,16 @@
   summary: "立禅门清规，一日不作，一日不食。 | His monastic rule was: a day without work is a day without food."
   relations: {teacher: [mazu_daoyi]}
 
+- id: cui_lingqin
+  name: 崔令钦 | Cui Lingqin
+  gender: male
+  floruit: 750
+  polity: tang
+  fields: [arts, history]
+  prominence: 18
+  summary: 乱后追记宫廷乐舞，写成《教坊记》。 | After the rebellion he recorded the lost world of the palace performers.
+  relations: {ruler: [tang_xuanzong]}
+
 - id: li_bi
   name: 李泌 | Li Bi
   courtesy: [长源]
@@ -3788,6 +3945,15 @@
   summary: 坐镇江南的宰相，也是《五牛图》的作者。 | The chancellor who ran the southeast and painted Five Oxen.
   relations: {father: [han_xiu], ruler: [tang_dezong]}
 
+- id: yin_fan
+  name: 殷璠 | Yin Fan
+  gender: male
+  floruit: 753
+  polity: tang
+  fields: [literature]
+  prominence: 20
+  summary: 编《河岳英灵集》，选评同时代的诗人。 | His anthology is the High Tang's own verdict on its poets.
+
 - id: li_ye_tang
   name: 李冶 | Li Ye
   courtesy: [季兰]
@@ -3799,6 +3965,27 @@
   prominence: 40
   summary: 写“至亲至疏夫妻”的女道士，因献诗叛将被杀。 | A Daoist poet of worldly wit, executed for verses written to a usurper.
   relations: {friend: [lu_yu, jiaoran]}
+
+- id: situo
+  name: 思托 | Situo
+  gender: male
+  floruit: 754
+  polity: tang
+  fields: [religion]
+  prominence: 20
+  summary: 六次东渡始终相随，并为师父作传。 | He stayed with Jianzhen through all six voyages and wrote his life.
+  relations: {teacher: [jianzhen]}
+
+- id: wei_hao_tang
+  name: 魏颢 | Wei Hao
+  aliases: [魏万]
+  gender: male
+  floruit: 754
+  polity: tang
+  fields: [literature]
+  prominence: 20
+  summary: 追寻李白三千里，后来为他编了诗集。 | An admirer who chased Li Bai for three thousand li and later edited his poems.
+  relations: {friend: [li_bai, li_qi_tang]}
 
 - id: dugu_ji
   name: 独孤及 | Dugu Ji
@@ -3947,6 +4134,25 @@
   summary: 孤军收复长安，入城秋毫无犯。 | He retook Chang'an with one isolated army and allowed no looting.
   relations: {ruler: [tang_dezong]}
 
+- id: liu_fangping
+  name: 刘方平 | Liu Fangping
+  gender: male
+  floruit: 758
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 隐居不仕，从透过窗纱的虫声听出春意。 | A recluse who heard spring arrive in insect song through a gauze window.
+  relations: {friend: [huangfu_ran, li_qi_tang]}
+
+- id: li_quan_tang
+  name: 李筌 | Li Quan (strategist)
+  gender: male
+  floruit: 759
+  polity: tang
+  fields: [strategy, religion]
+  prominence: 22
+  summary: 隐居少室山，著兵书《太白阴经》。 | A Daoist recluse who wrote a military encyclopedia.
+
 - id: zhou_fang_tang
   name: 周昉 | Zhou Fang
   courtesy: [仲朗]
@@ -3990,6 +4196,16 @@
   fields: [religion, literature]
   prominence: 34
   summary: 相传是国清寺厨下的弃儿，寒山的伙伴。 | Tradition's foundling kitchen monk and Hanshan's laughing companion.
+
+- id: wukong_tang
+  name: 悟空 | Wukong (monk)
+  gender: male
+  birth: 731
+  death: 812
+  polity: tang
+  fields: [religion, commerce_exploration]
+  prominence: 24
+  summary: 随使团西行因病滞留，四十年后以僧人身份归国。 | Left behind sick by an embassy to Gandhara, he came home a monk forty years later.
 
 - id: dai_shulun
   name: 戴叔伦 | Dai Shulun
@@ -4177,6 +4393,29 @@
   summary: 《塞下曲》写月黑雁飞、大雪满弓刀。 | His frontier songs tell of moonless pursuit and snow on bow and blade.
   relations: {lord: [hun_jian], friend: [sikong_shu, li_yi_junyu]}
 
+- id: zhang_zao
+  name: 张璪 | Zhang Zao
+  courtesy: [文通]
+  gender: male
+  floruit: 770
+  polity: tang
+  fields: [arts]
+  prominence: 28
+  summary: 能双手齐画松枝，主张“外师造化，中得心源”。 | He painted pines with both hands, learning from nature and drawing on the heart.
+  relations: {patron: [wang_jin_tang]}
+
+- id: pang_yun
+  name: 庞蕴 | Layman Pang
+  aliases: [庞居士]
+  gender: male
+  birth: c. 740
+  death: 808
+  polity: tang
+  fields: [religion]
+  prominence: 28
+  summary: 沉家财于江中，说运水搬柴即是神通。 | He sank his wealth in a river and called carrying water a miracle.
+  relations: {teacher: [mazu_daoyi, shitou_xiqian]}
+
 - id: tang_dezong
   name: 唐德宗 | Emperor Dezong of Tang
   birthName: [李适]
@@ -4317,6 +4556,27 @@
   prominence: 50
   summary: 所草罪己诏令骄兵落泪，奏议为后世典范。 | His edicts made mutineers weep, and his memorials became models.
   relations: {ruler: [tang_dezong]}
+
+- id: yimouxun
+  name: 异牟寻 | Yimouxun
+  gender: male
+  birth: 754
+  death: 808
+  polity: tang
+  fields: [ruler]
+  prominence: 24
+  summary: 在点苍山与唐结盟，转而攻打吐蕃。 | The Nanzhao king who swore alliance with the Tang and turned on Tibet.
+  relations: {grandparent: [geluofeng], associate: [wei_gao]}
+
+- id: dai_song
+  name: 戴嵩 | Dai Song
+  gender: male
+  floruit: 785
+  polity: tang
+  fields: [arts]
+  prominence: 32
+  summary: 画牛名家，传说被牧童指出牛尾画错。 | The ox painter whose fighting bulls, in a famous tale, a herdboy corrects.
+  relations: {teacher: [han_huang]}
 
 - id: wu_yuanji
   name: 吴元济 | Wu Yuanji
@@ -4508,6 +4768,17 @@
   fields: [literature]
   prominence: 40
   summary: 因“人面桃花相映红”留下一段传奇。 | His poem of a face among peach blossoms grew into a love legend.
+
+- id: guishan_lingyou
+  name: 沩山灵祐 | Guishan Lingyou
+  gender: male
+  birth: 771
+  death: 853
+  polity: tang
+  fields: [religion]
+  prominence: 22
+  summary: 踢倒净瓶赢得一座山，开创沩仰宗。 | He won an abbacy by kicking over a jug and founded the first Chan house.
+  relations: {teacher: [baizhang_huaihai]}
 
 - id: bai_juyi
   name: 白居易 | Bai Juyi
@@ -5059,6 +5330,16 @@
   summary: 以“七碗茶”诗被茶人传诵。 | Tea drinkers still quote his poem of the seven bowls.
   relations: {friend: [han_yu, meng_jiao]}
 
+- id: liu_caichun
+  name: 刘采春 | Liu Caichun
+  gender: female
+  floruit: 825
+  polity: tang
+  fields: [arts]
+  prominence: 24
+  summary: 江南歌者，唱尽商人妇的望夫之怨。 | A touring singer whose songs of merchants' lonely wives moved crowds to tears.
+  relations: {patron: [yuan_zhen]}
+
 - id: zhu_qingyu
   name: 朱庆馀 | Zhu Qingyu
   gender: male
@@ -5374,6 +5655,16 @@
   summary: 长安失陷后在凤翔传檄，号召诸镇勤王。 | He rallied the provinces from Fengxiang after the capital fell.
   relations: {ruler: [tang_xizong]}
 
+- id: cao_song_tang
+  name: 曹松 | Cao Song (poet)
+  gender: male
+  birth: c. 830
+  death: c. 903
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 七十多岁才及第，写下“一将功成万骨枯”。 | He passed in his seventies, and wrote that one general's fame rests on ten thousand bones.
+
 - id: tang_yizong
   name: 唐懿宗 | Emperor Yizong of Tang
   birthName: [李漼]
@@ -5441,6 +5732,15 @@
   prominence: 38
   summary: 论诗讲“味外之旨”，闻哀帝被杀绝食而死。 | A critic who sought the flavour beyond flavour and starved himself when the Tang ended.
   relations: {ruler: [tang_xizong]}
+
+- id: nie_yizhong
+  name: 聂夷中 | Nie Yizhong
+  gender: male
+  birth: c. 837
+  polity: tang
+  fields: [literature]
+  prominence: 24
+  summary: 写农家卖青，如同剜肉补疮。 | He likened peasants selling unripe crops to cutting flesh to patch a sore.
 
 - id: lu_dongbin
   name: 吕洞宾 | Lü Dongbin
@@ -5519,6 +5819,16 @@
   prominence: 28
   summary: 以鹧鸪诗得名，是齐己的“一字师”。 | Known for a partridge poem, and for improving a friend's verse by one word.
   relations: {friend: [qiji]}
+
+- id: qin_taoyu
+  name: 秦韬玉 | Qin Taoyu
+  gender: male
+  floruit: 882
+  polity: tang
+  fields: [literature]
+  prominence: 26
+  summary: 《贫女》一诗留下“为他人作嫁衣裳”。 | His poor seamstress, sewing other women's wedding clothes, became a proverb.
+  relations: {patron: [tian_lingzi]}
 
 - id: tang_xizong
   name: 唐僖宗 | Emperor Xizong of Tang
