@@ -944,7 +944,7 @@
   summary: 写“吹皱一池春水”的南唐宰相。 | The chancellor whose wind ruffled a pond of spring water.
   relations: {ruler: [li_jing_southern_tang]}
 
-- id: huang_quan_shu_ten_kingdoms
+- id: huang_quan_ten_kingdoms
   name: 黄筌 | Huang Quan (painter)
   courtesy: [要叔]
   gender: male
@@ -1164,6 +1164,18 @@
   prominence: 24
   summary: 制墨名家，有“黄金易得，李墨难求”之说。 | An ink maker whose sticks were said to be harder to get than gold.
 
+- id: xu_kai
+  name: 徐锴 | Xu Kai
+  courtesy: [楚金]
+  gender: male
+  birth: 920
+  death: 974
+  polity: ten_kingdoms
+  fields: [philosophy]
+  prominence: 22
+  summary: 著《说文解字系传》，在国亡前夕忧惧而死。 | A lexicographer who died of dread on the eve of the Song conquest.
+  relations: {sibling: [xu_xuan], ruler: [li_yu]}
+
 - id: chai_rong
   name: 柴荣 | Chai Rong
   temple: [世宗]
@@ -1301,6 +1313,17 @@
   summary: 北汉末主，他的出降结束了十国。 | His surrender at Taiyuan closed the age of the Ten Kingdoms.
   relations: {grandparent: [liu_chong]}
 
+- id: huang_jucai
+  name: 黄居寀 | Huang Jucai
+  courtesy: [伯鸾]
+  gender: male
+  birth: 933
+  polity: ten_kingdoms
+  fields: [arts]
+  prominence: 22
+  summary: 把家传的花鸟画法带入宋朝宫廷。 | He took his father's way with birds and flowers to the Song court.
+  relations: {father: [huang_quan_ten_kingdoms], ruler: [meng_chang, song_taizong]}
+
 - id: da_zhou_hou
   name: 大周后 | Elder Empress Zhou
   aliases: [周娥皇]
@@ -1338,6 +1361,17 @@
     - 我写下“问君能有几多愁，恰似一江春水向东流”。 | I measured my sorrow as a river of spring water flowing east.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: white, age: adult, build: slim, beard: mustache, object: brush, background: moon, expression: pensive}
   relations: {father: [li_jing_southern_tang]}
+
+- id: pan_you
+  name: 潘佑 | Pan You
+  gender: male
+  birth: 938
+  death: 973
+  polity: ten_kingdoms
+  fields: [politics]
+  prominence: 20
+  summary: 连上七疏痛陈国危，被收捕时自尽。 | Seven furious warnings to Li Yu ended in his arrest and suicide.
+  relations: {ruler: [li_yu]}
 
 - id: liu_chang_southern_han
   name: 刘鋹 | Liu Chang
