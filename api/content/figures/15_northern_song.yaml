@@ -195,6 +195,15 @@
   summary: 撰《太平寰宇记》，把风俗人物写入地志。 | His world gazetteer added customs and people to geography.
   relations: {ruler: [song_taizong]}
 
+- id: lin_yuan_song
+  name: 林愿 | Lin Yuan
+  gender: male
+  floruit: 960
+  polity: northern_song
+  fields: [politics]
+  prominence: 12
+  summary: 相传是莆田的巡检官，妈祖的父亲。 | A coastal patrol officer of Putian and, by tradition, Mazu's father.
+
 - id: cao_bin
   name: 曹彬 | Cao Bin
   courtesy: [国华]
@@ -433,6 +442,7 @@
     - 我用雨点般的笔触画关陕大山。 | I built northern cliffs from strokes like raindrops.
     - 我画了《溪山行旅图》。 | I painted Travellers Among Mountains and Streams.
   portrait: {headdress: straw_hat, garment: hemp_robe, color: brown, age: mature, build: sturdy, beard: full, object: brush, background: mountains, expression: serene}
+  relations: {teacher: [li_cheng_song]}
 
 - id: li_jilong
   name: 李继隆 | Li Jilong
@@ -558,6 +568,7 @@
     - 澳门的外文名字，据说来自供奉我的庙。 | Macau is said to take its name from my temple.
     - 我是渔民和船工敬奉的海上女神。 | I am the sea goddess to whom fishermen and sailors pray.
   portrait: {headdress: high_bun, garment: beizi, color: red, age: young, build: slim, beard: none, object: none, background: waves, expression: kind}
+  relations: {father: [lin_yuan_song]}
 
 - id: kou_zhun
   name: 寇准 | Kou Zhun
@@ -703,6 +714,18 @@
   prominence: 28
   summary: 入辽营谈判，把岁币定在三十万。 | The negotiator who held the Chanyuan payment to three hundred thousand.
   relations: {ruler: [song_zhenzong]}
+
+- id: liu_yun_song
+  name: 刘筠 | Liu Yun
+  courtesy: [子仪]
+  gender: male
+  birth: 971
+  death: 1031
+  polity: northern_song
+  fields: [literature]
+  prominence: 20
+  summary: 西昆体诗人，知庐州时赏识年轻的包拯。 | A Xikun poet who, as prefect of Luzhou, encouraged the young Bao Zheng.
+  relations: {friend: [yang_yi_song], ruler: [song_zhenzong]}
 
 - id: liao_shengzong
   name: 辽圣宗 | Emperor Shengzong of Liao
@@ -1013,6 +1036,18 @@
   summary: 分经义、治事两斋教学的教育家。 | The educator who taught practical subjects alongside the classics.
   relations: {patron: [fan_zhongyan], classmate: [sun_fu_song, shi_jie]}
 
+- id: shi_yannian
+  name: 石延年 | Shi Yannian
+  courtesy: [曼卿]
+  gender: male
+  birth: 994
+  death: 1041
+  polity: northern_song
+  fields: [literature]
+  prominence: 24
+  summary: 豪饮的诗人，以“月如无恨月长圆”作对。 | A heroic drinker who answered that a moon without regret would always be full.
+  relations: {friend: [ouyang_xiu, su_shunqin]}
+
 - id: gusiluo
   name: 唃厮啰 | Gusiluo
   gender: male
@@ -1060,7 +1095,7 @@
     - 戏里我铡了陈世美。 | On stage I behead the faithless Chen Shimei.
     - 故事里我脸黑，额上有月牙，坐镇开封府。 | In stories I judge at Kaifeng, black-faced, with a crescent on my brow.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: black, age: mature, build: sturdy, beard: long, object: court_tablet, background: moon, expression: stern, skin: tan}
-  relations: {ruler: [song_renzong], associate: [zhao_bian], classmate: [han_qi]}
+  relations: {ruler: [song_renzong], associate: [zhao_bian], classmate: [han_qi], patron: [liu_yun_song]}
 
 - id: zeng_gongliang
   name: 曾公亮 | Zeng Gongliang
@@ -1221,6 +1256,18 @@
   prominence: 24
   summary: 以古文为佛教辩护，主张儒佛一贯。 | A monk who defended Buddhism in the Confucians' own prose.
   relations: {patron: [song_renzong]}
+
+- id: fan_zhen_song
+  name: 范镇 | Fan Zhen (Song)
+  courtesy: [景仁]
+  gender: male
+  birth: c. 1007
+  death: c. 1088
+  polity: northern_song
+  fields: [politics, history]
+  prominence: 24
+  summary: 十九次上疏请立太子，等得须发尽白。 | His hair turned white over nineteen memorials begging the emperor to name an heir.
+  relations: {ruler: [song_renzong], friend: [sima_guang, su_shi]}
 
 - id: di_qing
   name: 狄青 | Di Qing
@@ -1384,6 +1431,18 @@
     - 我写了《皇极经世》，住处叫“安乐窝”。 | I wrote on cosmic cycles in a house called the Nest of Peace and Joy.
     - “一去二三里，烟村四五家”相传是我的诗。 | The counting rhyme about two or three miles and four or five homes is ascribed to me.
   portrait: {headdress: headcloth, garment: crane_cloak, color: ochre, age: old, build: average, beard: long, object: staff, background: stars, expression: kind}
+
+- id: wu_kui_song
+  name: 吴奎 | Wu Kui
+  courtesy: [长文]
+  gender: male
+  birth: c. 1011
+  death: 1068
+  polity: northern_song
+  fields: [politics]
+  prominence: 16
+  summary: 与包拯同在谏院，后为他撰写墓志。 | Bao Zheng's fellow remonstrator, who later wrote his epitaph.
+  relations: {friend: [bao_zheng], ruler: [song_renzong]}
 
 - id: cai_xiang
   name: 蔡襄 | Cai Xiang
@@ -1915,6 +1974,18 @@
   summary: 崇佛而信谗，害死了皇后与太子。 | A devout Buddhist whose credulity killed his wife and heir.
   relations: {father: [liao_xingzong], spouse: [xiao_guanyin]}
 
+- id: wang_ling_song
+  name: 王令 | Wang Ling (poet)
+  courtesy: [逢原]
+  gender: male
+  birth: 1032
+  death: 1059
+  polity: northern_song
+  fields: [literature]
+  prominence: 24
+  summary: 早逝的奇才，不信东风唤不回。 | A short-lived genius who refused to believe spring could not be called back.
+  relations: {friend: [wang_anshi]}
+
 - id: cheng_yi
   name: 程颐 | Cheng Yi
   courtesy: [正叔]
@@ -1975,6 +2046,18 @@
     - 我原是苏轼的好友，当宰相后却把他贬到海南。 | Once Su Shi's friend, as chancellor I banished him to Hainan.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: sturdy, beard: full, object: court_tablet, background: mountains, expression: fierce}
   relations: {ruler: [song_shenzong, song_zhezong], patron: [wang_anshi]}
+
+- id: wang_guan_song
+  name: 王观 | Wang Guan
+  courtesy: [通叟]
+  gender: male
+  birth: c. 1035
+  death: c. 1100
+  polity: northern_song
+  fields: [literature]
+  prominence: 28
+  summary: 送友人词里，水是眼波，山是眉峰。 | In his farewell lyric the rivers are glances and the hills are brows.
+  relations: {teacher: [hu_yuan]}
 
 - id: zeng_bu
   name: 曾布 | Zeng Bu
@@ -2927,6 +3010,16 @@
   prominence: 24
   summary: 随船出使高丽，记下航路与指南浮针。 | His account of a voyage to Goryeo describes steering by compass.
   relations: {ruler: [song_huizong]}
+
+- id: fang_qifo
+  name: 方七佛 | Fang Qifo
+  gender: male
+  floruit: 1121
+  polity: northern_song
+  fields: [military]
+  prominence: 14
+  summary: 方腊的部将，率数万人北攻秀州未克。 | Fang La's general, whose march north was stopped at Xiuzhou.
+  relations: {lord: [fang_la]}
 
 - id: li_ruoshui
   name: 李若水 | Li Ruoshui
