@@ -716,6 +716,18 @@
   prominence: 26
   summary: 画疏瘦野梅，被讥为“村梅”而自得。 | Told his ink plums were rustic, he took it as a title.
 
+- id: zhu_song_song
+  name: 朱松 | Zhu Song
+  courtesy: [乔年]
+  gender: male
+  birth: 1097
+  death: 1143
+  polity: southern_song
+  fields: [philosophy]
+  prominence: 20
+  summary: 因反对和议去官，临终把儿子朱熹托给友人。 | Dismissed for opposing the peace, he left his son Zhu Xi to his friends' care.
+  relations: {teacher: [luo_congyan], friend: [liu_zihui, li_tong_song]}
+
 - id: liu_qi_song
   name: 刘锜 | Liu Qi
   courtesy: [信叔]
@@ -773,6 +785,16 @@
   fields: [military]
   prominence: 28
   summary: 在山东聚众二十余万抗金，被叛徒杀害。 | He raised a huge Shandong rising against the Jin and was killed by a traitor.
+
+- id: zhang_ruzhou
+  name: 张汝舟 | Zhang Ruzhou
+  gender: male
+  floruit: 1132
+  polity: southern_song
+  fields: [politics]
+  prominence: 16
+  summary: 李清照的后夫，被她告发虚报举数而除名。 | Li Qingzhao's second husband, cashiered when she exposed his false record.
+  relations: {spouse: [li_qingzhao]}
 
 - id: yue_fei
   name: 岳飞 | Yue Fei
@@ -1037,6 +1059,18 @@
   fields: [literature, history]
   prominence: 38
   summary: 南渡后写《东京梦华录》，追记汴京街市。 | A refugee who recalled Kaifeng street by street in his Dream of Splendour.
+
+- id: han_yuanji
+  name: 韩元吉 | Han Yuanji
+  courtesy: [无咎]
+  gender: male
+  birth: 1118
+  death: 1187
+  polity: southern_song
+  fields: [literature]
+  prominence: 22
+  summary: 退居上饶，与陆游、辛弃疾唱和。 | An elder statesman at Shangrao who traded verses with Lu You and Xin Qiji.
+  relations: {friend: [lu_you, xin_qiji]}
 
 - id: yue_yun
   name: 岳云 | Yue Yun
@@ -1379,7 +1413,7 @@
     - 科举考生都得背我注的四书。 | Every examination candidate had to learn my notes on the Four Books.
     - 我是写“万紫千红总是春”的理学大师。 | I am the Neo-Confucian master who saw spring in ten thousand reds and purples.
   portrait: {headdress: dongpo_hat, garment: cross_collar_robe, color: black, age: old, build: average, beard: long, object: book, background: study, expression: serene}
-  relations: {ruler: [song_xiaozong, song_gaozong, song_ningzong], friend: [lu_jiuyuan, chen_liang], teacher: [li_tong_song, liu_zihui]}
+  relations: {ruler: [song_xiaozong, song_gaozong, song_ningzong], friend: [lu_jiuyuan, chen_liang], teacher: [li_tong_song, liu_zihui], father: [zhu_song_song]}
 
 - id: zhu_shuzhen
   name: 朱淑真 | Zhu Shuzhen
@@ -1388,18 +1422,8 @@
   floruit: 1160
   polity: southern_song
   fields: [literature]
-  prominence: 63
+  prominence: 54
   summary: 所嫁非人，留下一部《断肠集》。 | Unhappily married, she left a book of poems called Heartbreak.
-  highlights:
-    - 相传为钱塘人，婚姻不谐，郁郁而终。 | Said to be from Hangzhou, she pined in a mismatched marriage.
-    - 诗词大胆写恋情，也自嘲女子弄文。 | Wrote frankly of love and wryly of being a woman who wrote.
-    - 遗稿据说被父母焚毁，魏仲恭辑其流传之作。 | Her parents reportedly burned her papers; an admirer collected what circulated.
-  clues:
-    - 据说我死后，父母烧了我的诗稿。 | My parents are said to have burned my poems when I died.
-    - 我写过“独行独坐，独唱独酬还独卧”。 | I wrote of walking alone, sitting alone and singing alone.
-    - 我的集子叫《断肠集》。 | My collection is called Heartbreak.
-    - 宋代女词人中，我常与李清照并提。 | Among Song women poets I am named next to Li Qingzhao.
-  portrait: {headdress: low_bun, garment: beizi, color: pink, age: adult, build: slim, beard: none, object: round_fan, background: moon, expression: pensive}
 
 - id: li_bao_song
   name: 李宝 | Li Bao
@@ -2484,8 +2508,21 @@
   death: 1253
   polity: southern_song
   fields: [military]
-  prominence: 48
+  faction: song_war_party
+  prominence: 60
+  offices:
+    - 四川安抚制置使 | Military commissioner of Sichuan
   summary: 把四川的城池搬上山，挡住蒙古铁骑。 | He moved Sichuan's cities onto mountaintops, out of the Mongols' reach.
+  highlights:
+    - 入蜀后设招贤馆，采纳冉氏兄弟的筑城之策。 | Opened a hall for advice and took up the Ran brothers' plan for hill forts.
+    - 修筑钓鱼城等十余座山城，屯粮聚兵。 | Built Diaoyu and a dozen other self-sufficient fortresses.
+    - 治蜀十年，遭谗被召，暴卒于任所。 | After ten years' success he was slandered, recalled and died suddenly.
+  clues:
+    - 我年轻时在茶馆失手打死人，逃去从军。 | I fled to the army after killing a man in a teahouse.
+    - 播州的两兄弟在我这里用白土在地上画山川。 | Two brothers from Bozhou chalked mountains on my floor.
+    - 我在重庆主持四川防务。 | I directed Sichuan's defence from Chongqing.
+    - 后来让蒙哥汗折戟的钓鱼城，是我下令修筑的。 | I built the Diaoyu fortress where Möngke Khan later met his end.
+  portrait: {headdress: fanyang_hat, garment: armor_with_robe, color: green, age: mature, build: average, beard: three_strand, object: scroll, background: mountains, expression: stern}
   relations: {ruler: [song_lizong], lord: [zhao_kui]}
 
 - id: bai_yuchan
@@ -2548,6 +2585,17 @@
   prominence: 26
   summary: 状元宰相，因反对立储人选被贬死。 | A top graduate and chancellor exiled for doubting the chosen heir.
   relations: {ruler: [song_lizong]}
+
+- id: luo_dajing
+  name: 罗大经 | Luo Dajing
+  courtesy: [景纶]
+  gender: male
+  birth: c. 1196
+  death: c. 1252
+  polity: southern_song
+  fields: [literature]
+  prominence: 22
+  summary: 罢官后写成笔记《鹤林玉露》。 | Out of office, he filled a notebook with anecdotes and literary talk.
 
 - id: jiang_wanli
   name: 江万里 | Jiang Wanli
@@ -2767,6 +2815,15 @@
   prominence: 30
   summary: 醉后泼墨成云，画出《九龙图》。 | He splashed ink into clouds when drunk and painted Nine Dragons.
 
+- id: lin_hong_song
+  name: 林洪 | Lin Hong
+  gender: male
+  floruit: 1245
+  polity: southern_song
+  fields: [literature]
+  prominence: 24
+  summary: 《山家清供》记山野菜谱，包括涮兔肉。 | His mountain cookbook includes an early recipe for hotpot.
+
 - id: li_tingzhi
   name: 李庭芝 | Li Tingzhi
   courtesy: [祥甫]
@@ -2977,6 +3034,16 @@
   fields: [commerce_exploration, politics]
   prominence: 36
   summary: 掌控泉州海贸的蕃商后裔，闭城降元。 | The Muslim shipping magnate who delivered Quanzhou to the Yuan.
+
+- id: shi_zhongrong
+  name: 史仲荣 | Shi Zhongrong
+  gender: male
+  floruit: 1274
+  polity: southern_song
+  fields: [science]
+  prominence: 10
+  summary: 与杨辉合编速算书《法算取用本末》。 | Yang Hui's co-author on a handbook of shortcuts in calculation.
+  relations: {associate: [yang_hui]}
 
 - id: chen_yizhong
   name: 陈宜中 | Chen Yizhong
