@@ -244,17 +244,6 @@
   summary: 主编《五经正义》，统一了经学解释。 | His Correct Meaning of the Five Classics set the official reading.
   relations: {ruler: [tang_taizong], teacher: [liu_zhuo], associate: [yan_shigu]}
 
-- id: yuan_tiangang
-  name: 袁天罡 | Yuan Tiangang
-  aliases: [袁天纲]
-  gender: male
-  death: c. 634
-  polity: tang
-  fields: [religion]
-  prominence: 46
-  summary: 相士，传说曾预言襁褓中的武则天为天下主。 | The face reader said to have seen a ruler in the infant Wu Zetian.
-  relations: {patron: [tang_taizong]}
-
 - id: xiao_yu_tang
   name: 萧瑀 | Xiao Yu
   courtesy: [时文]
@@ -481,7 +470,7 @@
   polity: tang
   fields: [military]
   faction: prince_of_qin_camp
-  prominence: 79
+  prominence: 80
   offices:
     - 右武候大将军 | General-in-chief of the Right Patrol Guard
   summary: 空手夺槊的猛将，屡次救下李世民。 | He could snatch a lance barehanded, and more than once saved Li Shimin.
@@ -495,7 +484,7 @@
     - 玄武门前，我射死了李元吉。 | I shot Li Yuanji at the Xuanwu Gate.
     - 两位门神里，黑脸持鞭的是我。 | Of the two door gods, I am the dark-faced one with the iron rod.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: bristling, object: spear, background: city_wall, expression: fierce, skin: brown}
-  relations: {ruler: [tang_taizong, liu_wuzhou]}
+  relations: {ruler: [tang_taizong, liu_wuzhou, tang_gaozu], associate: [zhangsun_wuji], lord: [song_jingang]}
 
 - id: chai_shao
   name: 柴绍 | Chai Shao
@@ -669,7 +658,7 @@
   death: 669
   polity: tang
   fields: [military, politics]
-  prominence: 78
+  prominence: 80
   offices:
     - 司空 | Minister of works
   summary: 从瓦岗少年到三朝元勋，晚年灭高句丽。 | A teenage rebel who served three emperors and conquered Goguryeo.
@@ -829,6 +818,17 @@
   summary: 主持编成第一部官修药典《新修本草》。 | He led the compiling of the first state pharmacopoeia.
   relations: {ruler: [tang_gaozong]}
 
+- id: yuan_tiangang
+  name: 袁天罡 | Yuan Tiangang
+  aliases: [袁天纲]
+  gender: male
+  floruit: 630
+  polity: tang
+  fields: [religion]
+  prominence: 46
+  summary: 相士，传说曾预言襁褓中的武则天为天下主。 | The face reader said to have seen a ruler in the infant Wu Zetian.
+  relations: {patron: [tang_taizong]}
+
 - id: li_daozong
   name: 李道宗 | Li Daozong
   gender: male
@@ -883,7 +883,7 @@
   death: 673
   polity: tang
   fields: [arts, politics]
-  prominence: 78
+  prominence: 80
   offices:
     - 右相 | Chancellor of the Right
   summary: 官至宰相，却以丹青为初唐留影。 | He rose to chancellor but is remembered for painting the early Tang's faces.
@@ -1162,7 +1162,7 @@
 - id: li_tai
   name: 李泰 | Li Tai
   gender: male
-  birth: 620
+  birth: c. 620
   death: c. 653
   polity: tang
   fields: [royal_family]
@@ -1282,7 +1282,7 @@
   death: c. 684
   polity: tang
   fields: [literature]
-  prominence: 79
+  prominence: 81
   offices:
     - 临海丞 | Assistant magistrate of Linhai
   summary: 七岁咏鹅，晚年一纸檄文声讨武后。 | He sang of geese at seven and denounced Empress Wu in old age.
@@ -1619,7 +1619,6 @@
   name: 孙过庭 | Sun Guoting
   gender: male
   birth: c. 646
-  death: c. 691
   polity: tang
   fields: [arts]
   prominence: 40
@@ -1824,7 +1823,7 @@
   name: 李贤 | Li Xian, Crown Prince Zhanghuai
   aliases: [章怀太子]
   gender: male
-  birth: 655
+  birth: c. 655
   death: 684
   polity: tang
   fields: [royal_family, history]
@@ -1924,7 +1923,7 @@
   death: c. 700
   polity: tang
   fields: [literature]
-  prominence: 78
+  prominence: 80
   offices:
     - 右拾遗 | Reminder of the Right
   summary: 一扫六朝绮靡，为唐诗立起风骨。 | He swept away courtly prettiness and gave Tang poetry its backbone.
@@ -1938,7 +1937,7 @@
     - 我登上幽州台，独自落泪。 | I wept alone on Youzhou Terrace.
     - 我写下“前不见古人，后不见来者”。 | I could see neither the ancients before me nor those yet to come.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: short, object: qin_zither, background: city_wall, expression: pensive}
-  relations: {ruler: [wu_zetian]}
+  relations: {ruler: [wu_zetian], friend: [song_zhiwen]}
 
 - id: he_zhizhang
   name: 贺知章 | He Zhizhang
@@ -2292,7 +2291,7 @@
   death: c. 759
   polity: tang
   fields: [arts]
-  prominence: 79
+  prominence: 83
   offices:
     - 内教博士 | Palace instructor
   summary: 画圣，笔下衣带仿佛迎风飘举。 | The Sage of Painting, whose drawn robes seemed to stir in the wind.
@@ -2306,7 +2305,7 @@
     - 《送子天王图》相传出自我手。 | The scroll of the Heavenly King Presenting a Son is attributed to me.
     - 我是唐代最有名的画家，画的衣带好像被风吹起。 | I am the Tang's most famous painter, known for sashes that fly in the wind.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: ochre, age: mature, build: average, beard: goatee, object: brush, background: clouds, expression: proud}
-  relations: {ruler: [tang_xuanzong], teacher: [zhang_xu]}
+  relations: {ruler: [tang_xuanzong], teacher: [zhang_xu, he_zhizhang]}
 
 - id: pei_yaoqing
   name: 裴耀卿 | Pei Yaoqing
@@ -4252,7 +4251,7 @@
   death: c. 804
   polity: tang
   fields: [science, literature]
-  prominence: 79
+  prominence: 81
   summary: 寺院养大的弃儿，写出第一部茶书。 | A foundling raised by monks who wrote the world's first book on tea.
   highlights:
     - 少年时逃出寺院，在戏班里演丑角。 | Ran away from his monastery as a boy to play the clown in a troupe.
@@ -4467,7 +4466,7 @@
 - id: huiguo
   name: 惠果 | Huiguo
   gender: male
-  birth: 746
+  birth: c. 746
   death: c. 805
   polity: tang
   fields: [religion]
@@ -4986,7 +4985,7 @@
   death: 865
   polity: tang
   fields: [arts]
-  prominence: 79
+  prominence: 81
   offices:
     - 太子少师 | Junior preceptor of the heir apparent
   summary: 楷书骨力遒劲，曾借笔法劝谏皇帝。 | His script is all bone, and he once made a brush lesson a rebuke.
@@ -5000,7 +4999,7 @@
     - 《玄秘塔碑》是我写的。 | I wrote out the Xuanmi Pagoda Stele.
     - 颜真卿的字有筋，我的字有骨。 | Yan Zhenqing's writing has sinew; mine has bone.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: purple, age: old, build: slim, beard: long, object: brush, background: pagoda, expression: stern}
-  relations: {ruler: [tang_xianzong, tang_xuanzong_li_chen, tang_muzong, tang_wenzong]}
+  relations: {ruler: [tang_xianzong, tang_xuanzong_li_chen, tang_muzong, tang_wenzong, tang_jingzong]}
 
 - id: tang_xianzong
   name: 唐宪宗 | Emperor Xianzong of Tang
@@ -5046,7 +5045,7 @@
   death: 831
   polity: tang
   fields: [literature, politics]
-  prominence: 78
+  prominence: 80
   offices:
     - 同平章事 | Chancellor
   summary: 白居易的至交，悼亡诗写得最深。 | Bai Juyi's dearest friend and the Tang's great poet of bereavement.
@@ -5285,8 +5284,8 @@
   name: 裴休 | Pei Xiu
   courtesy: [公美]
   gender: male
-  birth: 791
-  death: 864
+  birth: c. 791
+  death: c. 864
   polity: tang
   fields: [politics, religion]
   prominence: 28
