@@ -106,7 +106,7 @@
     - 我的治世叫“开皇之治”。 | My reign is known as the good order of Kaihuang.
     - 我是隋朝的开国皇帝。 | I founded the Sui dynasty.
   portrait: {headdress: mianguan, garment: imperial_robe, color: black, age: mature, build: sturdy, beard: long, object: seal, background: palace, expression: stern}
-  relations: {spouse: [dugu_qieluo]}
+  relations: {spouse: [dugu_qieluo], father: [yang_zhong]}
 
 - id: gao_jiong
   name: 高颎 | Gao Jiong
@@ -136,7 +136,7 @@
   name: 苏威 | Su Wei
   courtesy: [无畏]
   gender: male
-  birth: 542
+  birth: c. 542
   death: 623
   polity: sui
   fields: [politics]
@@ -167,6 +167,7 @@
     - 我要丈夫发誓只和我生孩子。 | I made my husband swear to have children only with me.
     - 我是隋朝开国皇帝的妻子。 | I was the wife of the Sui's founder.
   portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: mature, build: average, beard: none, object: none, background: palace, expression: stern}
+  relations: {father: [dugu_xin]}
 
 - id: yang_su
   name: 杨素 | Yang Su
@@ -281,6 +282,7 @@
   fields: [religion]
   prominence: 30
   summary: 禅宗三祖，《信心铭》托名于他。 | The obscure Third Chan Patriarch, credited with Faith in Mind.
+  relations: {teacher: [huike]}
 
 - id: pei_ju
   name: 裴矩 | Pei Ju
