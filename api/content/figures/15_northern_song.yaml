@@ -120,7 +120,7 @@
   death: 986
   polity: northern_song
   fields: [military]
-  prominence: 77
+  prominence: 80
   offices:
     - 云州观察使 | Surveillance commissioner of Yunzhou
   summary: 号称无敌的边将，杨家将故事由他而起。 | The frontier general from whom the Yang family legends grew.
@@ -961,7 +961,7 @@
   death: 1055
   polity: northern_song
   fields: [literature, politics]
-  prominence: 78
+  prominence: 80
   offices:
     - 同平章事 | Chancellor
   summary: 神童出身的太平宰相，词里尽是闲愁。 | A child prodigy turned peacetime chancellor, with a gift for gentle melancholy.
@@ -1581,7 +1581,7 @@
   death: 1083
   polity: northern_song
   fields: [literature, history]
-  prominence: 76
+  prominence: 80
   offices:
     - 中书舍人 | Secretariat drafter
   summary: 文章平正严谨，最得欧阳修真传。 | Ouyang Xiu's truest pupil, a writer of measured, lucid prose.
@@ -1630,7 +1630,7 @@
   death: 1077
   polity: northern_song
   fields: [philosophy]
-  prominence: 76
+  prominence: 80
   offices:
     - 崇文院校书 | Collator in the Imperial Library
   summary: 以气说天地，以万民为同胞。 | He saw the universe as one vital breath and all people as his kin.
@@ -1858,7 +1858,7 @@
   polity: northern_song
   fields: [philosophy]
   faction: yuanyou_party
-  prominence: 75
+  prominence: 80
   offices:
     - 监察御史里行 | Probationary censor
   summary: 温和如春风，自家体贴出“天理”二字。 | The genial philosopher who made heavenly principle a living idea.
@@ -2504,7 +2504,7 @@
   death: 1107
   polity: northern_song
   fields: [arts]
-  prominence: 77
+  prominence: 80
   offices:
     - 书画学博士 | Professor of calligraphy and painting
   summary: 爱石成癖、爱洁成病的书画狂人。 | An eccentric genius of the brush, mad about rocks and cleanliness.
