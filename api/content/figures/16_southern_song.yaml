@@ -566,7 +566,7 @@
   name: 刘光世 | Liu Guangshi
   courtesy: [平叔]
   gender: male
-  birth: 1089
+  birth: c. 1089
   death: 1142
   polity: southern_song
   fields: [military]
@@ -1284,7 +1284,7 @@
   death: 1193
   polity: southern_song
   fields: [literature, politics]
-  prominence: 75
+  prominence: 80
   offices:
     - 参知政事 | Vice chancellor
   summary: 出使金国不辱命，归隐石湖写田家。 | A fearless envoy who retired to write the farmer's year.
@@ -1381,7 +1381,7 @@
   courtesy: [延之]
   gender: male
   birth: 1127
-  death: 1194
+  death: c. 1194
   polity: southern_song
   fields: [literature]
   prominence: 28
@@ -1558,7 +1558,7 @@
   death: 1193
   polity: southern_song
   fields: [philosophy]
-  prominence: 78
+  prominence: 81
   offices:
     - 知荆门军 | Prefect of Jingmen
   summary: 心学的开创者，朱熹一生的论敌。 | Founder of the School of Mind and Zhu Xi's lifelong opponent.
