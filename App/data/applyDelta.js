@@ -1,3 +1,4 @@
+import { RELATION_ROLES } from '../domain/relations.js';
 import { readMetadata } from './queries/metadata.js';
 import { FOREIGN_KEYS, getColumnNames, SCHEMA_VERSION } from './schema.js';
 import { deleteRows, upsertRows } from './tableWrites.js';
@@ -88,6 +89,14 @@ function assertNoDanglingIds(driver, delta, oldFigures) {
   }
 }
 
+function assertKnownRoles(delta) {
+  const unknownRole = listUpsertedValues(delta, 'relations', 'role').find(
+    role => !RELATION_ROLES.includes(role),
+  );
+  if (unknownRole !== undefined)
+    throw new UpdateError('failed', `The delta has the unknown role ${unknownRole}`);
+}
+
 /** A wrong count shows that the delta was made for other data than the installed one. */
 function assertMetadataMatches(driver, delta) {
   const metadata = readMetadata(driver);
@@ -131,6 +140,7 @@ export function applyDelta(driver, input) {
   const installedVersion = readMetadata(driver).version;
   const delta = parseDelta(input, installedVersion);
   if (delta.version <= installedVersion) return null;
+  assertKnownRoles(delta);
 
   return runInTransaction(driver, () => {
     const before = readAffectedRecords(driver, delta);

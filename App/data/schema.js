@@ -8,19 +8,21 @@ export const MAX_LIFESPAN = 150;
 
 const TEXT = 'TEXT NOT NULL';
 const INTEGER = 'INTEGER NOT NULL';
+/** Marks a column of JSON text, which `CREATE_TABLE_STATEMENTS` turns into TEXT with a check. */
+const JSON_TEXT = 'JSON NOT NULL';
 const FIGURE_ID = 'TEXT NOT NULL REFERENCES figures (id)';
 const POLITY_ID = 'TEXT NOT NULL REFERENCES polities (id)';
 
 /** One column per language. The traditional column is null where it equals the simplified one. */
 const localized = (name, type = TEXT) => ({
   [`${name}_hans`]: type,
-  [`${name}_hant`]: 'TEXT',
+  [`${name}_hant`]: type.replace(' NOT NULL', ''),
   [`${name}_en`]: type,
 });
 const yearRange = { start_year: INTEGER, end_year: INTEGER };
 
 export const TABLES = {
-  metadata: { primaryKey: ['name'], columns: { name: TEXT, value: TEXT } },
+  metadata: { primaryKey: ['name'], columns: { name: TEXT, value: JSON_TEXT } },
   periods: { primaryKey: ['id'], columns: { id: TEXT, ...localized('name'), ...yearRange, color: TEXT } },
   polities: {
     primaryKey: ['id'],
@@ -68,12 +70,12 @@ export const TABLES = {
       main_field_id: 'TEXT REFERENCES fields (id)',
       ...localized('name'),
       ...localized('summary', 'TEXT'),
-      other_names_hans: 'TEXT',
-      other_names_hant: 'TEXT',
+      other_names_hans: 'JSON',
+      other_names_hant: 'JSON',
       readings: TEXT,
       sort_key_zh: TEXT,
       sort_key_en: TEXT,
-      ...localized('details', 'TEXT'),
+      ...localized('details', 'JSON'),
       faction_id: 'TEXT REFERENCES factions (id)',
       source_id: 'TEXT',
       source_url: 'TEXT',
@@ -108,7 +110,7 @@ export const TABLES = {
       prominence: INTEGER,
       ...localized('title'),
       ...localized('summary'),
-      ...localized('details'),
+      ...localized('details', JSON_TEXT),
     },
   },
   event_participants: {
@@ -133,7 +135,7 @@ export const TABLES = {
     columns: {
       level: INTEGER,
       figure_id: FIGURE_ID,
-      ...localized('clues'),
+      ...localized('clues', JSON_TEXT),
       tiles_hans: TEXT,
       tiles_hant: TEXT,
       tile_readings: TEXT,
@@ -142,14 +144,14 @@ export const TABLES = {
   year_counts: {
     primaryKey: ['century', 'civilization'],
     hasRowId: true,
-    columns: { century: INTEGER, civilization: TEXT, counts: TEXT },
+    columns: { century: INTEGER, civilization: TEXT, counts: JSON_TEXT },
   },
   category_counts: { primaryKey: ['category'], columns: { category: INTEGER, figure_count: INTEGER } },
   // Describes image files in the app bundle, which a delta cannot change.
   bundled_images: {
     primaryKey: ['figure_id'],
     isBundleOnly: true,
-    columns: { figure_id: TEXT, has_portrait: INTEGER, likeness: 'TEXT' },
+    columns: { figure_id: TEXT, has_portrait: INTEGER, likeness: 'JSON' },
   },
 };
 
@@ -169,7 +171,9 @@ export const FOREIGN_KEYS = Object.entries(TABLES).flatMap(([tableName, { column
 export const getColumnNames = tableName => Object.keys(TABLES[tableName].columns);
 
 export const CREATE_TABLE_STATEMENTS = Object.entries(TABLES).map(([tableName, table]) => {
-  const columns = Object.entries(table.columns).map(([name, type]) => `${name} ${type}`);
+  const columns = Object.entries(table.columns).map(
+    ([name, type]) => `${name} ${type.replace(/^JSON/, `TEXT CHECK (json_valid(${name}))`)}`,
+  );
   const options = table.hasRowId ? 'STRICT' : 'STRICT, WITHOUT ROWID';
   return `CREATE TABLE ${tableName} (${columns.join(', ')}, PRIMARY KEY (${table.primaryKey})) ${options}`;
 });

@@ -1,9 +1,6 @@
 import { parseArgs } from 'node:util';
 import { openSync } from 'fontkit';
-import { checkDuplicates } from '../catalog/checkDuplicates.js';
-import { checkIntegrity } from '../catalog/checkIntegrity.js';
-import { checkLifetimes } from '../catalog/checkLifetimes.js';
-import { checkClues, checkGlyphs, checkRepeatedSentences } from '../catalog/checkTexts.js';
+import { checkCatalog } from '../catalog/checkCatalog.js';
 import { countCatalog } from '../catalog/countCatalog.js';
 import { loadCatalog } from '../catalog/loadCatalog.js';
 import { formatProblem, throwIfProblems } from '../catalog/problems.js';
@@ -14,6 +11,9 @@ import { CONTENT_DIRECTORY } from '../paths.js';
 import { runCommand } from './runCommand.js';
 
 const FINDING_LIMIT = 10;
+
+/** The bundled font lacks some of Latin Extended-A (ł, ő, ž), which the system font of every phone supplies. */
+const isInSystemFonts = codePoint => codePoint >= 0x100 && codePoint <= 0x17f;
 
 const { values: options } = parseArgs({ options: { all: { type: 'boolean', default: false } } });
 
@@ -40,14 +40,7 @@ await runCommand(async () => {
   if (snapshotDirectory) await printSnapshotFindings(catalog, snapshotDirectory);
 
   const codePoints = new Set(openSync(SOURCE_FONT_PATHS['NotoSerifSC-Regular.ttf']).characterSet);
-  throwIfProblems([
-    ...problems,
-    ...checkIntegrity(catalog),
-    ...checkDuplicates(catalog),
-    ...checkLifetimes(catalog),
-    ...checkClues(catalog),
-    ...checkRepeatedSentences(catalog),
-    ...checkGlyphs(catalog, codePoint => codePoints.has(codePoint)),
-  ]);
+  const hasGlyph = codePoint => codePoints.has(codePoint) || isInSystemFonts(codePoint);
+  throwIfProblems([...problems, ...checkCatalog(catalog, hasGlyph)]);
   console.log('\nThe catalog has no errors.');
 });

@@ -28,10 +28,15 @@ const getDatesKeys = ({ birth, death }) => (birth && death ? [`${birth.year} ${d
 
 const hasFirmDate = ({ birth, death }) => [birth, death].some(date => date?.precision === 'year');
 
+/** A floruit that was read from prose can lack its "BCE". */
+const hasLostBceSign = (figure, imported) =>
+  imported.floruitYear > 0 &&
+  compareYears(figure, { ...imported, floruitYear: -imported.floruitYear }) === 'plausible';
+
 const intersects = (first, second) => [...first].some(item => [...second].includes(item));
 
 /** Judges a pair that shares the identifying names `sharedKeys`. Returns a value of `EVIDENCE`, or null. */
-function getNameEvidence({ figure, imported, isSameCivilization, isSamePolity }, sharedKeys) {
+function getNameEvidence({ figure, imported, isChinese, isSameCivilization, isSamePolity }, sharedKeys) {
   const years = compareYears(figure, imported);
   const sharesFullName = intersects(getFullNameKeys(figure), getFullNameKeys(imported));
   const isSameGender = haveCompatibleGender(figure, imported);
@@ -45,12 +50,15 @@ function getNameEvidence({ figure, imported, isSameCivilization, isSamePolity },
     // A traveller is often recorded once in each civilization.
     if (!isSameCivilization && sharesFullName && figure.name.en === imported.name.en)
       return EVIDENCE.strongName;
-    // Without a date to compare, a shared romanization or a pair of aliases is too weak.
-    const displayNames = [figure, imported].map(({ name }) => foldText(name.zh));
-    return sharesFullName || (isSameCivilization && intersects(sharedKeys, displayNames))
-      ? EVIDENCE.nameAndEra
-      : null;
+    // Without a date to compare, a short alias is too weak, and so is the romanization of a Chinese name.
+    const displayNames = [figure, imported].flatMap(({ name }) =>
+      isChinese ? [name.zh] : [name.zh, name.en ?? ''],
+    );
+    const sharesDisplayName = isSameCivilization && intersects(sharedKeys, displayNames.map(foldText));
+    const sharesLongAlias = isSamePolity && sharedKeys.some(key => containsHan(key) && key.length > 2);
+    return sharesFullName || sharesDisplayName || sharesLongAlias ? EVIDENCE.nameAndEra : null;
   }
+  if (sharedKeys.length > 1 && hasLostBceSign(figure, imported)) return EVIDENCE.nameAndEra;
   const isEstimate = !hasFirmDate(figure) || !hasFirmDate(imported);
   const gap = getLifespanGap(figure, imported);
   if (sharesFullName && isSamePolity)
@@ -102,6 +110,7 @@ function* listCandidates(catalogFigures, importedFigures, polities) {
         const pair = {
           figure,
           imported,
+          isChinese: civilizationByPolityId.get(figure.polityId) === 'china',
           isSamePolity: figure.polityId === imported.polityId,
           isSameCivilization:
             civilizationByPolityId.get(figure.polityId) === civilizationByPolityId.get(imported.polityId),

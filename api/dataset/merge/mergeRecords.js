@@ -23,9 +23,11 @@ function rankImport(figure) {
   return { ...figure, tier: 2, prominence: min + fraction * (max - min) };
 }
 
-/** The catalog wins each kind of name that it has. An import's display name stays searchable as an alias. */
+/** The catalog wins each kind of name that it has. An import's display names stay searchable as aliases. */
 function mergeNames(figure, imports) {
-  const usedKeys = new Set([figure.name.zh, ...Object.values(figure.names).flat()].map(foldText));
+  const usedKeys = new Set(
+    [figure.name.zh, figure.name.en, ...Object.values(figure.names).flat()].map(foldText),
+  );
   const keepNew = names =>
     names.filter(name => !usedKeys.has(foldText(name)) && usedKeys.add(foldText(name)));
   const names = Object.fromEntries(
@@ -34,7 +36,13 @@ function mergeNames(figure, imports) {
       return [kind, catalogNames.length > 0 ? catalogNames : keepNew(imports[0]?.names[kind] ?? [])];
     }),
   );
-  return { ...names, aliases: [...names.aliases, ...keepNew(imports.map(imported => imported.name.zh))] };
+  return {
+    ...names,
+    aliases: [
+      ...names.aliases,
+      ...keepNew(imports.flatMap(({ name }) => [name.zh, name.en].filter(Boolean))),
+    ],
+  };
 }
 
 function mergeFigure(figure, imports) {

@@ -1,5 +1,5 @@
 import { Converter } from 'opencc-js/cn2t';
-import { EMPRESS_PATTERN, LATER_DYNASTY_PATTERN, NAME_CHARACTERS, PHRASES } from './traditionalOverrides.js';
+import { CONTEXT_RULES, LATER_DYNASTY_PATTERN, NAME_CHARACTERS, PHRASES } from './traditionalOverrides.js';
 
 /** Common words start with these characters, so a two-character name that does is too ambiguous to protect. */
 const AMBIGUOUS_FIRST_CHARACTERS = '于后干里余游发面复征历台';
@@ -59,8 +59,9 @@ export function createTextConverter({ names, minorNames = [] }) {
 
   return function convertText(text) {
     const converted = [...convertWithOpenCc(text)];
-    for (const { index } of text.matchAll(EMPRESS_PATTERN))
-      converted[[...text.slice(0, index)].length] = '后';
+    for (const [pattern, character] of CONTEXT_RULES) {
+      for (const { index } of text.matchAll(pattern)) converted[[...text.slice(0, index)].length] = character;
+    }
     return correctPhrases([...text], converted);
   };
 }
