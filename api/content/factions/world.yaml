@@ -1,0 +1,8 @@
+- {id: socratic_tradition, name: 苏格拉底一脉 | The Socratic tradition}
+- {id: caesarians, name: 恺撒派 | The Caesarians}
+- {id: senatorial_party, name: 元老院派 | The senatorial party}
+- {id: justinian_court, name: 查士丁尼君臣 | Justinian's court}
+- {id: high_renaissance_masters, name: 文艺复兴三杰 | Masters of the High Renaissance}
+- {id: french_enlightenment, name: 法国启蒙思想家 | The French Enlightenment}
+- {id: american_founders, name: 美国开国元勋 | The American founders}
+- {id: bolsheviks, name: 布尔什维克 | The Bolsheviks}
