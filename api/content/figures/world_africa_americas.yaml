@@ -511,6 +511,7 @@
   death: 1790
   polity: united_states
   fields: [politics, science]
+  faction: american_founders
   prominence: 88
   offices:
     - 美国驻法公使 | Minister to France
@@ -541,6 +542,7 @@
   death: 1799
   polity: united_states
   fields: [politics, military]
+  faction: american_founders
   prominence: 96
   offices:
     - 大陆军总司令 | Commander of the Continental Army
@@ -593,7 +595,8 @@
   death: 1826
   polity: united_states
   fields: [politics, philosophy]
-  prominence: 82
+  faction: american_founders
+  prominence: 79
   offices:
     - 美国总统 | President of the United States
     - 国务卿 | Secretary of state
@@ -1115,7 +1118,7 @@
   death: 1910
   polity: united_states
   fields: [literature]
-  prominence: 82
+  prominence: 79
   summary: 从密西西比河走来的幽默大师。 | The great humorist who came off the Mississippi.
   highlights:
     - 当过排字工与领航员，笔名取自测水深的号子。 | A former typesetter and river pilot, he took his pen name from a leadsman's call.
