@@ -173,7 +173,7 @@
   death: 1504
   polity: spain
   fields: [ruler]
-  prominence: 79
+  prominence: 76
   offices:
     - 卡斯蒂利亚女王 | Queen of Castile
   summary: 以联姻与战争促成西班牙统一的女王。 | The queen whose marriage and wars brought Spain together.
@@ -192,6 +192,7 @@
   death: 1519
   polity: italy
   fields: [arts, science]
+  faction: high_renaissance_masters
   prominence: 98
   summary: 画出《蒙娜丽莎》，对万物都好奇的通才。 | The painter of the Mona Lisa, curious about everything under the sun.
   highlights:
@@ -331,7 +332,7 @@
   death: 1527
   polity: italy
   fields: [philosophy, politics, history]
-  prominence: 82
+  prominence: 79
   offices:
     - 佛罗伦萨第二国务厅秘书 | Second chancellor of Florence
   summary: 不谈政治应当如何，只写它实际如何。 | He described politics as it is rather than as it ought to be.
@@ -350,7 +351,7 @@
   death: 1524
   polity: portugal
   fields: [commerce_exploration]
-  prominence: 82
+  prominence: 79
   offices:
     - 葡属印度总督 | Viceroy of Portuguese India
   summary: 绕过好望角，打通欧洲到印度的海路。 | He rounded the Cape and opened the sea route from Europe to India.
@@ -409,6 +410,7 @@
   death: 1564
   polity: italy
   fields: [arts]
+  faction: high_renaissance_masters
   prominence: 93
   summary: 从大理石中解放出人体的雕塑巨匠。 | The sculptor who set the human body free from marble.
   highlights:
@@ -486,6 +488,7 @@
   death: 1520
   polity: italy
   fields: [arts]
+  faction: high_renaissance_masters
   prominence: 85
   summary: 以和谐与优雅著称，三十七岁早逝的画家。 | The painter of harmony and grace, dead at thirty-seven.
   highlights:
@@ -617,7 +620,7 @@
   death: 1547
   polity: england
   fields: [ruler]
-  prominence: 83
+  prominence: 79
   offices:
     - 英格兰国王 | King of England
   summary: 六度结婚，为离婚与罗马教廷决裂。 | Six times married, he broke with Rome to be rid of his first wife.
@@ -1096,7 +1099,7 @@
   death: 1626
   polity: england
   fields: [philosophy, politics]
-  prominence: 83
+  prominence: 79
   offices:
     - 大法官 | Lord Chancellor
   summary: 主张以实验求知，相信知识就是力量。 | He urged learning by experiment and held that knowledge is power.
@@ -1183,7 +1186,7 @@
   death: 1630
   polity: holy_roman_empire
   fields: [science]
-  prominence: 82
+  prominence: 78
   offices:
     - 帝国数学家 | Imperial mathematician
   summary: 发现行星沿椭圆运行，为天空立法。 | He found that planets move in ellipses and gave the sky its laws.
@@ -1324,6 +1327,19 @@
   summary: 托斯卡纳大公，木星卫星曾以其家族命名。 | The grand duke for whose family Jupiter's moons were first named.
   relations: {teacher: [galileo]}
 
+- id: adam_schall
+  name: 汤若望 | Adam Schall
+  courtesy: [道未]
+  aliases: [Johann Adam Schall von Bell]
+  gender: male
+  birth: 1591
+  death: 1666
+  polity: holy_roman_empire
+  fields: [religion, science]
+  prominence: 50
+  summary: 历仕明清、执掌钦天监的德意志耶稣会士。 | The German Jesuit who served Ming and Qing and ran the imperial observatory.
+  relations: {associate: [xu_guangqi]}
+
 - id: comenius
   name: 夸美纽斯 | Comenius
   gender: male
@@ -1390,7 +1406,7 @@
   death: 1658
   polity: england
   fields: [politics, military]
-  prominence: 80
+  prominence: 77
   offices:
     - 护国公 | Lord Protector
   summary: 把国王送上断头台，自己却拒绝了王冠。 | He sent a king to the block and refused the crown himself.
@@ -1431,7 +1447,7 @@
   polity: france
   fields: [ruler]
   prominence: 38
-  summary: 九岁即位，始终支持铁腕的首相。 | King as a boy, he stood by his iron-willed minister to the end.
+  summary: 幼年即位，始终支持铁腕的首相。 | King as a boy, he stood by his iron-willed minister to the end.
   relations: {father: [henry_iv_of_france], spouse: [anne_of_austria]}
 
 - id: anne_of_austria
@@ -1463,7 +1479,7 @@
   death: 1669
   polity: low_countries
   fields: [arts]
-  prominence: 80
+  prominence: 76
   summary: 用光与暗描绘人心的荷兰画家。 | The Dutch painter who searched the soul with light and shadow.
   highlights:
     - 《夜巡》把呆板的群像变成行动中的场面。 | The Night Watch turned a stiff group portrait into a scene of action.
@@ -1558,6 +1574,17 @@
   prominence: 54
   summary: 造计算器、创概率论，称人是会思想的芦苇。 | He built a calculator, founded probability and called man a thinking reed.
 
+- id: ferdinand_verbiest
+  name: 南怀仁 | Ferdinand Verbiest
+  gender: male
+  birth: 1623
+  death: 1688
+  polity: low_countries
+  fields: [religion, science]
+  prominence: 44
+  summary: 以实测赢得历法之争，为清廷造仪器、铸火炮。 | He won a contest over the calendar and cast instruments and cannon for the Qing.
+  relations: {associate: [adam_schall]}
+
 - id: christina_of_sweden
   name: 克里斯蒂娜女王 | Christina of Sweden
   gender: female
@@ -1640,7 +1667,7 @@
   death: 1704
   polity: england
   fields: [philosophy]
-  prominence: 80
+  prominence: 77
   summary: 主张政府须经人民同意的自由主义先驱。 | The pioneer of liberalism, for whom government rests on consent.
   highlights:
     - 在《政府论》中论证生命、自由与财产的权利。 | Two Treatises of Government defend rights to life, liberty and property.
@@ -1759,7 +1786,7 @@
   death: 1716
   polity: holy_roman_empire
   fields: [philosophy, science]
-  prominence: 79
+  prominence: 76
   offices:
     - 柏林科学院首任院长 | First president of the Berlin Academy
   summary: 独立发明微积分，又对《易经》着迷的通才。 | A polymath who invented calculus independently and was fascinated by China.
@@ -1987,6 +2014,16 @@
   prominence: 30
   summary: 节衣缩食练出强军的普鲁士“士兵王”。 | Prussia's Soldier King, who scrimped to build an army.
 
+- id: giuseppe_castiglione
+  name: 郎世宁 | Giuseppe Castiglione
+  gender: male
+  birth: 1688
+  death: 1766
+  polity: italy
+  fields: [arts]
+  prominence: 48
+  summary: 融合中西画法，供奉清宫五十年的米兰人。 | A Milanese who painted for the Qing court for fifty years in a blended style.
+
 - id: montesquieu
   name: 孟德斯鸠 | Montesquieu
   gender: male
@@ -2005,6 +2042,7 @@
   death: 1778
   polity: france
   fields: [philosophy, literature]
+  faction: french_enlightenment
   prominence: 88
   summary: 以机锋对抗狂热与不公的启蒙旗手。 | The Enlightenment's sharpest wit, at war with fanaticism and injustice.
   highlights:
@@ -2104,6 +2142,7 @@
   death: 1778
   polity: france
   fields: [philosophy, literature]
+  faction: french_enlightenment
   prominence: 88
   summary: 宣告人生而自由，却无往不在枷锁之中。 | He declared that man is born free and is everywhere in chains.
   highlights:
@@ -2115,13 +2154,13 @@
 
 - id: frederick_the_great
   name: 腓特烈大帝 | Frederick the Great
-  aliases: [腓特烈二世（普鲁士）, 弗里德里希二世, Frederick II of Prussia]
+  aliases: [腓特烈二世, 弗里德里希二世, Frederick II of Prussia]
   gender: male
   birth: 1712
   death: 1786
   polity: holy_roman_empire
   fields: [ruler, military]
-  prominence: 80
+  prominence: 77
   offices:
     - 普鲁士国王 | King of Prussia
   summary: 吹长笛的军人国王，让普鲁士跻身列强。 | The flute-playing soldier king who made Prussia a great power.
