@@ -499,6 +499,7 @@
   death: -399
   polity: ancient_greece
   fields: [philosophy]
+  faction: socratic_tradition
   prominence: 96
   summary: 在街头不断追问，最终为哲学饮下毒酒。 | He questioned everyone in the marketplace and drank hemlock for it.
   highlights:
@@ -579,7 +580,7 @@
   death: c. -370
   polity: ancient_greece
   fields: [science]
-  prominence: 82
+  prominence: 79
   summary: 西方医学之父，把疾病从神意中解放出来。 | The Father of Medicine, who looked for natural causes of disease.
   highlights:
     - 在科斯岛行医授徒，重视床边观察与预后。 | He practised and taught on Kos, stressing bedside observation and prognosis.
@@ -751,6 +752,7 @@
   death: c. -348
   polity: ancient_greece
   fields: [philosophy]
+  faction: socratic_tradition
   prominence: 96
   summary: 用对话写哲学，在洞穴之外寻找理念世界。 | He wrote philosophy as dialogue and sought the world beyond the cave.
   highlights:
@@ -867,6 +869,7 @@
   death: -322
   polity: ancient_greece
   fields: [philosophy, science]
+  faction: socratic_tradition
   prominence: 96
   summary: 百科全书式的哲人，为众多学科划定了疆界。 | The philosopher who mapped out nearly every field of knowledge.
   highlights:
