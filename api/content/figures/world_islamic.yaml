@@ -327,7 +327,7 @@
   death: 809
   polity: abbasid
   fields: [ruler]
-  prominence: 80
+  prominence: 76
   offices:
     - 阿拔斯王朝哈里发 | Abbasid caliph
   summary: 巴格达盛世的哈里发，《一千零一夜》的常客。 | The caliph of Baghdad's heyday, who lives on in the Thousand and One Nights.
@@ -1021,7 +1021,7 @@
   death: 1481
   polity: ottoman
   fields: [ruler, military]
-  prominence: 82
+  prominence: 78
   offices:
     - 奥斯曼苏丹 | Ottoman sultan
   summary: 二十一岁攻陷君士坦丁堡的“征服者”。 | The Conqueror, who took Constantinople at twenty-one.
@@ -1265,7 +1265,7 @@
   death: 1938
   polity: middle_east
   fields: [politics, military]
-  prominence: 82
+  prominence: 78
   offices:
     - 土耳其总统 | President of Turkey
   summary: 在奥斯曼的废墟上建立土耳其共和国。 | He built the Turkish Republic on the ruins of the Ottoman Empire.
