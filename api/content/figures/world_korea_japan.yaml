@@ -430,7 +430,7 @@
     - 在高野山开辟道场，又办学招收平民。 | He founded the monastery on Mount Kōya and a school open to commoners.
     - 书法名列“三笔”，所编《文镜秘府论》保存唐人诗论。 | A master calligrapher, he also preserved Tang poetics in a treatise.
   portrait: {headdress: shaved, garment: monk_robe, color: brown, age: adult, build: average, beard: none, object: prayer_beads, background: mountains, expression: serene, skin: light, hair: black}
-  relations: {associate: [saicho], patron: [emperor_saga]}
+  relations: {associate: [saicho], patron: [emperor_saga], teacher: [huiguo]}
 
 - id: jang_bogo
   name: 张保皋 | Jang Bogo
@@ -1210,7 +1210,7 @@
   death: 1598
   polity: joseon
   fields: [military]
-  prominence: 80
+  prominence: 77
   offices:
     - 三道水军统制使 | Naval commander of the three provinces
   summary: 以龟船屡破日本水军的朝鲜名将。 | The Korean admiral whose turtle ships helped defeat Japan at sea.
