@@ -117,6 +117,7 @@
   death: 565
   polity: byzantium
   fields: [ruler]
+  faction: justinian_court
   prominence: 86
   offices:
     - 东罗马皇帝 | Eastern Roman emperor
@@ -146,6 +147,7 @@
   death: 548
   polity: byzantium
   fields: [royal_family, politics]
+  faction: justinian_court
   prominence: 70
   offices:
     - 东罗马皇后 | Eastern Roman empress
@@ -164,6 +166,7 @@
   death: 565
   polity: byzantium
   fields: [military]
+  faction: justinian_court
   prominence: 66
   offices:
     - 东方军区统帅 | Master of Soldiers for the East
@@ -617,7 +620,7 @@
 
 - id: basil_ii
   name: 巴西尔二世 | Basil II
-  aliases: [瓦西里二世（拜占庭）]
+  aliases: [保加利亚人屠夫, Basil the Bulgar Slayer]
   gender: male
   birth: 958
   death: 1025
@@ -743,7 +746,7 @@
 
 - id: william_the_conqueror
   name: 征服者威廉 | William the Conqueror
-  aliases: [威廉一世（英格兰）, William I of England]
+  aliases: [William I of England]
   gender: male
   birth: c. 1028
   death: 1087
@@ -1321,7 +1324,7 @@
   death: 1274
   polity: italy
   fields: [philosophy, religion]
-  prominence: 82
+  prominence: 78
   offices:
     - 巴黎大学神学教授 | Master of theology at Paris
   summary: 调和亚里士多德与信仰的经院哲学巨匠。 | The great scholastic who reconciled Aristotle with Christian faith.
