@@ -99,6 +99,17 @@
   prominence: 42
   summary: 在罗马废墟间立志写帝国的衰亡。 | Among the ruins of Rome he resolved to write its decline and fall.
 
+- id: george_macartney
+  name: 马戛尔尼 | George Macartney
+  gender: male
+  birth: 1737
+  death: 1806
+  polity: britain
+  fields: [politics]
+  prominence: 46
+  summary: 率首个英国使团觐见乾隆，通商之请尽遭拒绝。 | He led Britain's first embassy to Qianlong and had every request refused.
+  relations: {ruler: [george_iii]}
+
 - id: george_iii
   name: 乔治三世 | George III
   gender: male
@@ -671,7 +682,7 @@
   death: 1855
   polity: germany
   fields: [science]
-  prominence: 82
+  prominence: 79
   offices:
     - 哥廷根天文台台长 | Director of the Göttingen Observatory
   summary: 出身贫寒的“数学王子”。 | A labourer's son who became the Prince of Mathematicians.
@@ -742,6 +753,16 @@
   fields: [science]
   prominence: 52
   summary: 十八岁才识字的“铁路之父”。 | The father of railways, who learned to read at eighteen.
+
+- id: robert_morrison
+  name: 马礼逊 | Robert Morrison
+  gender: male
+  birth: 1782
+  death: 1834
+  polity: britain
+  fields: [religion]
+  prominence: 30
+  summary: 首位来华的新教传教士，编成《华英字典》。 | The first Protestant missionary in China and compiler of a great dictionary.
 
 - id: stendhal
   name: 司汤达 | Stendhal
@@ -945,7 +966,7 @@
   death: 1837
   polity: russia
   fields: [literature]
-  prominence: 82
+  prominence: 79
   summary: 俄罗斯诗歌的太阳，三十七岁死于决斗。 | The sun of Russian poetry, killed in a duel at thirty-seven.
   highlights:
     - 因写诗歌颂自由，被沙皇放逐南方。 | His poems on liberty got him banished to the south.
@@ -974,6 +995,17 @@
   prominence: 40
   summary: 用铁路与参谋部打赢统一战争。 | He won the wars of unification with railways and a general staff.
   relations: {ruler: [wilhelm_i]}
+
+- id: charles_elliot
+  name: 义律 | Charles Elliot
+  gender: male
+  birth: 1801
+  death: 1875
+  polity: britain
+  fields: [politics, military]
+  prominence: 34
+  summary: 鸦片战争初期的英方代表，强占香港岛。 | Britain's agent in the first Opium War, who seized Hong Kong Island.
+  relations: {ruler: [queen_victoria]}
 
 - id: victor_hugo
   name: 雨果 | Victor Hugo
@@ -1154,7 +1186,7 @@
   death: 1849
   polity: poland_lithuania
   fields: [arts]
-  prominence: 83
+  prominence: 79
   summary: 把乡愁写进琴键的“钢琴诗人”。 | The poet of the piano, who wrote his homesickness into the keys.
   highlights:
     - 二十岁离开华沙，从此再未回到波兰。 | He left Warsaw at twenty and never saw Poland again.
@@ -1225,7 +1257,7 @@
   death: 1870
   polity: britain
   fields: [literature]
-  prominence: 82
+  prominence: 79
   summary: 写活了雾都伦敦的穷人与孤儿。 | He gave life to the poor and the orphans of foggy London.
   highlights:
     - 十二岁时父亲因债入狱，他进鞋油作坊做工。 | At twelve, with his father jailed for debt, he worked in a blacking factory.
@@ -1451,7 +1483,7 @@
   death: 1881
   polity: russia
   fields: [literature]
-  prominence: 81
+  prominence: 78
   summary: 从刑场生还，写尽灵魂的深渊。 | Reprieved at the firing squad, he went on to sound the depths of the soul.
   highlights:
     - 临刑前一刻获赦，在西伯利亚服苦役四年。 | Spared at the last moment, he served four years of hard labour in Siberia.
@@ -1607,7 +1639,7 @@
   summary: 目睹战场惨状后发起红十字会。 | What he saw on a battlefield led him to found the Red Cross.
 
 - id: franz_joseph
-  name: 弗朗茨·约瑟夫 | Franz Joseph
+  name: 弗朗茨·约瑟夫一世 | Franz Joseph I
   gender: male
   birth: 1830
   death: 1916
@@ -1681,7 +1713,7 @@
   death: 1907
   polity: russia
   fields: [science]
-  prominence: 83
+  prominence: 79
   offices:
     - 圣彼得堡大学化学教授 | Professor of chemistry at St Petersburg
   summary: 排出元素周期表，还为未知元素留下空位。 | He drew up the periodic table and left gaps for elements yet unknown.
@@ -1691,6 +1723,16 @@
     - 晚年主管度量衡，推动俄国采用公制。 | In later life he ran the bureau of weights and promoted the metric system.
   portrait: {headdress: long_hair, garment: frock_coat, color: brown, age: old, build: sturdy, beard: long, object: flask, background: study, expression: pensive, skin: fair, hair: gray}
   relations: {friend: [borodin]}
+
+- id: robert_hart
+  name: 赫德 | Robert Hart
+  gender: male
+  birth: 1835
+  death: 1911
+  polity: britain
+  fields: [politics, commerce_exploration]
+  prominence: 34
+  summary: 掌管清朝海关近半个世纪的英国人。 | The Ulsterman who ran China's customs service for nearly half a century.
 
 - id: elisabeth_of_austria
   name: 茜茜公主 | Elisabeth of Austria
@@ -1722,7 +1764,7 @@
   death: 1926
   polity: france
   fields: [arts]
-  prominence: 81
+  prominence: 78
   summary: 一生追逐光线，“印象派”因他的画得名。 | He chased light all his life, and one of his canvases named Impressionism.
   highlights:
     - 《日出·印象》在1874年展出，遭到评论家嘲笑。 | Impression, Sunrise was mocked when shown in 1874.
@@ -2154,6 +2196,7 @@
   death: 1924
   polity: russia
   fields: [politics, philosophy]
+  faction: bolsheviks
   prominence: 94
   offices:
     - 人民委员会主席 | Chairman of the Council of People's Commissars
@@ -2264,6 +2307,7 @@
   death: 1953
   polity: russia
   fields: [politics, military]
+  faction: bolsheviks
   prominence: 89
   offices:
     - 联共（布）中央总书记 | General secretary of the Communist Party
@@ -2532,7 +2576,7 @@
   death: 1954
   polity: britain
   fields: [science]
-  prominence: 80
+  prominence: 77
   summary: 定义了何为计算，又破译了纳粹的密码。 | He defined what computing is and broke the ciphers of Nazi Germany.
   highlights:
     - 1936年设想通用机器，证明有些问题无法计算。 | In 1936 he imagined a universal machine and proved some problems uncomputable.
