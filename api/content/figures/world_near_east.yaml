@@ -52,7 +52,7 @@
   death: c. -2566
   polity: ancient_egypt
   fields: [ruler]
-  prominence: 82
+  prominence: 78
   offices:
     - 埃及法老 | Pharaoh of Egypt
   summary: 吉萨大金字塔的主人。 | The king for whom the Great Pyramid of Giza was built.
@@ -898,7 +898,7 @@
   death: -486
   polity: ancient_persia
   fields: [ruler]
-  prominence: 83
+  prominence: 79
   offices:
     - 波斯国王 | King of Persia
   summary: 用行省、驿道与金币把大帝国连成一体。 | He bound a vast empire together with provinces, roads and gold coin.
@@ -1277,7 +1277,7 @@
   death: c. 65
   polity: rome
   fields: [religion]
-  prominence: 80
+  prominence: 77
   summary: 从迫害者变为使徒，把基督教带向外邦。 | A persecutor turned apostle, who carried Christianity to the Gentiles.
   highlights:
     - 据《使徒行传》，他在去大马士革的路上归信。 | Acts tells of his conversion on the road to Damascus.
