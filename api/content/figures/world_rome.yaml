@@ -271,6 +271,7 @@
   death: -43
   polity: rome
   fields: [politics, philosophy, literature]
+  faction: senatorial_party
   prominence: 84
   offices:
     - 执政官 | Consul
@@ -290,6 +291,7 @@
   death: -48
   polity: rome
   fields: [military, politics]
+  faction: senatorial_party
   prominence: 76
   offices:
     - 执政官 | Consul
@@ -326,6 +328,7 @@
   death: -44
   polity: rome
   fields: [politics, military, literature]
+  faction: caesarians
   prominence: 98
   offices:
     - 执政官 | Consul
@@ -423,6 +426,7 @@
   death: -30
   polity: rome
   fields: [military, politics]
+  faction: caesarians
   prominence: 76
   offices:
     - 后三头之一 | Triumvir
@@ -483,7 +487,7 @@
   death: -19
   polity: rome
   fields: [literature]
-  prominence: 80
+  prominence: 77
   summary: 以《埃涅阿斯纪》为罗马写下民族史诗。 | With the Aeneid he gave Rome its national epic.
   highlights:
     - 以《牧歌》与《农事诗》吟咏田园和劳作。 | The Eclogues and Georgics sing of the countryside and its labours.
@@ -542,6 +546,7 @@
   death: 14
   polity: rome
   fields: [ruler, politics]
+  faction: caesarians
   prominence: 95
   offices:
     - 罗马皇帝 | Roman emperor
@@ -845,7 +850,7 @@
   death: 68
   polity: rome
   fields: [ruler]
-  prominence: 82
+  prominence: 79
   offices:
     - 罗马皇帝 | Roman emperor
   summary: 醉心舞台的皇帝，名字成了暴君的代称。 | The stage-struck emperor whose name became a byword for tyranny.
@@ -965,7 +970,7 @@
   death: 117
   polity: rome
   fields: [ruler, military]
-  prominence: 80
+  prominence: 74
   offices:
     - 罗马皇帝 | Roman emperor
   summary: 让罗马疆域达到极盛的“最佳元首”。 | The "best of princes", under whom the empire reached its greatest extent.
@@ -1092,7 +1097,7 @@
   death: c. 170
   polity: rome
   fields: [science]
-  prominence: 80
+  prominence: 77
   summary: 集地心说之大成，主宰天文学一千四百年。 | His earth-centred heavens ruled astronomy for fourteen centuries.
   highlights:
     - 在《天文学大成》中用本轮与均轮推算行星位置。 | The Almagest predicts the planets with circles riding on circles.
@@ -1476,7 +1481,7 @@
   death: 430
   polity: rome
   fields: [religion, philosophy]
-  prominence: 82
+  prominence: 78
   offices:
     - 希波主教 | Bishop of Hippo
   summary: 从浪子到教父，奠定了西方神学的根基。 | A restless youth turned Church Father, who shaped all Western theology.
@@ -1578,7 +1583,7 @@
   relations: {father: [theodosius_i]}
 
 - id: pope_leo_i
-  name: 利奥一世 | Pope Leo I
+  name: 教皇利奥一世 | Pope Leo I
   gender: male
   birth: c. 400
   death: 461
@@ -1595,7 +1600,7 @@
   death: 453
   polity: other_europe
   fields: [ruler, military]
-  prominence: 82
+  prominence: 79
   offices:
     - 匈人之王 | King of the Huns
   summary: 令东西罗马都胆寒的匈人之王。 | The Hun king who made both halves of the Roman world tremble.
