@@ -56,15 +56,6 @@
   summary: 抚养佛陀的姨母，相传是第一位比丘尼。 | The aunt who raised the Buddha and, by tradition, the first nun.
   relations: {teacher: [buddha], spouse: [suddhodana]}
 
-- id: tomyris
-  name: 托米丽司 | Tomyris
-  gender: female
-  floruit: -530
-  polity: ancient_persia
-  fields: [ruler, military]
-  prominence: 30
-  summary: 据希罗多德记载，击杀居鲁士的草原女王。 | The steppe queen who, says Herodotus, defeated and killed Cyrus.
-
 - id: bimbisara
   name: 频婆娑罗 | Bimbisara
   gender: male
@@ -754,7 +745,7 @@
   highlights:
     - 与哲别绕行里海，在迦勒迦河大败罗斯联军。 | He and Jebe rode round the Caspian and routed the Rus at the Kalka.
     - 指挥围攻汴京，迫使金朝都城投降。 | He directed the siege that forced Kaifeng to surrender.
-    - 在蒂萨河支流畔迂回夹击，摧毁匈牙利军。 | With a flanking river crossing at Mohi he destroyed the Hungarian army.
+    - 在绍约河畔迂回夹击，摧毁匈牙利军。 | With a flanking river crossing at Mohi he destroyed the Hungarian army.
   portrait: {headdress: mongol_hat, garment: lamellar_armor, color: brown, age: old, build: sturdy, beard: goatee, object: bow, background: banners, expression: fierce, skin: tan, hair: gray}
   relations: {ruler: [genghis_khan, ogedei_khan], associate: [jebe]}
 
@@ -1060,7 +1051,7 @@
   death: 1405
   polity: inner_asia
   fields: [ruler, military]
-  prominence: 82
+  prominence: 79
   offices:
     - 帖木儿帝国埃米尔 | Amir of the Timurid Empire
   summary: 以屠城立威，又把撒马尔罕建成名都。 | He ruled by massacre and made Samarkand a wonder.
