@@ -486,6 +486,17 @@
   prominence: 28
   summary: 那烂陀寺的长老，为玄奘讲授瑜伽论。 | The aged head of Nalanda who taught Xuanzang.
 
+- id: illig_qaghan
+  name: 颉利可汗 | Illig Qaghan
+  gender: male
+  birth: 579
+  death: 634
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 40
+  summary: 曾兵临渭水，四年后被唐军生擒的东突厥可汗。 | The Eastern Turk khan who reached the Wei River and was a Tang captive four years later.
+  relations: {ancestor: [bumin_qaghan]}
+
 - id: harsha
   name: 戒日王 | Harsha
   aliases: [曷利沙]
@@ -496,6 +507,16 @@
   fields: [ruler, literature]
   prominence: 44
   summary: 统一北印度，为玄奘召开曲女城大会。 | Master of northern India, he held a great assembly in Xuanzang's honour.
+
+- id: songtsen_gampo
+  name: 松赞干布 | Songtsen Gampo
+  gender: male
+  death: c. 650
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 54
+  summary: 统一吐蕃、创制文字，迎娶文成公主。 | He united Tibet, gave it a script and married a Tang princess.
+  relations: {spouse: [wencheng_gongzhu]}
 
 - id: brahmagupta
   name: 婆罗摩笈多 | Brahmagupta
@@ -517,6 +538,26 @@
   summary: 以华丽的梵语散文为君主立传。 | He wrote his king's life in sumptuous Sanskrit prose.
   relations: {patron: [harsha]}
 
+- id: gar_tongtsen
+  name: 禄东赞 | Gar Tongtsen
+  gender: male
+  death: 667
+  polity: inner_asia
+  fields: [politics]
+  prominence: 36
+  summary: 赴长安请婚的吐蕃大相，《步辇图》中人。 | The Tibetan minister who came to Chang'an to ask for a princess.
+  relations: {ruler: [songtsen_gampo]}
+
+- id: bilge_qaghan
+  name: 毗伽可汗 | Bilge Qaghan
+  gender: male
+  birth: c. 683
+  death: 734
+  polity: inner_asia
+  fields: [ruler]
+  prominence: 24
+  summary: 与唐修好，鄂尔浑河畔的突厥文碑记其生平。 | He made peace with the Tang, and the Orkhon inscriptions tell his story.
+
 - id: adi_shankara
   name: 商羯罗 | Adi Shankara
   gender: male
@@ -525,6 +566,17 @@
   fields: [philosophy, religion]
   prominence: 38
   summary: 主张梵我不二的吠檀多大师。 | The Vedanta master who taught that self and absolute are one.
+
+- id: trisong_detsen
+  name: 赤松德赞 | Trisong Detsen
+  gender: male
+  birth: 742
+  death: c. 800
+  polity: inner_asia
+  fields: [ruler, religion]
+  prominence: 32
+  summary: 兴建桑耶寺，任内吐蕃军一度攻入长安。 | He founded Samye monastery, and his army briefly took Chang'an.
+  relations: {ancestor: [songtsen_gampo]}
 
 - id: jayavarman_ii
   name: 阇耶跋摩二世 | Jayavarman II
@@ -547,6 +599,7 @@
 
 - id: rajaraja_i
   name: 罗阇罗阇一世 | Rajaraja I
+  wikidata: Q2128757
   gender: male
   birth: c. 947
   death: 1014
