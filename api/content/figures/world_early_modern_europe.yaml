@@ -1338,7 +1338,7 @@
   fields: [religion, science]
   prominence: 50
   summary: 历仕明清、执掌钦天监的德意志耶稣会士。 | The German Jesuit who served Ming and Qing and ran the imperial observatory.
-  relations: {associate: [xu_guangqi]}
+  relations: {associate: [xu_guangqi], ruler: [shunzhi]}
 
 - id: comenius
   name: 夸美纽斯 | Comenius
@@ -1583,7 +1583,7 @@
   fields: [religion, science]
   prominence: 44
   summary: 以实测赢得历法之争，为清廷造仪器、铸火炮。 | He won a contest over the calendar and cast instruments and cannon for the Qing.
-  relations: {associate: [adam_schall]}
+  relations: {associate: [adam_schall], ruler: [kangxi]}
 
 - id: christina_of_sweden
   name: 克里斯蒂娜女王 | Christina of Sweden
@@ -2023,6 +2023,7 @@
   fields: [arts]
   prominence: 48
   summary: 融合中西画法，供奉清宫五十年的米兰人。 | A Milanese who painted for the Qing court for fifty years in a blended style.
+  relations: {ruler: [kangxi, qianlong]}
 
 - id: montesquieu
   name: 孟德斯鸠 | Montesquieu
