@@ -1462,6 +1462,16 @@
   summary: 指挥诺曼底登陆的盟军最高统帅。 | The supreme Allied commander of the Normandy landings.
   relations: {lord: [franklin_roosevelt, george_marshall]}
 
+- id: norman_bethune
+  name: 白求恩 | Norman Bethune
+  gender: male
+  birth: 1890
+  death: 1939
+  polity: other_regions
+  fields: [science]
+  prominence: 54
+  summary: 在晋察冀前线救治伤员，因手术感染去世的加拿大医生。 | The Canadian surgeon who died of an infection while operating at the front in China.
+
 - id: frederick_banting
   name: 班廷 | Frederick Banting
   gender: male
