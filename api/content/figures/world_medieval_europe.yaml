@@ -68,7 +68,7 @@
   relations: {ruler: [justinian_i]}
 
 - id: clotilde
-  name: 克洛蒂尔德 | Clotilde
+  name: 圣克洛蒂尔德 | Saint Clotilde
   gender: female
   birth: c. 474
   death: 545
