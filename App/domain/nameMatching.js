@@ -1,5 +1,12 @@
 // Which texts of a figure are searchable. The build indexes them, and the app finds the one that a query matched.
-import { formatPinyin, getSurname, NAME_KINDS, removeQualifier, splitSyllables } from './chineseNames.js';
+import {
+  formatPinyin,
+  KINDS_CITED_WITH_SURNAME,
+  listSurnames,
+  NAME_KINDS,
+  removeQualifier,
+  splitSyllables,
+} from './chineseNames.js';
 import { containsHan, foldText, getSourceRange, listMatchOffsets } from './searchKeys.js';
 
 /** Result groups, best first. A key has its group when a query equals it, and `partial` when a query starts it. */
@@ -25,14 +32,11 @@ const createEntry = (field, text, group, matchesInside) => ({
 function* listNameEntries({ name, names }, civilization) {
   yield createEntry('primary', name, MATCH_GROUPS.primaryName, true);
   for (const kind of NAME_KINDS) {
-    for (const text of names[kind] ?? []) yield createEntry(kind, text, MATCH_GROUPS.otherName, true);
-  }
-  if (civilization !== 'china') return;
-  // A courtesy or art name is commonly cited after the surname: 诸葛孔明, 苏东坡.
-  const surnames = new Set([name, ...(names.birthName ?? [])].map(getSurname));
-  for (const kind of ['courtesy', 'art']) {
     for (const text of names[kind] ?? []) {
-      for (const surname of surnames) yield createEntry(kind, surname + text, MATCH_GROUPS.otherName, false);
+      yield createEntry(kind, text, MATCH_GROUPS.otherName, true);
+      if (civilization !== 'china' || !KINDS_CITED_WITH_SURNAME.includes(kind)) continue;
+      for (const surname of listSurnames(name, names))
+        yield createEntry(kind, surname + text, MATCH_GROUPS.otherName, false);
     }
   }
 }
@@ -79,8 +83,11 @@ export function getSearchKeys(figure) {
 }
 
 function* listCandidateEntries(figure, queryKey) {
-  if (!containsHan(queryKey)) yield* listLatinEntries(figure);
+  const isChineseQuery = containsHan(queryKey);
+  if (!isChineseQuery) yield* listLatinEntries(figure);
   for (const script of figure.scripts) yield* listNameEntries(script, figure.civilization);
+  // A rare character with no known reading stays in the pinyin as it is.
+  if (isChineseQuery) yield* listLatinEntries(figure);
 }
 
 function findMatchOffset(entry, queryKey) {

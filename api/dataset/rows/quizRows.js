@@ -1,4 +1,9 @@
-import { getQuizAnswer, getSurname, splitSyllables } from '../../../App/domain/chineseNames.js';
+import {
+  getQuizAnswer,
+  KINDS_CITED_WITH_SURNAME,
+  listSurnames,
+  splitSyllables,
+} from '../../../App/domain/chineseNames.js';
 import { containsHan, foldText } from '../../../App/domain/searchKeys.js';
 import { compareStrings } from '../arrays.js';
 import { hashText } from './hashText.js';
@@ -40,9 +45,8 @@ function listNameTiles({ scripts, readings }) {
 
 /** Returns the folded characters of each other name by which a player could know the figure. */
 function listOtherNames({ scripts: [{ name, names }] }) {
-  const surnames = [name, ...(names.birthName ?? [])].map(getSurname);
-  const citedNames = [...(names.courtesy ?? []), ...(names.art ?? [])].flatMap(text =>
-    surnames.map(surname => surname + text),
+  const citedNames = KINDS_CITED_WITH_SURNAME.flatMap(kind => names[kind] ?? []).flatMap(text =>
+    listSurnames(name, names).map(surname => surname + text),
   );
   return [...Object.values(names).flat(), ...citedNames].filter(containsHan).map(text => [...foldText(text)]);
 }
@@ -72,21 +76,25 @@ function buildTiles(figure, contemporaries) {
   );
 }
 
-/** Returns the nearest in time first. Quiz figures precede the others, since players know their names. */
-function sortContemporaries(figure, candidates) {
-  const getDistance = other => Math.abs(other.lifespan.startYear - figure.lifespan.startYear);
-  return candidates.toSorted(
-    (first, second) =>
-      second.clues.length - first.clues.length ||
-      getDistance(first) - getDistance(second) ||
-      compareStrings(first.id, second.id),
-  );
+/** Yields the figures of each pool in turn, the nearest in time to `figure` first. A later pool is rarely reached. */
+function* listContemporaries(figure, pools) {
+  for (const pool of pools) {
+    const entries = pool.map(other => ({
+      other,
+      distance: Math.abs(other.lifespan.startYear - figure.lifespan.startYear),
+    }));
+    for (const { other } of entries.sort((first, second) => first.distance - second.distance)) yield other;
+  }
 }
 
 export function buildQuizRows(figures, { localizeJson }) {
-  const candidates = figures.filter(figure => !figure.source && figure.civilization === 'china');
-  return orderLevels(figures.filter(figure => figure.clues.length > 0)).map((figure, index) => {
-    const tiles = buildTiles(figure, sortContemporaries(figure, candidates));
+  const catalogFigures = figures
+    .filter(figure => !figure.source && figure.civilization === 'china')
+    .sort((first, second) => compareStrings(first.id, second.id));
+  const quizFigures = catalogFigures.filter(figure => figure.clues.length > 0);
+  return orderLevels(quizFigures).map((figure, index) => {
+    // Other quiz figures come first, since players know their names.
+    const tiles = buildTiles(figure, listContemporaries(figure, [quizFigures, catalogFigures]));
     return {
       level: index + 1,
       figure_id: figure.id,
