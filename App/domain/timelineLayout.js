@@ -170,13 +170,10 @@ export function getOffsetAtPosition(layout, position) {
   return row.offset + getOffsetInRow(row, position);
 }
 
-export function getPositionAtOffset({ rows }, offset) {
-  const row = rows[findRowIndex(rows, candidate => candidate.offset <= offset)];
+export const getRowIndexAtOffset = ({ rows }, offset) => findRowIndex(rows, row => row.offset <= offset);
+
+export function getPositionAtOffset(layout, offset) {
+  const row = layout.rows[getRowIndexAtOffset(layout, offset)];
   // An offset past the last row must stay in that row's last year.
   return Math.min(getPositionInRow(row, offset - row.offset), toOrdinal(row.endYear) + 0.999);
-}
-
-export function listRowsBetween({ rows }, startOffset, endOffset) {
-  const getIndex = offset => findRowIndex(rows, row => row.offset <= offset);
-  return rows.slice(getIndex(startOffset), getIndex(endOffset) + 1);
 }

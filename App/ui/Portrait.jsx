@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { Image, StyleSheet, View } from 'react-native';
 import { usePortraitUris } from '../data/usePortraitUris.js';
+import { useTranslate } from '../i18n/useLanguage.js';
 import { Monogram } from './Monogram.jsx';
 import { Text } from './Text.jsx';
 import { FIXED_COLORS, RADII, SPACING } from './tokens.js';
@@ -18,7 +19,7 @@ const MIN_FULL_LABEL_WIDTH = 240;
  * `uri` replaces the user's chosen style, for previews. `labelInset` lifts the label above an overlapping panel.
  */
 export function Portrait({ figure, width, height = width, uri, labelInset = 0, onLoad, style }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styleUris = usePortraitUris(figure.id, width <= MAX_THUMBNAIL_WIDTH);
   const [failedUris, setFailedUris] = useState([]);
   const imageUri = (uri ? [uri] : styleUris).find(candidate => !failedUris.includes(candidate));

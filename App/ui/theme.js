@@ -14,11 +14,11 @@ export const useTheme = () => THEMES[useContext(ColorSchemeContext)];
 
 /** Returns a hook that gives the style sheet which `getStyles(colors)` describes for the current scheme. */
 export function createThemedStyles(getStyles) {
-  const styleSheets = {
-    light: StyleSheet.create(getStyles(THEMES.light.colors)),
-    dark: StyleSheet.create(getStyles(THEMES.dark.colors)),
-  };
+  // Sheets are created on first use, so launch pays only for the screen and the scheme that it shows.
+  const styleSheets = {};
   return function useStyles() {
-    return styleSheets[useContext(ColorSchemeContext)];
+    const scheme = useContext(ColorSchemeContext);
+    styleSheets[scheme] ??= StyleSheet.create(getStyles(THEMES[scheme].colors));
+    return styleSheets[scheme];
   };
 }

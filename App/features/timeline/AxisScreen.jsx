@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useContext, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +21,13 @@ import { TimelineStoreContext, useTimelineActions, useTimelineStore } from './ti
 
 const MIN_WIDTH_FOR_NAME = 360;
 
-export function AxisScreen({ navigation, route }) {
+export function AxisScreen({ route }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useTargetParams(route.params);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <Header onSearch={() => navigation.navigate('Search')} />
+      <Header />
       <Legend />
       <TimelineList />
     </View>
@@ -57,7 +58,9 @@ function useTargetParams(params) {
   }, [params]);
 }
 
-function Header({ onSearch }) {
+function Header() {
+  const navigation = useNavigation();
+  const openSearch = () => navigation.navigate('Search');
   const { t } = useTranslation(['timeline', 'common']);
   const styles = useStyles();
   const { isTablet } = useWindowClass();
@@ -86,14 +89,14 @@ function Header({ onSearch }) {
         onChange={setCivilization}
       />
       {isTablet ? (
-        <Touchable aria-label={t('search')} onPress={onSearch} style={styles.searchField}>
+        <Touchable aria-label={t('search')} onPress={openSearch} style={styles.searchField}>
           <Icon icon={Search} size={18} color="textSecondary" />
           <Text variant="footnote" color="textSecondary" numberOfLines={1}>
             {t('search:placeholder')}
           </Text>
         </Touchable>
       ) : (
-        <IconButton icon={Search} label={t('search')} onPress={onSearch} style={styles.searchButton} />
+        <IconButton icon={Search} label={t('search')} onPress={openSearch} style={styles.searchButton} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useTaxonomy } from '../../data/useReader.js';
@@ -12,33 +12,37 @@ import { BAND_WIDTH } from './metrics.js';
 import { PeriodSheet } from './PeriodSheet.jsx';
 import { selectAxisYear, useTimelineData, useTimelineStore } from './timelineStore.js';
 
+import { useVisibleRows } from './VisibleRows.jsx';
+
 const LABEL_PADDING = 8;
 const PERIOD_FONT_SIZE = 14;
 const STATE_FONT_SIZE = 12;
 
 /** The names on the dynasty band. Each sticks to the top while its period is in view, and never leaves its own band. */
-export const BandLabels = memo(function BandLabels({ layout, scrollY, startYear, endYear }) {
+export function BandLabels({ layout, viewportHeight, scrollY }) {
+  const rows = useVisibleRows(layout, viewportHeight);
   const { periods } = useTaxonomy();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
   return (
     <View style={styles.container}>
       {periods
-        .filter(period => period.startYear <= endYear && period.endYear >= startYear)
+        .filter(period => period.startYear <= rows.at(-1).endYear && period.endYear >= rows[0].startYear)
         .map(period => (
           <PeriodLabel
             key={period.id}
             period={period}
             layout={layout}
             scrollY={scrollY}
-            onPress={() => setIsPickerOpen(true)}
+            onPress={openPicker}
           />
         ))}
       {isPickerOpen ? <PeriodSheet onClose={() => setIsPickerOpen(false)} /> : null}
     </View>
   );
-});
+}
 
-function PeriodLabel({ period, layout, scrollY, onPress }) {
+const PeriodLabel = memo(function PeriodLabel({ period, layout, scrollY, onPress }) {
   const { t } = useTranslation('timeline');
   const language = useLanguage();
   const { concurrentStates } = useTimelineData();
@@ -78,7 +82,7 @@ function PeriodLabel({ period, layout, scrollY, onPress }) {
       </Touchable>
     </Animated.View>
   );
-}
+});
 
 /** Returns the period's label, shortened to `bandHeight`, then the labels of the concurrent states that fit below it. */
 function fitLabels(period, states, bandHeight, language) {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../data/useReader.js';
 import { CARD_GAP, splitNameLines } from '../../domain/cardLayout.js';
 import { estimateTextWidth } from '../../domain/textWidth.js';
 import { formatYearRange } from '../../domain/yearText.js';
+import { useLanguage, useTranslate } from '../../i18n/useLanguage.js';
 import { Text } from '../../ui/Text.jsx';
 import { Touchable } from '../../ui/Touchable.jsx';
 import { FigureCard, NameCard } from './FigureCard.jsx';
@@ -14,11 +15,12 @@ const MAX_NAMES_PER_LINE = 6;
 
 /** One civilization's cards in a row: the most prominent figures, then "+N" for the rest. */
 export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
-  const { t, i18n } = useTranslation('timeline');
+  const t = useTranslate();
+  const language = useLanguage();
   const reader = useReader();
   const navigation = useNavigation();
   const { civilization, grid, frames, figureCount, nameLineCount, namesTop, height } = column;
-  const estimateMark = t('common:estimateMark');
+  const estimateMark = t('estimateMark');
 
   const { cardFigures, nameLines } = useMemo(() => {
     const limit = frames.length + nameLineCount * MAX_NAMES_PER_LINE;
@@ -78,9 +80,9 @@ export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
       ))}
       {hiddenCount > 0 ? (
         <Touchable
-          aria-label={t('moreFigures', {
+          aria-label={t('timeline:moreFigures', {
             count: hiddenCount,
-            range: formatYearRange(startYear, endYear, i18n.language),
+            range: formatYearRange(startYear, endYear, language),
           })}
           hitSlop={{ top: 6, bottom: 6, left: 8, right: 12 }}
           onPress={() => navigation.navigate('Range', { startYear, endYear, civilization })}

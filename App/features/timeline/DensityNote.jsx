@@ -17,8 +17,8 @@ import { Text } from '../../ui/Text.jsx';
 import { SPACING } from '../../ui/tokens.js';
 import { CensusComparison } from './CensusComparison.jsx';
 import { DecadeReadout } from './DecadeReadout.jsx';
-import { SpanChart } from './SpanChart.jsx';
-import { useTimelineData, useTimelineStore } from './timelineStore.js';
+import { SpanChart, SpanThumb } from './SpanChart.jsx';
+import { selectYear, useTimelineData, useTimelineStore } from './timelineStore.js';
 
 const TICK_YEARS = [-1000, 1, 1000, 1900];
 const TICK_WIDTH = 64;
@@ -28,11 +28,11 @@ const EXPLANATIONS = {
 };
 
 /** The "records survive" note. Every number comes from the installed data, and no fixed text describes the shape. */
-export function DensityNote({ initialYear, onClose }) {
+export function DensityNote({ onClose }) {
   const { t, i18n } = useTranslation('density');
   const { yearCounts, densitySeries, spanScale } = useTimelineData();
   const view = useTimelineStore(state => state.civilization);
-  const [year, setYear] = useState(spanScale.clampYear(initialYear));
+  const [year, setYear] = useState(spanScale.clampYear(useTimelineStore(selectYear)));
   const fullest = useMemo(() => getFullestDecade(densitySeries), [densitySeries]);
   const records = useMemo(() => summarizeRecords(yearCounts, view), [yearCounts, view]);
 
@@ -59,15 +59,15 @@ export function DensityNote({ initialYear, onClose }) {
       </View>
       <Card style={styles.chart}>
         <DecadeReadout year={year} onBeforeOpen={onClose} />
-        <SpanChart
-          testID="density-chart"
-          year={year}
-          curveHeight={112}
-          yearStep={DECADE}
-          label={t('chartLabel')}
-          valueText={`${formatRange(readout)}, ${t('common:figureCount', { count: readout.figureCount })}`}
-          onChangeYear={setYear}
-        />
+        <SpanChart curveHeight={112} onChangeYear={setYear}>
+          <SpanThumb
+            year={year}
+            yearStep={DECADE}
+            label={t('chartLabel')}
+            valueText={`${formatRange(readout)}, ${t('common:figureCount', { count: readout.figureCount })}`}
+            onChangeYear={setYear}
+          />
+        </SpanChart>
         <View aria-hidden style={styles.ticks}>
           {TICK_YEARS.filter(tickYear => tickYear >= spanScale.startYear).map(tickYear => (
             <Text

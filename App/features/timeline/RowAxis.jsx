@@ -1,5 +1,5 @@
 import { area } from 'd3-shape';
-import { useTranslation } from 'react-i18next';
+
 import { Pressable, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTaxonomy } from '../../data/useReader.js';
@@ -7,6 +7,7 @@ import { DECADE } from '../../domain/density.js';
 import { getOffsetInRow, getPositionInRow } from '../../domain/timelineLayout.js';
 import { getBucketIndex, getBucketRange, toOrdinal } from '../../domain/years.js';
 import { formatYearNumber, formatYearRange } from '../../domain/yearText.js';
+import { useLanguage, useTranslate } from '../../i18n/useLanguage.js';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles, useTheme } from '../../ui/theme.js';
 import { AXIS_LEFT, BAND_WIDTH, CURVE_WIDTH, LANE_WIDTH, SERIES_COLOR_TOKENS } from './metrics.js';
@@ -19,7 +20,7 @@ const CURVE_SAMPLE_SPACING = 5;
 /** One row's segment of the dynasty band, the lanes of concurrent states, the year label and the density curve. */
 export function RowAxis({ row }) {
   const styles = useStyles();
-  const { i18n } = useTranslation();
+  const language = useLanguage();
   const { periods } = useTaxonomy();
   const { concurrentStates } = useTimelineData();
   const overlapsRow = span => span.startYear <= row.endYear && span.endYear >= row.startYear;
@@ -48,7 +49,7 @@ export function RowAxis({ row }) {
         />
       ))}
       <Text variant="caption" isSerif color="textSecondary" allowFontScaling={false} style={styles.year}>
-        {formatYearNumber(row.startYear, i18n.language).replace(' ', '\n')}
+        {formatYearNumber(row.startYear, language).replace(' ', '\n')}
       </Text>
       <View aria-hidden style={styles.curve}>
         {Array.from({ length: curveCount }, (_, index) => (
@@ -111,15 +112,16 @@ function CurveSegment({ row, top }) {
 }
 
 function DecadeTarget({ decade, frame }) {
-  const { t, i18n } = useTranslation('density');
+  const t = useTranslate();
+  const language = useLanguage();
   const styles = useStyles();
   const { setReadoutYear } = useTimelineActions();
   const isSelected = useTimelineStore(state => state.readoutYear === decade.startYear);
   return (
     <Pressable
       role="button"
-      aria-label={t('readDecade', {
-        range: formatYearRange(decade.startYear, decade.endYear, i18n.language),
+      aria-label={t('density:readDecade', {
+        range: formatYearRange(decade.startYear, decade.endYear, language),
       })}
       onPress={() => setReadoutYear(isSelected ? null : decade.startYear)}
       style={({ pressed }) => [styles.decade, frame, (pressed || isSelected) && styles.selectedDecade]}

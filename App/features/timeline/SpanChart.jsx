@@ -1,5 +1,5 @@
 import { area, curveMonotoneX } from 'd3-shape';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -20,24 +20,39 @@ const SAMPLE_SPACING = 2;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
- * The density curve of the whole span above a strip of the periods, with a thumb at `year`. A drag or a tap calls
- * `onChangeYear`; a screen reader steps by `yearStep`.
+ * The density curve of the whole span above a strip of the periods. A drag or a tap calls `onChangeYear`, which must
+ * be stable. `children` is a `SpanThumb`; it is separate so that a moving thumb does not render the chart again.
  */
-export function SpanChart({ year, curveHeight, yearStep, label, valueText, onChangeYear, testID }) {
-  const styles = useStyles();
+export function SpanChart({ curveHeight, onChangeYear, testID, children }) {
   const { spanScale } = useTimelineData();
   const [width, setWidth] = useState(0);
 
-  const selectYearAt = ({ x }) => onChangeYear(spanScale.getYear(x / width));
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      runOnJS: true,
-      activeOffsetX: [-3, 3],
-      onActivate: selectYearAt,
-      onUpdate: selectYearAt,
-    }),
-    useTapGesture({ runOnJS: true, onActivate: selectYearAt }),
+  const { panConfig, tapConfig } = useMemo(() => {
+    const selectYear = ({ x }) => onChangeYear(spanScale.getYear(x / width));
+    const config = { disableReanimated: true, onActivate: selectYear };
+    return { tapConfig: config, panConfig: { ...config, activeOffsetX: [-3, 3], onUpdate: selectYear } };
+  }, [onChangeYear, spanScale, width]);
+  const gesture = useCompetingGestures(usePanGesture(panConfig), useTapGesture(tapConfig));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        testID={testID}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height: curveHeight + STRIP_HEIGHT + THUMB_SIZE / 2 }}
+      >
+        {width > 0 ? <Curves width={width} height={curveHeight} /> : null}
+        {children}
+      </View>
+    </GestureDetector>
   );
+}
+
+/** Marks `year` on a `SpanChart`. A screen reader adjusts it by `yearStep`. */
+export function SpanThumb({ year, yearStep, label, valueText, onChangeYear }) {
+  const styles = useStyles();
+  const { spanScale } = useTimelineData();
 
   function stepYear({ nativeEvent }) {
     onChangeYear(
@@ -45,30 +60,19 @@ export function SpanChart({ year, curveHeight, yearStep, label, valueText, onCha
     );
   }
 
-  const thumbLeft = spanScale.getFraction(year) * width;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        testID={testID}
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepYear}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{ height: curveHeight + STRIP_HEIGHT + THUMB_SIZE / 2 }}
-      >
-        {width > 0 ? <Curves width={width} height={curveHeight} /> : null}
-        <View style={[styles.needle, { left: thumbLeft - 0.75, height: curveHeight }]} />
-        <View
-          style={[
-            styles.thumb,
-            { left: thumbLeft - THUMB_SIZE / 2, top: curveHeight + (STRIP_HEIGHT - THUMB_SIZE) / 2 },
-          ]}
-        />
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={stepYear}
+      style={[styles.thumb, { left: `${(spanScale.getFraction(year) * 100).toFixed(1)}%` }]}
+    >
+      <View style={styles.needle} />
+      <View style={styles.knob} />
+    </View>
   );
 }
 
@@ -118,9 +122,16 @@ const Curves = memo(function Curves({ width, height }) {
 });
 
 const useStyles = createThemedStyles(colors => ({
-  needle: { position: 'absolute', top: 0, width: 1.5, backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',
+    top: 0,
+    bottom: STRIP_HEIGHT / 2,
+    width: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    alignItems: 'center',
+  },
+  needle: { flex: 1, width: 1.5, backgroundColor: colors.accent },
+  knob: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: THUMB_SIZE / 2,

@@ -37,11 +37,11 @@ export function TimelineTab() {
 }
 
 // The slider is outside both screens, so a drag continues while the era slice replaces the axis.
-function renderWithSlider({ children, navigation }) {
+function renderWithSlider({ children }) {
   return (
     <View style={styles.container}>
       {children}
-      <YearSlider onOpenEra={() => navigation.navigate('Era')} />
+      <YearSlider />
     </View>
   );
 }

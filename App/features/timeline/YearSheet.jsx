@@ -14,15 +14,16 @@ import { Text } from '../../ui/Text.jsx';
 import { TextField } from '../../ui/TextField.jsx';
 import { useTheme } from '../../ui/theme.js';
 import { FONT_FAMILIES, SPACING } from '../../ui/tokens.js';
-import { useTimelineData } from './timelineStore.js';
+import { selectYear, useTimelineActions, useTimelineData, useTimelineStore } from './timelineStore.js';
 import { useYearCaption } from './useYearCaption.js';
 
 /** Takes an exact year: typed, stepped, or dragged within its period. */
-export function YearSheet({ initialYear, onSubmit, onClose }) {
+export function YearSheet({ onClose }) {
   const { t, i18n } = useTranslation('timeline');
   const { colors } = useTheme();
   const { spanScale } = useTimelineData();
-  const [year, setYear] = useState(spanScale.clampYear(initialYear));
+  const { goToYear } = useTimelineActions();
+  const [year, setYear] = useState(spanScale.clampYear(useTimelineStore(selectYear)));
   const [text, setText] = useState(formatYearNumber(year, i18n.language));
   const [error, setError] = useState(null);
   const { period, caption } = useYearCaption(year);
@@ -48,7 +49,7 @@ export function YearSheet({ initialYear, onSubmit, onClose }) {
       setError(result.error);
       return;
     }
-    onSubmit(result.year);
+    goToYear(result.year);
     onClose();
   }
 

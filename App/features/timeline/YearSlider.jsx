@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { memo, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon.jsx';
@@ -10,93 +11,138 @@ import { FLOATING_SHADOW, RADII, SPACING } from '../../ui/tokens.js';
 import { Touchable } from '../../ui/Touchable.jsx';
 import { DecadeReadout } from './DecadeReadout.jsx';
 import { DensityNote } from './DensityNote.jsx';
-import { SpanChart } from './SpanChart.jsx';
-import { selectYear, useTimelineActions, useTimelineStore } from './timelineStore.js';
+import { SpanChart, SpanThumb } from './SpanChart.jsx';
+import { selectYear, TimelineStoreContext, useTimelineStore } from './timelineStore.js';
 import { useYearCaption } from './useYearCaption.js';
 import { YearSheet } from './YearSheet.jsx';
 
 const SCREEN_READER_YEAR_STEP = 25;
 const MAX_FONT_SCALE = 1.2;
 
-export function YearSlider({ onOpenEra }) {
-  const { t } = useTranslation('timeline');
+// The year changes on nearly every scrolled frame, so only the small components that show it subscribe to it.
+export const YearSlider = memo(function YearSlider() {
   const styles = useStyles();
-  const year = useTimelineStore(selectYear);
-  const isEraOpen = useTimelineStore(state => state.eraYear !== null);
-  const readoutYear = useTimelineStore(state => state.readoutYear);
-  const { setEraYear, jumpToYear } = useTimelineActions();
-  const { yearText, caption } = useYearCaption(year);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const store = useContext(TimelineStoreContext);
+  const navigation = useNavigation();
 
-  function showEra(eraYear) {
-    setEraYear(eraYear);
-    if (!isEraOpen) onOpenEra();
-  }
+  const showEra = useCallback(
+    year => {
+      const { eraYear, setEraYear } = store.getState();
+      setEraYear(year);
+      if (eraYear === null) navigation.navigate('Timeline', { screen: 'Era' });
+    },
+    [store, navigation],
+  );
 
   return (
     <View style={styles.container}>
-      {readoutYear === null ? null : (
-        <View style={[styles.panel, styles.readout]}>
-          <DecadeReadout year={readoutYear} />
-        </View>
-      )}
+      <CurveReadout />
       <View style={styles.panel}>
         <View style={styles.heading}>
-          <Touchable
-            aria-label={t('enterYearFrom', { year: yearText, caption })}
-            hitSlop={8}
-            onPress={() => setOpenSheet('year')}
-            style={styles.yearButton}
-          >
-            <View style={styles.inline}>
-              <Text testID="slider-year" variant="title3" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {yearText}
-              </Text>
-              <Icon icon={ChevronDown} size={14} color="textSecondary" />
-            </View>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.caption}
-            >
-              {caption}
-            </Text>
-          </Touchable>
-          <Touchable
-            aria-label={t('density:button')}
-            hitSlop={14}
-            onPress={() => setOpenSheet('note')}
-            style={styles.inline}
-          >
-            <Text
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.noteLabel}
-            >
-              {t('density:button').replace(' ', '\n')}
-            </Text>
-            <Icon icon={Info} size={16} color="textSecondary" />
-          </Touchable>
+          <YearButton />
+          <NoteButton />
         </View>
-        <SpanChart
-          testID="year-slider"
-          year={year}
-          curveHeight={30}
-          yearStep={SCREEN_READER_YEAR_STEP}
-          label={t('yearSlider')}
-          valueText={`${yearText}, ${caption}`}
-          onChangeYear={showEra}
-        />
+        <SpanChart testID="year-slider" curveHeight={30} onChangeYear={showEra}>
+          <YearThumb onChangeYear={showEra} />
+        </SpanChart>
       </View>
-      {openSheet === 'year' ? (
-        <YearSheet initialYear={year} onSubmit={isEraOpen ? setEraYear : jumpToYear} onClose={closeSheet} />
-      ) : null}
-      {openSheet === 'note' ? <DensityNote initialYear={year} onClose={closeSheet} /> : null}
     </View>
+  );
+});
+
+function CurveReadout() {
+  const styles = useStyles();
+  const readoutYear = useTimelineStore(state => state.readoutYear);
+  if (readoutYear === null) return null;
+  return (
+    <View style={[styles.panel, styles.readout]}>
+      <DecadeReadout year={readoutYear} />
+    </View>
+  );
+}
+
+function YearButton() {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('enterYear')}
+        hitSlop={8}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.yearButton}
+      >
+        <YearLabels />
+      </Touchable>
+      {isSheetOpen ? <YearSheet onClose={() => setIsSheetOpen(false)} /> : null}
+    </>
+  );
+}
+
+const CHEVRON = <Icon icon={ChevronDown} size={14} color="textSecondary" />;
+
+function YearLabels() {
+  const styles = useStyles();
+  const { yearText, caption } = useYearCaption(useTimelineStore(selectYear));
+  return (
+    <>
+      <Text testID="slider-year" variant="title3" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {yearText}
+      </Text>
+      {CHEVRON}
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </>
+  );
+}
+
+function NoteButton() {
+  const { t } = useTranslation('density');
+  const styles = useStyles();
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('button')}
+        hitSlop={14}
+        onPress={() => setIsNoteOpen(true)}
+        style={styles.noteButton}
+      >
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.noteLabel}
+        >
+          {t('button').replace(' ', '\n')}
+        </Text>
+        <Icon icon={Info} size={16} color="textSecondary" />
+      </Touchable>
+      {isNoteOpen ? <DensityNote onClose={() => setIsNoteOpen(false)} /> : null}
+    </>
+  );
+}
+
+function YearThumb({ onChangeYear }) {
+  const { t } = useTranslation('timeline');
+  const year = useTimelineStore(selectYear);
+  const { yearText, caption } = useYearCaption(year);
+  return (
+    <SpanThumb
+      year={year}
+      yearStep={SCREEN_READER_YEAR_STEP}
+      label={t('yearSlider')}
+      valueText={`${yearText}, ${caption}`}
+      onChangeYear={onChangeYear}
+    />
   );
 }
 
@@ -120,8 +166,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   readout: { borderColor: colors.accent },
   heading: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  yearButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  yearButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  noteButton: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   caption: { flex: 1, lineHeight: 15 },
   noteLabel: { lineHeight: 14, textAlign: 'right' },
 }));

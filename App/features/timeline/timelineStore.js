@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
+import { getOffsetAtPosition, getRowAtPosition } from '../../domain/timelineLayout.js';
 import { fromOrdinal, toOrdinal } from '../../domain/years.js';
 
 /** Distance from the top of the list to the line whose year the slider shows. */
@@ -38,11 +39,20 @@ export function createTimelineStore({ year, civilization, yearsPerRow }) {
     setCivilization: nextCivilization => set({ civilization: nextCivilization }),
     setEraYear: eraYear => set({ eraYear, readoutYear: null }),
     setReadoutYear: readoutYear => set({ readoutYear }),
+    /** Moves whichever is showing: the era slice or the axis. */
+    goToYear: targetYear =>
+      get().eraYear === null ? get().jumpToYear(targetYear) : get().setEraYear(targetYear),
     closeEra() {
       get().jumpToYear(selectYear(get()));
       set({ eraYear: null });
     },
   }));
+}
+
+/** Returns the scroll offset at which `layout` shows the state's position. */
+export function getScrollOffset({ position, anchorOffset }, layout) {
+  if (anchorOffset === null) return getRowAtPosition(layout, position).offset;
+  return Math.max(0, Math.round(getOffsetAtPosition(layout, position) - anchorOffset));
 }
 
 export const selectAxisYear = state => fromOrdinal(Math.floor(state.position));

@@ -22,11 +22,7 @@ export const timeline = {
     '{{count}} more in {{range}}',
   ],
   yearSlider: ['年份滑块', '年份滑桿', 'Year slider'],
-  enterYearFrom: [
-    '{{year}}，{{caption}}，输入年份',
-    '{{year}}，{{caption}}，輸入年份',
-    '{{year}}, {{caption}}. Enter a year',
-  ],
+  enterYear: ['输入年份', '輸入年份', 'Enter a year'],
   bornThisYear: ['出生', '出生', 'Born'],
   rangeNote: [
     '生于这些年，或推定生于这些年的人',
