@@ -1,1 +1,3 @@
-export const EVENT_SCREENS = [];
+import { EventScreen } from './EventScreen.jsx';
+
+export const EVENT_SCREENS = [{ name: 'Event', component: EventScreen, link: 'event/:eventId' }];

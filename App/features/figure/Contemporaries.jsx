@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReader } from '../../data/useReader.js';
 import { countYearsBetween, getAge, getLifespan, hasEstimatedYears } from '../../domain/years.js';
-import { formatLifespan, formatYearNumber } from '../../domain/yearText.js';
-import { openFigure } from '../../navigation/actions.js';
+import { formatLifespan, formatYear, formatYearNumber } from '../../domain/yearText.js';
+import { openFigure, showTab } from '../../navigation/actions.js';
+import { Button } from '../../ui/Button.jsx';
 import { Card } from '../../ui/Card.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
@@ -16,10 +18,13 @@ import { Touchable } from '../../ui/Touchable.jsx';
 
 const CONTEMPORARY_COUNT = 7;
 
+const getNameColumnStyle = language => ({ flex: language === 'en' ? 3.8 : 2.4 });
+
 /** The lives that overlap `figure`'s, as bars on one scale with each age gap. */
 export function Contemporaries({ figure }) {
   const { t, i18n } = useTranslation('figure');
   const styles = useStyles();
+  const navigation = useNavigation();
   const reader = useReader();
   const [civilization, setCivilization] = useState(figure.civilization);
   const others = useMemo(
@@ -32,6 +37,8 @@ export function Contemporaries({ figure }) {
     startYear: figures[0].positionYear,
     endYear: Math.max(...figures.map(other => getLifespan(other).endYear)),
   };
+  // The era slice selects by position year, so only a slice near the birth holds this figure's generation.
+  const eraYear = figure.positionYear;
 
   return (
     <Section
@@ -50,7 +57,7 @@ export function Contemporaries({ figure }) {
           <LifespanRow key={other.id} figure={other} subject={figure} scale={scale} />
         ))}
         <View aria-hidden style={styles.row}>
-          <View style={styles.nameColumn} />
+          <View style={getNameColumnStyle(i18n.language)} />
           <View style={[styles.track, styles.axis]}>
             <Text variant="caption" color="textSecondary" allowFontScaling={false}>
               {formatYearNumber(scale.startYear, i18n.language)}
@@ -63,6 +70,14 @@ export function Contemporaries({ figure }) {
         </View>
         {others.length === 0 ? <Text color="textSecondary">{t('contemporaries.empty')}</Text> : null}
       </Card>
+      <Button
+        variant="plain"
+        icon={Users}
+        label={t('contemporaries.showEra', { year: formatYear(eraYear, i18n.language) })}
+        onPress={() =>
+          showTab(navigation, 'Timeline', { screen: 'Era', params: { year: eraYear, civilization } })
+        }
+      />
     </Section>
   );
 }
@@ -80,12 +95,13 @@ function LifespanRow({ figure, subject, scale }) {
 
   return (
     <Row
+      testID="contemporary"
       accessible
       aria-label={[figure.name, formatLifespan(figure, i18n.language), gapText].filter(Boolean).join(', ')}
       onPress={isSubject ? undefined : () => openFigure(navigation, figure.id)}
       style={[styles.row, styles.lifespanRow]}
     >
-      <Text isSerif isBold={isSubject} style={[styles.nameColumn, styles.name]}>
+      <Text isSerif isBold={isSubject} style={[getNameColumnStyle(i18n.language), styles.name]}>
         {figure.name}
       </Text>
       <View style={styles.track}>
@@ -110,24 +126,24 @@ function LifespanRow({ figure, subject, scale }) {
 
 function formatAgeGap(figure, subject, t) {
   const hasAge = person => getAge(person, person.positionYear) !== null;
-  if (!hasAge(figure) || !hasAge(subject)) return hasEstimatedYears(figure) ? t('common:estimateMark') : '';
+  if (!hasAge(figure) || !hasAge(subject))
+    return hasEstimatedYears(figure) ? t('contemporaries.estimatedYears') : '';
   const gap = countYearsBetween(figure.birth.year, subject.birth.year);
   const text =
     gap === 0
       ? t('contemporaries.sameAge')
       : t(gap > 0 ? 'contemporaries.older' : 'contemporaries.younger', { count: Math.abs(gap) });
   const isExact = figure.birth.precision === 'year' && subject.birth.precision === 'year';
-  return isExact ? text : `${t('common:estimateMark')} ${text}`;
+  return isExact ? text : t('contemporaries.approximateGap', { gap: text });
 }
 
 const useStyles = createThemedStyles(colors => ({
   card: { paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   lifespanRow: { minHeight: MIN_TOUCH_SIZE },
-  nameColumn: { flex: 3.2 },
-  name: { fontSize: 14, lineHeight: 18 },
-  track: { flex: 4.6 },
-  gapColumn: { flex: 2.4, textAlign: 'right' },
+  name: { paddingVertical: SPACING.xs, fontSize: 14, lineHeight: 18 },
+  track: { flex: 5 },
+  gapColumn: { flex: 2, textAlign: 'right' },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,19 +1,20 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTaxonomy } from '../../data/useReader.js';
+import { NAME_KINDS } from '../../domain/chineseNames.js';
 import { formatYearRange } from '../../domain/yearText.js';
 import { Card } from '../../ui/Card.jsx';
+import { IconParagraph } from '../../ui/IconParagraph.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { Text } from '../../ui/Text.jsx';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens.js';
-import { Touchable } from '../../ui/Touchable.jsx';
+import { SPACING } from '../../ui/tokens.js';
+import { SourceLink } from './SourceLink.jsx';
 
-const NAME_KINDS = ['birthName', 'courtesy', 'art', 'temple', 'posthumous', 'aliases'];
 const CHINESE_NUMERALS = ['一', '二', '三', '四', '五'];
 
 export function Highlights({ figure }) {
   const { t, i18n } = useTranslation('figure');
-  if (figure.highlights.length === 0) return null;
   return (
     <Section title={t('highlights')}>
       {figure.highlights.map((highlight, index) => (
@@ -30,11 +31,31 @@ export function Highlights({ figure }) {
   );
 }
 
+/** Stands in for the highlights of a figure that has none, and names what the record lacks. */
+export function BriefRecordNote({ figure }) {
+  const { t } = useTranslation('figure');
+  const missingItems = [
+    !figure.birth && 'birth',
+    !figure.death && 'death',
+    NAME_KINDS.every(kind => figure.names[kind].length === 0) && 'otherNames',
+    'highlights',
+  ].filter(Boolean);
+  const items = missingItems.map(item => t(`briefRecord.items.${item}`)).join(t('listSeparator'));
+  return (
+    <Card>
+      <IconParagraph
+        icon={ScrollText}
+        title={t('briefRecord.title')}
+        text={t('briefRecord.text', { items })}
+      />
+    </Card>
+  );
+}
+
 /** The table of names, offices and polity. */
 export function FigureFacts({ figure }) {
   const { t, i18n } = useTranslation('figure');
   const polity = useTaxonomy().polities.find(candidate => candidate.id === figure.polityId);
-  const separator = i18n.language === 'en' ? ', ' : '、';
   const facts = [
     ...NAME_KINDS.map(kind => ({ label: t(`common:nameKinds.${kind}`), values: figure.names[kind] })),
     { label: t('common:nameKinds.pinyin'), values: figure.civilization === 'china' ? [figure.pinyin] : [] },
@@ -59,7 +80,7 @@ export function FigureFacts({ figure }) {
                 {label}
               </Text>
               <Text isSerif selectable style={styles.factValue}>
-                {values.join(separator)}
+                {values.join(t('listSeparator'))}
               </Text>
             </View>
           ))}
@@ -79,14 +100,10 @@ export function FigureSource({ figure }) {
     );
   }
   return (
-    <Touchable role="link" onPress={() => Linking.openURL(source.url)} style={styles.source}>
-      <Text variant="caption" color="textSecondary">
-        {t('source.imported', { name: source.name, license: source.license })}{' '}
-        <Text variant="caption" color="accent">
-          {t('source.open')}
-        </Text>
-      </Text>
-    </Touchable>
+    <SourceLink
+      url={source.url}
+      credit={t('source.imported', { name: source.name, license: source.license })}
+    />
   );
 }
 
@@ -98,5 +115,4 @@ const styles = StyleSheet.create({
   factLabel: { width: '16%' },
   englishFactLabel: { width: '32%' },
   factValue: { flex: 1 },
-  source: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -12,6 +12,8 @@ export function FigureHeading({ figure }) {
   const { t, i18n } = useTranslation('figure');
   const styles = useStyles();
   const estimateReason = getEstimateReason(figure);
+  // The reader substitutes "polity · field" for a missing summary, which the chips already show.
+  const hasOwnSummary = !figure.summary.startsWith(`${figure.polityName} · `);
   const subtitle = i18n.language === 'en' ? figure.chineseName : formatStyleNames(figure.names, t);
 
   return (
@@ -35,7 +37,7 @@ export function FigureHeading({ figure }) {
           {formatLifespan(figure, i18n.language)}
         </Text>
       </ChipGroup>
-      <Text variant="body">{figure.summary}</Text>
+      {hasOwnSummary ? <Text variant="body">{figure.summary}</Text> : null}
       {estimateReason ? (
         <View style={styles.estimate}>
           <Text variant="footnote" color="textSecondary">

@@ -1,69 +1,65 @@
 import Milestone from 'lucide-react-native/icons/milestone';
+import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReader } from '../../data/useReader.js';
 import { showTimeline } from '../../navigation/actions.js';
 import { Button } from '../../ui/Button.jsx';
+import { HeroPage } from '../../ui/HeroPage.jsx';
+import { IconButton } from '../../ui/IconButton.jsx';
 import { NotFoundScreen } from '../../ui/NotFoundScreen.jsx';
-import { BackButton } from '../../ui/Screen.jsx';
-import { createThemedStyles } from '../../ui/theme.js';
-import { RADII, READING_WIDTH, SPACING } from '../../ui/tokens.js';
+import { useIsDeepInStack } from '../../ui/useIsDeepInStack.js';
+import { Breadcrumb } from './Breadcrumb.jsx';
 import { Contemporaries } from './Contemporaries.jsx';
-import { FigureFacts, FigureSource, Highlights } from './FigureDetails.jsx';
+import { BriefRecordNote, FigureFacts, FigureSource, Highlights } from './FigureDetails.jsx';
+import { FigureEvents } from './FigureEvents.jsx';
 import { FigureHeading } from './FigureHeading.jsx';
-import { FigureHero, HERO_OVERLAP } from './FigureHero.jsx';
+import { FigureHero } from './FigureHero.jsx';
+import { Likeness } from './Likeness.jsx';
+import { Relations } from './Relations.jsx';
+import { getTrail } from './trail.js';
 
 export function FigureScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { t } = useTranslation('figure');
   const reader = useReader();
+  const isDeepInStack = useIsDeepInStack();
   const { figureId } = route.params;
   const figure = useMemo(() => reader.getFigure(figureId), [reader, figureId]);
+  if (isDeepInStack) return null;
   if (!figure) return <NotFoundScreen />;
 
+  const trail = getTrail(route);
+  // A deep link can change the params of this route; the key then resets the scroll offset and the sections' state.
   return (
-    <View testID="figure-page" style={styles.screen}>
-      <ScrollView>
-        <FigureHero figure={figure} />
-        <View style={styles.panel}>
-          <View style={[styles.column, { paddingBottom: insets.bottom + SPACING.xxl }]}>
-            <FigureHeading figure={figure} />
-            <Highlights figure={figure} />
-            <FigureFacts figure={figure} />
-            <Contemporaries figure={figure} />
-            <Button
-              variant="secondary"
-              icon={Milestone}
-              label={t('showOnTimeline')}
-              onPress={() => showTimeline(navigation, { figureId: figure.id })}
-            />
-            <FigureSource figure={figure} />
-          </View>
-        </View>
-      </ScrollView>
-      <BackButton isFilled style={[styles.back, { top: insets.top + SPACING.sm }]} />
-    </View>
+    <HeroPage
+      key={figure.id}
+      testID="figure-page"
+      title={figure.name}
+      hero={<FigureHero figure={figure} />}
+      accessory={
+        <IconButton
+          isFilled
+          icon={Share}
+          label={t('sharePoster')}
+          onPress={() => navigation.push('Poster', { figureId: figure.id })}
+        />
+      }
+    >
+      <Breadcrumb figure={figure} trail={trail} />
+      <FigureHeading figure={figure} />
+      {figure.highlights.length > 0 ? <Highlights figure={figure} /> : <BriefRecordNote figure={figure} />}
+      <Button
+        variant="secondary"
+        icon={Milestone}
+        label={t('common:showOnTimeline')}
+        onPress={() => showTimeline(navigation, { figureId: figure.id })}
+      />
+      <FigureEvents figure={figure} />
+      <Relations figure={figure} trail={trail} />
+      <Contemporaries figure={figure} />
+      <FigureFacts figure={figure} />
+      <Likeness figure={figure} />
+      <FigureSource figure={figure} />
+    </HeroPage>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  screen: { flex: 1 },
-  panel: {
-    marginTop: -HERO_OVERLAP,
-    borderTopLeftRadius: RADII.lg,
-    borderTopRightRadius: RADII.lg,
-    backgroundColor: colors.background,
-  },
-  column: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.xl,
-    paddingHorizontal: 20,
-    paddingTop: 20,
-  },
-  back: { position: 'absolute', left: SPACING.md },
-}));
