@@ -1,5 +1,6 @@
 import { drawBackground } from './backgrounds/index.js';
 import { drawOrnament } from './backgrounds/ornament.js';
+import { mixColors } from './drawing/colors.js';
 import { clamp, getBounds, measureSignedArea, shiftPath } from './drawing/geometry.js';
 import {
   CANVAS_WIDTH,
@@ -7,12 +8,10 @@ import {
   clipTo,
   drawShade,
   drawShape,
-  flattenNodes,
   mapNodes,
   placeAt,
   warpNodes,
 } from './drawing/nodes.js';
-import { mixColors } from './drawing/colors.js';
 import { ACCESSORIES, MARKS } from './face/accessories.js';
 import { drawFacialHair } from './face/beards.js';
 import { drawFeatures, drawMouthAtPosition } from './face/features.js';
@@ -27,6 +26,8 @@ const NECK_PIVOT_Y = 120;
 /** The figure is scaled about this point, so that the hand stays at one height on the canvas. */
 const ANCHOR = { figureY: 340, canvasY: 742 };
 const MAXIMUM_SCALE = 1.24;
+
+const assignLayer = (layer, nodes) => mapNodes(nodes, node => ({ ...node, layer: node.layer ?? layer }));
 
 /** Wraps frontal geometry round a cylinder of `radius`: its centre moves by `getShift(y)`, its edges stay. */
 function turnNodes(nodes, radius, getShift) {
@@ -51,6 +52,7 @@ function drawHead(subject) {
     placeAt(0, NECK_PIVOT_Y, placeAt(0, -NECK_PIVOT_Y, nodes), {
       angle: tilt * direction,
       scaleX: direction * subject.face.headWidth,
+      scaleY: subject.face.headHeight,
     });
   return {
     back: poseHead(assignRole('headdress', headdress.back)),
@@ -67,7 +69,7 @@ function drawHead(subject) {
       mustache,
       assignRole('feature', [
         subject.marks.map(mark => MARKS[mark](subject)),
-        [subject.accessory ?? []].flat().map(name => ACCESSORIES[name](subject)),
+        subject.accessory && ACCESSORIES[subject.accessory](subject),
       ]),
       assignRole('headdress', front),
     ]),
@@ -80,8 +82,8 @@ function drawBody(subject) {
   // The body is turned but never reflected, so that robes always close left over right.
   const turned = turnNodes(garment.draw(subject), 290, y => direction * turn * clamp((y - 110) / 5, 0, 20));
   return {
-    torso: assignRole('garment', placeAt(0, 0, turned, { scaleX: bodyWidth })),
-    arms: assignRole('garment', drawArms(subject, garment.sleeve)),
+    torso: assignRole('garment', placeAt(0, subject.isFemale ? -12 : 0, turned, { scaleX: bodyWidth })),
+    arms: assignLayer('arms', assignRole('garment', drawArms(subject, garment.sleeve))),
   };
 }
 
@@ -93,8 +95,6 @@ function drawFigure(subject) {
   const nodes = [head.back, body.torso, head.front, body.arms];
   return placeAt(CANVAS_WIDTH / 2, ANCHOR.canvasY - ANCHOR.figureY * scale, nodes, { scale });
 }
-
-const assignLayer = (layer, nodes) => mapNodes(nodes, node => ({ ...node, layer }));
 
 /** Composes the style-independent scene of a catalog figure, in canvas pixels. */
 export function composePortrait(figure) {
@@ -110,6 +110,6 @@ export function composePortrait(figure) {
   return {
     id: figure.id,
     background: assignLayer('background', drawBackground(subject)),
-    figure: assignLayer('figure', flattenNodes(drawFigure(subject))),
+    figure: assignLayer('figure', drawFigure(subject)),
   };
 }

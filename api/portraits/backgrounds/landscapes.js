@@ -85,7 +85,7 @@ function drawPeak(x, top, halfWidth, color, footColor, random) {
 
 /** Ranges of peaks on both sides of the figure; the highest summit is near `top`. */
 export function drawRanges({ far, near, horizon }, random, top = 330, rangeCount = 3) {
-  const colors = [mixColors(far, horizon, 0.35), far, near];
+  const colors = [mixColors(far, near, 0.1), mixColors(far, near, 0.5), near];
   return createSeries(rangeCount, index =>
     [
       [110 - index * 50, 0],
@@ -96,7 +96,7 @@ export function drawRanges({ far, near, horizon }, random, top = 330, rangeCount
         top + drop + index * 98 + random.getNumber(-24, 24),
         random.getNumber(104, 140),
         colors[index],
-        mixColors(horizon, STRAW, index * 0.4),
+        mixColors(horizon, STRAW, index * 0.22),
         random,
       ),
     ),
@@ -209,7 +209,8 @@ function drawWaves(scenery, random) {
   ];
 }
 
-function drawSteppe(scenery, random) {
+function drawSteppe(scenery, random, { isEastAsian, polity }) {
+  const hasYurts = isEastAsian || polity === 'inner_asia';
   const { far, near, horizon } = scenery;
   const yurt = [
     drawShape('M-50 0L-50 -34Q-24 -58 0 -66Q24 -58 50 -34L50 0', WHITE),
@@ -221,8 +222,7 @@ function drawSteppe(scenery, random) {
     drawCloud(80, 300, -0.7, scenery),
     drawHill(480, 34, mixColors(far, horizon, 0.3), horizon, random),
     drawHill(550, 22, far, horizon, random),
-    placeAt(84, 572, yurt),
-    placeAt(694, 566, yurt, { scale: 0.66 }),
+    hasYurts && [placeAt(84, 572, yurt), placeAt(694, 566, yurt, { scale: 0.66 })],
     drawHill(650, 24, near, far, random),
   ];
 }

@@ -1,4 +1,14 @@
-import { GOLD, GREEN, PINK, RED, WHITE, darken, lighten, mixColors } from '../drawing/colors.js';
+import {
+  GOLD,
+  GREEN,
+  PINK,
+  RED,
+  WHITE,
+  darken,
+  getLuminance,
+  lighten,
+  mixColors,
+} from '../drawing/colors.js';
 import { createArc, createEllipse, createScallops, createSeries, resamplePath } from '../drawing/geometry.js';
 import { createLeaf, drawBlossom, drawLotusFlower } from '../drawing/motifs.js';
 import {
@@ -14,7 +24,8 @@ import {
 import { drawBirds, drawRanges, drawWater } from './landscapes.js';
 
 const BARK = '#54402f';
-const getFoliageColor = ({ near }) => mixColors(near, GREEN, 0.6);
+const getFoliageColor = ({ near, sky }) =>
+  getLuminance(sky) < 0.45 ? '#8fb47c' : mixColors(near, GREEN, 0.6);
 
 function drawBamboo(scenery, random) {
   const foliage = getFoliageColor(scenery);

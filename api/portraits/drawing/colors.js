@@ -34,7 +34,13 @@ export function mixColors(from, to, ratio) {
   return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
-export const darken = (color, ratio) => mixColors(color, '#1c1218', ratio);
+/** Darkens by way of a warm brown, so that pale colours do not turn grey. */
+export const darken = (color, ratio) =>
+  mixColors(
+    mixColors(color, '#b07c3c', ratio * getLuminance(color) ** 3),
+    '#1c1218',
+    ratio * (1 - 0.4 * getLuminance(color) ** 4),
+  );
 export const lighten = (color, ratio) => mixColors(color, '#fff8e8', ratio);
 
 /** Perceived brightness, from 0 to 1. */
@@ -43,11 +49,13 @@ export function getLuminance(color) {
   return (0.299 * red + 0.587 * green + 0.114 * blue) / 255;
 }
 
+export function measureColorDistance(first, second) {
+  const secondChannels = parseColor(second);
+  return Math.hypot(...parseColor(first).map((channel, index) => channel - secondChannels[index]));
+}
+
 /** Converts `color` with a table of [reference, result] pairs: the nearest reference wins. */
 export function lookUpColor(color, table) {
-  const channels = parseColor(color);
-  const distances = table.map(([reference]) =>
-    Math.hypot(...parseColor(reference).map((channel, index) => channel - channels[index])),
-  );
+  const distances = table.map(([reference]) => measureColorDistance(reference, color));
   return table[distances.indexOf(Math.min(...distances))][1];
 }

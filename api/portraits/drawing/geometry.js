@@ -3,12 +3,12 @@
  * (M, L, Q, C) with one subpath. Curves are flattened so that any point mapping can warp them.
  */
 const OPERAND_COUNTS = { M: 2, L: 2, Q: 4, C: 6 };
-const CURVE_STEP = 6;
-const LINE_STEP = 24;
+const CURVE_STEP = 8;
+const LINE_STEP = 36;
 
 export const interpolate = (from, to, ratio) => from + (to - from) * ratio;
 export const clamp = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
-export const measureDistance = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);
+export const measureDistance = (from, to) => Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 
 export function interpolatePoint(from, to, ratio) {
   return [interpolate(from[0], to[0], ratio), interpolate(from[1], to[1], ratio)];
@@ -16,9 +16,10 @@ export function interpolatePoint(from, to, ratio) {
 
 /** Calls `createItem(index, ratio)` `count` times, with `ratio` running from 0 to 1. */
 export function createSeries(count, createItem) {
-  return Array.from({ length: count }, (_, index) =>
-    createItem(index, count > 1 ? index / (count - 1) : 0.5),
-  );
+  const items = [];
+  for (let index = 0; index < count; index += 1)
+    items.push(createItem(index, count > 1 ? index / (count - 1) : 0.5));
+  return items;
 }
 
 export function measureLength(points) {
@@ -151,24 +152,28 @@ export function offsetPath(path, getOffset) {
   });
 }
 
+/** The Catmull-Rom interpolation of `values`, which are at equal intervals of `ratio`. */
+function interpolateSeries(values, ratio) {
+  const lastIndex = values.length - 1;
+  const index = Math.floor(ratio * lastIndex);
+  const fraction = ratio * lastIndex - index;
+  const before = values[Math.max(index - 1, 0)];
+  const from = values[index];
+  const to = values[Math.min(index + 1, lastIndex)];
+  const after = values[Math.min(index + 2, lastIndex)];
+  const quadratic = 2 * before - 5 * from + 4 * to - after;
+  const cubic = 3 * (from - to) + after - before;
+  return from + (fraction * (to - before + fraction * (quadratic + fraction * cubic))) / 2;
+}
+
 /** The outline of a stroke. `width` is a number, or widths at equal intervals along the path. */
 export function createRibbon(path, width) {
-  const widths = [width].flat();
+  const widths = Array.isArray(width) ? width : [width];
   const points = toPoints(path);
   const spine = points.length < 8 && widths.length > 1 ? resamplePath(points, 8) : points;
-  const getHalfWidth = ratio => {
-    const position = ratio * (widths.length - 1);
-    const index = Math.floor(position);
-    const getWidth = offset => widths[clamp(index + offset, 0, widths.length - 1)];
-    const controls = [
-      [0, getWidth(0)],
-      [0, getWidth(0) + (getWidth(1) - getWidth(-1)) / 6],
-      [0, getWidth(1) - (getWidth(2) - getWidth(0)) / 6],
-      [0, getWidth(1)],
-    ];
-    return evaluateBezier(controls, position - index)[1] / 2;
-  };
-  return [...offsetPath(spine, getHalfWidth), ...offsetPath(spine, ratio => -getHalfWidth(ratio)).reverse()];
+  const leftEdge = offsetPath(spine, ratio => interpolateSeries(widths, ratio) / 2);
+  const rightEdge = leftEdge.map((point, index) => interpolatePoint(point, spine[index], 2));
+  return leftEdge.concat(rightEdge.reverse());
 }
 
 /** Replaces `path` with `count` arcs that bulge by `height` to the left of the direction of travel. */
@@ -198,7 +203,9 @@ export function createZigzag(path, count, height) {
 
 export function getBounds(points) {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const [x, y] of points) {
+  for (const point of points) {
+    const x = point[0];
+    const y = point[1];
     bounds.left = Math.min(bounds.left, x);
     bounds.right = Math.max(bounds.right, x);
     bounds.top = Math.min(bounds.top, y);

@@ -15,40 +15,64 @@ import {
 export const CANVAS_WIDTH = 768;
 export const CANVAS_HEIGHT = 960;
 
-export const flattenNodes = nodes => [nodes].flat(Infinity).filter(Boolean);
+export function flattenNodes(nodes, result = []) {
+  if (Array.isArray(nodes)) nodes.forEach(child => flattenNodes(child, result));
+  else if (nodes) result.push(nodes);
+  return result;
+}
+
+/** Every node has all fields, because copying objects of one layout is several times faster. */
+function createNode(kind, path, { color, fadeTo, width, opacity, isOutlined, isTapered, children }) {
+  const points = toPoints(path);
+  return {
+    kind,
+    points,
+    color,
+    fadeTo,
+    width,
+    opacity,
+    isOutlined,
+    isTapered,
+    children,
+    role: null,
+    layer: null,
+    bounds: null,
+    backdrop: null,
+  };
+}
 
 /** An outlined area. `fadeTo` grades the fill from top to bottom. */
 export function drawShape(path, color, fadeTo) {
-  return { kind: 'shape', points: toPoints(path), color, fadeTo, isOutlined: true };
+  return createNode('shape', path, { color, fadeTo, isOutlined: true });
 }
 
 /** An area without an outline. */
 export function drawPatch(path, color, fadeTo) {
-  return { kind: 'shape', points: toPoints(path), color, fadeTo, isOutlined: false };
+  return createNode('shape', path, { color, fadeTo, isOutlined: false });
 }
 
 /** A tapered brush line. Without `color` it contrasts with the shape beneath it. */
 export function drawLine(path, width = 2, color) {
-  return { kind: 'line', points: toPoints(path), width, color, isTapered: true };
+  return createNode('line', path, { width, color, isTapered: true });
 }
 
 /** A line of constant width. */
 export function drawWire(path, width = 2, color) {
-  return { kind: 'line', points: toPoints(path), width, color, isTapered: false };
+  return createNode('line', path, { width, color, isTapered: false });
 }
 
 /** A translucent shadow or highlight. Styles without tones omit it. */
 export function drawShade(path, opacity = 0.16, color = '#24141c') {
-  return { kind: 'shade', points: toPoints(path), opacity, color };
+  return createNode('shade', path, { opacity, color });
 }
 
 /** A radial tint that fades to transparent at its edge. */
 export function drawGlow(x, y, radiusX, radiusY, color, opacity) {
-  return { kind: 'glow', points: createEllipse(x, y, radiusX, radiusY), color, opacity };
+  return createNode('glow', createEllipse(x, y, radiusX, radiusY), { color, opacity });
 }
 
 export function clipTo(path, children) {
-  return { kind: 'clip', points: toPoints(path), children: flattenNodes(children) };
+  return createNode('clip', path, { children: flattenNodes(children) });
 }
 
 export const drawBand = (path, width, color) => drawShape(createRibbon(path, width), color);
@@ -90,9 +114,9 @@ export const assignRole = (role, nodes) => mapNodes(nodes, node => ({ ...node, r
 export function placeAt(x, y, nodes, { angle = 0, scale = 1, scaleX = scale, scaleY = scale } = {}) {
   const cosine = Math.cos((angle * Math.PI) / 180);
   const sine = Math.sin((angle * Math.PI) / 180);
-  return warpNodes(nodes, ([pointX, pointY]) => [
-    x + pointX * scaleX * cosine - pointY * scaleY * sine,
-    y + pointX * scaleX * sine + pointY * scaleY * cosine,
+  return warpNodes(nodes, point => [
+    x + point[0] * scaleX * cosine - point[1] * scaleY * sine,
+    y + point[0] * scaleX * sine + point[1] * scaleY * cosine,
   ]);
 }
 

@@ -1,11 +1,12 @@
 /** Accessories of the vocabulary, and the marks that signatures add. All are in head units. */
-import { BLACK, GOLD, JADE, RED, WHITE, darken } from '../drawing/colors.js';
+import { BLACK, GOLD, JADE, RED, STEEL, WHITE, WOOD, darken } from '../drawing/colors.js';
 import { createEllipse, createRibbon, mirrorPath } from '../drawing/geometry.js';
 import { createLeaf } from '../drawing/motifs.js';
 import {
   assignRole,
   drawBand,
   drawBead,
+  drawDot,
   drawLine,
   drawPatch,
   drawShade,
@@ -15,7 +16,7 @@ import {
   placeAt,
 } from '../drawing/nodes.js';
 import { placeAtEyes } from './features.js';
-import { getCenterX } from './head.js';
+import { getCenterX, getMouthY } from './head.js';
 
 function drawGlasses(subject) {
   const centerX = getCenterX(subject);
@@ -85,7 +86,22 @@ function drawMole(subject) {
   );
 }
 
+function drawUrna(subject) {
+  return assignRole('rouge', drawDot(getCenterX(subject), -32, 4.4, RED));
+}
+
+function drawCigar(subject) {
+  const cigar = [
+    drawBand('M0 0L72 20', [9, 13, 12], WOOD),
+    drawBand('M70 19.5L79 22', 12, STEEL),
+    drawLine('M82 12C66 -14 104 -26 90 -62', 3, WHITE),
+  ];
+  return placeAt(getCenterX(subject) + 12, getMouthY(subject) + 1, cigar);
+}
+
 export const MARKS = {
+  urna: drawUrna,
+  cigar: drawCigar,
   huadian: drawHuadian,
   crescent: drawCrescent,
   kohl: drawKohl,

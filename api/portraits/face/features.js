@@ -42,6 +42,14 @@ function getYAt(points, x) {
   return fromY + (toY - fromY) * clamp((x - fromX) / (toX - fromX), 0, 1);
 }
 
+function drawClosedEye({ face }) {
+  const lid = `M${-face.eyeWidth} 1Q0 11 ${face.eyeWidth + 3} ${-face.eyeSlant}`;
+  return [
+    assignRole('pupil', drawPatch(createRibbon(lid, [1, 3.4, 3.4, 0.4]), LASH_COLOR)),
+    drawLine(`M${-face.eyeWidth + 2} -5Q0 -14 ${face.eyeWidth} -8`, 1.2),
+  ];
+}
+
 function drawEye({ face, pose, colors, isFemale }, side) {
   const { eyeWidth: width, eyeHeight: height, eyeSlant: slant } = face;
   const outerY = 2 - slant;
@@ -51,12 +59,9 @@ function drawEye({ face, pose, colors, isFemale }, side) {
   const lowerLid = toPoints(
     `M${-width} 3C${-width * 0.4} ${2 + height * 0.45} ${width * 0.55} ${2 + height * 0.6} ${width} ${outerY}`,
   );
-  const irisX = side * face.gaze * 3 * pose.turn;
+  const irisX = side * face.gaze * 2.6 * pose.turn + 0.6;
   const createVisibleDisc = radius =>
-    createEllipse(irisX, -1.4, radius).map(([x, y]) => [
-      x,
-      clamp(y, getYAt(upperLid, x), getYAt(lowerLid, x)),
-    ]);
+    createEllipse(irisX, -2, radius).map(([x, y]) => [x, clamp(y, getYAt(upperLid, x), getYAt(lowerLid, x))]);
   const lashLine = joinPaths(upperLid, [[width + (isFemale ? 6 : 4), outerY - slant * 0.2]]);
   return [
     assignRole(
@@ -64,7 +69,7 @@ function drawEye({ face, pose, colors, isFemale }, side) {
       drawPatch(joinPaths(upperLid, lowerLid.toReversed()), mixColors('#fdf9f0', colors.skin, 0.22)),
     ),
     assignRole('pupil', [
-      drawPatch(createVisibleDisc(8.4), colors.iris),
+      drawPatch(createVisibleDisc(9), colors.iris),
       drawPatch(createVisibleDisc(4.6), '#140e10'),
       drawPatch(createRibbon(lashLine, [1, 3, isFemale ? 4.2 : 3.6, 3.6, 0.3]), LASH_COLOR),
     ]),
@@ -111,7 +116,11 @@ function drawMouth(subject) {
   const { face, colors, isFemale } = subject;
   const { mouthWidth: width, lipThickness: thickness, smile } = face;
   const lipColor = isFemale
-    ? mixColors(colors.skin, '#bd2a2a', 0.82)
+    ? mixColors(
+        colors.skin,
+        getLuminance(colors.skin) < 0.62 ? '#7e2a2c' : '#bd2a2a',
+        subject.isEastAsian ? 0.82 : 0.62,
+      )
     : mixColors(colors.skin, '#b04a42', 0.46);
   const seam = `M0 1.4Q${width * 0.25} -0.6 ${width * 0.5} 0.4Q${width * 0.8} 0.8 ${width} ${-smile}`;
   const fullSeam = joinPaths(
@@ -170,6 +179,7 @@ function drawWrinkles(subject) {
         drawLine(`M${centerX + x * 1.3} -36Q${centerX + x * 0.6} -27 ${centerX + x} -18`, 1.4),
       ),
     build === 'heavy' &&
+      !isFemale &&
       drawLine(
         `M${centerX - 30} ${face.chinY - 19}Q${centerX - 2} ${face.chinY - 5} ${centerX + 22} ${face.chinY - 18}`,
         1.4,
@@ -186,6 +196,9 @@ export function drawFeatures(subject) {
   return assignRole('feature', [
     drawWrinkles(subject),
     placeAt(getCenterX(subject), 0, drawNose(subject)),
-    placeAtEyes(subject, side => [drawEye(subject, side), drawBrow(subject)]),
+    placeAtEyes(subject, side => [
+      subject.face.hasClosedEyes ? drawClosedEye(subject) : drawEye(subject, side),
+      drawBrow(subject),
+    ]),
   ]);
 }

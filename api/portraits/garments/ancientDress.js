@@ -16,15 +16,15 @@ import {
 import { SQUARE_TORSO, drawBareTorso, drawNeck, drawTorso, drawTrim } from './parts.js';
 
 const MANTLE =
-  'M64 140C100 166 160 172 200 194C250 224 264 360 286 600L-220 600L-186 430C-60 400 50 300 64 140';
-const MANTLE_EDGE = 'M72 144C58 302 -56 406 -188 438';
+  'M64 140C100 166 160 172 200 194C250 224 264 360 286 600L-168 600L-165 426C-60 400 50 300 64 140';
+const MANTLE_EDGE = 'M72 144C58 302 -56 400 -162 430';
 
 function drawMantle(color) {
   return [
     drawShape(MANTLE, lighten(color, 0.05), darken(color, 0.12)),
     createSeries(5, index =>
       drawFold(
-        `M${104 + index * 22} ${176 + index * 10}C${92 + index * 30} ${320 + index * 30} ${-30 + index * 34} ${430 + index * 34} ${-176 + index * 30} ${474 + index * 32}`,
+        `M${104 + index * 22} ${176 + index * 10}C${92 + index * 30} ${320 + index * 30} ${-30 + index * 34} ${430 + index * 34} ${-156 + index * 30} ${474 + index * 32}`,
         18,
       ),
     ),

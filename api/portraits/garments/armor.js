@@ -6,7 +6,6 @@ import {
   PALE_GOLD,
   RED,
   STEEL,
-  WHITE,
   darken,
   getLuminance,
   lighten,
@@ -17,11 +16,12 @@ import {
   createRibbon,
   createScallops,
   createSeries,
+  createSpiral,
   getBounds,
   mirrorPath,
   toPoints,
 } from '../drawing/geometry.js';
-import { drawBlossom, drawJewel, drawRoundel } from '../drawing/motifs.js';
+import { drawBlossom, drawJewel } from '../drawing/motifs.js';
 import {
   assignRole,
   clipTo,
@@ -37,9 +37,20 @@ import {
   drawWire,
   placeAt,
 } from '../drawing/nodes.js';
-import { SQUARE_TORSO, drawBelt, drawCrossCollar, drawNeck, drawTorso, drawTrim } from './parts.js';
+import {
+  RICH_PATTERNS,
+  SQUARE_TORSO,
+  drawPattern,
+  getThreadColor,
+  drawBelt,
+  drawCollarTrim,
+  drawCrossCollar,
+  drawNeck,
+  drawTorso,
+  drawTrim,
+} from './parts.js';
 
-const BREASTPLATE = mirrorPath('M0 170L120 170Q150 280 166 330L160 600L0 600');
+const BREASTPLATE = mirrorPath('M0 170L130 174Q170 260 170 340L160 600L0 600');
 const PAULDRON = 'M128 170C200 174 252 206 268 350Q216 372 168 344Q160 240 128 170';
 
 /** `path` covered with rows of scales. */
@@ -106,18 +117,17 @@ function drawLamellarArmor(subject) {
   ];
 }
 
+/** The taotie mask of a shoulder guard. */
 function drawBeastMask() {
-  return [
-    drawShape(createScallops(createEllipse(0, 0, 46, 40), 11, 7), GOLD),
+  return assignRole('metal', [
+    drawShape(createScallops(createEllipse(0, 0, 44, 38), 12, 6), PALE_GOLD, BRONZE),
     drawPair([
-      drawBead(17, -6, 7, WHITE),
-      drawBead(16, -6, 3, BLACK),
-      drawLine('M4 -12Q18 -26 34 -14', 4),
-      drawShape('M12 20L24 17L19 34', WHITE),
+      drawLine(createSpiral(22, -19, 12, 1.4, 160), 2.4),
+      drawShape('M8 2Q16 -9 32 -5Q26 6 8 2', BRONZE),
+      drawLine(createSpiral(25, 19, 10, -1.3, 170), 2.2),
     ]),
-    drawLine('M-30 14Q0 28 30 14', 3),
-    drawShape(createEllipse(0, 7, 10, 7), BRONZE),
-  ];
+    drawShape(mirrorPath('M0 -28L5 -22L4 6Q15 14 8 20L0 22'), GOLD),
+  ]);
 }
 
 function drawMingguangArmor(subject) {
@@ -140,27 +150,27 @@ function drawMingguangArmor(subject) {
 
 function drawArmorWithRobe(subject) {
   const { robe, trim } = subject.colors;
+  const metalColor = subject.color === 'yellow' ? IRON : subject.random.pickItem([GOLD, STEEL, BRONZE, IRON]);
   const drape =
     'M58 132C90 164 160 174 204 194C252 220 266 360 288 600L-190 600L-170 470C-40 420 50 290 58 132';
   return [
     drawTorso(subject, { outline: SQUARE_TORSO }),
-    drawScales(BREASTPLATE, GOLD),
-    placeAt(0, 0, [drawPauldron(GOLD, RED), placeAt(196, 226, drawBeastMask(), { angle: 28 })], {
-      scaleX: -1,
-    }),
+    drawScales(BREASTPLATE, metalColor),
+    placeAt(
+      0,
+      0,
+      [
+        drawPauldron(metalColor, RED),
+        subject.isEastAsian && placeAt(196, 226, drawBeastMask(), { angle: 28 }),
+      ],
+      { scaleX: -1 },
+    ),
     drawChestMirror(-36, 312, 50),
     drawScarf(subject, trim),
     drawShape(drape, lighten(robe, 0.05), darken(robe, 0.12)),
-    assignRole(
-      'pattern',
-      [
-        [164, 262],
-        [96, 400],
-        [214, 440],
-      ].map(([x, y]) => placeAt(x, y, drawRoundel(36, GOLD))),
-    ),
+    clipTo(drape, drawPattern(subject.random.pickItem(RICH_PATTERNS), getThreadColor(robe, 0.55))),
     ['M120 200Q100 360 -40 490', 'M196 300C180 400 180 500 190 600'].map(path => drawFold(path)),
-    drawTrim('M66 136C56 290 -36 424 -172 474', 26, trim, 20, 2),
+    drawCollarTrim('M64 136C56 290 -36 424 -172 474', 26, trim, 20, 2),
   ];
 }
 

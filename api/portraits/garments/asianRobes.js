@@ -153,16 +153,16 @@ function drawDrapedShawl(subject) {
       : drawBareTorso(subject),
     subject.accessory === 'earrings' && drawBeads('M-52 150C-70 290 70 290 52 150', 24, 6, GOLD),
     drawShape(
-      'M60 146C100 168 160 176 198 196C248 226 262 360 284 600L-200 600L-176 410C-50 380 44 280 60 146',
+      'M60 146C100 168 160 176 198 196C248 226 262 360 284 600L-166 600L-162 408C-50 380 44 280 60 146',
       lighten(robe, 0.05),
       darken(robe, 0.12),
     ),
     createSeries(5, index =>
       drawFold(
-        `M${94 + index * 24} ${180 + index * 10}C${80 + index * 30} ${310 + index * 30} ${-30 + index * 30} ${410 + index * 36} ${-170 + index * 20} ${446 + index * 36}`,
+        `M${94 + index * 24} ${180 + index * 10}C${80 + index * 30} ${310 + index * 30} ${-30 + index * 30} ${410 + index * 36} ${-154 + index * 20} ${446 + index * 36}`,
       ),
     ),
-    drawTrim('M66 148C50 282 -46 386 -178 416', 18, subject.color === 'white' ? IVORY : darken(robe, 0.2)),
+    drawTrim('M66 148C50 282 -46 386 -160 414', 18, subject.color === 'white' ? IVORY : darken(robe, 0.2)),
   ];
 }
 

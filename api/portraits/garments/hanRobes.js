@@ -1,13 +1,13 @@
 import {
   BLACK,
   GOLD,
+  INDIGO,
   IVORY,
   JADE,
   PALE_GOLD,
   RED,
   TEAL,
   WHITE,
-  INDIGO,
   darken,
   getLuminance,
   lighten,
@@ -20,42 +20,30 @@ import {
   createSeries,
   mirrorPath,
 } from '../drawing/geometry.js';
-import {
-  drawBlossom,
-  drawCloudScroll,
-  drawCrane,
-  drawDragon,
-  drawJewel,
-  drawRoundel,
-} from '../drawing/motifs.js';
+import { drawCloudScroll, drawCrane, drawDragon } from '../drawing/motifs.js';
 import {
   assignRole,
   clipTo,
   drawBand,
   drawBead,
-  drawBeads,
   drawFold,
   drawPair,
   drawShape,
-  drawStrands,
   drawWire,
   placeAt,
 } from '../drawing/nodes.js';
 import {
-  FLORAL_PATTERNS,
   MODEST_PATTERNS,
-  RICH_PATTERNS,
   createFrontPanel,
   drawBelt,
+  drawCollarTrim,
   drawCrossCollar,
-  drawNeck,
-  drawOpenFront,
   drawRoundCollar,
   drawTorso,
   drawTrim,
 } from './parts.js';
 
-function drawSash(y, color) {
+export function drawSash(y, color) {
   return [
     drawBand(`M-164 ${y}Q0 ${y + 24} 164 ${y}`, 30, color),
     drawPair([
@@ -167,7 +155,7 @@ function drawLayeredRobe(subject, { innerColor, facingColor, overlay, patterns }
       drawCrossCollar(subject, { color: darken(innerColor, 0.12), width: 22, isDecorated: false }),
       drawSash(440, subject.colors.accent),
     ]),
-    drawPair(drawTrim('M74 138C92 220 76 320 76 600', 34, facingColor)),
+    drawPair(drawCollarTrim('M72 138C92 220 76 320 76 600', 34, facingColor)),
   ];
 }
 
@@ -225,7 +213,7 @@ function drawMonkRobe(subject) {
   const kasayaColor = isWarm ? subject.colors.robe : '#a8452f';
   const innerColor = isWarm ? '#d8c69c' : subject.colors.robe;
   const kasaya =
-    'M92 156C150 172 176 186 196 202C246 238 266 360 290 600L-230 600L-200 470C-60 440 60 320 92 156';
+    'M92 156C150 172 176 186 196 202C246 238 266 360 290 600L-170 600L-166 462C-60 440 60 320 92 156';
   const seams = createSeries(7, column => [
     drawWire(`M${column * 70 - 150} 140L${column * 76 - 190} 600`, 3.4, GOLD),
     createSeries(5, row =>
@@ -241,90 +229,9 @@ function drawMonkRobe(subject) {
     drawCrossCollar(subject, { color: darken(innerColor, 0.25), width: 26, isDecorated: false }),
     drawShape(kasaya, kasayaColor, darken(kasayaColor, 0.12)),
     clipTo(kasaya, assignRole('pattern', seams)),
-    drawTrim('M96 158C64 320 -60 444 -204 474', 20, darken(kasayaColor, 0.3)),
+    drawTrim('M96 158C64 320 -60 440 -164 466', 20, darken(kasayaColor, 0.3)),
     drawBead(78, 276, 19, WHITE),
     drawBead(78, 276, 10, kasayaColor),
-  ];
-}
-
-function drawQuju(subject) {
-  return [
-    drawTorso(subject, { patterns: ['clouds', 'lozenges', 'sprigs'], strength: 0.45 }),
-    drawTrim('M166 420Q40 520 -120 600', 34, subject.colors.trim, 14, 2),
-    drawCrossCollar(subject, { width: 40, isDecorated: true }),
-    drawSash(440, subject.colors.accent),
-  ];
-}
-
-function drawNecklace() {
-  return [drawBeads('M-46 152C-40 226 40 226 46 152', 15, 4.6, WHITE), drawJewel(0, 218, 11)];
-}
-
-function drawBodice(subject, color) {
-  return [
-    drawShape(createFrontPanel(72), color),
-    drawNeck(subject, 300, 84),
-    drawShape('M-84 272Q0 258 84 272L84 600L-84 600', color, darken(color, 0.1)),
-    drawStrands('M-46 310L-56 600', 'M46 310L56 600', 5, 1.5),
-    drawTrim('M-84 280Q0 266 84 280', 28, subject.colors.accent, 9, 0),
-  ];
-}
-
-function drawRuqun(subject) {
-  const stoleColor = lighten(subject.colors.trim, 0.35);
-  return [
-    drawTorso(subject, { patterns: FLORAL_PATTERNS, strength: 0.55 }),
-    drawBodice(subject, getLuminance(subject.colors.robe) > 0.6 ? '#c8503a' : IVORY),
-    drawPair(drawBand('M2 290Q26 380 12 520', [8, 16, 10], subject.colors.accent)),
-    drawNecklace(),
-    drawPair([
-      drawTrim('M68 136C100 200 84 320 80 600', 28, subject.colors.trim, 18, 3),
-      drawBand('M196 206C150 290 150 420 196 600', [22, 44, 50], stoleColor),
-      drawFold('M194 220C152 300 156 420 196 590', 8),
-    ]),
-  ];
-}
-
-function drawBeizi(subject) {
-  return [
-    drawTorso(subject, { patterns: FLORAL_PATTERNS }),
-    drawShape(createFrontPanel(46), IVORY),
-    drawNeck(subject, 262, 56),
-    drawShape('M-60 240Q0 234 60 240L50 600L-50 600', lighten(subject.colors.accent, 0.45)),
-    drawOpenFront(44, 30, subject.colors.trim, 20, 2),
-  ];
-}
-
-function drawEmpressRobe(subject) {
-  const capelet = [
-    ...createScallops('M196 204C190 330 -190 330 -196 204', 7, 24),
-    [-130, 168],
-    [-58, 132],
-    [58, 132],
-    [130, 168],
-  ];
-  return [
-    drawTorso(subject, { patterns: RICH_PATTERNS, strength: 0.7 }),
-    drawPair([
-      drawTrim('M70 260L52 600', 44, subject.colors.trim),
-      createSeries(5, index => placeAt(65 - index * 3, 356 + index * 54, drawBlossom(13, GOLD, RED))),
-    ]),
-    drawShape(capelet, GOLD),
-    placeAt(0, 11, drawShape(capelet, subject.colors.trim), { scale: 0.93 }),
-    assignRole(
-      'pattern',
-      [
-        [-138, 230],
-        [-76, 266],
-        [0, 282],
-        [76, 266],
-        [138, 230],
-      ].map(([x, y]) => placeAt(x, y, drawRoundel(23, PALE_GOLD))),
-    ),
-    drawNeck(subject, 226, 54),
-    drawTrim('M-60 130C-78 262 78 262 60 130', 20, RED),
-    drawBeads('M-60 136C-76 260 76 260 60 136', 19, 4.6, WHITE),
-    drawJewel(0, 232, 15, TEAL),
   ];
 }
 
@@ -338,8 +245,4 @@ export const HAN_ROBES = {
   daoist_robe: { sleeve: 'wide', draw: drawDaoistRobe },
   hemp_robe: { sleeve: 'wide', draw: drawHempRobe },
   monk_robe: { sleeve: 'wide', draw: drawMonkRobe },
-  quju: { sleeve: 'wide', draw: drawQuju },
-  ruqun: { sleeve: 'wide', draw: drawRuqun },
-  beizi: { sleeve: 'wide', draw: drawBeizi },
-  empress_robe: { sleeve: 'wide', draw: drawEmpressRobe },
 };

@@ -7,6 +7,7 @@ import {
   joinPaths,
   mirrorPath,
   offsetPath,
+  toPoints,
 } from '../drawing/geometry.js';
 import { createLeaf, drawCloudScroll, drawRoundel } from '../drawing/motifs.js';
 import {
@@ -24,6 +25,7 @@ import {
   placeAt,
   repeatAlong,
   repeatAround,
+  warpNodes,
 } from '../drawing/nodes.js';
 import { getSkinShadow } from '../face/head.js';
 
@@ -42,9 +44,15 @@ const PATTERN_MOTIFS = {
     draw: color => [drawWire('M0 -17L13 0L0 17L-13 0L0 -17', 1.6, color), drawDot(0, 0, 3.4, color)],
   },
   sprigs: {
-    spacing: 100,
-    draw: color =>
-      [-55, -12, 34].map(angle => placeAt(0, 12, drawPatch(createLeaf(30, 9), color), { angle })),
+    spacing: 104,
+    draw: color => [
+      drawLine('M-20 22Q-4 12 2 -6', 1.8, color),
+      [
+        [-12, 17, -30],
+        [-6, 11, 100],
+      ].map(([x, y, angle]) => placeAt(x, y, drawPatch(createLeaf(18, 9), color), { angle })),
+      placeAt(4, -12, repeatAround(5, drawDot(0, -7, 4.2, color))),
+    ],
   },
 };
 
@@ -85,7 +93,7 @@ export function drawTorso(
     (pattern || overlay) && clipTo(outline, woven),
     drawPair([
       drawShade('M176 280C160 380 160 480 168 600L208 600C186 480 178 380 176 280', 0.13),
-      drawFold(`M178 262C${162 + sway} 370 160 480 168 600`),
+      drawFold(`M${180 + sway} 262C162 350 162 480 168 600`),
       drawFold(`M208 300C${204 + sway} 380 222 450 244 520`, 11),
       outline === SLOPED_TORSO && drawFold(`M136 214Q${146 + sway} 260 140 330`, 10),
     ]),
@@ -153,28 +161,48 @@ export function drawTrim(path, width, color, motifCount = 0, motifIndex = 0) {
   ];
 }
 
+/** Cuts the parts of `nodes` that rise above the slope from the neck to the shoulders. */
+export function fitToShoulders(nodes) {
+  const getShoulderY = x => 112 + Math.min(Math.abs(x) - 46, 40) * 0.95;
+  return warpNodes(nodes, ([x, y]) => [x, Math.max(y, getShoulderY(x))]);
+}
+
+/** A border that comes round from behind the neck and continues along `path`. */
+export function drawCollarTrim(path, ...trimOptions) {
+  const [startX] = toPoints(path)[0];
+  return fitToShoulders(drawTrim(joinPaths([[startX * 0.97, 108]], path), ...trimOptions));
+}
+
 /** A collar whose left panel (the viewer's right) closes over the right one. */
 export function drawCrossCollar(
   subject,
-  { color = subject.colors.trim, width = 30, isDecorated = subject.random.getBoolean(0.6) } = {},
+  {
+    color = subject.colors.trim,
+    width = subject.random.getNumber(27, 36),
+    isDecorated = subject.random.getBoolean(0.6),
+  } = {},
 ) {
-  const outer = 'M62 130C58 196 6 250 -48 306C-84 344 -124 384 -164 410';
-  const under = 'M-62 130C-58 180 -30 214 6 246';
-  const lining = 'M48 120C46 160 20 190 -16 226';
+  const outer = 'M63 130C58 196 6 250 -48 304C-90 346 -130 378 -186 404';
+  const under = 'M-63 130C-58 180 -30 214 6 246';
+  const lining = 'M46 108C48 156 20 188 -16 224';
   const motifIndex = Math.floor(subject.random.getNumber(0, TRIM_MOTIFS.length));
+  const tuckUnderArm = nodes => warpNodes(nodes, ([x, y]) => [Math.max(x, -165), y]);
   return [
     drawNeck(subject, 215),
-    drawBand(flipPath(lining), [10, 18, 22], WHITE),
-    drawBand(lining, [10, 18, 22], WHITE),
-    drawTrim(under, width, color, isDecorated ? 7 : 0, motifIndex),
-    drawShade(
-      createRibbon(
-        offsetPath(outer, () => width / 2 + 2),
-        [0, 14, 16, 4],
+    drawBand(flipPath(lining), [6, 18, 22], WHITE),
+    drawBand(lining, [6, 18, 22], WHITE),
+    drawCollarTrim(under, width, color, isDecorated ? 8 : 0, motifIndex),
+    tuckUnderArm([
+      drawShade(
+        createRibbon(
+          offsetPath(outer, () => width / 2 + 2),
+          [0, 14, 16, 10],
+        ),
+        0.15,
       ),
-      0.15,
-    ),
-    drawTrim(outer, width, color, isDecorated ? 17 : 0, motifIndex),
+      drawCollarTrim(outer, width, color, isDecorated ? 19 : 0, motifIndex),
+    ]),
+    drawLine('M-172 300Q-163 370 -165 470', 2.6, darken(subject.colors.robe, 0.55)),
   ];
 }
 
@@ -210,7 +238,7 @@ export function drawBelt(y, color, halfWidth = 164) {
 /** The two facings of a robe that hangs open, `halfGap` from the centre line. */
 export function drawOpenFront(halfGap, width, color, motifCount, motifIndex) {
   return drawPair(
-    drawTrim(
+    drawCollarTrim(
       `M64 134C${halfGap + 22} 220 ${halfGap} 320 ${halfGap} 600`,
       width,
       color,

@@ -1,18 +1,17 @@
-/** Headdresses of the ancient Mediterranean, West and South Asia, and the Americas. */
+/** Headdresses of the ancient Mediterranean, West Asia, Africa and the Americas. */
 import {
   BLACK,
   BLUE,
   BRONZE,
+  FUR,
   GOLD,
-  GREEN,
   INDIGO,
   IVORY,
   PALE_GOLD,
   RED,
+  STEEL,
   TEAL,
   WHITE,
-  darken,
-  lighten,
 } from '../drawing/colors.js';
 import { createArc, createEllipse, createScallops, createSeries, mirrorPath } from '../drawing/geometry.js';
 import { createLeaf, drawBlossom, drawFeather, drawJewel } from '../drawing/motifs.js';
@@ -23,7 +22,6 @@ import {
   drawBead,
   drawBeads,
   drawDots,
-  drawFold,
   drawLine,
   drawPair,
   drawShape,
@@ -32,14 +30,14 @@ import {
   placeAt,
   repeatAlong,
 } from '../drawing/nodes.js';
-import { drawCurls, drawCurlyHair, drawLongHair } from './hairstyles.js';
+import { drawCurls, drawCurlyHair, drawLongHair, drawShortHair } from './hairstyles.js';
 import {
   createRim,
   drawCap,
   drawCombedHair,
   drawHair,
   drawNapeHair,
-  drawRibbons,
+  drawFlutteringEnds,
   drawRimBand,
   drawSweptHair,
   drawSymmetric,
@@ -167,7 +165,7 @@ function drawLaurelWreath(subject) {
   const color = subject.random.pickItem([GOLD, GOLD, '#6f9456']);
   const leaves = [50, 124].map(angle => placeAt(0, 0, drawShape(createLeaf(36, 15), color), { angle }));
   return {
-    back: drawRibbons(subject, RED, 80),
+    back: drawFlutteringEnds(-64, 20, RED),
     front: [drawCurlyHair(subject).front, drawPair(repeatAlong('M96 -34Q80 -86 28 -96', 6, leaves))],
   };
 }
@@ -175,7 +173,7 @@ function drawLaurelWreath(subject) {
 function drawDiadem(subject) {
   const color = subject.isFemale ? GOLD : subject.random.pickItem([GOLD, WHITE]);
   return {
-    back: [drawRibbons(subject, color, 110), drawNapeHair(subject, 76, 96)],
+    back: [drawFlutteringEnds(-70, 10, color), drawNapeHair(subject, 76, 96)],
     front: [
       subject.isFemale ? drawSweptHair(subject, 6) : drawCurlyHair(subject).front,
       drawBand('M-100 -50C-60 -110 60 -110 100 -50', 15, color),
@@ -202,58 +200,6 @@ function drawCrestedHelmet(subject) {
   };
 }
 
-function drawWrappedCloth(halfWidth, top, color) {
-  const createLobe = side =>
-    `M${side * 90} -26C${side * (halfWidth + 14)} -60 ${side * halfWidth} ${top + 20} ${side * 20} ${top}C${side * -40} ${top - 4} ${side * -70} ${top + 30} ${side * -50} -120L${side * -8} -66Q${side * 56} -60 ${side * 90} -26`;
-  return [-1, 1].map(side => [
-    drawShape(createLobe(side), lighten(color, 0.1), darken(color, 0.08)),
-    createSeries(4, (_, ratio) =>
-      drawFold(
-        `M${side * (-14 - ratio * 32)} ${-76 + ratio * (top + 110)}Q${side * (50 + ratio * 10)} ${-80 + ratio * (top + 100)} ${side * (92 + ratio * (halfWidth - 112))} ${-44 + ratio * (top + 100) * 0.8}`,
-        9,
-      ),
-    ),
-  ]);
-}
-
-function drawTurban(subject) {
-  const color = subject.colors.headdress ?? subject.random.pickItem([WHITE, WHITE, IVORY, '#d9b36a']);
-  return {
-    back: drawBand('M-84 -40Q-124 60 -112 190', [24, 44, 50], color),
-    front: [
-      drawCombedHair(subject),
-      drawShape(createEllipse(0, -160, 34, 26), subject.colors.accent),
-      drawWrappedCloth(122, -166, color),
-    ],
-  };
-}
-
-function drawOttomanTurban(subject) {
-  return {
-    front: [
-      drawCombedHair(subject),
-      drawSymmetric('M0 -250Q20 -250 24 -200L0 -200', RED),
-      drawWrappedCloth(160, -216, WHITE),
-      drawFeather('M0 -110Q10 -170 44 -214', 22, BLACK),
-      drawJewel(0, -106, 15, GREEN),
-    ],
-  };
-}
-
-function drawMughalTurban(subject) {
-  const color = subject.random.pickItem([RED, '#d98a3c', WHITE]);
-  return {
-    front: [
-      drawCombedHair(subject),
-      drawFeather('M10 -130Q0 -220 -64 -226', 26, WHITE),
-      drawWrappedCloth(108, -152, color),
-      drawBand('M-84 -104Q0 -140 92 -66', 20, GOLD),
-      drawBeads('M-90 -50Q-30 -70 8 -118', 12, 4.4, WHITE),
-      drawJewel(10, -120, 15, GREEN),
-    ],
-  };
-}
-
 function drawIncaHeadband(subject) {
   return {
     back: drawNapeHair(subject, 80, 98),
@@ -272,7 +218,19 @@ function drawIncaHeadband(subject) {
   };
 }
 
+function drawPlumedHeadring(subject) {
+  return {
+    front: [
+      drawShortHair(subject).front,
+      drawFeather('M0 -90Q-6 -190 30 -262', 22, STEEL),
+      drawBand(createRim(24, 98), 30, FUR),
+      drawDots(createRim(24, 88), 13, 4, WHITE),
+    ],
+  };
+}
+
 function drawFeatherHeaddress(subject) {
+  if (subject.polity === 'africa') return drawPlumedHeadring(subject);
   const isMesoamerican = subject.polity === 'mesoamerica';
   const plume = [
     drawFeather('M0 -60L0 -196', 36, isMesoamerican ? '#2f8a6a' : WHITE),
@@ -301,9 +259,6 @@ export const ANCIENT_HEADDRESSES = {
   laurel_wreath: drawLaurelWreath,
   diadem: drawDiadem,
   crested_helmet: drawCrestedHelmet,
-  turban: drawTurban,
-  ottoman_turban: drawOttomanTurban,
-  mughal_turban: drawMughalTurban,
   inca_headband: drawIncaHeadband,
   feather_headdress: drawFeatherHeaddress,
 };

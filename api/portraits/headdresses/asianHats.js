@@ -1,4 +1,4 @@
-/** Everyday caps, helmets and hats of China, the steppe, Korea and Japan. */
+/** Everyday caps, helmets and hats of China and the steppe. */
 import {
   BLACK,
   BRONZE,
@@ -45,6 +45,7 @@ import {
   drawCap,
   drawChinCords,
   drawCombedHair,
+  drawFlutteringEnds,
   drawRibbons,
   drawRimBand,
   drawSymmetric,
@@ -67,18 +68,39 @@ function drawLunjin(subject) {
   };
 }
 
-function drawHeadcloth(subject) {
-  const color = pickClothColor(subject);
+function drawKerchief(subject, color) {
   return {
-    back: drawRibbons(subject, color, 70),
+    back: drawFlutteringEnds(-70, 0, color),
     front: [
       drawCombedHair(subject),
-      drawSymmetric('M0 -186C40 -188 54 -156 32 -124L0 -124', color),
+      drawCap('M0 -138C64 -138 102 -100 93 -36', color),
+      ['M-84 -56Q-10 -126 66 -112', 'M-40 -66Q20 -100 84 -78'].map(path => drawFold(path, 10)),
+    ],
+  };
+}
+
+/** A cloth tied over the topknot alone, or over the whole head. */
+function drawHeadcloth(subject) {
+  const color = pickClothColor(subject);
+  if (!subject.isEastAsian) return drawKerchief(subject, color);
+  const coversHead = subject.coversHead ?? subject.random.getBoolean(0.6);
+  const knotWidth = subject.random.getNumber(46, 64);
+  return {
+    back: [
+      drawFlutteringEnds(-24, -132, color),
+      coversHead && drawBand('M-60 -60C-110 -20 -96 70 -128 150', [30, 44, 40, 4], darken(color, 0.12)),
+    ],
+    front: [
+      drawCombedHair(subject),
+      coversHead && [
+        drawCap('M0 -132C60 -132 97 -100 93 -36', color),
+        drawPair([drawFold('M16 -124Q64 -106 80 -56', 9), drawFold('M6 -120Q34 -100 40 -72', 8)]),
+        drawRimBand(13, darken(color, 0.2)),
+      ],
+      !coversHead && drawSymmetric('M0 -130L32 -130Q54 -116 58 -98Q28 -110 0 -102', color),
+      drawSymmetric(`M0 -186C40 -190 ${knotWidth} -156 32 -126L0 -126`, lighten(color, 0.08), color),
       drawStrands('M-18 -130Q-34 -160 -16 -180', 'M18 -130Q34 -160 16 -180', 3, 1.5),
-      drawCap('M0 -132C60 -132 97 -100 93 -36', color),
-      drawPair([drawFold('M16 -124Q64 -106 80 -56', 9), drawFold('M6 -120Q34 -100 40 -72', 8)]),
-      drawBand('M-38 -126Q0 -136 38 -126', 10, lighten(color, 0.35)),
-      drawRimBand(13, darken(color, 0.2)),
+      drawBand('M-37 -126Q0 -134 37 -126', 10, lighten(color, 0.35)),
     ],
   };
 }
@@ -108,25 +130,37 @@ function drawSquareCap(subject) {
 }
 
 function drawChineseHelmet(subject) {
-  const metal = subject.random.pickItem([GOLD, STEEL, BRONZE, IRON]);
-  const wing = createSeries(4, index =>
+  const metal = subject.colors.headdress ?? subject.random.pickItem([GOLD, STEEL, BRONZE, IRON]);
+  const plumeColor = subject.random.pickItem([RED, RED, RED, WHITE, BLACK]);
+  // Phoenix-wing helmets appear in the Tang.
+  const wingCount = subject.year > 600 ? 4 : 0;
+  const wing = createSeries(wingCount, index =>
     placeAt(92, -34, drawShape(createLeaf(84 - index * 12, 22), PALE_GOLD), { angle: 14 + index * 20 }),
   );
   return {
     middle: [
-      drawSymmetric('M0 -60L98 -60Q112 50 140 128Q100 150 56 130L0 100', darken(subject.colors.robe, 0.15)),
+      drawSymmetric(
+        'M0 -60L98 -60Q112 50 140 128Q100 150 56 130L40 70L0 60',
+        darken(subject.colors.robe, 0.15),
+      ),
       drawPair([
         drawStrands('M90 20L108 14', 'M70 116L132 112', 6, 1.6),
         drawBand('M58 130Q100 150 140 128', 10, GOLD),
       ]),
     ],
     front: [
-      drawBand('M0 -196C-20 -250 -84 -226 -92 -140', [14, 44, 38, 0], RED),
+      drawBand('M0 -196C-20 -250 -84 -226 -92 -140', [14, 44, 38, 0], plumeColor),
       drawStrands('M-6 -208C-30 -236 -78 -216 -90 -150', 'M-10 -198C-30 -212 -66 -200 -88 -150', 3, 1.2),
       drawBand('M0 -146L0 -226', [22, 9, 14, 1], GOLD),
       assignRole('metal', drawCap('M0 -156C60 -154 102 -110 98 -40', metal)),
-      drawStrands('M-6 -152Q-70 -130 -72 -66', 'M6 -152Q70 -130 72 -66', 5, 1.8),
-      drawPair([wing, drawShape('M80 -44L100 -44L100 30Q84 36 80 10', metal), drawJewel(93, -32, 12)]),
+      drawStrands('M-6 -152Q-70 -130 -72 -66', 'M6 -152Q70 -130 72 -66', wingCount ? 5 : 9, 1.8),
+      !wingCount && [drawWire('M-88 -90Q0 -126 88 -90', 1.6), drawWire('M-66 -122Q0 -146 66 -122', 1.6)],
+      drawPair([
+        wing,
+        drawShape('M78 -46L99 -46Q110 10 98 58Q78 44 82 6Q84 -20 78 -46', metal),
+        drawDots('M92 -10L94 38', 4, 2.4, GOLD),
+        drawJewel(93, -32, 12),
+      ]),
       drawSymmetric('M0 -104Q16 -82 44 -82Q76 -76 96 -54L93 -34Q50 -62 20 -54L0 -42', GOLD),
       drawJewel(0, -72, 11),
     ],
@@ -161,7 +195,7 @@ function drawStrawHat(subject) {
 }
 
 function drawFurHat(subject) {
-  const fur = subject.random.pickItem([FUR, '#a98660', '#d8ccb4']);
+  const fur = subject.random.pickItem(subject.isFemale ? [WHITE] : [FUR, '#4a3a32', '#8a6a4a', '#e6dfd0']);
   const brim = createRim(22, 100);
   return {
     middle: drawPair(
@@ -182,10 +216,8 @@ function drawFurHat(subject) {
 function drawMongolHat(subject) {
   const color = subject.colors.headdress ?? subject.random.pickItem([WHITE, IVORY, '#b5552c']);
   return {
-    middle: [
-      drawSymmetric('M0 -60L96 -60Q116 30 118 110L0 110', darken(color, 0.15)),
-      drawPair([drawBraid(subject, 'M92 30C124 70 112 140 88 124Q74 90 88 50', 16)]),
-    ],
+    back: drawSymmetric('M0 -70L98 -70Q122 30 130 170L0 170', darken(color, 0.1)),
+    middle: drawPair(drawBraid(subject, 'M92 30C124 70 112 140 88 124Q74 90 88 50', 16)),
     front: [
       drawCombedHair(subject),
       drawCap('M0 -150C60 -150 98 -110 96 -36', color, -66),
@@ -197,7 +229,7 @@ function drawMongolHat(subject) {
 }
 
 function drawSkullcap(subject) {
-  const hasQueue = subject.isChinese && subject.year > 1644 && subject.year < 1912;
+  const hasQueue = subject.polity === 'qing';
   return {
     middle: hasQueue && drawQueue(subject).middle,
     front: [
@@ -210,80 +242,9 @@ function drawSkullcap(subject) {
   };
 }
 
-function drawGat(subject) {
-  return {
-    back: drawShape(createEllipse(0, -74, 196, 38), '#4a464c'),
-    middle: drawPair(drawBeads('M92 -50C112 90 80 220 0 250', 26, 5, '#c98a3c')),
-    front: [
-      drawCombedHair(subject),
-      drawRimBand(24, BLACK, 88),
-      drawSymmetric('M0 -114Q150 -110 196 -74Q110 -86 0 -80', '#3a373e'),
-      drawSymmetric('M0 -208L54 -204L68 -100Q40 -92 0 -92', '#3a373e', GAUZE),
-      drawLine('M-66 -112Q0 -100 66 -112', 1.6),
-    ],
-  };
-}
-
-function drawSillaCrown(subject) {
-  const upright = [
-    drawBand('M0 0L0 -140', 9, GOLD),
-    [-40, -78, -116].map(y => [
-      drawBand(`M-20 ${y - 22}L-20 ${y}L20 ${y}L20 ${y - 22}`, 7, GOLD),
-      drawBead(0, y, 5.5, JADE),
-    ]),
-    placeAt(0, -136, drawShape(createLeaf(22, 16), GOLD)),
-  ];
-  return {
-    front: [
-      drawCombedHair(subject),
-      drawPair([placeAt(64, -66, upright, { angle: 10, scale: 0.9 }), drawPendant(98, -40, 130, JADE)]),
-      placeAt(0, -76, upright),
-      drawRimBand(22, GOLD),
-      drawDots(createRim(10, 86), 9, 4, JADE),
-    ],
-  };
-}
-
-function drawKabuto(subject) {
-  const neckGuard = createSeries(4, index => {
-    const y = 64 - index * 32;
-    const halfWidth = 158 - index * 14;
-    return [
-      drawSymmetric(`M0 ${y - 40}L${halfWidth - 16} ${y - 36}L${halfWidth} ${y}L0 ${y + 20}`, BLACK),
-      drawDots(`M${-halfWidth + 14} ${y - 14}L${halfWidth - 14} ${y - 14}`, 22, 4, RED),
-    ];
-  });
-  return {
-    middle: [neckGuard, drawChinCords(subject.colors.accent)],
-    front: [
-      drawCap('M0 -150C64 -150 102 -110 98 -40', '#34343c'),
-      drawStrands('M-6 -148Q-80 -130 -84 -60', 'M6 -148Q80 -130 84 -60', 11, 1.4),
-      drawPair([
-        drawShape('M88 -62L134 -82Q146 -44 130 -10L88 -22', BLACK),
-        placeAt(114, -44, drawBlossom(13, GOLD, RED)),
-      ]),
-      drawBand(createRim(6, 96), [10, 26, 26, 10], BLACK),
-      drawPair(drawBand('M8 -92C60 -110 50 -190 92 -236', [18, 20, 24, 36], GOLD)),
-      drawJewel(0, -92, 20),
-    ],
-  };
-}
-
-function drawEboshi(subject) {
-  return {
-    middle: drawChinCords(WHITE),
-    front: [
-      drawCombedHair(subject),
-      drawShape('M-86 -56C-84 -130 -84 -236 -24 -244C50 -244 70 -150 86 -56Q0 -90 -86 -56', '#3a373e', GAUZE),
-      drawFold('M10 -210Q-24 -160 14 -112'),
-      drawLine('M-80 -70Q0 -102 80 -70', 1.4),
-    ],
-  };
-}
-
 function drawGuguHat(subject) {
   return {
-    middle: drawSymmetric('M0 -60L98 -60Q112 40 120 140L0 130', darken(RED, 0.2)),
+    back: drawSymmetric('M0 -60L98 -60Q112 40 120 180L0 170', darken(RED, 0.2)),
     front: [
       drawCombedHair(subject),
       drawSymmetric('M0 -244L68 -244Q70 -216 36 -196L32 -110L0 -110', RED),
@@ -306,7 +267,7 @@ function drawPeakedCap(subject) {
       drawShape(mirrorPath('M0 -102Q56 -102 92 -86L92 -46L0 -60'), darken(robe, 0.3)),
       drawSymmetric('M0 -72Q56 -72 92 -52Q64 -36 0 -36', BLACK),
       drawWire('M-88 -58Q0 -88 88 -58', 4, GOLD),
-      drawJewel(0, -118, 14),
+      drawJewel(0, -118, 14, BRONZE),
     ],
   };
 }
@@ -322,10 +283,6 @@ export const ASIAN_HATS = {
   fur_hat: drawFurHat,
   mongol_hat: drawMongolHat,
   skullcap: drawSkullcap,
-  gat: drawGat,
-  silla_crown: drawSillaCrown,
-  kabuto: drawKabuto,
-  eboshi: drawEboshi,
   gugu_hat: drawGuguHat,
   peaked_cap: drawPeakedCap,
 };

@@ -24,6 +24,7 @@ import {
   drawHairpin,
   drawRibbons,
   drawRimBand,
+  drawSweptHair,
   drawSymmetric,
 } from './parts.js';
 
@@ -41,7 +42,7 @@ function drawMianguan(subject) {
   return {
     middle: drawChinCords(RED),
     front: [
-      drawCombedHair(subject),
+      subject.isFemale ? drawSweptHair(subject) : drawCombedHair(subject),
       drawHairpin(-122, 116, JADE),
       drawCap('M0 -190L66 -190Q68 -120 88 -84L93 -36', GAUZE),
       drawRimBand(17, GOLD),
@@ -112,7 +113,13 @@ function drawSmallCrown(subject) {
 
 function drawPheasantCap(subject) {
   return {
-    back: drawPair(drawFeather('M70 -90C96 -150 84 -210 128 -256', 30, '#b5834a')),
+    back: drawPair(
+      drawFeather(
+        subject.hasLongPlumes ? 'M40 -140C60 -300 250 -290 280 -90' : 'M70 -90C96 -150 84 -210 128 -256',
+        28,
+        '#b5834a',
+      ),
+    ),
     middle: drawChinCords(RED),
     front: [
       drawCombedHair(subject),

@@ -1,6 +1,7 @@
 import {
   BLACK,
   BLUE,
+  CHARCOAL,
   CRIMSON,
   GOLD,
   IVORY,
@@ -153,7 +154,7 @@ function drawBicorne(subject) {
         [24, RED],
         [16, WHITE],
         [8, BLUE],
-      ].map(([radius, color]) => drawBead(44, -136, radius, color)),
+      ].map(([radius, color]) => drawBead(44, -136, radius, subject.polity === 'france' ? color : CHARCOAL)),
       drawBand('M44 -132L36 -78', 6, GOLD),
     ],
   };

@@ -1,4 +1,4 @@
-import { BLACK, GOLD, WHITE } from '../drawing/colors.js';
+import { GOLD, WHITE } from '../drawing/colors.js';
 import {
   createArc,
   createEllipse,
@@ -6,7 +6,6 @@ import {
   createScallops,
   createSeries,
   createSpiral,
-  createZigzag,
   joinPaths,
   measureLength,
   mirrorPath,
@@ -14,6 +13,7 @@ import {
 } from '../drawing/geometry.js';
 import { drawJewel } from '../drawing/motifs.js';
 import {
+  assignRole,
   drawBand,
   drawBeads,
   drawGlow,
@@ -21,9 +21,17 @@ import {
   drawPair,
   drawShade,
   drawStrands,
+  placeAt,
   repeatAlong,
 } from '../drawing/nodes.js';
-import { drawCombedHair, drawHair, drawHairpin, drawNapeHair, drawSweptHair } from './parts.js';
+import {
+  drawCombedHair,
+  drawFlutteringEnds,
+  drawHair,
+  drawHairpin,
+  drawNapeHair,
+  drawSweptHair,
+} from './parts.js';
 
 const SCALP = mirrorPath('M0 -119C50 -119 86 -88 84 -24Q70 -40 64 -58Q44 -78 0 -74');
 
@@ -62,7 +70,7 @@ function drawTopknot(subject) {
   const { accent } = subject.colors;
   return {
     front: [
-      drawBand('M-20 -128C-70 -150 -96 -110 -124 -84', [6, 13, 4], accent),
+      drawFlutteringEnds(-16, -130, accent),
       drawCombedHair(subject),
       drawHairpin(-150, 62),
       drawHair(
@@ -115,7 +123,7 @@ export function drawShortHair(subject) {
     front: drawHair(
       subject,
       outline,
-      drawPair(drawStrands('M6 -86Q10 -104 8 -124', 'M78 -44Q86 -70 74 -96', 9, 1.1)),
+      drawPair(drawStrands('M6 -86Q10 -104 8 -124', 'M72 -70Q78 -84 70 -102', 8, 1.1)),
     ),
   };
 }
@@ -123,14 +131,14 @@ export function drawShortHair(subject) {
 export function drawPartedHair(subject) {
   const outline =
     'M-81 16L-91 -10C-102 -80 -76 -122 -40 -128C10 -156 108 -124 91 -10L82 16Q80 -20 68 -50C40 -58 0 -66 -38 -84Q-66 -70 -70 -36Q-78 -16 -81 16';
-  return {
-    front: drawHair(
-      subject,
-      outline,
-      drawStrands('M-34 -90C10 -76 70 -70 82 -30', 'M-36 -124C20 -146 90 -116 88 -50', 7, 1.2),
-      drawStrands('M-44 -88Q-74 -70 -80 -20', 'M-44 -122Q-92 -100 -88 -30', 4, 1.2),
-    ),
-  };
+  const hair = drawHair(
+    subject,
+    outline,
+    drawStrands('M-34 -90C10 -76 70 -70 82 -30', 'M-36 -124C20 -146 90 -116 88 -50', 7, 1.2),
+    drawStrands('M-44 -88Q-74 -70 -80 -20', 'M-44 -122Q-92 -100 -88 -30', 4, 1.2),
+  );
+  const scaleX = subject.random.pickItem([-1, 1]);
+  return { front: placeAt(0, 0, hair, { scaleX, scaleY: subject.random.getNumber(0.98, 1.08) }) };
 }
 
 function drawBaldingHair(subject) {
@@ -206,21 +214,29 @@ function drawStraightLongHair(subject) {
 }
 
 function drawWildHair(subject) {
-  const outer = createZigzag(createScallops(createArc(0, -36, 114, 106, 150, 390), 9, 12), 30, 10);
-  const outline = joinPaths(
-    outer,
-    'M90 24L80 10Q78 -30 62 -58Q40 -86 10 -76Q-40 -92 -64 -56Q-78 -30 -80 10L-90 24',
-  );
+  const { random } = subject;
+  const drawTuft = (ratio, reach) => {
+    const length = reach * random.getNumber(0.75, 1.15);
+    const bend = (ratio < 0.5 ? -1 : 1) * random.getNumber(14, 34);
+    const spine = `M0 10C${-bend * 0.5} ${-length * 0.4} ${bend * 0.3} ${-length * 0.8} ${bend * 1.3} ${-length}`;
+    return drawHair(subject, createRibbon(spine, [36, 38, 24, 0]), drawLine(spine, 1.2));
+  };
+  const drawTufts = (path, count, reach) =>
+    repeatAlong(path, count, index => drawTuft(index / (count - 1), reach));
+  const hairline = 'M81 14Q80 -30 64 -56Q44 -88 6 -80Q-42 -92 -64 -56Q-80 -30 -81 14';
+  const crown = drawHair(subject, joinPaths(createArc(0, -30, 100, 104, 156, 384), hairline));
   return {
-    back: drawNapeHair(subject, 70, 100),
-    front: drawHair(
-      subject,
-      outline,
-      drawPair([
-        drawStrands('M8 -84Q20 -110 10 -140', 'M66 -62Q96 -74 104 -102', 6, 1.3),
-        drawStrands('M74 -50Q100 -50 118 -70', 'M86 4Q100 16 114 6', 5, 1.3),
+    back: drawTufts(createArc(0, -24, 84, 88, 140, 400), 17, 60),
+    front: [
+      crown.map(node => ({ ...node, isOutlined: false })),
+      assignRole('hair', [
+        drawLine(hairline, 1.6),
+        drawPair([
+          drawStrands('M6 -84Q4 -116 24 -142', 'M62 -62Q74 -92 108 -92', 6, 1.4),
+          drawStrands('M72 -48Q90 -72 118 -62', 'M84 4Q100 -4 114 14', 5, 1.4),
+        ]),
       ]),
-    ),
+    ],
   };
 }
 
@@ -233,44 +249,6 @@ export function drawCurlyHair(subject) {
       joinPaths(outer, fringe),
       drawCurls('M-86 -14C-84 -100 84 -100 86 -14', 12, 7),
       drawCurls('M-84 -70C-56 -134 56 -134 84 -70', 9),
-    ),
-  };
-}
-
-function drawPowderedWig(subject) {
-  const wearer = { colors: { hair: subject.hair ? subject.colors.hair : '#e2ded6' } };
-  const roll = y =>
-    drawHair(wearer, createEllipse(98, y, 25, 18), drawLine(createSpiral(102, y, 12, 1.3), 1.5));
-  const crown = mirrorPath('M0 -142C66 -142 104 -100 100 -20L80 0Q76 -36 66 -58Q44 -86 0 -78');
-  return {
-    back: [drawBand('M-60 90L-116 136', [10, 36], BLACK), drawNapeHair(wearer, 96)],
-    front: [
-      drawHair(
-        wearer,
-        crown,
-        drawPair(drawStrands('M6 -84Q12 -112 6 -138', 'M76 -40Q100 -70 74 -112', 7, 1.3)),
-      ),
-      drawPair([roll(18), roll(-14)]),
-    ],
-  };
-}
-
-function drawLongWig(subject) {
-  const outer = createScallops(
-    'M0 -134C50 -176 116 -110 118 -20C130 60 150 150 130 236Q96 256 76 224',
-    17,
-    8,
-  );
-  const inner = createScallops('M76 224C66 140 90 40 76 -20Q60 -74 0 -76', 13, 3);
-  return {
-    back: drawNapeHair(subject, 170, 100),
-    front: drawPair(
-      drawHair(
-        subject,
-        joinPaths(outer, inner),
-        drawCurls('M22 -106C110 -100 90 60 96 222', 14, 9),
-        drawCurls('M46 -132C120 -90 110 60 126 206', 12, 9),
-      ),
     ),
   };
 }
@@ -309,8 +287,6 @@ export const HAIRSTYLES = {
   tonsure: drawTonsure,
   long_hair: drawLongHair,
   wild_hair: drawWildHair,
-  powdered_wig: drawPowderedWig,
-  long_wig: drawLongWig,
   indian_topknot: drawIndianTopknot,
   chonmage: drawChonmage,
   straight_long_hair: drawStraightLongHair,

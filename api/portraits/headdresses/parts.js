@@ -4,7 +4,15 @@
  */
 import { BLACK, GOLD, darken, lighten } from '../drawing/colors.js';
 import { joinPaths, mirrorPath } from '../drawing/geometry.js';
-import { assignRole, drawBand, drawLine, drawPair, drawShape, drawStrands } from '../drawing/nodes.js';
+import {
+  assignRole,
+  drawBand,
+  drawLine,
+  drawPair,
+  drawShape,
+  drawStrands,
+  placeAt,
+} from '../drawing/nodes.js';
 
 export const GAUZE = '#2a282e';
 
@@ -25,15 +33,18 @@ export function drawCombedHair(subject) {
   return drawHair(
     subject,
     outline,
-    drawPair(drawStrands('M8 -77Q8 -100 3 -124', 'M82 -14Q94 -90 26 -121', 8, 1.1)),
+    drawPair([
+      drawStrands('M7 -78Q7 -100 3 -124', 'M62 -66Q56 -104 20 -122', 6, 1.1),
+      drawStrands('M72 -42Q76 -96 30 -120', 'M84 -6Q96 -84 44 -116', 3, 1.1),
+    ]),
   );
 }
 
 /** A woman's hair, parted in the middle and swept over the temples with `volume` extra width. */
 export function drawSweptHair(subject, volume = 0) {
-  const outerX = 98 + volume;
+  const outerX = 103 + volume;
   const outline = mirrorPath(
-    `M0 -132C60 -134 ${outerX + 2} -96 ${outerX} -30Q${outerX + 2} 14 82 26C80 -24 58 -62 0 -76`,
+    `M0 -132C60 -134 ${outerX + 2} -96 ${outerX} -30C${outerX + 4} 4 ${outerX - 2} 30 85 36C78 20 80 4 76 -14C68 -46 40 -68 0 -76`,
   );
   return drawHair(
     subject,
@@ -84,8 +95,18 @@ export function drawRibbons({ random }, color = GAUZE, length = 170) {
   return [-1, 1].map(side => {
     const reach = random.getNumber(118, 146);
     const spine = `M${side * 70} -70C${side * 124} -70 ${side * (reach - 26)} ${length * 0.4} ${side * reach} ${length}`;
-    return [drawBand(spine, [12, 18, 26, 28, 16], color), drawLine(spine, 1.1)];
+    return [drawBand(spine, [12, 16, 20, 25, 29, 24, 2], color), drawLine(spine, 1.1)];
   });
+}
+
+/** The two ends of a cloth tied at (x, y), blown to the near side. */
+export function drawFlutteringEnds(x, y, color) {
+  const ends = ['M0 0C-40 -26 -70 22 -122 -6', 'M0 0C-44 4 -50 60 -108 58'];
+  return placeAt(
+    x,
+    y,
+    ends.map(path => [drawBand(path, [7, 15, 19, 14, 0], color), drawLine(path, 1)]),
+  );
 }
 
 /** Cords that tie a crown under the chin, seen beside the jaw. */

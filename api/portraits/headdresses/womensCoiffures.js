@@ -1,4 +1,4 @@
-import { BLACK, BLUE, GOLD, GREEN, JADE, PINK, RED, TEAL, WHITE } from '../drawing/colors.js';
+import { BLACK, BLUE, GOLD, GREEN, JADE, PINK, RED, TEAL, WHITE, darken } from '../drawing/colors.js';
 import { createArc, createEllipse, createRibbon, createScallops, mirrorPath } from '../drawing/geometry.js';
 import { drawBlossom, drawJewel, drawLeaf, drawPendant, drawPeony, drawPhoenix } from '../drawing/motifs.js';
 import {
@@ -113,7 +113,7 @@ function drawPhoenixCrown(subject) {
     back: [drawPair([46, 20, -6].map(wing)), drawNapeHair(subject, 76, 96)],
     front: [
       drawSweptHair(subject, 6),
-      drawSymmetric('M0 -190C70 -190 112 -140 102 -62Q56 -94 0 -92', color),
+      drawSymmetric('M0 -190C70 -190 112 -140 102 -62Q56 -94 0 -92', color, darken(color, 0.2)),
       repeatAlong('M-92 -96C-84 -196 84 -196 92 -96', 9, drawBlossom(15, GOLD, WHITE)),
       placeAt(0, -176, drawPhoenix(RED), { scale: 1.15 }),
       repeatAlong('M-60 -112Q0 -134 60 -112', 5, drawBlossom(13, WHITE, RED)),

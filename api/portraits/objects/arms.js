@@ -107,13 +107,13 @@ function drawBareForearm(subject) {
 /** Hands hidden in joined sleeves, the formal pose of an empty-handed figure. In figure units. */
 export function drawJoinedSleeves({ colors, pose }) {
   const half = [
-    drawShade(createRibbon('M0 372C70 360 150 384 230 410', [14, 18, 0]), 0.15),
+    drawShade(createRibbon('M0 372C50 354 120 392 210 410', [14, 18, 0]), 0.15),
     drawShape(
-      'M0 378C70 364 170 392 256 400Q280 480 288 600L0 600',
+      'M0 378C50 360 110 392 170 408Q226 416 258 392Q282 480 290 600L0 600',
       lighten(colors.robe, 0.06),
       darken(colors.robe, 0.1),
     ),
-    ['M70 392Q104 480 84 600', 'M128 404Q170 490 156 600', 'M196 416Q230 480 226 570'].map(path =>
+    ['M60 386Q104 470 84 600', 'M112 400Q170 480 156 600', 'M170 414Q226 470 226 570'].map(path =>
       drawFold(path),
     ),
     drawTrim('M15 376Q26 480 15 600', 30, colors.trim, 10, 2),

@@ -4,11 +4,11 @@ import {
   GOLD,
   IVORY,
   JADE,
+  PALE_GOLD,
   RED,
   STRAW,
   WHITE,
   WOOD,
-  darken,
   lighten,
 } from '../drawing/colors.js';
 import {
@@ -18,17 +18,17 @@ import {
   createSeries,
   mirrorPath,
 } from '../drawing/geometry.js';
-import { createStar, drawJewel } from '../drawing/motifs.js';
+import { createStar, drawDragon, drawJewel } from '../drawing/motifs.js';
 import {
   drawBand,
   drawBead,
-  drawDot,
   drawLine,
   drawPatch,
   drawShape,
   drawStrands,
   drawWire,
   placeAt,
+  repeatAlong,
 } from '../drawing/nodes.js';
 import { drawTassel } from './scholarObjects.js';
 
@@ -39,17 +39,14 @@ function drawCourtTablet() {
   ];
 }
 
+/** A jade seal with a coiled dragon for its knob and cinnabar on its face. */
 function drawSeal() {
   return [
-    drawShape(
-      'M-34 -58C-44 -92 -22 -108 0 -98C4 -126 44 -122 42 -100L52 -92L34 -84L34 -58',
-      lighten(JADE, 0.3),
-    ),
-    drawLine('M-18 -60Q-8 -86 14 -62', 2),
-    drawDot(28, -104, 2.6, darken(JADE, 0.6)),
-    drawShape(createRectangle(-46, -60, 92, 62), lighten(JADE, 0.4), JADE),
-    drawWire(createRectangle(-36, -50, 72, 34), 1.4),
-    drawBand('M-46 -4L46 -4', 9, RED),
+    placeAt(-2, -92, drawDragon(GOLD, PALE_GOLD), { scaleX: 0.56, scaleY: 0.5 }),
+    drawShape('M-50 -54L-40 -66L40 -66L50 -54', lighten(JADE, 0.6)),
+    drawShape(createRectangle(-50, -54, 100, 54), lighten(JADE, 0.45), JADE),
+    repeatAlong('M-32 -32L32 -32', 4, drawWire('M-8 8L-8 -8L8 -8L8 6L-2 6L-2 -2', 1.5)),
+    drawBand('M-50 -3L50 -3', 9, RED),
   ];
 }
 
@@ -119,7 +116,7 @@ function drawGlobe() {
 }
 
 export const REGALIA = {
-  court_tablet: { draw: drawCourtTablet, hold: 'both' },
+  court_tablet: { draw: drawCourtTablet, hold: 'both', angle: -17 },
   seal: { draw: drawSeal, hold: 'cradle' },
   whisk: { draw: drawWhisk, angle: -8 },
   scepter: { draw: drawScepter, angle: -12 },

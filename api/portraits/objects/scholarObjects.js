@@ -8,6 +8,7 @@ import {
   INDIGO,
   IVORY,
   JADE,
+  PALE_GOLD,
   PINK,
   RED,
   STRAW,
@@ -17,7 +18,7 @@ import {
   darken,
   lighten,
 } from '../drawing/colors.js';
-import { createArc, createEllipse, createRectangle, createSeries, mirrorPath } from '../drawing/geometry.js';
+import { createArc, createEllipse, createSeries, mirrorPath } from '../drawing/geometry.js';
 import { createLeaf, drawBlossom, drawFeather, drawJewel, drawLeaf, drawPeony } from '../drawing/motifs.js';
 import {
   drawBand,
@@ -89,75 +90,6 @@ function drawFoldingFan() {
     drawDot(62, -132, 10, RED),
     createSeries(11, index => placeAt(0, 0, drawLine('M0 -76L0 -170', 1), { angle: index * 10 - 50 })),
   ]);
-}
-
-function drawScroll({ colors }) {
-  return [
-    drawBand('M0 -176L0 96', 17, WOOD),
-    drawShape('M10 -154Q50 -160 74 -146L70 -52Q44 -66 10 -58', WHITE),
-    drawStrands('M34 -142L33 -80', 'M60 -138L58 -90', 3, 2.6, CHARCOAL),
-    drawShape(createRectangle(-21, -160, 42, 238), WHITE, IVORY),
-    [-160, 62].map(y => drawShape(createRectangle(-21, y, 42, 16), colors.accent)),
-    drawBand('M-22 -96L22 -92', 6, RED),
-  ];
-}
-
-function drawBambooSlips() {
-  const drawSlip = index => [
-    drawShape(
-      createRectangle(index * 16 - 12, -166 + (index % 2) * 2, 16, 200),
-      index % 2 ? STRAW : darken(STRAW, 0.08),
-    ),
-    createSeries(5, row =>
-      drawLine(
-        `M${index * 16 - 8} ${-122 + row * 17}L${index * 16} ${-119 + row * 17 + ((index + row) % 3) * 2}`,
-        3,
-        CHARCOAL,
-      ),
-    ),
-  ];
-  return [
-    createSeries(7, drawSlip),
-    [-142, -24].map(y => drawWire(`M-12 ${y}L100 ${y}`, 3, CRIMSON)),
-    drawShape(createRectangle(-30, -170, 30, 208), darken(STRAW, 0.16)),
-    drawStrands('M-21 -168L-21 36', 'M-10 -168L-10 36', 2),
-  ];
-}
-
-function drawBook({ isEastAsian, random }) {
-  const cover = createRectangle(-14, -150, 124, 172);
-  const pages = drawShape(createRectangle(-8, -144, 126, 172), WHITE);
-  if (isEastAsian) {
-    return [
-      pages,
-      drawShape(cover, random.pickItem([INDIGO, '#35566e', '#b08a4c'])),
-      drawShape(createRectangle(70, -138, 26, 96), WHITE),
-      createSeries(4, index => [
-        drawLine(`M76 ${-126 + index * 21}L90 ${-122 + index * 21}`, 3.4, BLACK),
-        drawWire(`M-14 ${-130 + index * 44}L2 ${-130 + index * 44}`, 2, WHITE),
-      ]),
-      drawWire('M2 -150L2 22', 2, WHITE),
-    ];
-  }
-  return [
-    pages,
-    drawShape(cover, random.pickItem([CRIMSON, WOOD, '#2f5448'])),
-    drawWire(createRectangle(4, -138, 94, 148), 2.4, GOLD),
-    placeAt(51, -76, drawBlossom(24, GOLD, CRIMSON, 8)),
-  ];
-}
-
-function drawBrush() {
-  return [
-    drawBand('M0 -130L0 80', 11, STRAW),
-    drawBand('M0 -140L0 -120', 15, BLACK),
-    drawShape(mirrorPath('M0 -138L7 -138Q17 -160 0 -198'), BLACK, WHITE),
-    drawBand('M0 72L0 86', 13, BLACK),
-  ];
-}
-
-function drawQuill() {
-  return [drawBand('M0 -70L2 78', [6, 7, 1], IVORY), drawFeather('M0 -50Q-4 -150 -34 -226', 44, WHITE)];
 }
 
 function drawWineCup({ isEastAsian, year }) {
@@ -240,7 +172,31 @@ function drawHerb() {
   ];
 }
 
-function drawFlower({ random }) {
+function drawApple() {
+  return [
+    drawBand('M0 -70L5 -96', 4, WOOD),
+    placeAt(3, -84, drawLeaf(36, 18, GREEN), { angle: 66 }),
+    drawShape(mirrorPath('M0 -72C50 -98 62 -20 18 3Q8 4 0 0'), '#d4502f', CRIMSON),
+  ];
+}
+
+function drawButterflies() {
+  const butterfly = [
+    drawPair([
+      drawShape('M2 4C44 4 44 52 12 34', TEAL),
+      drawShape('M2 0C16 -60 78 -44 44 -4Q24 8 2 4', PALE_GOLD, GOLD),
+      drawDot(34, -22, 6, TEAL),
+      drawLine('M1 -14Q4 -32 14 -38', 1.5, BLACK),
+    ]),
+    drawBand('M0 -16L0 26', [6, 8, 2], BLACK),
+  ];
+  return [
+    placeAt(10, -70, butterfly, { angle: 16 }),
+    placeAt(-70, -250, butterfly, { angle: -24, scale: 0.62 }),
+  ];
+}
+
+function drawFlower({ colors, random }) {
   return [
     drawBand('M0 -150Q8 -60 0 76', 6, darken(GREEN, 0.2)),
     [
@@ -248,7 +204,7 @@ function drawFlower({ random }) {
       [-88, 58],
       [-140, 70],
     ].map(([y, angle]) => placeAt(2, y, drawLeaf(62, 30, GREEN), { angle })),
-    placeAt(0, -162, drawPeony(44, random.pickItem([PINK, '#d8605a', '#f0cf6a']))),
+    placeAt(0, -162, drawPeony(44, colors.flower ?? random.pickItem([PINK, '#d8605a', '#f0cf6a']))),
   ];
 }
 
@@ -286,15 +242,13 @@ function drawPrayerBeads() {
   return [drawBeads('M4 -36C-34 30 -20 130 12 136C48 126 52 20 4 -36', 26, 8, WOOD), drawTassel(12, 140)];
 }
 
+/** `apple` and `butterflies` are not in the vocabulary: only signatures use them. */
 export const SCHOLAR_OBJECTS = {
+  apple: { draw: drawApple, hold: 'cradle' },
+  butterflies: { draw: drawButterflies, hold: 'cradle' },
   feather_fan: { draw: drawFeatherFan, angle: -14 },
   round_fan: { draw: drawRoundFan, angle: -15 },
   folding_fan: { draw: drawFoldingFan, angle: -10 },
-  scroll: { draw: drawScroll, angle: -14 },
-  bamboo_slips: { draw: drawBambooSlips, angle: -12 },
-  book: { draw: drawBook, angle: -12 },
-  brush: { draw: drawBrush, angle: -10 },
-  quill: { draw: drawQuill, angle: -8 },
   wine_cup: { draw: drawWineCup, hold: 'cradle' },
   tea_bowl: { draw: drawTeaBowl, hold: 'cradle' },
   qin_zither: { draw: drawZither, angle: -12 },

@@ -1,5 +1,12 @@
 import { BLACK, BRONZE, GOLD, GREEN, IVORY, RED, STEEL, STRAW, WOOD } from '../drawing/colors.js';
-import { createZigzag, mirrorPath } from '../drawing/geometry.js';
+import {
+  createEllipse,
+  createRibbon,
+  createScallops,
+  createSpiral,
+  createZigzag,
+  mirrorPath,
+} from '../drawing/geometry.js';
 import { drawJewel } from '../drawing/motifs.js';
 import {
   assignRole,
@@ -17,13 +24,13 @@ const drawBlade = path => assignRole('metal', drawShape(path, '#eef0ea', STEEL))
 const drawShaft = top => drawBand(`M0 ${top}L0 300`, 14, '#6a2c24');
 
 /** A sheathed sword, held below the guard. */
-function drawSword({ isEastAsian }) {
+function drawSword({ isEastAsian, random }) {
   const guard = isEastAsian
     ? 'M0 -104L16 -100Q38 -108 36 -88Q20 -76 0 -70'
     : 'M0 -98L50 -96Q62 -90 50 -82L0 -80';
   return [
-    drawBand('M0 -84L0 300', 30, BLACK),
-    [-70, 84, 170].map(y => drawBand(`M0 ${y}L0 ${y + 16}`, 34, GOLD)),
+    drawBand('M0 -84L0 300', 27, random.pickItem([BLACK, BLACK, '#5a2622', '#24443e', '#4a3424'])),
+    [-70, 110].map(y => drawBand(`M0 ${y}L0 ${y + 12}`, 31, GOLD)),
     drawBand('M0 -186L0 -96', 19, WOOD),
     drawStrands('M-9 -176L9 -170', 'M-9 -114L9 -108', 7, 2, STRAW),
     drawShape(mirrorPath(guard), GOLD),
@@ -39,14 +46,19 @@ function drawPlume(y) {
   );
 }
 
-function drawSpear() {
+function drawSpear({ isEastAsian }) {
   return [
     drawShaft(-330),
-    drawPlume(-322),
+    isEastAsian && drawPlume(-322),
     drawBlade(mirrorPath('M0 -456Q12 -400 22 -368L7 -330L0 -330')),
     drawShade('M0 -452L21 -368L6 -332L0 -332', 0.18),
     drawBead(0, -326, 11, GOLD),
   ];
+}
+
+function drawSerpentSpear() {
+  const blade = createRibbon('M0 -326C30 -350 -28 -376 0 -402C22 -424 -14 -446 2 -486', [20, 24, 20, 15, 0]);
+  return [drawShaft(-330), drawPlume(-322), drawBlade(blade), drawBead(0, -326, 11, GOLD)];
 }
 
 function drawGlaive() {
@@ -82,20 +94,19 @@ function drawStaff({ garment }) {
     ];
   }
   return [
-    drawBand(
-      'M-34 -296C-44 -350 22 -350 8 -290C-6 -230 10 -160 0 -80L0 300',
-      [14, 24, 17, 16, 15, 15, 14],
-      WOOD,
-    ),
-    drawLine('M6 -280Q-2 -200 2 -110', 1.4),
+    drawBand('M-8 -330C14 -290 -12 -250 2 -200C10 -160 0 -120 0 -80L0 300', [22, 16, 17, 15, 15, 14], WOOD),
+    drawShape(createScallops(createEllipse(-10, -334, 15, 19), 5, 5), WOOD),
+    drawLine(createSpiral(-10, -334, 11, 1.3), 1.6),
+    drawLine('M0 -290Q-4 -240 3 -190', 1.4),
   ];
 }
 
-/** `glaive` is not in the vocabulary: only signatures use it. */
+/** `glaive` and `serpent_spear` are not in the vocabulary: only signatures use them. */
 export const WEAPONS = {
   sword: { draw: drawSword, angle: -12 },
   spear: { draw: drawSpear, angle: -8 },
   glaive: { draw: drawGlaive, angle: -7 },
+  serpent_spear: { draw: drawSerpentSpear, angle: -8 },
   bow: { draw: drawBow, angle: -12 },
   staff: { draw: drawStaff, angle: -7 },
 };

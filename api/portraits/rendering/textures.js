@@ -1,4 +1,4 @@
-/** Noise fields of the canvas size, and the pixel operations that apply them to RGBA buffers in place. */
+/** Noise fields of the canvas size, and the pixel operations that apply them to RGB pixels (a Uint8ClampedArray) in place. */
 import { parseColor } from '../drawing/colors.js';
 import { clamp, interpolate } from '../drawing/geometry.js';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../drawing/nodes.js';
@@ -48,27 +48,29 @@ export function defineNoise(seed, octaves) {
   };
 }
 
-const toClamped = pixels => new Uint8ClampedArray(pixels.buffer, pixels.byteOffset, pixels.length);
-
 /** Adds `field`, in levels of 255, to the brightness. */
 export function addGrain(pixels, field) {
-  const channels = toClamped(pixels);
   for (let index = 0; index < PIXEL_COUNT; index += 1) {
-    const offset = index * 4;
-    channels[offset] += field[index];
-    channels[offset + 1] += field[index];
-    channels[offset + 2] += field[index];
+    const level = field[index] | 0;
+    const offset = index * 3;
+    pixels[offset] += level;
+    pixels[offset + 1] += level;
+    pixels[offset + 2] += level;
   }
   return pixels;
 }
 
 /** Blends each pixel towards `color` by `getRatio(index, x, y)`, clamped to the range 0 to 1. */
 export function blendTowards(pixels, color, getRatio) {
-  const target = parseColor(color);
-  for (let index = 0; index < PIXEL_COUNT; index += 1) {
-    const ratio = clamp(getRatio(index, index % CANVAS_WIDTH, Math.floor(index / CANVAS_WIDTH)), 0, 1);
-    for (let channel = 0; ratio > 0 && channel < 3; channel += 1) {
-      pixels[index * 4 + channel] = interpolate(pixels[index * 4 + channel], target[channel], ratio);
+  const [red, green, blue] = parseColor(color);
+  for (let y = 0, index = 0; y < CANVAS_HEIGHT; y += 1) {
+    for (let x = 0; x < CANVAS_WIDTH; x += 1, index += 1) {
+      const ratio = Math.min(1, getRatio(index, x, y));
+      if (ratio <= 0) continue;
+      const offset = index * 3;
+      pixels[offset] += (red - pixels[offset]) * ratio;
+      pixels[offset + 1] += (green - pixels[offset + 1]) * ratio;
+      pixels[offset + 2] += (blue - pixels[offset + 2]) * ratio;
     }
   }
   return pixels;
@@ -82,39 +84,58 @@ export function multiplyLayers(pixels, layer) {
 }
 
 export function multiplyByColor(pixels, color) {
-  return multiplyLayers(pixels, Buffer.alloc(pixels.length, Buffer.from([...parseColor(color), 255])));
-}
-
-/** Scales the darkness of each pixel by 1 + `field`, as pigment that settles unevenly on white. */
-export function varyDensity(pixels, field) {
-  const channels = toClamped(pixels);
-  for (let offset = 0; offset < pixels.length; offset += 1) {
-    channels[offset] = 255 - (255 - channels[offset]) * (1 + field[Math.floor(offset / 4)]);
+  const [red, green, blue] = parseColor(color).map(channel => channel / 255);
+  for (let offset = 0; offset < pixels.length; offset += 3) {
+    pixels[offset] *= red;
+    pixels[offset + 1] *= green;
+    pixels[offset + 2] *= blue;
   }
   return pixels;
 }
 
-/** A copy of `pixels` sampled at the offsets `getOffset(index, x, y)`, which returns [x, y] in pixels. */
-export function displacePixels(pixels, getOffset) {
-  const result = Buffer.alloc(pixels.length, 255);
+/** Scales the darkness of each pixel by 1 + `field`, as pigment that settles unevenly on white. */
+export function varyDensity(pixels, field) {
   for (let index = 0; index < PIXEL_COUNT; index += 1) {
-    const [x, y] = [index % CANVAS_WIDTH, Math.floor(index / CANVAS_WIDTH)];
-    const [offsetX, offsetY] = getOffset(index, x, y);
-    const sourceX = clamp(x + offsetX, 0, CANVAS_WIDTH - 1.001);
-    const sourceY = clamp(y + offsetY, 0, CANVAS_HEIGHT - 1.001);
-    const upper = (Math.floor(sourceY) * CANVAS_WIDTH + Math.floor(sourceX)) * 4;
-    const lower = upper + CANVAS_WIDTH * 4;
-    const [ratioX, ratioY] = [sourceX - Math.floor(sourceX), sourceY - Math.floor(sourceY)];
-    for (let channel = 0; channel < 3; channel += 1) {
-      const upperValue = interpolate(pixels[upper + channel], pixels[upper + 4 + channel], ratioX);
-      const lowerValue = interpolate(pixels[lower + channel], pixels[lower + 4 + channel], ratioX);
-      result[index * 4 + channel] = Math.round(interpolate(upperValue, lowerValue, ratioY));
-    }
+    const density = 1 + field[index];
+    for (let offset = index * 3; offset < index * 3 + 3; offset += 1)
+      pixels[offset] = 255 - (255 - pixels[offset]) * density;
   }
+  return pixels;
+}
+
+/** A copy of `pixels` moved right and down by whole pixels, with white in the uncovered rows. */
+export function shiftPixels(pixels, offsetX, offsetY) {
+  const result = new Uint8ClampedArray(pixels.length).fill(255);
+  const offset = (offsetY * CANVAS_WIDTH + offsetX) * 3;
+  result.set(pixels.subarray(0, pixels.length - offset), offset);
   return result;
 }
 
 /** 0 at the centre of the face and 1 well outside it. Styles scale damage by it, to keep faces intact. */
 export function getDistanceFromFace(x, y) {
-  return clamp(Math.sqrt(((x - 384) / 190) ** 2 + ((y - 370) / 220) ** 2) - 0.45, 0, 1);
+  const ratioX = (x - 384) / 190;
+  const ratioY = (y - 370) / 220;
+  return clamp(Math.sqrt(ratioX * ratioX + ratioY * ratioY) - 0.45, 0, 1);
+}
+
+/** A copy of `pixels` sampled at offsets from two noise fields, scaled by `faceStrength` on the face. */
+export function displacePixels(pixels, fieldX, fieldY, faceStrength) {
+  const result = new Uint8ClampedArray(pixels.length).fill(255);
+  for (let y = 0, index = 0; y < CANVAS_HEIGHT; y += 1) {
+    for (let x = 0; x < CANVAS_WIDTH; x += 1, index += 1) {
+      const strength = interpolate(faceStrength, 1, getDistanceFromFace(x, y));
+      const sourceX = clamp(x + fieldX[index] * strength, 0, CANVAS_WIDTH - 1.001);
+      const sourceY = clamp(y + fieldY[index] * strength, 0, CANVAS_HEIGHT - 1.001);
+      const upper = (Math.floor(sourceY) * CANVAS_WIDTH + Math.floor(sourceX)) * 3;
+      const lower = upper + CANVAS_WIDTH * 3;
+      const ratioX = sourceX - Math.floor(sourceX);
+      const ratioY = sourceY - Math.floor(sourceY);
+      for (let channel = 0; channel < 3; channel += 1) {
+        const upperValue = interpolate(pixels[upper + channel], pixels[upper + 3 + channel], ratioX);
+        const lowerValue = interpolate(pixels[lower + channel], pixels[lower + 3 + channel], ratioX);
+        result[index * 3 + channel] = interpolate(upperValue, lowerValue, ratioY);
+      }
+    }
+  }
+  return result;
 }

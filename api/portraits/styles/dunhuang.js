@@ -60,7 +60,7 @@ const getPlaster = defineNoise('plaster', [
 
 function getPigment(node) {
   if (node.role === 'skin') return mixColors(node.color, '#e6c49c', 0.5);
-  if (['pupil', 'highlight', 'lips'].includes(node.role)) return node.color;
+  if (['hair', 'pupil', 'highlight', 'lips'].includes(node.role)) return node.color;
   return lookUpColor(node.color, PIGMENTS);
 }
 
@@ -86,7 +86,7 @@ function drawWall(random) {
     [MALACHITE, AZURITE],
     [AZURITE, MALACHITE],
   ]);
-  const flowers = createSeries(9, row =>
+  const flowers = createSeries(11, row =>
     createSeries(8, column =>
       placeAt(
         column * 104 + (row % 2) * 52,
@@ -135,7 +135,7 @@ export const dunhuang = {
     const [flaking, cracks] = [getFlaking(random), getCracks(random)];
     const pixels = blendTowards(rasterize(painter), '#d9c29c', (index, x, y) => {
       const wear = flaking[index] - 0.5 * (1 - getDistanceFromFace(x, y));
-      return wear > 0.56 ? 0.88 : 0.1 + Math.max(0, wear) * 0.4;
+      return wear > 0.5 ? 0.88 : 0.1 + Math.max(0, wear) * 0.4;
     });
     blendTowards(
       pixels,

@@ -13,11 +13,11 @@ import {
   placeInCorners,
   repeatOnBorder,
 } from './frames.js';
-import { isBackground } from './tones.js';
+import { getThickness, isBackground } from './tones.js';
 
 const INDIGO = '#141d3e';
-const GOLD = '#e2bc66';
-const DULL_GOLD = '#a58c56';
+const GOLD = '#f0c968';
+const DULL_GOLD = '#bb9f5c';
 const SILVER = '#aab6cc';
 const getBurnish = defineNoise('burnish', [
   [170, 170, 0.5],
@@ -42,9 +42,17 @@ function getGilding(node) {
   }[node.role];
   if (fixedGilding !== undefined) return fixedGilding;
   const luminance = getLuminance(node.color);
-  if (isBackground(node)) return node.isOutlined ? luminance * 0.24 : 0.45;
-  const isCloth = node.role === 'garment' && node.bounds.right - node.bounds.left > 130;
+  if (isBackground(node))
+    return node.isOutlined || node.bounds.right - node.bounds.left > 100 ? luminance * 0.24 : 0.45;
+  const isCloth = node.role === 'garment' && getThickness(node) > 60;
   return isCloth ? luminance * 0.16 : clamp((luminance - 0.3) * 2, 0, 0.88);
+}
+
+/** Thin coverage is painted as a paler indigo, because a thin mix with gold would be grey. */
+function getFill({ role }, gilding) {
+  if (role === 'highlight') return '#fbeec4';
+  if (gilding < 0.4) return mixColors(INDIGO, '#3a569c', gilding * 2.4);
+  return role === 'hair' ? SILVER : mixColors('#8a6428', GOLD, gilding);
 }
 
 const painter = keepFrameColors(
@@ -53,7 +61,7 @@ const painter = keepFrameColors(
       const gilding = getGilding(node);
       const lineColor = isBackground(node) ? DULL_GOLD : GOLD;
       return {
-        fill: mixColors(INDIGO, node.role === 'highlight' ? '#f8e8b8' : GOLD, gilding),
+        fill: getFill(node, gilding),
         fadeTo: isBackground(node) && node.fadeTo && INDIGO,
         stroke: node.isOutlined && (gilding > 0.55 ? '#4a3c34' : node.role === 'cloud' ? SILVER : lineColor),
         strokeWidth: isBackground(node) ? 1.5 : 2.2,
@@ -69,7 +77,7 @@ const painter = keepFrameColors(
     },
     paintShade: node =>
       node.role === 'garment'
-        ? { color: GOLD, opacity: node.opacity }
+        ? { color: '#080c22', opacity: node.opacity * 2 }
         : { color: '#8a5c24', opacity: Math.min(0.3, node.opacity) },
     paintGlow: node => ({ color: '#a86a2c', opacity: node.opacity * 0.8 }),
   },

@@ -11,7 +11,7 @@ import { woodblock } from './woodblock.js';
 
 /**
  * A style has two functions. `arrangeScene(scene, random)` returns the nodes to paint, with the style's
- * frame. `render(rasterize, random)` returns RGBA pixels, calling `rasterize(painter)` once per pass.
+ * frame. `render(rasterize, random)` returns RGB pixels, calling `rasterize(painter)` once per pass.
  */
 export const STYLES = {
   mineral,

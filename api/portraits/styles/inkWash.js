@@ -39,7 +39,7 @@ function getWash(node, color) {
   const darkness = 1 - getLuminance(color);
   if (['sky', 'cloud', 'highlight'].includes(node.role)) return BLANK;
   if (node.role === 'disc') return mixColors(BLANK, '#c9705a', 0.2);
-  if (node.role === 'skin') return mixColors(BLANK, color, 0.42);
+  if (node.role === 'skin') return mixColors(BLANK, color, 0.5);
   const density = clamp((darkness - 0.16) * 1.25, 0, 1) ** 1.5 * (isBackground(node) ? 0.8 : 1);
   return mixColors(
     mixColors(BLANK, color, isBackground(node) ? 0.1 : 0.2),
@@ -59,11 +59,12 @@ const washPainter = {
       fadeTo: node.fadeTo && node.role !== 'hair' && mixColors(fill, BLANK, isBackground(node) ? 0.95 : 0.25),
     };
   },
-  paintLine: node => (isOnDark(node) ? { color: '#85858a', width: node.width } : null),
+  paintLine: node =>
+    isOnDark(node) && !isBackground(node) && !node.color ? { color: '#85858a', width: node.width } : null,
   paintShade: node =>
     node.role === 'skin' || isFacial(node)
       ? { color: '#c9a68e', opacity: Math.min(0.3, node.opacity) }
-      : { color: INK, opacity: node.opacity * 1.5 },
+      : { color: INK, opacity: node.opacity * 2 },
   paintGlow: node => ({ color: node.color, opacity: node.opacity * 0.6 }),
 };
 
@@ -74,7 +75,7 @@ const linePainter = keepFrameColors({
     return { fill: isDrawnSharp(node) ? mixColors(node.color, BLANK, 0.25) : BLANK };
   },
   paintLine(node) {
-    if (node.role === 'disc') return null;
+    if (node.role === 'disc' || (node.role === 'hair' && !node.color && isOnDark(node))) return null;
     if (node.role === 'pattern' || isBackground(node)) return { color: '#85858a', width: node.width * 1.2 };
     return { color: INK, width: node.width * (isFacial(node) || !node.isTapered ? 1.1 : 1.7) };
   },
@@ -94,10 +95,7 @@ export const inkWash = {
       getDryness(random),
       getPooling(random),
     ];
-    const washes = displacePixels(rasterize(washPainter), (index, x, y) => {
-      const strength = 0.12 + getDistanceFromFace(x, y);
-      return [bleedX[index] * strength, bleedY[index] * strength];
-    });
+    const washes = displacePixels(rasterize(washPainter), bleedX, bleedY, 0.1);
     const lines = blendTowards(
       rasterize(linePainter),
       BLANK,

@@ -1,10 +1,13 @@
 /** Mineral colour: opaque pigments on silk, with fine lines tinted by the colour that they bound. */
 import { darken, getLuminance, lighten, mixColors } from '../drawing/colors.js';
+import { createSeries } from '../drawing/geometry.js';
+import { CANVAS_WIDTH, drawShade, placeAt } from '../drawing/nodes.js';
 import { addGrain, defineNoise } from '../rendering/textures.js';
 
 const getSilkGrain = defineNoise('silk', [
-  [2.2, 2.2, 5],
-  [70, 70, 3],
+  [2.8, 2.8, 5.5],
+  [13, 13, 2],
+  [70, 70, 4],
 ]);
 
 function getLineColor({ color, role, layer }) {
@@ -35,7 +38,24 @@ const painter = {
   paintGlow: node => node,
 };
 
+/** Flecks of gold leaf, densest at the top of the sky. */
+function drawGoldFlecks(random) {
+  return createSeries(130, () => {
+    const fleck = drawShade('M-2 -2L2 -1L2 2L-1 2', random.getNumber(0.3, 0.75), '#e6c272');
+    const y = random.getNumber(0, 1) ** 1.6 * 560;
+    return placeAt(random.getNumber(0, CANVAS_WIDTH), y, fleck, {
+      scale: random.getNumber(0.45, 1.15),
+      angle: y * 7,
+    });
+  });
+}
+
 export const mineral = {
-  arrangeScene: ({ background, figure }) => [background, figure],
+  arrangeScene: ({ background: [sky, ...scenery], figure }, random) => [
+    sky,
+    drawGoldFlecks(random),
+    scenery,
+    figure,
+  ],
   render: (rasterize, random) => addGrain(rasterize(painter), getSilkGrain(random)),
 };

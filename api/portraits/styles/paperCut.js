@@ -2,8 +2,8 @@
 import { getLuminance } from '../drawing/colors.js';
 import { createZigzag, joinPaths, measureLength, resamplePath } from '../drawing/geometry.js';
 import { createLeaf, drawBlossom } from '../drawing/motifs.js';
-import { drawDot, drawPatch, drawWire, placeAt, repeatAround } from '../drawing/nodes.js';
-import { addGrain, blendTowards, defineNoise, displacePixels } from '../rendering/textures.js';
+import { clipTo, drawDot, drawPatch, drawWire, placeAt, repeatAround } from '../drawing/nodes.js';
+import { addGrain, blendTowards, defineNoise, shiftPixels } from '../rendering/textures.js';
 import {
   createInset,
   drawMat,
@@ -26,7 +26,7 @@ function isInked(shape) {
   if (['skin', 'disc', 'sky', 'cloud', 'highlight'].includes(shape.role)) return false;
   if (shape.role === 'frame') return shape.color === RED;
   if (shape.role === 'garment' && shape.bounds.bottom - shape.bounds.top > 240 && shape.fadeTo) return true;
-  return getLuminance(shape.color) < (isBackground(shape) ? 0.5 : 0.6) && shape.role !== 'trim';
+  return getLuminance(shape.color) < (isBackground(shape) ? 0.4 : 0.6) && shape.role !== 'trim';
 }
 
 const painter = keepFrameColors(
@@ -58,6 +58,42 @@ function cutSawtooth(node) {
   ];
 }
 
+/** Cuts sprays of flowers into the torso of a garment that has no woven pattern. */
+function decoratePlainCloth(figure) {
+  if (figure.some(({ kind, role }) => kind === 'clip' && role === 'garment')) return figure;
+  const torso = figure.find(({ role, fadeTo }) => role === 'garment' && fadeTo);
+  const spray = [
+    repeatAround(10, placeAt(0, -8, drawPatch(createLeaf(24, 9), MOUNT))),
+    repeatAround(10, drawDot(11, -35, 2.6, MOUNT)),
+  ];
+  const positions = [
+    [208, 640],
+    [560, 640],
+    [130, 790],
+    [638, 790],
+    [300, 740],
+    [468, 740],
+    [384, 840],
+  ];
+  return figure.map(node =>
+    node === torso
+      ? [
+          node,
+          clipTo(
+            node.points,
+            positions.map(([x, y]) => placeAt(x, y, spray)),
+          ),
+        ]
+      : node,
+  );
+}
+
+function serrateHalo(node) {
+  return node.role === 'disc' && node.kind === 'line'
+    ? { ...node, points: createZigzag(node.points, 110, 12) }
+    : node;
+}
+
 function drawBorder() {
   const corner = [
     drawPatch('M0 0L92 0Q84 84 0 92', RED),
@@ -77,24 +113,14 @@ function drawBorder() {
 
 export const paperCut = {
   arrangeScene: ({ background, figure }) => [
-    expandNodes(
-      [
-        background.map(node =>
-          node.role === 'disc' && node.kind === 'line'
-            ? { ...node, points: createZigzag(node.points, 110, 12) }
-            : node,
-        ),
-        figure,
-      ],
-      cutSawtooth,
-    ),
+    expandNodes([background.map(serrateHalo), decoratePlainCloth(figure)], cutSawtooth),
     drawBorder(),
   ],
   render(rasterize, random) {
     const pixels = rasterize(painter);
-    const shifted = displacePixels(pixels, () => [-2.5, -3.5]);
+    const shifted = shiftPixels(pixels, 2, 3);
     // The green channel separates the red sheet from the mount, which is shaded where the shifted sheet covers it.
-    blendTowards(pixels, '#7a4a34', index => (pixels[index * 4 + 1] - shifted[index * 4 + 1]) / 900);
+    blendTowards(pixels, '#7a4a34', index => (pixels[index * 3 + 1] - shifted[index * 3 + 1]) / 900);
     return addGrain(pixels, getPaperGrain(random));
   },
 };

@@ -38,7 +38,7 @@ function isInked(shape) {
 }
 
 const painter = keepFrameColors(
-  createTwoTonePainter({ ink: INK, paper: PAPER, isInked, lineScale: 1.35, outlineWidth: 3 }),
+  createTwoTonePainter({ ink: INK, paper: PAPER, isInked, lineScale: 1.35, outlineWidth: 2.6 }),
 );
 
 function drawBorder() {
@@ -63,10 +63,7 @@ export const rubbing = {
       getDabbing(random),
       getErosion(random),
     ];
-    const pixels = displacePixels(rasterize(painter), (index, x, y) => {
-      const strength = 0.5 + getDistanceFromFace(x, y);
-      return [chippingX[index] * strength, chippingY[index] * strength];
-    });
+    const pixels = displacePixels(rasterize(painter), chippingX, chippingY, 0.4);
     blendTowards(pixels, INK, index => -dabbing[index] * 0.2);
     return blendTowards(
       pixels,

@@ -31,7 +31,7 @@ const DYES = [
   ['#8fbca2', '#8cbc70'],
   ['#dcae4a', '#f0a828'],
   ['#7b553a', '#9a4c1c'],
-  ['#84888a', '#8c8a5c'],
+  ['#84888a', '#6f8c88'],
   ['#e3a29c', '#f07c5c'],
   ['#f2ecdc', '#f2d08c'],
   ['#d2b070', '#e8b458'],
@@ -47,8 +47,9 @@ const getWeave = defineNoise('screen', [
 
 function getDye(node) {
   if (['sky', 'disc', 'highlight', 'piercing'].includes(node.role)) return LIGHT;
-  if (node.role === 'skin') return mixColors(node.color, LIGHT, 0.7);
+  if (node.role === 'skin') return mixColors(node.color, '#ffe9d0', 0.35);
   if (node.role === 'pupil') return HIDE;
+  if (['hair', 'lips'].includes(node.role)) return node.color;
   if (node.role === 'pattern') return LIGHT;
   return mixColors(lookUpColor(node.color, DYES), LIGHT, isBackground(node) ? 0.55 : 0);
 }
@@ -62,8 +63,14 @@ const painter = keepFrameColors(
     }),
     paintLine(node) {
       if (isBackground(node)) return { color: '#c09868', width: node.width * 1.2 };
-      const isCutThrough = !isFacial(node) && (isOnDark(node, 0.5) || node.role === 'pattern');
-      return { color: isCutThrough ? '#fff0c8' : HIDE, width: node.width * 1.45 };
+      const isCutThrough =
+        !isFacial(node) &&
+        !(node.role === 'hair' && node.color) &&
+        (isOnDark(node, 0.5) || node.role === 'pattern');
+      return {
+        color: isCutThrough ? '#fff0c8' : HIDE,
+        width: node.width * (node.role === 'hair' ? 0.9 : 1.45),
+      };
     },
     paintGlow: node => (node.color === '#e0604e' ? { color: '#f05030', opacity: node.opacity * 1.3 } : null),
   },
@@ -120,8 +127,15 @@ function drawStage() {
 export const shadowPuppet = {
   arrangeScene: ({ background, figure }) => [
     background,
-    expandNodes(figure, addPiercings),
-    drawRods(),
+    expandNodes(
+      figure.filter(({ layer }) => layer !== 'arms'),
+      addPiercings,
+    ),
+    figure.some(({ role }) => role === 'skin') && drawRods(),
+    expandNodes(
+      figure.filter(({ layer }) => layer === 'arms'),
+      addPiercings,
+    ),
     drawStage(),
   ],
   render(rasterize, random) {

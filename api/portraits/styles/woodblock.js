@@ -6,7 +6,7 @@ import {
   addGrain,
   blendTowards,
   defineNoise,
-  displacePixels,
+  shiftPixels,
   multiplyByColor,
   multiplyLayers,
   varyDensity,
@@ -43,8 +43,8 @@ const INKS = [
   ['#d2b070', '#f3d98c'],
 ];
 const getWoodGrain = defineNoise('wood', [
-  [220, 3, 0.13],
-  [300, 12, 0.08],
+  [150, 3, 0.06],
+  [260, 14, 0.04],
   [90, 90, 0.06],
 ]);
 const getSpeckle = defineNoise('speckle', [
@@ -55,8 +55,8 @@ const getPaperGrain = defineNoise('washi', [[3, 3, 2]]);
 
 function getInk(node) {
   if (node.layer === 'frame') return node.color;
-  if (node.role === 'skin') return mixColors(node.color, BLANK, 0.4);
-  return lookUpColor(node.color, INKS);
+  if (node.role === 'skin') return mixColors(node.color, BLANK, 0.3);
+  return node.role === 'hair' ? mixColors(node.color, BLANK, 0.06) : lookUpColor(node.color, INKS);
 }
 
 const colorPainter = {
@@ -69,7 +69,7 @@ const colorPainter = {
   },
   paintLine(node) {
     if (node.color && node.layer !== 'frame') return { color: getInk(node), width: node.width * 1.3 };
-    return isOnDark(node) && node.role !== 'hatching' ? { color: '#a8a4a8', width: node.width * 1.2 } : null;
+    return isOnDark(node) && node.role !== 'hatching' ? { color: '#8a868e', width: node.width } : null;
   },
   paintGlow: node => (node.color === '#e0604e' ? { color: '#f0606a', opacity: node.opacity * 1.4 } : null),
 };
@@ -97,7 +97,7 @@ function hatchShadow(node) {
 
 function drawSky(random) {
   const [skyColor, discColor] = random.pickItem([
-    [PRUSSIAN, SCARLET],
+    [PRUSSIAN, '#f4a4a0'],
     [SCARLET, GAMBOGE],
     ['#2f9080', GAMBOGE],
     [PRUSSIAN, GAMBOGE],
@@ -140,10 +140,7 @@ export const woodblock = {
   },
   render(rasterize, random) {
     const speckle = getSpeckle(random);
-    const inks = varyDensity(
-      displacePixels(rasterize(colorPainter), () => [2, -2]),
-      getWoodGrain(random),
-    );
+    const inks = varyDensity(shiftPixels(rasterize(colorPainter), 2, 1), getWoodGrain(random));
     const pixels = blendTowards(
       multiplyLayers(inks, rasterize(keyPainter)),
       BLANK,

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { getLuminance, mixColors, parseColor } from '../drawing/colors.js';
+import { darken, getLuminance, measureColorDistance, mixColors } from '../drawing/colors.js';
 import { createRandom } from '../drawing/random.js';
 import { createFace } from './createFace.js';
 import {
@@ -23,7 +23,10 @@ const EAST_ASIAN_POLITIES = new Set([
 ]);
 const BODY_WIDTHS = { slim: 0.94, average: 1, sturdy: 1.08, heavy: 1.14 };
 const NIGHT_BACKGROUNDS = ['moon', 'stars'];
+const WATER_BACKGROUNDS = ['river', 'waves', 'lotus', 'willow'];
+const WATER_SCENERY_NAMES = ['silk', 'gilt', 'celadon', 'azure', 'malachite', 'dusk'];
 const MINIMUM_SKY_DISTANCE = 85;
+const MINIMUM_SKIN_DISTANCE = 40;
 
 function getYear({ birth, death, floruit }) {
   const parseYear = date => Number(String(date?.year ?? date).replace('c. ', ''));
@@ -36,13 +39,17 @@ export function selectPortraitInput(figure) {
   return { id, gender, polity, portrait, floruit: getYear(figure) };
 }
 
+function selectSceneries(background) {
+  if (NIGHT_BACKGROUNDS.includes(background)) return Object.values(NIGHT_SCENERIES);
+  if (WATER_BACKGROUNDS.includes(background)) return WATER_SCENERY_NAMES.map(name => DAY_SCENERIES[name]);
+  return Object.values(DAY_SCENERIES);
+}
+
 function pickScenery(random, background, robeColor) {
-  const robeChannels = parseColor(robeColor);
-  const contrastsWithRobe = ({ sky }) =>
-    Math.hypot(...parseColor(sky).map((channel, index) => channel - robeChannels[index])) >
-    MINIMUM_SKY_DISTANCE;
-  const sceneries = Object.values(NIGHT_BACKGROUNDS.includes(background) ? NIGHT_SCENERIES : DAY_SCENERIES);
-  const candidates = sceneries.filter(contrastsWithRobe);
+  const sceneries = selectSceneries(background);
+  const candidates = sceneries.filter(
+    ({ sky }) => measureColorDistance(sky, robeColor) > MINIMUM_SKY_DISTANCE,
+  );
   return random.pickItem(candidates.length > 0 ? candidates : sceneries);
 }
 
@@ -55,7 +62,13 @@ function pickHairColor(random, { hair, age }, isEastAsian) {
 
 function pickColors(random, descriptor, { isFemale, isEastAsian }) {
   const { shades, trims } = ROBE_PALETTES[descriptor.color];
-  const robe = random.pickItem(shades);
+  const skin = random.pickItem(SKIN_COLORS[descriptor.skin ?? (isFemale ? 'fair' : 'light')]);
+  const shade = random.pickItem(shades);
+  // Brown or ochre cloth is darkened where it would be mistaken for skin.
+  const isSkinLike =
+    ['brown', 'ochre'].includes(descriptor.color) &&
+    measureColorDistance(shade, skin) < MINIMUM_SKIN_DISTANCE;
+  const robe = isSkinLike ? darken(shade, 0.35) : shade;
   const trim = random.pickItem(trims);
   const accents = ACCENT_COLORS.filter(color => color !== trim);
   return {
@@ -64,7 +77,7 @@ function pickColors(random, descriptor, { isFemale, isEastAsian }) {
     accent: random.pickItem(
       accents.filter(color => Math.abs(getLuminance(color) - getLuminance(robe)) > 0.06),
     ),
-    skin: random.pickItem(SKIN_COLORS[descriptor.skin ?? (isFemale ? 'fair' : 'light')]),
+    skin,
     hair: pickHairColor(random, descriptor, isEastAsian),
     iris: ['blond', 'red'].includes(descriptor.hair) && !isEastAsian ? '#4d6a78' : '#3d291f',
   };
@@ -102,6 +115,7 @@ export function createSubject(figure) {
       turn: random.getNumber(0.35, 1.1),
       tilt: random.getNumber(-3, 2.5) + ({ pensive: 3.5, proud: -2.5 }[descriptor.expression] ?? 0),
       bodyWidth: BODY_WIDTHS[descriptor.build] * (traits.isFemale ? 0.88 : 1) * random.getNumber(0.98, 1.02),
+      prefersTwoHands: random.getBoolean(0.4),
       ...signature.pose,
     },
     marks: signature.marks ?? [],

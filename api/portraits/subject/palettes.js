@@ -47,7 +47,8 @@ export const DAY_SCENERIES = {
   azure: createScenery('#86abc0', '#e2e6d6', '#f6e8be', '#6690a4', '#31587a', '#f3f1e4'),
   cinnabar: createScenery('#a53b2c', '#d0774a', '#eec56c', '#8f4436', '#4d3434', '#ecc896'),
   malachite: createScenery('#2d6660', '#78a48c', '#ecd393', '#478476', '#204c50', '#c5dac0'),
-  rose: createScenery('#d6a59c', '#f3e0cb', '#fbf0da', '#a88c9a', '#5b6482', '#fbf1e2'),
+  dusk: createScenery('#56688a', '#e6c4a2', '#f0b878', '#6c809c', '#33496a', '#eadccb'),
+  rose: createScenery('#c9a092', '#f0dfc6', '#f8ead0', '#a88c9a', '#5b6482', '#fbf1e2'),
   amber: createScenery('#cf9a3f', '#edd296', '#f8ecc8', '#a8874e', '#4f6648', '#f8eed2'),
 };
 

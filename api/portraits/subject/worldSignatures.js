@@ -1,0 +1,142 @@
+import { WHITE } from '../drawing/colors.js';
+
+export const WORLD_SIGNATURES = {
+  buddha: {
+    portrait: { headdress: 'ushnisha', garment: 'draped_shawl' },
+    face: {
+      hasClosedEyes: true,
+      earLength: 1.7,
+      browShape: 'willow',
+      browThickness: 4.5,
+      browArch: 12,
+      smile: 3,
+      jawWidth: 72,
+      chinY: 122,
+    },
+    pose: { turn: 0.15, tilt: 0 },
+    colors: { hair: '#252c42' },
+    scenery: 'malachite',
+    marks: ['urna'],
+  },
+  tutankhamun: { face: { eyeWidth: 22, lipThickness: 9 }, scenery: 'indigo', marks: ['kohl', 'false_beard'] },
+  ramesses_ii: {
+    face: { noseBridge: 7 },
+    colors: { skin: '#c48f62', iris: '#3d291f' },
+    marks: ['kohl', 'false_beard'],
+  },
+  nefertiti: { face: { eyeWidth: 22, jawWidth: 58, browArch: 11 }, scenery: 'silk', marks: ['kohl'] },
+  homer: { face: { hasClosedEyes: true, browSlant: -5 }, pose: { tilt: -5 }, scenery: 'dusk' },
+  socrates: { face: { noseLength: 45, noseWidth: 23, noseBridge: -3, eyeHeight: 13 }, scenery: 'azure' },
+  plato: { face: { headWidth: 1.07, browShape: 'level', beardLength: 0.9 }, scenery: 'celadon' },
+  aristotle: {
+    face: { browShape: 'level', noseBridge: 3 },
+    pose: { prefersTwoHands: true },
+    scenery: 'amber',
+  },
+  alexander_the_great: {
+    face: { eyeHeight: 13, noseBridge: 3, lipThickness: 7.5 },
+    pose: { tilt: -6, turn: 1 },
+    scenery: 'azure',
+  },
+  julius_caesar: {
+    face: { noseBridge: 8, jawWidth: 63, lipThickness: 4.6, mouthWidth: 26 },
+    scenery: 'dusk',
+  },
+  cleopatra: { face: { noseBridge: 4, eyeWidth: 22, eyeSlant: 4 }, scenery: 'malachite', marks: ['kohl'] },
+  augustus: { face: { jawWidth: 62, chinWidth: 22, browShape: 'level' }, scenery: 'silk' },
+  columbus: { face: { noseBridge: 6, jawWidth: 76 }, scenery: 'azure' },
+  leonardo_da_vinci: {
+    portrait: { mustache: 'flowing' },
+    face: { beardLength: 1.2, browThickness: 12, noseLength: 60 },
+    scenery: 'amber',
+  },
+  shakespeare: {
+    portrait: { headdress: 'receding_long_hair', neckwear: 'flat_collar', mustache: 'upturned' },
+    face: { browArch: 11, browThickness: 5, beardLength: 0.75 },
+    scenery: 'cinnabar',
+  },
+  elizabeth_i: {
+    portrait: { headdress: 'updo', neckwear: 'ruff' },
+    face: { noseBridge: 3, browThickness: 2.6 },
+    scenery: 'malachite',
+  },
+  galileo: {
+    portrait: { neckwear: 'flat_collar', object: 'globe' },
+    face: { gaze: 1, noseWidth: 20 },
+    pose: { tilt: -5 },
+    scenery: 'indigo',
+  },
+  isaac_newton: {
+    portrait: { object: 'apple' },
+    face: { noseLength: 60, noseBridge: 5, chinY: 132 },
+    scenery: 'pine',
+  },
+  george_washington: {
+    face: { noseBridge: 6, jawWidth: 78, lipThickness: 4, mouthWidth: 26 },
+    colors: { iris: '#4d6a78' },
+    scenery: 'silk',
+  },
+  mozart: {
+    face: { eyeHeight: 13, noseBridge: 5, smile: 4 },
+    colors: { iris: '#4d6a78' },
+    scenery: 'celadon',
+  },
+  napoleon: {
+    face: {
+      noseBridge: 6,
+      jawWidth: 72,
+      chinWidth: 27,
+      mouthWidth: 20,
+      browShape: 'level',
+      browSlant: 6,
+      smile: -0.6,
+    },
+    colors: { robe: '#24365a', iris: '#4a5a66' },
+    scenery: 'amber',
+  },
+  beethoven: {
+    portrait: { neckwear: 'red_scarf' },
+    face: { jawWidth: 78, smile: -4 },
+    colors: { hair: '#6a6664' },
+    scenery: 'plum',
+  },
+  abraham_lincoln: {
+    portrait: { mustache: 'none' },
+    face: { chinY: 136, browThickness: 11, noseLength: 60, earLength: 1.2 },
+    scenery: 'azure',
+  },
+  darwin: { face: { browThickness: 14, browY: -18, beardLength: 0.85 }, scenery: 'celadon' },
+  karl_marx: {
+    portrait: { mustache: 'walrus' },
+    face: { beardLength: 1.35, browThickness: 11 },
+    colors: { hair: '#c4c0ba' },
+    scenery: 'cinnabar',
+  },
+  marie_curie: {
+    face: { browShape: 'level', browArch: 4, lipThickness: 5.5, smile: 0 },
+    scenery: 'malachite',
+  },
+  gandhi: {
+    portrait: { mustache: 'neat' },
+    face: { earLength: 1.3, noseWidth: 21, noseLength: 58, smile: 5 },
+    scenery: 'silk',
+  },
+  lenin: {
+    portrait: { mustache: 'thick' },
+    face: { eyeHeight: 8, eyeSlant: 4, cheekWidth: 87, browArch: 10 },
+    colors: { hair: '#7a4a30' },
+    scenery: 'gilt',
+  },
+  churchill: {
+    portrait: { neckwear: 'bow_tie' },
+    face: { noseLength: 47, smile: -3 },
+    scenery: 'azure',
+    marks: ['cigar'],
+  },
+  einstein: {
+    portrait: { mustache: 'walrus' },
+    face: { browSlant: -7, eyeSlant: -4, eyeHeight: 12, noseWidth: 21 },
+    colors: { hair: WHITE },
+    scenery: 'indigo',
+  },
+};
