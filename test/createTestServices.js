@@ -1,5 +1,6 @@
 import { createUpdateClient } from '../App/data/updateClient.js';
 import { createFakeBilling } from '../dev/standIns/fakeBilling.js';
+import { createMemoryFileSystem } from './memoryFileSystem.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { createTestDataStore } from './createTestDataStore.js';
 
@@ -12,6 +13,10 @@ export function createTestServices(overrides) {
     userStorage: createMemoryStorage(),
     bundledAssets: { getUri: relativePath => `bundle://${relativePath}` },
     deviceLocale: { getLanguageTags: () => ['en-US'] },
+    fileSystem: createMemoryFileSystem(),
+    photoLibrary: { saveImage: jest.fn(async () => 'saved'), openSettings: jest.fn() },
+    shareSheet: { shareImage: jest.fn(async () => {}) },
+    viewCapture: { captureView: jest.fn(async (viewRef, name) => `capture://${name}.jpg`) },
     haptics: { trigger: jest.fn() },
     launchScreen: { hide: jest.fn() },
     hostUrl: HOST_URL,

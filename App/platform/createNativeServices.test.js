@@ -7,6 +7,9 @@ import { unavailableBilling } from './unavailableBilling.js';
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../test/nativeFileSystem.js'));
 jest.mock('@op-engineering/op-sqlite', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: name => ({ name }) }));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-localize', () => ({

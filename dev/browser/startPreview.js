@@ -15,7 +15,7 @@ export async function startPreview(port = 0) {
 
   await buildAssets();
   await build({ configFile, logLevel: 'error' });
-  const host = await startDevHost({ port: 0 });
+  const host = await startDevHost({ port: 0, hasSampleSets: true });
   const server = await preview({ configFile, preview: { port, proxy: host.proxy } });
   return { url: server.resolvedUrls.local[0], close: () => Promise.all([server.close(), host.close()]) };
 }

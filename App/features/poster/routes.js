@@ -1,1 +1,3 @@
-export const POSTER_SCREENS = [];
+import { PosterScreen } from './PosterScreen.jsx';
+
+export const POSTER_SCREENS = [{ name: 'Poster', component: PosterScreen, link: 'poster/:figureId' }];

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fitFontSize } from '../../domain/textWidth.js';
+import { formatLifespan } from '../../domain/yearText.js';
+import { Seal } from '../../ui/Seal.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { SPACING } from '../../ui/tokens.js';
+import { PICTURE_SIZE, PosterPicture } from './PosterPicture.jsx';
+
+export const POSTER_WIDTH = 400;
+
+const MARGIN = 28;
+const TEXT_WIDTH = POSTER_WIDTH - 2 * MARGIN;
+const MAX_VERTICAL_FONT_SIZE = 50;
+const VERTICAL_LINE_HEIGHT_RATIO = 1.2;
+/** A name of up to 12 Chinese characters and separators can be set in one column. */
+const VERTICAL_NAME_PATTERN = /^[\u2e80-\u{10ffff}·]{1,12}$/u;
+
+/** The poster is an image, so its text ignores the system's text size. */
+const PosterText = ({ tint, style, ...props }) => (
+  <Text allowFontScaling={false} style={[{ color: tint }, style]} {...props} />
+);
+
+/** The captured view. It has the same layout on every device, and its height follows its text. */
+export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad }) {
+  const { t, i18n } = useTranslation('poster');
+  const hasVerticalName = VERTICAL_NAME_PATTERN.test(figure.chineseName);
+  const hasHeadline = !hasVerticalName || figure.name !== figure.chineseName;
+  const headlineSize = fitFontSize(figure.name, TEXT_WIDTH, 26, 36);
+  const { author, license } = figure.likeness ?? {};
+
+  return (
+    <View
+      ref={ref}
+      testID="poster"
+      collapsable={false}
+      style={[styles.poster, { backgroundColor: palette.background }]}
+    >
+      <View style={[styles.border, { borderColor: palette.rule }]} />
+      <View style={[styles.top, !hasVerticalName && styles.centered]}>
+        <View style={[styles.picture, { borderColor: palette.rule }]}>
+          <PosterPicture figure={figure} kind={pictureKind} onLoad={onPictureLoad} />
+        </View>
+        {hasVerticalName ? <VerticalName name={figure.chineseName} palette={palette} /> : null}
+      </View>
+      {pictureKind === 'likeness' ? (
+        <PosterText variant="caption" tint={palette.secondaryText} style={styles.credit}>
+          {t('likenessCredit', { credit: [author, license].filter(Boolean).join(' · ') })}
+        </PosterText>
+      ) : null}
+      <View style={styles.body}>
+        {hasHeadline ? (
+          <PosterText
+            variant="title1"
+            tint={palette.text}
+            style={{ fontSize: headlineSize, lineHeight: Math.round(headlineSize * 1.25) }}
+          >
+            {figure.name}
+          </PosterText>
+        ) : null}
+        <PosterText variant="headline" tint={palette.accent}>
+          {figure.polityName} · {formatLifespan(figure, i18n.language)}
+        </PosterText>
+        <PosterText
+          variant="body"
+          tint={palette.text}
+          style={i18n.language !== 'en' && styles.chineseSummary}
+        >
+          {figure.summary}
+        </PosterText>
+      </View>
+      <View style={[styles.footer, { borderTopColor: palette.rule }]}>
+        <Seal size={30} />
+        <PosterText variant="headline" tint={palette.text} style={styles.appName}>
+          {t('common:appName')}
+        </PosterText>
+        <PosterText variant="footnote" isSerif tint={palette.secondaryText}>
+          {t('tagline')}
+        </PosterText>
+      </View>
+    </View>
+  );
+}
+
+function VerticalName({ name, palette }) {
+  const characters = [...name];
+  const lineHeight = Math.floor(
+    Math.min(
+      MAX_VERTICAL_FONT_SIZE * VERTICAL_LINE_HEIGHT_RATIO,
+      (PICTURE_SIZE.height - SPACING.lg) / characters.length,
+    ),
+  );
+  return (
+    <View accessible aria-label={name} style={styles.verticalName}>
+      <PosterText
+        variant="display"
+        tint={palette.text}
+        style={[styles.characters, { fontSize: lineHeight / VERTICAL_LINE_HEIGHT_RATIO, lineHeight }]}
+      >
+        {characters.join('\n')}
+      </PosterText>
+      <View style={[styles.verticalRule, { backgroundColor: palette.rule }]} />
+      <View style={[styles.diamond, { backgroundColor: palette.accent }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { width: POSTER_WIDTH, minHeight: 580, padding: MARGIN, paddingBottom: SPACING.xl },
+  border: { position: 'absolute', top: 10, right: 10, bottom: 10, left: 10, borderWidth: 1 },
+  top: { flexDirection: 'row', gap: SPACING.md },
+  centered: { justifyContent: 'center' },
+  picture: { borderWidth: 1 },
+  verticalName: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  characters: { textAlign: 'center' },
+  verticalRule: { flex: 1, width: 1 },
+  diamond: { width: 6, height: 6, transform: [{ rotate: '45deg' }] },
+  credit: { marginTop: 6 },
+  body: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingVertical: 18 },
+  chineseSummary: { fontSize: 21, lineHeight: 32 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: 14, borderTopWidth: 1 },
+  appName: { flex: 1 },
+});
