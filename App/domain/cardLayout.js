@@ -6,7 +6,7 @@ export const NAME_FONT_SIZE = 14;
 export const NAME_PADDING = 8;
 
 const MIN_TABLET_COLUMN_WIDTH = 440;
-const TABLET_CELL_WIDTH = 138;
+const TABLET_CELL_WIDTH = 132;
 const MIN_LARGE_CARD_WIDTH = 280;
 const MIN_SIDE_BY_SIDE_WIDTH = 200;
 const STACKED_PORTRAIT_ASPECT_RATIO = 1.08;
@@ -20,14 +20,17 @@ export function getCardGrid({ width, language, fontScale, showsPolity, hasLongYe
   const hasLongNames = isEnglish || showsPolity;
   const compactCellWidth = hasLongNames ? 124 : hasLongYears ? 108 : 82;
   const minCellWidth = (width >= MIN_TABLET_COLUMN_WIDTH ? TABLET_CELL_WIDTH : compactCellWidth) * fontScale;
-  const columnCount = Math.max(1, Math.floor((width + CARD_GAP) / (minCellWidth + CARD_GAP)));
+  const minLargeWidth = (MIN_LARGE_CARD_WIDTH + (isEnglish ? 40 : 0)) * fontScale;
+  const largeCardsPerLine = Math.max(1, Math.floor(width / minLargeWidth));
+  const largeColumnSpan = Math.max(
+    1,
+    Math.floor((width + CARD_GAP) / (minCellWidth + CARD_GAP) / largeCardsPerLine),
+  );
+  const columnCount = largeCardsPerLine * largeColumnSpan;
   const cellWidth = (width - CARD_GAP * (columnCount - 1)) / columnCount;
   const nameLineCount = isEnglish ? 2 : 1;
   const cellHeight = Math.ceil(12 + ((isEnglish ? 52 : 38) + (showsPolity ? 16 : 0)) * fontScale);
 
-  const minLargeWidth = (MIN_LARGE_CARD_WIDTH + (isEnglish ? 40 : 0)) * fontScale;
-  const largeCardsPerLine = Math.max(1, Math.floor(width / minLargeWidth));
-  const largeColumnSpan = Math.max(1, Math.floor(columnCount / largeCardsPerLine));
   const largeWidth = largeColumnSpan * (cellWidth + CARD_GAP) - CARD_GAP;
   const isStacked = largeWidth < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
   const portraitHeight = Math.round(largeWidth / STACKED_PORTRAIT_ASPECT_RATIO);
@@ -42,7 +45,7 @@ export function getCardGrid({ width, language, fontScale, showsPolity, hasLongYe
     cellWidth,
     cellHeight,
     largeColumnSpan,
-    largeCardsPerLine: Math.floor(columnCount / largeColumnSpan),
+    largeCardsPerLine,
     largeWidth,
     largeHeight: isStacked ? stackedHeight : 2 * cellHeight + CARD_GAP,
     stackedPortraitHeight: isStacked ? portraitHeight : null,

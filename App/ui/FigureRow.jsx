@@ -21,8 +21,8 @@ export function FigureRow({ figure, children, ...props }) {
       <View style={styles.picture}>
         <Portrait
           figure={figure}
-          width={figure.hasPortrait ? 58 : 46}
-          height={figure.hasPortrait ? 66 : 46}
+          width={figure.hasPortrait ? 62 : 48}
+          height={figure.hasPortrait ? 78 : 48}
           style={styles.portrait}
         />
       </View>
@@ -51,11 +51,12 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
+    minHeight: 72,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  picture: { width: 58, alignItems: 'center' },
+  picture: { width: 62, alignItems: 'center' },
   portrait: { borderRadius: RADII.sm },
   text: { flex: 1, gap: SPACING.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },

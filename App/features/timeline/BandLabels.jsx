@@ -20,7 +20,7 @@ const STATE_FONT_SIZE = 12;
 
 /** The names on the dynasty band. Each sticks to the top while its period is in view, and never leaves its own band. */
 export function BandLabels({ layout, viewportHeight, scrollY }) {
-  const rows = useVisibleRows(layout, viewportHeight);
+  const { rows } = useVisibleRows(layout, viewportHeight);
   const { periods } = useTaxonomy();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = useCallback(() => setIsPickerOpen(true), []);

@@ -13,6 +13,10 @@ import { FigureCard, NameCard } from './FigureCard.jsx';
 
 const MAX_NAMES_PER_LINE = 6;
 
+// Cards are keyed by slot, so that a reused row reuses its cards of each size.
+const getSlotKey = (frames, index) =>
+  `${frames[index].size}:${index - frames.findIndex(frame => frame.size === frames[index].size)}`;
+
 /** One civilization's cards in a row: the most prominent figures, then "+N" for the rest. */
 export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
   const t = useTranslate();
@@ -58,7 +62,7 @@ export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
     <View style={{ width: grid.width, height }}>
       {cardFigures.map((figure, index) => (
         <FigureCard
-          key={figure.id}
+          key={getSlotKey(frames, index)}
           figure={figure}
           frame={frames[index]}
           grid={grid}
@@ -67,9 +71,9 @@ export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
       ))}
       {nameLines.map((line, lineIndex) => (
         <View key={lineIndex} style={[styles.nameLine, { top: getLineTop(lineIndex) }]}>
-          {line.map(figure => (
+          {line.map((figure, index) => (
             <NameCard
-              key={figure.id}
+              key={index}
               figure={figure}
               grid={grid}
               estimateMark={estimateMark}

@@ -16,6 +16,8 @@ import { Touchable } from '../../ui/Touchable.jsx';
 
 const PADDING = 9;
 const SUMMARY_LINE_HEIGHT = 17;
+// Noto Serif's descenders reach below a tight line, where `numberOfLines` would clip them.
+const DESCENDER_ROOM = { paddingBottom: 2, marginBottom: -2 };
 
 /** A large card (portrait, name, years, summary) or a medium one (name, years), at a frame from `layOutCards`. */
 export function FigureCard({ figure, frame, grid, ageText, isHighlighted }) {
@@ -82,7 +84,7 @@ function CardFrame({ figure, isHighlighted, style, ...props }) {
 
 function getFittedTextProps(text, width, height, maxFontSize) {
   const { lineCount, ...style } = fitWrappedText(text, { width, height, maxFontSize });
-  return { numberOfLines: lineCount, style };
+  return { numberOfLines: lineCount, style: { ...style, ...DESCENDER_ROOM } };
 }
 
 function MediumContent({ figure, years, grid, width }) {
@@ -125,10 +127,14 @@ function LargeContent({ figure, years, grid }) {
 
   return (
     <View style={stackedPortraitHeight ? styles.stacked : styles.sideBySide}>
-      <Portrait figure={figure} width={portraitWidth} height={portraitHeight} />
+      <Portrait key={figure.id} figure={figure} width={portraitWidth} height={portraitHeight} />
       <View style={styles.largeText}>
         <View style={areYearsInline && styles.inlineHeading}>
-          <Text variant="title3" numberOfLines={nameLineCount} style={{ fontSize, lineHeight }}>
+          <Text
+            variant="title3"
+            numberOfLines={nameLineCount}
+            style={{ fontSize, lineHeight, ...DESCENDER_ROOM }}
+          >
             {figure.name}
           </Text>
           <Detail text={years} width={textWidth} />

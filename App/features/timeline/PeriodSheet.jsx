@@ -54,6 +54,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   period: {
     flexBasis: '47%',
+    minWidth: 160,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

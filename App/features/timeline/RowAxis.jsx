@@ -56,9 +56,9 @@ export function RowAxis({ row }) {
           <CurveSegment key={index} row={row} top={index * MAX_CURVE_HEIGHT} />
         ))}
       </View>
-      {listDecades(row).map(decade => (
+      {listDecades(row).map((decade, index) => (
         <DecadeTarget
-          key={decade.startYear}
+          key={index}
           decade={decade}
           frame={
             row.isEmpty ? { top: 0, height: row.height } : getFrame(row, decade.startYear, decade.endYear + 1)

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { getRowIndexAtOffset } from '../../domain/timelineLayout.js';
 import { TimelineRow } from './TimelineRow.jsx';
@@ -15,15 +16,27 @@ export function useVisibleRows(layout, viewportHeight) {
   const lastIndex = useTimelineStore(state =>
     getRowIndexAtOffset(layout, getScrollOffset(state, layout) + viewportHeight + getOverscan(state)),
   );
-  return layout.rows.slice(firstIndex, lastIndex + 1);
+  return { firstIndex, rows: layout.rows.slice(firstIndex, lastIndex + 1) };
 }
 
 export function VisibleRows({ layout, viewportHeight }) {
-  const rows = useVisibleRows(layout, viewportHeight);
+  const { firstIndex, rows } = useVisibleRows(layout, viewportHeight);
+  const jumpCount = useTimelineStore(state => state.jumpCount);
+
+  // Keys count from the first row of the last jump or layout. A jump then updates the mounted rows in place, which
+  // costs far less than replacing them, while scrolling keeps each row's key.
+  const [origin, setOrigin] = useState({ layout, jumpCount, firstIndex });
+  if (origin.layout !== layout || origin.jumpCount !== jumpCount)
+    setOrigin({ layout, jumpCount, firstIndex });
+
   return (
     <View style={{ height: layout.height }}>
-      {rows.map(row => (
-        <TimelineRow key={row.startYear} row={row} eventHeight={layout.eventHeight} />
+      {rows.map((row, index) => (
+        <TimelineRow
+          key={firstIndex + index - origin.firstIndex}
+          row={row}
+          eventHeight={layout.eventHeight}
+        />
       ))}
     </View>
   );

@@ -24,7 +24,7 @@ export const SCENES = [
   {
     name: 'timeline-readout',
     path: '/',
-    prepare: ({ page, t }) => clickButton(page, t('density:readDecade', { range: '710–719' })),
+    prepare: ({ page, t }) => clickButton(page, t('density:readDecade', { range: '700–709' })),
   },
   {
     name: 'timeline-periods',
@@ -48,6 +48,6 @@ export const SCENES = [
     path: '/era/755',
     prepare: ({ page, t }) => page.getByRole('radio', { name: t('timeline:era.alive') }).click(),
   },
-  { name: 'era-empty', path: '/era/1949' },
+  { name: 'era-empty', path: '/era/-1480' },
   { name: 'era-range', path: '/years/720/729' },
 ];
