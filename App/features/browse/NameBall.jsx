@@ -1,0 +1,118 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { createSphereNodes, findNearestItem } from '../../domain/sphere.js';
+import { estimateTextWidth, fitFontSize } from '../../domain/textWidth.js';
+import { sampleFigures } from '../../domain/weightedPick.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { Text } from '../../ui/Text.jsx';
+import { FIXED_COLORS, FLOATING_SHADOW, MOTION_DURATION_MS, RADII, SPACING } from '../../ui/tokens.js';
+import { BallNode } from './BallNode.jsx';
+import { PALETTE } from './palette.js';
+
+// English names are longer, so fewer of them fit. `fontRatio` is the font size as a share of the diameter.
+const CHINESE_LAYOUT = { pointCount: 60, fontRatio: 0.062 };
+const ENGLISH_LAYOUT = { pointCount: 36, fontRatio: 0.05 };
+const MAX_NAME_WIDTH_EM = 8;
+const NAME_RADIUS_RATIO = 0.44;
+const MAX_TAP_DISTANCE = 0.3;
+
+/**
+ * A rotating sphere with a sample of `candidates` on it and `pickedFigure` in front. `rotation` comes from
+ * `useBallRotation`. It is hidden from screen readers, which get the same pick from the card and the re-roll button.
+ */
+export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelect }) {
+  const { pointCount, fontRatio } = useLanguage() === 'en' ? ENGLISH_LAYOUT : CHINESE_LAYOUT;
+  const radius = diameter * NAME_RADIUS_RATIO;
+  const nodes = useMemo(() => {
+    const fitting = candidates.filter(({ name }) => estimateTextWidth(name, 1) <= MAX_NAME_WIDTH_EM);
+    return createSphereNodes(sampleFigures(fitting, pointCount, Math.random), pointCount);
+  }, [candidates, pointCount]);
+
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    onActivate({ x, y }) {
+      const target = { x: (x - diameter / 2) / radius, y: (y - diameter / 2) / radius };
+      const figure = findNearestItem(nodes, rotation.orientation.get(), target, MAX_TAP_DISTANCE);
+      if (figure) onSelect(figure);
+    },
+  });
+  const gesture = useCompetingGestures(rotation.panGesture, tapGesture);
+
+  return (
+    <View aria-hidden style={styles.centered}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="name-ball"
+          style={[styles.centered, styles.ball, { width: diameter, height: diameter }]}
+        >
+          <Moon diameter={diameter} />
+          {nodes.map(({ point, item }, index) => (
+            <BallNode
+              key={index}
+              point={point}
+              figure={item === pickedFigure ? null : item}
+              orientation={rotation.orientation}
+              radius={radius}
+              fontSize={Math.round(diameter * fontRatio)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      <PickedName key={pickedFigure.id} name={pickedFigure.name} diameter={diameter} />
+    </View>
+  );
+}
+
+function Moon({ diameter }) {
+  return (
+    <Svg width={diameter} height={diameter} viewBox="0 0 100 100">
+      <Defs>
+        <RadialGradient id="moon" cx="42%" cy="38%" r="66%">
+          <Stop offset={0} stopColor={PALETTE.moonHighlight} />
+          <Stop offset={0.65} stopColor={PALETTE.moon} />
+          <Stop offset={1} stopColor={PALETTE.moonShade} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={50} cy={50} r={50} fill="url(#moon)" />
+    </Svg>
+  );
+}
+
+function PickedName({ name, diameter }) {
+  const fontSize = fitFontSize(name, diameter * 0.56, 15, Math.round(diameter * 0.1));
+  return (
+    <Animated.View
+      entering={ZoomIn.duration(MOTION_DURATION_MS)}
+      style={[styles.seal, { maxWidth: diameter * 0.8 }]}
+    >
+      <Text
+        variant="title2"
+        color="onColor"
+        allowFontScaling={false}
+        style={[styles.sealText, { fontSize, lineHeight: fontSize * 1.4 }]}
+      >
+        {name}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  ball: { borderRadius: RADII.pill, overflow: 'hidden' },
+  seal: {
+    position: 'absolute',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.sm,
+    borderWidth: 2,
+    borderColor: PALETTE.moonHighlight,
+    backgroundColor: FIXED_COLORS.seal,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+  },
+  sealText: { textAlign: 'center' },
+});
