@@ -1,4 +1,4 @@
-// Reads an open-data snapshot (see docs/data.md) into dataset records.
+// Reads an open-data snapshot (see docs/importing.md) into dataset records.
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';

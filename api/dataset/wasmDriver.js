@@ -22,30 +22,53 @@ export function loadWasmDriver(sqlite3, byteLength, fillMemory) {
   return wrapDatabase(sqlite3, database);
 }
 
-function wrapDatabase(sqlite3, database) {
-  const statements = new Map();
+/** `Stmt.get` validates its arguments on each call, which takes most of the time of a short query. */
+function createValueReader({ capi, wasm }) {
+  const { sqlite3_column_type, sqlite3_column_double, sqlite3_column_text, sqlite3_column_bytes } =
+    wasm.exports;
+  const decoder = new TextDecoder();
+  return function readValue(statementPointer, columnIndex) {
+    const type = sqlite3_column_type(statementPointer, columnIndex);
+    if (type === capi.SQLITE_NULL) return null;
+    if (type !== capi.SQLITE_TEXT) return sqlite3_column_double(statementPointer, columnIndex);
+    const start = sqlite3_column_text(statementPointer, columnIndex);
+    return decoder.decode(
+      wasm.heap8u().subarray(start, start + sqlite3_column_bytes(statementPointer, columnIndex)),
+    );
+  };
+}
 
-  function getStatement(sql) {
-    if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
-    return statements.get(sql);
+function wrapDatabase(sqlite3, database) {
+  const readValue = createValueReader(sqlite3);
+  const preparedStatements = new Map();
+
+  function prepareStatement(sql) {
+    if (!preparedStatements.has(sql)) {
+      const statement = database.prepare(sql);
+      preparedStatements.set(sql, {
+        statement,
+        columnNames: statement.columnCount > 0 ? statement.getColumnNames() : [],
+      });
+    }
+    return preparedStatements.get(sql);
   }
 
   return {
     query(sql, params = []) {
-      const statement = getStatement(sql);
+      const { statement, columnNames } = prepareStatement(sql);
       try {
         if (params.length > 0) statement.bind(params);
         const rows = [];
-        let columnNames;
         while (statement.step()) {
-          columnNames ??= statement.getColumnNames();
-          rows.push(Object.fromEntries(columnNames.map((name, index) => [name, statement.get(index)])));
+          const row = {};
+          columnNames.forEach((name, index) => (row[name] = readValue(statement.pointer, index)));
+          rows.push(row);
         }
         statement.reset(true);
         return rows;
       } catch (error) {
         // reset() would throw the same error again, so a failed statement is discarded.
-        statements.delete(sql);
+        preparedStatements.delete(sql);
         statement.finalize();
         throw error;
       }

@@ -33,6 +33,8 @@ const hasLostBceSign = (figure, imported) =>
   imported.floruitYear > 0 &&
   compareYears(figure, { ...imported, floruitYear: -imported.floruitYear }) === 'plausible';
 
+const isRoyalWoman = ({ gender, fieldIds }) => gender === 'female' && fieldIds.includes('royal_family');
+
 const intersects = (first, second) => [...first].some(item => [...second].includes(item));
 
 /** Judges a pair that shares the identifying names `sharedKeys`. Returns a value of `EVIDENCE`, or null. */
@@ -67,7 +69,9 @@ function getNameEvidence({ figure, imported, isChinese, isSameCivilization, isSa
 }
 
 /** Foreign names have many transliterations: 尤利乌斯·凯撒 and 恺撒 share only the English "Caesar". */
-function getFragmentEvidence({ figure, imported, isSameCivilization }) {
+function getFragmentEvidence({ figure, imported, isSameCivilization, isSamePolity }) {
+  // A consort's titles may share nothing (董鄂妃, 孝献端敬皇后), but one court rarely has two with equal dates.
+  if (isSamePolity && [figure, imported].every(isRoyalWoman)) return EVIDENCE.nameFragmentAndDates;
   const isMatch =
     isSameCivilization &&
     haveCompatibleGender(figure, imported) &&

@@ -9,6 +9,7 @@ import {
 import { mergeRecords } from './mergeRecords.js';
 
 const LI_BAI = { id: 'li_bai', name: '李白 | Li Bai', birth: 701, death: 762 };
+const CONSORT = { ...LI_BAI, name: '董鄂妃 | Consort Donggo', gender: 'female', fieldIds: ['royal_family'] };
 const CAESAR = { id: 'caesar', name: '恺撒 | Caesar', birth: -100, death: -44, polityId: 'rome' };
 
 function merge(catalogFigures, importedFigures, importedRelations = []) {
@@ -27,6 +28,7 @@ function merge(catalogFigures, importedFigures, importedRelations = []) {
 }
 
 for (const [description, figure, imported] of [
+  ['both dates of a consort', CONSORT, { ...CONSORT, id: 'Q1', name: '孝献端敬皇后' }],
   ['a Wikidata id', { ...LI_BAI, wikidataId: 'Q1' }, { name: '太白', floruitYear: 1200 }],
   ['a name and close years', LI_BAI, { name: '李白', birth: 699, death: 762 }],
   ['a name in the other script', { ...LI_BAI, name: '刘长卿 | Liu' }, { name: '劉長卿', death: 762 }],
