@@ -25,6 +25,7 @@ export async function seedRecord(page, { key, schemaVersion }, value) {
     [key, JSON.stringify({ schemaVersion, value })],
   );
   await page.reload();
+  await page.getByRole('button').first().waitFor();
 }
 
 /** Returns actions on the loaded `page`. Message keys are those of the `games` namespace. */

@@ -22,7 +22,7 @@ export function GamesScreen({ navigation }) {
   const width = Math.min(useContentWidth(), MAX_COLUMN_WIDTH);
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const groupCoverProps = hasTwoColumns
-    ? { artHeight: 210, style: styles.halfCover }
+    ? { artHeight: 180, style: styles.halfCover }
     : { artHeight: Math.round(width * 0.38) };
   return (
     <Screen
@@ -38,7 +38,7 @@ export function GamesScreen({ navigation }) {
     >
       <ScrollColumn maxWidth={MAX_COLUMN_WIDTH} style={styles.covers}>
         <SoloCover
-          artHeight={hasTwoColumns ? 300 : Math.round(width * 0.44)}
+          artHeight={hasTwoColumns ? 250 : Math.round(width * 0.44)}
           onPlay={() => navigation.navigate('Solo')}
           onShowLevels={() => navigation.navigate('SoloLevels')}
         />

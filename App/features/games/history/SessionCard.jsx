@@ -32,7 +32,7 @@ export function SessionCard({ session, dateText, onDelete }) {
               {title}
             </Text>
             <Text variant="footnote" color="textSecondary">
-              {showsRoundCount ? `${dateText} · ${t('party.roundCount', { count: roundCount })}` : dateText}
+              {dateText}
             </Text>
           </View>
           <IconButton
@@ -43,9 +43,16 @@ export function SessionCard({ session, dateText, onDelete }) {
             style={styles.deleteButton}
           />
         </View>
-        <Text isBold color={isAbandoned ? 'textSecondary' : 'accent'} style={styles.result}>
-          {formatSessionResult(session, t)}
-        </Text>
+        <View style={[styles.line, styles.result]}>
+          <Text isBold color={isAbandoned ? 'textSecondary' : 'accent'} style={styles.fill}>
+            {formatSessionResult(session, t)}
+          </Text>
+          {showsRoundCount ? (
+            <Text variant="footnote" color="textSecondary">
+              {t('party.roundCount', { count: roundCount })}
+            </Text>
+          ) : null}
+        </View>
         {rankPlayers(players).map(({ index, name, score }) => (
           <View key={index} accessible testID="session-score" style={styles.line}>
             {mode === 'solo' ? null : <PlayerBadge playerIndex={index} size={24} />}

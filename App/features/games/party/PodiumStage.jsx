@@ -16,6 +16,8 @@ import { Stage, StageHeading } from '../shared/Stage.jsx';
 import { useHapticOnMount } from '../shared/useHapticOnMount.js';
 import { Standings } from './Standings.jsx';
 
+const MAX_STAGE_WIDTH = 560;
+
 /** From left to right. A rank that a tie skips has no step. */
 const STEPS = [
   { rank: 2, height: 84, color: ART_COLORS.jade, delayMs: 220 },
@@ -29,9 +31,14 @@ export function PodiumStage({ players, ...rematchProps }) {
   const rankedPlayers = rankPlayers(players);
   useHapticOnMount('success');
   return (
-    <Stage overlay={<Confetti />} footer={<RematchButtons {...rematchProps} />}>
+    <Stage
+      maxWidth={MAX_STAGE_WIDTH}
+      details={<Standings players={players} />}
+      overlay={<Confetti />}
+      footer={<RematchButtons {...rematchProps} />}
+    >
       <StageHeading title={formatPartyResult(players, t)} />
-      {/* The standings below state the same ranks to a screen reader. */}
+      {/* The standings state the same ranks to a screen reader. */}
       <View aria-hidden style={styles.podium}>
         {STEPS.map(step => (
           <PodiumStep
@@ -41,12 +48,12 @@ export function PodiumStage({ players, ...rematchProps }) {
           />
         ))}
       </View>
-      <Standings players={players} />
     </Stage>
   );
 }
 
 function PodiumStep({ rank, height, color, delayMs, players }) {
+  const { t } = useTranslation('games');
   const styles = useStyles();
   const scale = useWindowClass().isTablet ? 1.3 : 1;
   if (players.length === 0) return null;
@@ -72,6 +79,9 @@ function PodiumStep({ rank, height, color, delayMs, players }) {
           <PlayerBadge key={player.index} playerIndex={player.index} size={badgeSize} />
         ))}
       </View>
+      <Text variant="footnote" isBold numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.names}>
+        {players.map(player => player.name).join(t('listSeparator'))}
+      </Text>
       <View style={[styles.block, { height: height * scale, backgroundColor: color }]}>
         <View style={styles.blockTop} />
         <Text variant={rank === 1 ? 'display' : 'title1'} color="onColor" allowFontScaling={false}>
@@ -93,6 +103,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   step: { alignItems: 'center', gap: 6 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
+  names: { alignSelf: 'stretch', textAlign: 'center' },
   block: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -12,6 +12,10 @@ import { Touchable } from '../../../ui/Touchable.jsx';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { useInputLock } from '../shared/useInputLock.js';
 
+const MAX_CARD_HEIGHT = 420;
+/** How much of the previous clue stays in view, to show that the list scrolls. */
+const PREVIOUS_CLUE_HEIGHT = 36;
+
 /** The first `clueCount` of `clues`, then the button that reveals the next one. It scrolls to the newest clue. */
 export function ClueList({ clues, clueCount, onReveal }) {
   const { t } = useTranslation('games');
@@ -21,12 +25,13 @@ export function ClueList({ clues, clueCount, onReveal }) {
   const isLocked = useInputLock(clueCount);
   const marks = t('puzzle.clueMarks');
   const getRowStyle = index => [styles.row, isTablet && styles.tabletRow, index > 0 && styles.divided];
-  const scrollToClue = ({ nativeEvent }) => scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  const scrollToClue = ({ nativeEvent }) =>
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - PREVIOUS_CLUE_HEIGHT) });
 
   function renderRow(clue, index) {
     if (index < clueCount) {
       return (
-        <View key={clue} onLayout={index === clueCount - 1 ? scrollToClue : undefined}>
+        <View key={clue} style={styles.item} onLayout={index === clueCount - 1 ? scrollToClue : undefined}>
           <Motion keyframes={KEYFRAMES.slideIn} style={getRowStyle(index)}>
             <Text variant="headline" color="accent" maxFontSizeMultiplier={1.2} style={styles.mark}>
               {marks[index]}
@@ -40,12 +45,14 @@ export function ClueList({ clues, clueCount, onReveal }) {
     }
     if (index === clueCount) {
       return (
-        <Touchable key="reveal" onPress={onReveal} style={[getRowStyle(index), isLocked && styles.locked]}>
-          <Icon icon={Eye} size={20} color="accent" />
-          <Text isBold color="accent" style={styles.text}>
-            {t('puzzle.revealClue')}
-          </Text>
-        </Touchable>
+        <View key="reveal" style={[styles.item, isLocked && styles.locked]}>
+          <Touchable onPress={onReveal} style={getRowStyle(index)}>
+            <Icon icon={Eye} size={20} color="accent" />
+            <Text isBold color="accent" style={styles.text}>
+              {t('puzzle.revealClue')}
+            </Text>
+          </Touchable>
+        </View>
       );
     }
     return (
@@ -70,15 +77,23 @@ export function ClueList({ clues, clueCount, onReveal }) {
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    flexGrow: 0,
+    maxHeight: MAX_CARD_HEIGHT,
     borderRadius: RADII.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  rows: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  tabletRow: { minHeight: 84, gap: SPACING.lg, paddingHorizontal: SPACING.sm },
+  rows: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  item: { flexGrow: 1 },
+  row: {
+    flexGrow: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  tabletRow: { gap: SPACING.lg, paddingHorizontal: SPACING.sm },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   locked: { pointerEvents: 'none' },
   mark: { minWidth: 20, textAlign: 'center' },

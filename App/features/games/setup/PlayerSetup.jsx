@@ -1,6 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -74,7 +74,7 @@ export function PlayerSetup({ mode, onStart, children }) {
           trailing={
             names.length > min ? (
               <IconButton
-                icon={X}
+                icon={UserMinus}
                 label={t('setup.removePlayer', { number: index + 1 })}
                 color="textSecondary"
                 onPress={() => removePlayer(index)}

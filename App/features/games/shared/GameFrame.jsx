@@ -36,7 +36,7 @@ export function GameFrame({ title, score, isInProgress, quitMessage, children })
         <Text
           variant="title3"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.2}
           style={styles.title}
         >

@@ -1,13 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button.jsx';
-import { useWindowClass } from '../../../ui/layout.js';
+import { useContentWidth, useWindowClass } from '../../../ui/layout.js';
 import { Text } from '../../../ui/Text.jsx';
 import { READING_WIDTH, SPACING } from '../../../ui/tokens.js';
 import { KEYFRAMES, Motion } from './motion.jsx';
 import { useInputLock } from './useInputLock.js';
 
 const MAX_FOOTER_WIDTH = 480;
+const MIN_TWO_COLUMN_WIDTH = 1000;
 
 /** One step of a game. It slides in and briefly ignores touches; change its `key` to repeat both. */
 export function StageTransition({ children }) {
@@ -19,11 +20,23 @@ export function StageTransition({ children }) {
   );
 }
 
-/** A step with centred, scrolling `children` and the buttons of `footer` pinned below them. */
-export function Stage({ footer, overlay, maxWidth = READING_WIDTH, children }) {
+/**
+ * A step with centred, scrolling `children` and the buttons of `footer` pinned below them. `details` follow the
+ * children, or sit beside them in a wide window. `maxWidth` is that of one column.
+ */
+export function Stage({ details, footer, overlay, maxWidth = READING_WIDTH, children }) {
+  const hasTwoColumns = useContentWidth() >= MIN_TWO_COLUMN_WIDTH && Boolean(details);
+  const columnStyle = [styles.column, hasTwoColumns && styles.fill];
   return (
     <StageTransition>
-      <ScrollView contentContainerStyle={[styles.content, { maxWidth }]}>{children}</ScrollView>
+      <ScrollView
+        contentContainerStyle={[styles.content, { maxWidth: hasTwoColumns ? 2 * maxWidth : maxWidth }]}
+      >
+        <View style={hasTwoColumns ? styles.twoColumns : styles.column}>
+          <View style={columnStyle}>{children}</View>
+          {details ? <View style={columnStyle}>{details}</View> : null}
+        </View>
+      </ScrollView>
       <StageFooter>{footer}</StageFooter>
       {overlay}
     </StageTransition>
@@ -69,9 +82,10 @@ const styles = StyleSheet.create({
     width: '100%',
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
     padding: SPACING.lg,
   },
+  column: { gap: SPACING.xl },
+  twoColumns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
   footer: {
     width: '100%',
     maxWidth: MAX_FOOTER_WIDTH,

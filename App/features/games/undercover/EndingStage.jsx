@@ -17,14 +17,19 @@ import { Stage, StageHeading } from '../shared/Stage.jsx';
 import { useHapticOnMount } from '../shared/useHapticOnMount.js';
 import { FigureConnection } from './FigureConnection.jsx';
 
-const MAX_STAGE_WIDTH = 540;
+const MAX_STAGE_WIDTH = 500;
 
 export function EndingStage({ game, ...rematchProps }) {
   const { t } = useTranslation('games');
   const { names, undercoverIndex, civilianFigure, undercoverFigure } = game;
   useHapticOnMount('success');
   return (
-    <Stage maxWidth={MAX_STAGE_WIDTH} overlay={<Confetti />} footer={<RematchButtons {...rematchProps} />}>
+    <Stage
+      maxWidth={MAX_STAGE_WIDTH}
+      details={<FigureConnection figure={civilianFigure} otherFigure={undercoverFigure} />}
+      overlay={<Confetti />}
+      footer={<RematchButtons {...rematchProps} />}
+    >
       <StageHeading
         title={t(`undercover.${getOutcome(game)}`)}
         message={t('undercover.undercoverWas', { name: names[undercoverIndex] })}
@@ -42,7 +47,6 @@ export function EndingStage({ game, ...rematchProps }) {
           delayMs={240}
         />
       </View>
-      <FigureConnection figure={civilianFigure} otherFigure={undercoverFigure} />
     </Stage>
   );
 }

@@ -38,7 +38,7 @@ export const party = {
     podium: ['揭晓名次', '揭曉名次', 'See who won'],
   },
   scoreboard: ['当前比分', '目前比分', 'Scoreboard'],
-  finalScores: ['最终名次', '最終名次', 'Final standings'],
+  finalScores: ['最终名次', '最終名次', 'Results'],
   startRound: ['开始第 {{round}} 轮', '開始第 {{round}} 輪', 'Start round {{round}}'],
   standing: [
     '第 {{rank}} 名，{{name}}，{{points}}',

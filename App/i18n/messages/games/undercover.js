@@ -75,7 +75,7 @@ export const undercover = {
     nextRound: ['下一轮', '下一輪', 'Next round'],
     reveal: ['揭晓底牌', '揭曉底牌', 'Reveal the cards'],
   },
-  civiliansWon: ['平民获胜', '平民獲勝', 'The civilians win'],
+  civiliansWon: ['平民获胜', '平民獲勝', 'Civilians win'],
   undercoverWon: ['卧底获胜', '臥底獲勝', 'Undercover wins'],
   undercoverWas: ['卧底是 {{name}}', '臥底是 {{name}}', '{{name}} was undercover'],
   civilianRole: ['平民', '平民', 'Civilians'],
