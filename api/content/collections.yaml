@@ -33,7 +33,7 @@
 - id: world_conquerors
   title: 世界征服者 | World Conquerors
   introduction: 他们在一代人的时间里重画了地图，代价由沿途的城市承担。有的帝国延续了几百年，有的随葬礼一同散场。 | Each redrew the map within a generation, and the cities on the way paid for it. Some of the empires lasted centuries; others barely outlived the funeral.
-  figures: [sargon_of_akkad, thutmose_iii, cyrus_the_great, alexander_the_great, chandragupta_maurya, qin_shi_huang, julius_caesar, trajan, attila, umar, charlemagne, william_the_conqueror, genghis_khan, kublai_khan, timur, pachacuti, mehmed_ii, babur, suleiman_the_magnificent, napoleon]
+  figures: [sargon_of_akkad, thutmose_iii, cyrus_the_great, alexander_the_great, chandragupta_maurya, julius_caesar, trajan, attila, umar, charlemagne, william_the_conqueror, genghis_khan, kublai_khan, timur, pachacuti, mehmed_ii, babur, suleiman_the_magnificent, napoleon]
 
 - id: eight_masters
   title: 唐宋八大家 | Eight Masters of Tang and Song

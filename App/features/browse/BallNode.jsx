@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { rotatePoint } from '../../domain/sphere.js';
 import { Text } from '../../ui/Text.jsx';
 import { PALETTE } from './palette.js';
@@ -9,8 +9,11 @@ import { PALETTE } from './palette.js';
 export const BallNode = memo(function BallNode({ point, figure, orientation, radius, fontSize }) {
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, z } = rotatePoint(point, orientation.value);
+    const depthOpacity = interpolate(z, [-1, 0, 0.2, 0.5, 1], [0.04, 0.08, 0.5, 1, 1]);
+    // A name fades as it passes behind the picked name, which covers a wide ellipse at the centre.
+    const centerOpacity = interpolate(Math.hypot(x / 2.4, y), [0.18, 0.3], [0, 1], Extrapolation.CLAMP);
     return {
-      opacity: interpolate(z, [-1, 0, 0.25, 0.6, 1], [0.06, 0.1, 0.5, 1, 1]),
+      opacity: depthOpacity * centerOpacity,
       transform: [
         { translateX: x * radius },
         { translateY: y * radius },

@@ -11,6 +11,9 @@ import { CivilizationControl } from './CivilizationControl.jsx';
 import { FilterOption, FilterOptionGroup } from './FilterOption.jsx';
 import { ANY_DYNASTY, findById } from './useBrowseFilter.js';
 
+/** Returns the one character that stands for a world polity: 埃 for 古埃及. */
+const getWorldCharacter = polity => polity.chineseName.replace(/^古代?/, '')[0];
+
 /** Picks a Chinese period, a polity or a whole civilization. The counts follow the field of `filter`. */
 export function DynastySheet({ filter, onSelect, onClose }) {
   const { t } = useTranslation('browse');
@@ -27,7 +30,7 @@ export function DynastySheet({ filter, onSelect, onClose }) {
       label={dynasty.name}
       figureCount={counts[dynasty.id]}
       monogram={{
-        character: filterKey === 'periodId' ? getPeriodCharacter(dynasty) : dynasty.chineseName[0],
+        character: isChina ? getPeriodCharacter(dynasty) : getWorldCharacter(dynasty),
         color: dynasty.color,
       }}
       isSelected={filter[filterKey] === dynasty.id}

@@ -9,12 +9,13 @@ import { sampleFigures } from '../../domain/weightedPick.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { Text } from '../../ui/Text.jsx';
 import { FIXED_COLORS, FLOATING_SHADOW, MOTION_DURATION_MS, RADII, SPACING } from '../../ui/tokens.js';
+import { Touchable } from '../../ui/Touchable.jsx';
 import { BallNode } from './BallNode.jsx';
 import { PALETTE } from './palette.js';
 
 // English names are longer, so fewer of them fit. `fontRatio` is the font size as a share of the diameter.
-const CHINESE_LAYOUT = { pointCount: 60, fontRatio: 0.062 };
-const ENGLISH_LAYOUT = { pointCount: 36, fontRatio: 0.05 };
+const CHINESE_LAYOUT = { pointCount: 66, fontRatio: 0.062 };
+const ENGLISH_LAYOUT = { pointCount: 46, fontRatio: 0.052 };
 const MAX_NAME_WIDTH_EM = 8;
 const NAME_RADIUS_RATIO = 0.44;
 const MAX_TAP_DISTANCE = 0.3;
@@ -23,7 +24,7 @@ const MAX_TAP_DISTANCE = 0.3;
  * A rotating sphere with a sample of `candidates` on it and `pickedFigure` in front. `rotation` comes from
  * `useBallRotation`. It is hidden from screen readers, which get the same pick from the card and the re-roll button.
  */
-export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelect }) {
+export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelect, onOpen }) {
   const { pointCount, fontRatio } = useLanguage() === 'en' ? ENGLISH_LAYOUT : CHINESE_LAYOUT;
   const radius = diameter * NAME_RADIUS_RATIO;
   const nodes = useMemo(() => {
@@ -61,7 +62,7 @@ export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelec
           ))}
         </View>
       </GestureDetector>
-      <PickedName key={pickedFigure.id} name={pickedFigure.name} diameter={diameter} />
+      <PickedName key={pickedFigure.id} name={pickedFigure.name} diameter={diameter} onPress={onOpen} />
     </View>
   );
 }
@@ -81,21 +82,23 @@ function Moon({ diameter }) {
   );
 }
 
-function PickedName({ name, diameter }) {
+function PickedName({ name, diameter, onPress }) {
   const fontSize = fitFontSize(name, diameter * 0.56, 15, Math.round(diameter * 0.1));
   return (
     <Animated.View
       entering={ZoomIn.duration(MOTION_DURATION_MS)}
-      style={[styles.seal, { maxWidth: diameter * 0.8 }]}
+      style={[styles.overlay, { maxWidth: diameter * 0.8 }]}
     >
-      <Text
-        variant="title2"
-        color="onColor"
-        allowFontScaling={false}
-        style={[styles.sealText, { fontSize, lineHeight: fontSize * 1.4 }]}
-      >
-        {name}
-      </Text>
+      <Touchable focusable={false} onPress={onPress} style={styles.seal}>
+        <Text
+          variant="title2"
+          color="onColor"
+          allowFontScaling={false}
+          style={[styles.sealText, { fontSize, lineHeight: fontSize * 1.4 }]}
+        >
+          {name}
+        </Text>
+      </Touchable>
     </Animated.View>
   );
 }
@@ -103,8 +106,8 @@ function PickedName({ name, diameter }) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   ball: { borderRadius: RADII.pill, overflow: 'hidden' },
+  overlay: { position: 'absolute' },
   seal: {
-    position: 'absolute',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.sm,
@@ -112,7 +115,6 @@ const styles = StyleSheet.create({
     borderColor: PALETTE.moonHighlight,
     backgroundColor: FIXED_COLORS.seal,
     boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'none',
   },
   sealText: { textAlign: 'center' },
 });

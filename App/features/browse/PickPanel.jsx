@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Dices from 'lucide-react-native/icons/dices';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../data/services.js';
 import { useReader } from '../../data/useReader.js';
 import { openFigure } from '../../navigation/actions.js';
@@ -19,17 +19,27 @@ import { useBallRotation } from './useBallRotation.js';
 import { useFigurePick } from './useFigurePick.js';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 600;
+const SIDE_WIDTH = 300;
 const SKY_PADDING = 22;
-const DETAILS_HEIGHT = 196;
+const TABLET_SKY_HEIGHT = 484;
+const TABLET_PORTRAIT_SIZE = { width: SIDE_WIDTH, height: 292 };
 
-function getPanelLayout(width, isTablet) {
+function usePanelLayout(width) {
+  const { isTablet } = useWindowClass();
+  const windowHeight = useWindowDimensions().height;
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH;
-  const skyWidth = isSideBySide ? width - Math.max(300, Math.round(width * 0.36)) : width;
-  const diameter = Math.min(skyWidth - 2 * SKY_PADDING, isTablet ? 420 : 284);
-  const skyHeight = Math.max(diameter + 2 * SKY_PADDING, isSideBySide && isTablet ? 464 : 0);
-  const portraitSize =
-    isSideBySide && isTablet ? { width: width - skyWidth, height: skyHeight - DETAILS_HEIGHT } : null;
-  return { isSideBySide, skySize: { width: skyWidth, height: skyHeight }, diameter, portraitSize };
+  // A short phone gets a smaller ball, so that the pick stays on the first screen.
+  const phoneSkyHeight = Math.min(330, Math.max(256, Math.round(windowHeight * 0.39)));
+  const skySize = {
+    width: isSideBySide ? width - SIDE_WIDTH : width,
+    height: isTablet ? TABLET_SKY_HEIGHT : phoneSkyHeight,
+  };
+  return {
+    isSideBySide,
+    skySize,
+    diameter: Math.min(skySize.width, skySize.height) - 2 * SKY_PADDING,
+    portraitSize: isSideBySide && isTablet ? TABLET_PORTRAIT_SIZE : null,
+  };
 }
 
 /** The name ball under a night sky, with its pick and the actions on it. */
@@ -39,10 +49,11 @@ export function PickPanel({ width, filter, onChangeFilter }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const figureCount = useReader().countBrowseFigures(filter);
-  const { isTablet } = useWindowClass();
-  const { isSideBySide, skySize, diameter, portraitSize } = getPanelLayout(width, isTablet);
+  const { isSideBySide, skySize, diameter, portraitSize } = usePanelLayout(width);
   const { candidates, pickedFigure, selectFigure, rerollFigure } = useFigurePick(filter);
   const rotation = useBallRotation(diameter / 2);
+
+  const openPickedFigure = () => openFigure(navigation, pickedFigure.id);
 
   function handleReroll() {
     haptics.trigger('impact');
@@ -69,6 +80,7 @@ export function PickPanel({ width, filter, onChangeFilter }) {
             pickedFigure={pickedFigure}
             rotation={rotation}
             onSelect={selectFigure}
+            onOpen={openPickedFigure}
           />
           <Text variant="caption" color="onColor" maxFontSizeMultiplier={1.2} style={styles.count}>
             {t('common:figureCount', { count: figureCount })}
@@ -76,11 +88,7 @@ export function PickPanel({ width, filter, onChangeFilter }) {
         </View>
       </View>
       <View style={isSideBySide && styles.side}>
-        <PickedFigure
-          figure={pickedFigure}
-          portraitSize={portraitSize}
-          onPress={() => openFigure(navigation, pickedFigure.id)}
-        />
+        <PickedFigure figure={pickedFigure} portraitSize={portraitSize} onPress={openPickedFigure} />
         <View style={styles.actions}>
           <Button
             label={t('reroll')}

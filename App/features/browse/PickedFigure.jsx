@@ -20,7 +20,7 @@ export function PickedFigure({ figure, portraitSize, onPress }) {
     >
       {portraitSize ? <Portrait figure={figure} {...portraitSize} /> : null}
       <View style={styles.row}>
-        {portraitSize ? null : <Portrait figure={figure} width={92} height={108} style={styles.thumbnail} />}
+        {portraitSize ? null : <Portrait figure={figure} width={96} height={118} style={styles.thumbnail} />}
         <View style={styles.text}>
           <Text testID="picked-name" variant="title3">
             {figure.name}

@@ -24,9 +24,9 @@ export const browse = {
   empty: {
     title: ['这个组合还没有人', '這個組合還沒有人', 'No one in this combination'],
     message: [
-      '史料没有留下这样的人物，放宽一个条件再看看。',
-      '史料沒有留下這樣的人物，放寬一個條件再看看。',
-      'The records hold no such figure. Try a wider choice.',
+      '放宽一个条件，再找找看。',
+      '放寬一個條件，再找找看。',
+      'Widen one of the two choices and look again.',
     ],
     clearField: ['不限领域', '不限領域', 'Show all fields'],
     clearFilter: ['查看所有人物', '查看所有人物', 'Show everyone'],
