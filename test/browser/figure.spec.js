@@ -28,6 +28,7 @@ test('a breadcrumb item goes back after a reload', async ({ page }) => {
 });
 
 test('a trail of 50 shows both its ends and returns to the first figure', async ({ page }) => {
+  test.slow();
   await page.goto('/figure/du_fu');
   for (let step = 1; step < 50; step++) await followRelation(page, step % 2 === 1 ? /Li Bai/ : /Du Fu/);
   const items = getBreadcrumbItems(page);

@@ -39,7 +39,7 @@ export function Participants({ event }) {
                 {figure.name}
               </Text>
               {age ? (
-                <Text variant="caption" color="textSecondary">
+                <Text variant="caption" color="textSecondary" style={styles.age}>
                   {age}
                 </Text>
               ) : null}
@@ -67,4 +67,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   monogram: { borderRadius: RADII.pill },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 }));

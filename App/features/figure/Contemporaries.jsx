@@ -41,17 +41,13 @@ export function Contemporaries({ figure }) {
   const eraYear = figure.positionYear;
 
   return (
-    <Section
-      title={t('contemporaries.title')}
-      accessory={
-        <SegmentedControl
-          label={t('contemporaries.title')}
-          options={['china', 'world'].map(value => ({ value, label: t(`common:civilization.${value}`) }))}
-          value={civilization}
-          onChange={setCivilization}
-        />
-      }
-    >
+    <Section title={t('contemporaries.title')}>
+      <SegmentedControl
+        label={t('contemporaries.title')}
+        options={['china', 'world'].map(value => ({ value, label: t(`common:civilization.${value}`) }))}
+        value={civilization}
+        onChange={setCivilization}
+      />
       <Card style={styles.card}>
         {figures.map(other => (
           <LifespanRow key={other.id} figure={other} subject={figure} scale={scale} />
@@ -59,10 +55,10 @@ export function Contemporaries({ figure }) {
         <View aria-hidden style={styles.row}>
           <View style={getNameColumnStyle(i18n.language)} />
           <View style={[styles.track, styles.axis]}>
-            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.axisLabel}>
               {formatYearNumber(scale.startYear, i18n.language)}
             </Text>
-            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.axisLabel}>
               {formatYearNumber(scale.endYear, i18n.language)}
             </Text>
           </View>
@@ -95,7 +91,6 @@ function LifespanRow({ figure, subject, scale }) {
 
   return (
     <Row
-      testID="contemporary"
       accessible
       aria-label={[figure.name, formatLifespan(figure, i18n.language), gapText].filter(Boolean).join(', ')}
       onPress={isSubject ? undefined : () => openFigure(navigation, figure.id)}
@@ -151,6 +146,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  axisLabel: { flexShrink: 1 },
   bar: { height: 10, minWidth: 10, borderRadius: RADII.pill, backgroundColor: colors.neutralBar },
   subjectBar: { backgroundColor: colors.accent },
   estimatedBar: { opacity: 0.7, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },

@@ -48,6 +48,12 @@ describe('the record', () => {
   });
 });
 
+test('"Share poster" opens the poster of the figure', async () => {
+  await renderApp({ path: 'figure/li_bai' });
+  fireEvent.press(getButton('Share poster'));
+  expect(getButton(/^Save/)).toBeOnTheScreen();
+});
+
 describe('the historical likeness', () => {
   test('is credited with its author and licence', async () => {
     await renderApp({ path: 'figure/li_bai' });
@@ -98,7 +104,7 @@ describe('contemporaries', () => {
   test('switch to the other civilization', async () => {
     await renderApp({ path: 'figure/du_fu' });
     fireEvent.press(screen.getByRole('radio', { name: 'World' }));
-    expect(getButton(/^Charlemagne.*c\. 30 yr younger$/)).toBeOnTheScreen();
+    expect(getButton(/^Charlemagne.*about 30 yr younger$/)).toBeOnTheScreen();
   });
 
   test('say so when there are none', async () => {

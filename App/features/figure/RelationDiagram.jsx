@@ -69,7 +69,7 @@ function NodeRow({ relations, width, isUpper, onFollow }) {
             onPress={() => onFollow(figure.id)}
             style={[styles.node, isUpper && styles.reversed, { width: nodeWidth }]}
           >
-            <Portrait figure={figure} width={60} height={66} style={styles.portrait} />
+            <Portrait figure={figure} width={60} height={75} style={styles.portrait} />
             <View style={styles.caption}>
               <Text isSerif isBold numberOfLines={3} style={[styles.text, styles.name]}>
                 {figure.name}
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   portrait: { borderRadius: RADII.sm },
   caption: { alignSelf: 'stretch', gap: 2 },
   text: { textAlign: 'center' },
-  name: { fontSize: 14, lineHeight: 18 },
+  name: { fontSize: 14, lineHeight: 20 },
 });

@@ -84,7 +84,7 @@ export const figure = {
     older: ['长{{count}}岁', '長{{count}}歲', '{{count}} yr older'],
     younger: ['小{{count}}岁', '小{{count}}歲', '{{count}} yr younger'],
     showEra: ['查看{{year}}前后的人物', '查看{{year}}前後的人物', 'See everyone around {{year}}'],
-    approximateGap: ['约{{gap}}', '約{{gap}}', 'c. {{gap}}'],
+    approximateGap: ['约{{gap}}', '約{{gap}}', 'about {{gap}}'],
     estimatedYears: ['年代推定', '年代推定', 'years est.'],
     sameAge: ['同岁', '同歲', 'same age'],
   },
