@@ -26,7 +26,7 @@ export function createSetRouter({ directory, buildSet, holdTimeoutMs = 2000 }) {
     if (!STYLE_SETS.some(({ id, isFree }) => id === styleId && !isFree)) return next();
     try {
       const build = builds.get(styleId) ?? startBuild(styleId);
-      if (await Promise.race([build.then(() => true), wait(holdTimeoutMs, false)])) next();
+      if (await Promise.race([build.then(() => true), wait(holdTimeoutMs, false, { ref: false })])) next();
       else response.set('Retry-After', String(RETRY_AFTER_SECONDS)).sendStatus(503);
     } catch (error) {
       builds.delete(styleId);

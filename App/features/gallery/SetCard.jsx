@@ -20,35 +20,31 @@ export function SetCard({ styleSet, figure, storefront, width, onOpen }) {
   const { t } = useTranslation('gallery');
   const styles = useStyles();
   const name = t(`styles.${styleSet.id}.name`);
-  const ownershipKey = getOwnershipKey(styleSet);
   return (
     <View style={[styles.card, { width }]}>
-      <Touchable
-        aria-label={name}
-        accessibilityHint={t('portraitLabel.full', { ns: 'common' })}
-        onPress={onOpen}
-      >
+      <Touchable aria-label={name} accessibilityHint={t('common:portraitLabel.full')} onPress={onOpen}>
         <StylePreview styleId={styleSet.id} figure={figure} width={width - 2 * BORDER_WIDTH} />
-        {ownershipKey ? (
-          <Text variant="caption" isBold color="onColor" style={styles.badge}>
-            {t(ownershipKey)}
-          </Text>
-        ) : null}
         <Text variant="headline" style={styles.name}>
           {name}
         </Text>
       </Touchable>
       <View style={styles.footer}>
-        {styleSet.status === 'failed' ? (
-          <DownloadFailure reason={styleSet.failureReason} variant="caption" />
-        ) : (
-          <Text variant="caption" color="textSecondary">
-            {t(`styles.${styleSet.id}.tagline`)}
-          </Text>
-        )}
+        <SetCaption styleSet={styleSet} />
         <SetAction isCompact styleSet={styleSet} storefront={storefront} />
       </View>
     </View>
+  );
+}
+
+function SetCaption({ styleSet }) {
+  const { t } = useTranslation('gallery');
+  if (styleSet.status === 'failed')
+    return <DownloadFailure reason={styleSet.failureReason} variant="caption" />;
+  const ownershipKey = getOwnershipKey(styleSet);
+  return (
+    <Text variant="caption" color={ownershipKey ? 'chinaSeries' : 'textSecondary'}>
+      {t(ownershipKey ?? `styles.${styleSet.id}.tagline`)}
+    </Text>
   );
 }
 
@@ -59,16 +55,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  badge: {
-    position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 2,
-    borderRadius: RADII.sm,
-    overflow: 'hidden',
-    backgroundColor: colors.imageOverlay,
   },
   name: { paddingHorizontal: SPACING.md, paddingTop: 10 },
   footer: { flexGrow: 1, justifyContent: 'space-between', gap: 10, padding: SPACING.md, paddingTop: 2 },

@@ -15,7 +15,7 @@ const WALL_COLORS = {
   woodblock: '#21453A',
   porcelain: '#1B3163',
   rubbing: '#6A6253',
-  gold_indigo: '#55431F',
+  gold_indigo: '#3B3022',
   paper_cut: '#5E1A1A',
   shadow_puppet: '#2C1B13',
 };

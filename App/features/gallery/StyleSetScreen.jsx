@@ -73,14 +73,14 @@ export function StyleSetScreen({ route }) {
           style={hasTwoColumns && styles.half}
         />
         <View style={[styles.details, hasTwoColumns && styles.half]}>
+          {ownershipKey ? null : (
+            <StoreNotice storeStatus={storefront.storeStatus} onRetry={storefront.loadPrices} />
+          )}
           <View style={styles.description}>
             <Text variant={hasTwoColumns ? 'title2' : 'title3'}>{t(`styles.${styleSet.id}.tagline`)}</Text>
             <Text variant="body">{t(`styles.${styleSet.id}.description`)}</Text>
           </View>
           {hasTwoColumns ? action : null}
-          {ownershipKey ? null : (
-            <StoreNotice storeStatus={storefront.storeStatus} onRetry={storefront.loadPrices} />
-          )}
           {['everywhere', styleSet.isFree ? 'included' : 'offline'].map(key => (
             <IconParagraph
               key={key}

@@ -5,12 +5,15 @@ import { formatLifespan } from '../../domain/yearText.js';
 import { Seal } from '../../ui/Seal.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { SPACING } from '../../ui/tokens.js';
+import { breakAtClauses } from './breakAtClauses.js';
 import { PICTURE_SIZE, PosterPicture } from './PosterPicture.jsx';
 
 export const POSTER_WIDTH = 400;
 
 const MARGIN = 28;
 const TEXT_WIDTH = POSTER_WIDTH - 2 * MARGIN;
+const CHINESE_SUMMARY_SIZE = 21;
+const CHINESE_LINE_LENGTH = Math.floor(TEXT_WIDTH / CHINESE_SUMMARY_SIZE);
 const MAX_VERTICAL_FONT_SIZE = 50;
 const VERTICAL_LINE_HEIGHT_RATIO = 1.2;
 /** A name of up to 12 Chinese characters and separators can be set in one column. */
@@ -24,6 +27,7 @@ const PosterText = ({ tint, style, ...props }) => (
 /** The captured view. It has the same layout on every device, and its height follows its text. */
 export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad }) {
   const { t, i18n } = useTranslation('poster');
+  const isChinese = i18n.language !== 'en';
   const hasVerticalName = VERTICAL_NAME_PATTERN.test(figure.chineseName);
   const hasHeadline = !hasVerticalName || figure.name !== figure.chineseName;
   const headlineSize = fitFontSize(figure.name, TEXT_WIDTH, 26, 36);
@@ -61,12 +65,8 @@ export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad })
         <PosterText variant="headline" tint={palette.accent}>
           {figure.polityName} · {formatLifespan(figure, i18n.language)}
         </PosterText>
-        <PosterText
-          variant="body"
-          tint={palette.text}
-          style={i18n.language !== 'en' && styles.chineseSummary}
-        >
-          {figure.summary}
+        <PosterText variant="body" tint={palette.text} style={isChinese && styles.chineseSummary}>
+          {isChinese ? breakAtClauses(figure.summary, CHINESE_LINE_LENGTH) : figure.summary}
         </PosterText>
       </View>
       <View style={[styles.footer, { borderTopColor: palette.rule }]}>
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   diamond: { width: 6, height: 6, transform: [{ rotate: '45deg' }] },
   credit: { marginTop: 6 },
   body: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingVertical: 18 },
-  chineseSummary: { fontSize: 21, lineHeight: 32 },
+  chineseSummary: { fontSize: CHINESE_SUMMARY_SIZE, lineHeight: 32 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: 14, borderTopWidth: 1 },
   appName: { flex: 1 },
 });
