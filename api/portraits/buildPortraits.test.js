@@ -53,6 +53,14 @@ test('a rebuild renders only the figure whose descriptor changed', async context
   assert.ok(listMessages(options).includes('Portraits: 1 cached, 1 to render'));
 });
 
+test('a build of fewer figures keeps the recent cache entries of the others', async context => {
+  const options = await createOptions(context);
+  await buildFreePortraits(options);
+  await buildFreePortraits({ ...options, figures: [firstFigure] });
+  await buildFreePortraits(options);
+  assert.equal(listMessages(options).at(-1), 'Portraits: 2 cached, 0 to render');
+});
+
 test('a rebuild deletes the images of a figure that has no portrait any more', async context => {
   const options = await createOptions(context);
   await buildFreePortraits(options);

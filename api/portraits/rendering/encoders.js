@@ -15,8 +15,8 @@ async function encodeDownload(pixels) {
 
 /** For each output format, the function that encodes a portrait's RGB pixels. */
 export const ENCODERS = {
-  full: pixels => openPixels(pixels).webp({ quality: 46, effort: 2 }).toBuffer(),
-  thumbnail: pixels => openPixels(pixels).resize(288, 360).webp({ quality: 54, effort: 2 }).toBuffer(),
-  preview: pixels => openPixels(pixels).resize(480, 600).webp({ quality: 70 }).toBuffer(),
+  full: pixels => openPixels(pixels).webp({ quality: 41, effort: 2 }).toBuffer(),
+  thumbnail: pixels => openPixels(pixels).resize(288, 360).webp({ quality: 50, effort: 2 }).toBuffer(),
+  preview: pixels => openPixels(pixels).resize(480, 600).webp({ quality: 68, effort: 2 }).toBuffer(),
   download: encodeDownload,
 };

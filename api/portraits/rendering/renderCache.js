@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -9,6 +9,7 @@ import { selectPortraitInput } from '../subject/createSubject.js';
 const SOURCE_DIRECTORY = new URL('../', import.meta.url);
 const MAXIMUM_WORKER_COUNT = 8;
 const PROGRESS_INTERVAL = 100;
+const RETENTION_MS = 60 * 60 * 1000;
 
 export const hashText = text => createHash('sha1').update(text).digest('hex').slice(0, 16);
 
@@ -59,18 +60,22 @@ async function renderJobs(jobs, reportProgress) {
   }
 }
 
-/** Renders the jobs whose outputs are missing from `cacheDirectory`, and deletes the entries that no job uses. */
+/** Deletes the entries that no job uses. Recent ones are kept, because a concurrent build may need them. */
+async function deleteStaleEntries(jobs, cacheDirectory) {
+  const usedPaths = new Set(jobs.flatMap(({ outputs }) => outputs.map(({ cachePath }) => cachePath)));
+  const isExpired = entryPath =>
+    Date.now() - statSync(entryPath, { throwIfNoEntry: false })?.mtimeMs > RETENTION_MS;
+  const entryPaths = (await readdir(cacheDirectory)).map(name => path.join(cacheDirectory, name));
+  const stalePaths = entryPaths.filter(entryPath => !usedPaths.has(entryPath) && isExpired(entryPath));
+  await Promise.all(stalePaths.map(entryPath => rm(entryPath, { force: true })));
+}
+
+/** Renders the jobs whose outputs are missing from `cacheDirectory`, and deletes stale entries. */
 export async function updateCache({ jobs, cacheDirectory, reportProgress }) {
   await mkdir(cacheDirectory, { recursive: true });
   const pendingJobs = jobs.filter(({ outputs }) => outputs.some(({ cachePath }) => !existsSync(cachePath)));
   reportProgress(`${jobs.length - pendingJobs.length} cached, ${pendingJobs.length} to render`);
   if (pendingJobs.length > 0) await renderJobs(pendingJobs, reportProgress);
 
-  const usedNames = new Set(
-    jobs.flatMap(({ outputs }) => outputs.map(({ cachePath }) => path.basename(cachePath))),
-  );
-  const staleNames = (await readdir(cacheDirectory)).filter(
-    name => !usedNames.has(name) && !name.endsWith('.tmp'),
-  );
-  await Promise.all(staleNames.map(name => rm(path.join(cacheDirectory, name), { force: true })));
+  await deleteStaleEntries(jobs, cacheDirectory);
 }
