@@ -1,5 +1,5 @@
 import Wind from 'lucide-react-native/icons/wind';
-import { useCallback, useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useContext, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../data/useReader.js';
@@ -12,8 +12,14 @@ import { SPACING } from '../../ui/tokens.js';
 import { FigureGrid } from './FigureGrid.jsx';
 import { SLIDER_CLEARANCE } from './metrics.js';
 import { PeriodHeader } from './PeriodHeader.jsx';
-import { parseYearParam } from './routeParams.js';
-import { selectYear, useTimelineActions, useTimelineData, useTimelineStore } from './timelineStore.js';
+import { parseCivilizationParam, parseYearParam } from './routeParams.js';
+import {
+  selectYear,
+  TimelineStoreContext,
+  useTimelineActions,
+  useTimelineData,
+  useTimelineStore,
+} from './timelineStore.js';
 import { useYearCaption } from './useYearCaption.js';
 
 const ERA_RADIUS = 25;
@@ -26,7 +32,7 @@ export function EraScreen({ route }) {
   const { setEraYear } = useTimelineActions();
   const civilization = useTimelineStore(state => state.civilization);
   const [mode, setMode] = useState('nearby');
-  useEraYearParam(route.params);
+  useEraParams(route.params);
 
   // The slider's thumb follows the finger at once; this screen follows as fast as it can render.
   const year = useDeferredValue(useTimelineStore(selectYear));
@@ -90,16 +96,16 @@ export function EraScreen({ route }) {
   );
 }
 
-/** Applies a linked year, and lands the axis on the slice's year when the screen closes. */
-function useEraYearParam(params) {
-  const { setEraYear, closeEra } = useTimelineActions();
-  const { spanScale } = useTimelineData();
-  const year = useTimelineStore(selectYear);
-  const applyYear = useEffectEvent(value => setEraYear(spanScale.clampYear(parseYearParam(value) ?? year)));
+/** Applies a linked year and civilization, and lands the axis on the slice's year when the screen closes. */
+function useEraParams(params) {
+  const store = useContext(TimelineStoreContext);
   useLayoutEffect(() => {
-    applyYear(params?.year);
-  }, [params]);
-  useLayoutEffect(() => closeEra, [closeEra]);
+    const state = store.getState();
+    const civilization = parseCivilizationParam(params?.civilization);
+    if (civilization && state.civilization !== 'all') state.setCivilization(civilization);
+    state.setEraYear(parseYearParam(params?.year) ?? selectYear(state));
+  }, [store, params]);
+  useLayoutEffect(() => store.getState().closeEra, [store]);
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { usePagedList } from '../../data/usePagedList.js';
 import { CARD_GAP, getCardGrid, layOutCards, splitNameLines } from '../../domain/cardLayout.js';
 import { getAge } from '../../domain/years.js';
+import { formatAge } from '../../i18n/formatAge.js';
 import { useContentWidth, useFontScale } from '../../ui/layout.js';
 import { SPACING } from '../../ui/tokens.js';
 import { FigureCard, NameCard } from './FigureCard.jsx';
@@ -44,13 +45,6 @@ export const FigureGrid = memo(function FigureGrid({
     [items, grid, estimateMark, ageYear],
   );
 
-  function getAgeText(figure) {
-    const age = ageYear === undefined ? null : getAge(figure, ageYear);
-    if (age === null) return undefined;
-    const text = age === 0 ? t('timeline:bornThisYear') : t('age', { count: age });
-    return figure.birth.precision === 'year' ? text : `${estimateMark} ${text}`;
-  }
-
   const renderLine = ({ item: line }) =>
     line.frames ? (
       <View style={{ height: line.height }}>
@@ -60,7 +54,7 @@ export const FigureGrid = memo(function FigureGrid({
             figure={figure}
             frame={line.frames[index]}
             grid={grid}
-            ageText={getAgeText(figure)}
+            ageText={ageYear === undefined ? null : formatAge(figure, ageYear, t)}
           />
         ))}
       </View>

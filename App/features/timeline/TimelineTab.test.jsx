@@ -148,6 +148,11 @@ describe('the era slice', () => {
     expect(screen.getByRole('button', { name: /Li Bai/ })).toHaveTextContent(/Age 54/);
   });
 
+  test('a link can name the civilization', async () => {
+    await renderApp({ path: 'era/-63?civilization=world' });
+    expect(within(screen.getByTestId('era-slice')).getByText('Augustus')).toBeOnTheScreen();
+  });
+
   test('going back lands on its year', async () => {
     await renderApp({ path: 'era/1811' });
     pressButton('Back');

@@ -23,7 +23,6 @@ export const timeline = {
   ],
   yearSlider: ['年份滑块', '年份滑桿', 'Year slider'],
   enterYear: ['输入年份', '輸入年份', 'Enter a year'],
-  bornThisYear: ['出生', '出生', 'Born'],
   rangeNote: [
     '生于这些年，或推定生于这些年的人',
     '生於這些年，或推定生於這些年的人',
