@@ -61,7 +61,8 @@ test.describe('under reduced motion', () => {
       .locator('> [style*="opacity: 1;"]', { hasText: /./ })
       .first();
     const name = await frontNode.textContent();
-    await frontNode.click();
+    // The gesture belongs to the ball, so it does not matter if a name on the far side overlaps this one.
+    await frontNode.click({ force: true });
     await expect(page.getByTestId('picked-name')).toHaveText(name);
   });
 });
