@@ -31,6 +31,9 @@ export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad })
   const hasVerticalName = VERTICAL_NAME_PATTERN.test(figure.chineseName);
   const hasHeadline = !hasVerticalName || figure.name !== figure.chineseName;
   const headlineSize = fitFontSize(figure.name, TEXT_WIDTH, 26, 36);
+  const years = formatLifespan(figure, i18n.language);
+  // A figure with no written summary gets one made of its polity and field.
+  const isPolityInSummary = figure.summary.startsWith(`${figure.polityName} · `);
   const { author, license } = figure.likeness ?? {};
 
   return (
@@ -63,7 +66,7 @@ export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad })
           </PosterText>
         ) : null}
         <PosterText variant="headline" tint={palette.accent}>
-          {figure.polityName} · {formatLifespan(figure, i18n.language)}
+          {isPolityInSummary ? years : `${figure.polityName} · ${years}`}
         </PosterText>
         <PosterText variant="body" tint={palette.text} style={isChinese && styles.chineseSummary}>
           {isChinese ? breakAtClauses(figure.summary, CHINESE_LINE_LENGTH) : figure.summary}

@@ -20,9 +20,10 @@ export function PosterPicture({ figure, kind, onLoad }) {
     <Image
       source={{ uri: bundledAssets.getUri(`likenesses/${figure.likeness.fileName}`) }}
       onLoad={onLoad}
+      resizeMode="contain"
       fadeDuration={0}
       accessibilityIgnoresInvertColors
-      style={[PICTURE_SIZE, { backgroundColor: figure.color }]}
+      style={styles.likeness}
     />
   );
 }
@@ -61,6 +62,7 @@ function MonogramLandscape({ figure }) {
 }
 
 const styles = StyleSheet.create({
+  likeness: { ...PICTURE_SIZE, backgroundColor: '#2A2622' },
   monogram: {
     position: 'absolute',
     top: MOON.cy - 76,

@@ -1,5 +1,5 @@
 export const gallery = {
-  introduction: ['一位人物，十种画法', '一位人物，十種畫法', 'One figure, ten ways to draw them'],
+  introduction: ['一位人物，十种画法', '一位人物，十種畫法', 'One figure in ten styles'],
   previewFigure: ['预览人物', '預覽人物', 'Preview figure'],
   footnote: [
     '全部画像均为 AI 插画，并非历史真容。每套画风只需购买一次。',
