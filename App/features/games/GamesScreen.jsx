@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PLAYER_COUNT_RANGES } from '../../domain/games/players.js';
 import { Button } from '../../ui/Button.jsx';
 import { IconButton } from '../../ui/IconButton.jsx';
@@ -16,13 +16,15 @@ import { useSoloProgress } from './solo/useSoloProgress.js';
 
 const MAX_COLUMN_WIDTH = 1000;
 const MIN_TWO_COLUMN_WIDTH = 680;
+const MIN_WIDE_ART_HEIGHT = 160;
 
 export function GamesScreen({ navigation }) {
   const { t } = useTranslation('games');
   const width = Math.min(useContentWidth(), MAX_COLUMN_WIDTH);
+  const { height } = useWindowDimensions();
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const groupCoverProps = hasTwoColumns
-    ? { artHeight: 180, style: styles.halfCover }
+    ? { artHeight: Math.max(MIN_WIDE_ART_HEIGHT, Math.round(height * 0.2)), style: styles.halfCover }
     : { artHeight: Math.round(width * 0.38) };
   return (
     <Screen
@@ -38,7 +40,9 @@ export function GamesScreen({ navigation }) {
     >
       <ScrollColumn maxWidth={MAX_COLUMN_WIDTH} style={styles.covers}>
         <SoloCover
-          artHeight={hasTwoColumns ? 250 : Math.round(width * 0.44)}
+          artHeight={
+            hasTwoColumns ? Math.max(MIN_WIDE_ART_HEIGHT, Math.round(height * 0.3)) : Math.round(width * 0.44)
+          }
           onPlay={() => navigation.navigate('Solo')}
           onShowLevels={() => navigation.navigate('SoloLevels')}
         />

@@ -12,7 +12,7 @@ import { Touchable } from '../../../ui/Touchable.jsx';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { useInputLock } from '../shared/useInputLock.js';
 
-const MAX_CARD_HEIGHT = 420;
+const MAX_CARD_HEIGHT = 520;
 /** How much of the previous clue stays in view, to show that the list scrolls. */
 const PREVIOUS_CLUE_HEIGHT = 36;
 
@@ -36,7 +36,7 @@ export function ClueList({ clues, clueCount, onReveal }) {
             <Text variant="headline" color="accent" maxFontSizeMultiplier={1.2} style={styles.mark}>
               {marks[index]}
             </Text>
-            <Text variant={isTablet ? 'title3' : 'body'} isBold={false} testID="clue" style={styles.text}>
+            <Text variant={isTablet ? 'title2' : 'body'} isBold={false} testID="clue" style={styles.text}>
               {clue}
             </Text>
           </Motion>

@@ -15,6 +15,10 @@ import { useHapticOnMount } from '../shared/useHapticOnMount.js';
 const PORTRAIT_WIDTH_RANGE = { min: 150, max: 400 };
 const PORTRAIT_ASPECT_RATIO = 0.86;
 const SEAL_SIZE = 68;
+const MAX_STAGE_WIDTH = 520;
+/** The portrait's width takes this share of the height that the rest of the screen leaves. */
+const PORTRAIT_HEIGHT_RATIO = 0.7;
+const RESERVED_HEIGHT = 380;
 
 /** Reveals the figure of a finished puzzle and stamps its `score` on the portrait. */
 export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
@@ -22,12 +26,19 @@ export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const maxWidth = Math.min(PORTRAIT_WIDTH_RANGE.max, useContentWidth() - 2 * SEAL_SIZE);
-  const width = Math.round(Math.max(PORTRAIT_WIDTH_RANGE.min, Math.min(maxWidth, (height - 380) * 0.7)));
+  const width = Math.round(
+    Math.max(
+      PORTRAIT_WIDTH_RANGE.min,
+      Math.min(maxWidth, (height - RESERVED_HEIGHT) * PORTRAIT_HEIGHT_RATIO),
+    ),
+  );
   const isSolved = score > 0;
   useHapticOnMount(isSolved ? 'success' : 'error');
 
   return (
     <Stage
+      maxWidth={MAX_STAGE_WIDTH}
+      details={<FigureCaption figure={figure} />}
       overlay={isSolved ? <Confetti /> : null}
       footer={
         <>
@@ -72,7 +83,6 @@ export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
           </View>
         </Motion>
       </View>
-      <FigureCaption figure={figure} />
     </Stage>
   );
 }

@@ -17,7 +17,7 @@ import { getTileLabel, Tile } from './Tile.jsx';
 
 export const TILE_COLUMN_COUNT = 6;
 /** How long a wrong answer stays in the slots before its tiles return. */
-export const REJECTION_MS = 700;
+const REJECTION_MS = 700;
 
 /** The answer slots above the 18 tiles. Filling the last slot calls `onAnswer(isCorrect)`. */
 export function TileBoard({ quizItem, metrics, onAnswer }) {

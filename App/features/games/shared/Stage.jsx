@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button.jsx';
-import { useContentWidth, useWindowClass } from '../../../ui/layout.js';
+import { useWindowClass } from '../../../ui/layout.js';
 import { Text } from '../../../ui/Text.jsx';
 import { READING_WIDTH, SPACING } from '../../../ui/tokens.js';
 import { KEYFRAMES, Motion } from './motion.jsx';
+import { useStageLayout } from './stageLayout.js';
 import { useInputLock } from './useInputLock.js';
 
 const MAX_FOOTER_WIDTH = 480;
-const MIN_TWO_COLUMN_WIDTH = 1000;
 
 /** One step of a game. It slides in and briefly ignores touches; change its `key` to repeat both. */
 export function StageTransition({ children }) {
@@ -25,7 +25,7 @@ export function StageTransition({ children }) {
  * children, or sit beside them in a wide window. `maxWidth` is that of one column.
  */
 export function Stage({ details, footer, overlay, maxWidth = READING_WIDTH, children }) {
-  const hasTwoColumns = useContentWidth() >= MIN_TWO_COLUMN_WIDTH && Boolean(details);
+  const hasTwoColumns = useStageLayout().hasTwoColumns && Boolean(details);
   const columnStyle = [styles.column, hasTwoColumns && styles.fill];
   return (
     <StageTransition>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const INPUT_LOCK_MS = 350;
+const INPUT_LOCK_MS = 350;
 
 /**
  * Returns true for `INPUT_LOCK_MS` after mounting and after each change of `contentKey`. Callers ignore touches for

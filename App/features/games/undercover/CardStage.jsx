@@ -4,21 +4,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../../data/services.js';
-import { Card } from '../../../ui/Card.jsx';
 import { useContentWidth } from '../../../ui/layout.js';
-import { Portrait } from '../../../ui/Portrait.jsx';
 import { Text } from '../../../ui/Text.jsx';
-import { FIXED_COLORS, FLOATING_SHADOW, RADII, SPACING } from '../../../ui/tokens.js';
+import { SPACING } from '../../../ui/tokens.js';
 import { Touchable } from '../../../ui/Touchable.jsx';
-import { FigureCaption } from '../shared/FigureCaption.jsx';
 import { HandOverHeading } from '../shared/HandOverHeading.jsx';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { PLAYER_COLORS } from '../shared/palette.js';
 import { FooterButton, Stage } from '../shared/Stage.jsx';
 import { CARD_ASPECT_RATIO, CardBack } from './CardBack.jsx';
+import { CardFace } from './CardFace.jsx';
 
 const MAX_CARD_WIDTH = 400;
-const FACE_BORDER_WIDTH = 2;
 const MIN_PICTURE_HEIGHT = 130;
 /** The height of everything on the screen other than the card's back, or than its portrait. */
 const RESERVED_HEIGHT = 400;
@@ -48,15 +45,7 @@ export function CardStage({ playerIndex, name, figure, onDone }) {
         footer={<FooterButton label={t('undercover.hideCard')} icon={EyeOff} onPress={onDone} />}
       >
         <Motion keyframes={KEYFRAMES.flip} durationMs={300} style={styles.centered}>
-          <Card testID="secret-card" style={[styles.face, { width }]}>
-            <Portrait
-              figure={figure}
-              width={width - 2 * (SPACING.sm + FACE_BORDER_WIDTH)}
-              height={Math.min(width, pictureHeight)}
-              style={styles.portrait}
-            />
-            <FigureCaption figure={figure} isCompact style={styles.caption} />
-          </Card>
+          <CardFace figure={figure} width={width} maxPictureHeight={pictureHeight} />
         </Motion>
       </Stage>
     );
@@ -81,15 +70,4 @@ export function CardStage({ playerIndex, name, figure, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({
-  centered: { alignSelf: 'center' },
-  face: {
-    padding: SPACING.sm,
-    borderRadius: RADII.lg,
-    borderWidth: FACE_BORDER_WIDTH,
-    borderColor: FIXED_COLORS.gold,
-    boxShadow: FLOATING_SHADOW,
-  },
-  portrait: { borderRadius: RADII.md },
-  caption: { padding: SPACING.md },
-});
+const styles = StyleSheet.create({ centered: { alignSelf: 'center' } });

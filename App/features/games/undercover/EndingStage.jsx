@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getOutcome } from '../../../domain/games/undercover.js';
 import { openFigure } from '../../../navigation/actions.js';
 import { Chip } from '../../../ui/Chip.jsx';
-import { useContentWidth } from '../../../ui/layout.js';
 import { Portrait } from '../../../ui/Portrait.jsx';
 import { Text } from '../../../ui/Text.jsx';
 import { RADII, SPACING } from '../../../ui/tokens.js';
@@ -14,6 +13,7 @@ import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { ART_COLORS } from '../shared/palette.js';
 import { RematchButtons } from '../shared/RematchButtons.jsx';
 import { Stage, StageHeading } from '../shared/Stage.jsx';
+import { useStageLayout } from '../shared/stageLayout.js';
 import { useHapticOnMount } from '../shared/useHapticOnMount.js';
 import { FigureConnection } from './FigureConnection.jsx';
 
@@ -53,7 +53,9 @@ export function EndingStage({ game, ...rematchProps }) {
 
 function RevealedFigure({ figure, roleLabel, color, delayMs }) {
   const navigation = useNavigation();
-  const width = Math.floor((Math.min(useContentWidth(), MAX_STAGE_WIDTH) - 3 * SPACING.lg) / 2);
+  const layout = useStageLayout();
+  const columnWidth = Math.min(layout.width / (layout.hasTwoColumns ? 2 : 1), MAX_STAGE_WIDTH);
+  const width = Math.floor((columnWidth - 3 * SPACING.lg) / 2);
   return (
     <Motion keyframes={KEYFRAMES.flip} durationMs={300} delayMs={delayMs} style={{ width }}>
       <Touchable
