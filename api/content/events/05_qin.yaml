@@ -53,7 +53,7 @@
   prominence: 88
   summary: 九百戍卒揭竿而起，点燃反秦烽火。 | Nine hundred conscripts mutinied and set the empire alight.
   cause: 秦朝徭役繁重，二世即位后更甚。一队开赴渔阳的戍卒遇雨误期，《史记》说按律当斩。 | Qin's labour levies grew heavier still under its second emperor. Rain delayed a party of conscripts, an offence that Sima Qian says meant death.
-  course: 陈胜、吴广杀死押送军官，攻占陈县，建立张楚。部将周文一直打到咸阳附近，被章邯击退。 | Chen Sheng and Wu Guang killed their officers, took Chen and proclaimed a kingdom. Their general Zhou Wen came within sight of the capital region before Zhang Han beat him back.
+  course: 陈胜、吴广杀死押送军官，攻占陈县，建立张楚。部将周文一直打到咸阳附近，被章邯击退。 | Chen Sheng and Wu Guang killed their officers, took Chen and proclaimed a kingdom. Their general Zhou Wen had almost reached the capital before Zhang Han beat him back.
   result: 起义约六个月即告失败，两位首领都死于部下之手。但项梁、刘邦和六国旧贵族已纷纷起兵。 | The rising failed in about six months, both leaders killed by their own men. By then Xiang Liang, Liu Bang and the old nobility were in arms.
   impact: 秦朝不到三年便灭亡。“王侯将相宁有种乎”成为后世反抗者的口号。 | Qin fell within three years. Chen Sheng's question, whether kings and nobles are born to it, became a rebel watchword.
   participants: [chen_sheng, wu_guang, qin_ershi, zhang_han_qin, zhou_wen_qin]

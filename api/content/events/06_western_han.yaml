@@ -113,7 +113,7 @@
   summary: 卫青、霍去病越过大漠，重创匈奴。 | Wei Qing and Huo Qubing crossed the Gobi and crippled the Xiongnu.
   cause: 匈奴失去河套与河西后退居漠北，仍不时南下。单于认定汉军无力穿越沙漠。 | Having lost the Ordos and Hexi, the Xiongnu raided from beyond the desert. Their ruler was sure no Han army could cross it.
   course: 卫青、霍去病各率五万骑兵分路北进。卫青在风沙中包抄单于，霍去病击溃左贤王，直抵狼居胥山。 | The two generals each led 50,000 horsemen north. Wei Qing enveloped the chanyu in a sandstorm, while Huo Qubing routed the eastern wing and reached Mount Langjuxu.
-  result: 匈奴损失八九万人，单于仅率数百骑逃走。汉军也死伤数万，战马损失十余万匹，李广因失期自杀。 | The Xiongnu lost eighty or ninety thousand, and the chanyu fled with a few hundred riders. The Han lost tens of thousands of men and over 100,000 horses.
+  result: 匈奴损失八九万人，单于仅率数百骑逃走。汉军也死伤数万，战马损失十余万匹，李广因失期自杀。 | The Xiongnu lost eighty or ninety thousand, and the chanyu fled with a few hundred riders. The Han lost tens of thousands of men and over 100,000 horses, and Li Guang killed himself after arriving late.
   impact: 此后“漠南无王庭”。巨额军费促使汉朝扩大盐铁专营并加征商税。 | The Xiongnu court abandoned the lands south of the desert. The cost drove the Han further into monopolies and taxes on trade.
   participants: [wei_qing, huo_qubing, han_wudi, yizhixie_chanyu, li_guang]
   sources:
@@ -162,7 +162,7 @@
   participants: [wang_zhaojun, huhanye_chanyu, han_yuandi]
   sources:
     - 《汉书·匈奴传》 | Book of Han, Account of the Xiongnu
-    - 《后汉书·南匈奴列传》 | Book of the Later Han, Account of the Southern Xiongnu
+    - 《后汉书·南匈奴列传》 | Book of Later Han, Account of the Southern Xiongnu
 
 - id: wang_mang_usurpation
   title: 王莽代汉与改制 | Wang Mang's Usurpation and Reforms

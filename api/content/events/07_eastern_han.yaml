@@ -8,7 +8,7 @@
   course: 新军围困只有八九千人的昆阳，刘秀率十三骑突围求援。他带援兵返回后，以三千敢死之士直冲中军，斩王寻，城中守军乘势杀出。 | The host encircled Kunyang and its nine thousand defenders, and Liu Xiu slipped out with thirteen riders to find help. He returned, drove three thousand picked men into the enemy headquarters and killed Wang Xun, and the garrison sallied out.
   result: 新军在雷雨中崩溃，大批士卒淹死于滍水。王邑只带数千人逃回洛阳。 | The army collapsed in a thunderstorm, and great numbers drowned in the Zhi River. Wang Yi reached Luoyang with a few thousand men.
   impact: 各地豪杰纷纷起兵，新朝数月后即告灭亡。刘秀由此成名，走上重建汉朝之路。 | Risings broke out everywhere, and the Xin dynasty fell within months. The victory made the name of the man who would restore the Han.
-  participants: [liu_xiu, wang_chang_han, wang_ba, ma_wu, wang_mang]
+  participants: [liu_xiu, wang_chang_han, wang_ba, ma_wu, wang_mang, wang_yi_xin, wang_xun_xin]
   sources:
     - 《后汉书·光武帝纪》 | Book of Later Han, Annals of Emperor Guangwu
     - 《汉书·王莽传》 | Book of Han, Biography of Wang Mang

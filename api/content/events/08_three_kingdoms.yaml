@@ -51,7 +51,7 @@
   prominence: 84
   summary: 汉献帝禅位，四百年汉朝终结。 | Emperor Xian abdicated, ending four centuries of Han rule.
   cause: 曹操掌权二十余年，已进位魏王，却始终没有称帝。他在220年初去世，曹丕继承了全部权力。 | Cao Cao had ruled for over twenty years and become King of Wei without taking the last step. He died early in 220, and Cao Pi inherited his power.
-  course: 群臣接连上奏符瑞，献帝数次下诏让位，曹丕照例再三推辞。当年十月，他在繁阳登坛受禅，改元黄初。 | Courtiers reported omens, the emperor offered the throne, and Cao Pi ritually declined several times. That autumn he accepted it on an altar at Fanyang.
+  course: 群臣接连上奏符瑞，献帝数次下诏让位，曹丕照例再三推辞。当年十月，他在繁阳登坛受禅，改元黄初。 | Courtiers reported omens, the emperor offered the throne, and Cao Pi ritually declined several times. In the tenth month he accepted it on an altar at Fanyang.
   result: 魏国建立，定都洛阳，献帝降为山阳公。刘备次年在成都称帝，孙权也于229年称帝。 | Wei was founded at Luoyang, and the old emperor became Duke of Shanyang. Liu Bei claimed the title the next year, and Sun Quan in 229.
   impact: 三国时代正式开始。这套禅让程序被此后的晋、南北朝直至宋朝反复沿用。 | The Three Kingdoms period had formally begun. The staged abdication was copied by dynasty after dynasty down to the Song.
   participants: [cao_pi, han_xiandi, hua_xin, chen_qun, cao_jie_empress]

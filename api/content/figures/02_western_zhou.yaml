@@ -82,7 +82,7 @@
     - 传说我曾在朝歌宰牛为生。 | Legend has me butchering oxen in the Shang capital.
     - 兵书《六韬》托名于我。 | The Six Secret Teachings is attributed to me.
     - 小说里由我执掌封神榜。 | In a novel I appoint the gods.
-    - 我用直钩钓鱼，愿者上钩。 | I fished with a straight hook for those willing to be caught.
+    - 传说我用直钩钓鱼，愿者上钩。 | They say I fished with a straight hook for those willing to be caught.
   portrait: {headdress: straw_hat, garment: hemp_robe, color: gray, age: old, build: slim, beard: long, object: staff, background: river, expression: serene}
   relations: {ruler: [zhou_wenwang, zhou_wuwang, zhou_chengwang], associate: [zhou_gong]}
 
@@ -129,6 +129,7 @@
 - id: cai_shu
   name: 蔡叔 | Cai Shu
   birthName: [姬度]
+  aliases: [蔡叔度]
   gender: male
   floruit: -1042
   polity: western_zhou
@@ -440,6 +441,7 @@
 
 - id: guoji_zibai
   name: 虢季子白 | Guoji Zibai
+  aliases: [虢宣公]
   gender: male
   floruit: -816
   polity: western_zhou
@@ -528,7 +530,7 @@
     - 传说我的身世与龙的涎沫有关。 | Legend traces my birth to a dragon's spittle.
     - 《诗经》指名说是我灭了宗周。 | An ode names me as the ruin of the royal capital.
     - 我的儿子伯服夺走了太子之位。 | My son Bofu displaced the crown prince.
-    - 我不爱笑，大王为我点燃了烽火。 | I seldom smiled, so the king lit the beacons for me.
+    - 传说我不爱笑，大王为我点燃了烽火。 | They say I smiled so seldom that the king lit the beacons for me.
   portrait: {headdress: high_bun, garment: cross_collar_robe, color: teal, age: young, build: slim, beard: none, object: none, background: city_wall, expression: pensive}
 
 - id: shen_hou_lord

@@ -554,7 +554,7 @@
   name: 陈完 | Chen Wan
   aliases: [田完, 田敬仲]
   gender: male
-  birth: -705
+  birth: c. -705
   polity: qi_state
   fields: [politics]
   prominence: 28
@@ -587,6 +587,7 @@
 
 - id: ji_you
   name: 季友 | Ji You
+  aliases: [季成子, 公子友]
   gender: male
   death: -644
   polity: lu_state
@@ -2091,7 +2092,7 @@
   name: 赵简子 | Zhao Jianzi
   birthName: [赵鞅]
   gender: male
-  death: -476
+  death: c. -476
   polity: jin_state
   fields: [politics, military]
   prominence: 42

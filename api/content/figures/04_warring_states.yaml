@@ -1483,6 +1483,7 @@
 
 - id: gongzi_cheng
   name: 公子成 | Prince Cheng of Zhao
+  birthName: [赵成]
   gender: male
   floruit: -300
   polity: zhao_state
@@ -2362,7 +2363,7 @@
 - id: li_mu
   name: 李牧 | Li Mu
   gender: male
-  death: -229
+  death: c. -229
   polity: zhao_state
   fields: [military]
   prominence: 80

@@ -2,7 +2,7 @@
   name: 范增 | Fan Zeng
   aliases: [亚父]
   gender: male
-  birth: -277
+  birth: c. -277
   death: -204
   polity: western_chu
   fields: [strategy]
@@ -104,7 +104,7 @@
 - id: li_yiji
   name: 郦食其 | Li Yiji
   gender: male
-  death: -203
+  death: c. -203
   polity: western_han
   fields: [strategy]
   prominence: 44
@@ -250,7 +250,7 @@
     - 我故意强买民田，好让皇帝放心。 | I blackened my name with land deals to reassure the emperor.
     - 别人抢金银，我抢户籍和地图。 | Others grabbed gold while I grabbed census rolls and maps.
     - 我定的规矩，曹参照着做。 | Cao Shen simply followed the rules I had set.
-    - 我月下追韩信。 | I rode after Han Xin by moonlight.
+    - 戏台上，我月下追韩信。 | On stage I ride after Han Xin by moonlight.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: mature, build: average, beard: three_strand, object: bamboo_slips, background: moon, expression: kind}
   relations: {ruler: [liu_bang, han_huidi], friend: [cao_shen], associate: [zhang_liang]}
 
@@ -342,7 +342,7 @@
   name: 英布 | Ying Bu
   aliases: [黥布]
   gender: male
-  death: -195
+  death: c. -195
   polity: western_han
   fields: [military]
   prominence: 68
@@ -543,6 +543,7 @@
 
 - id: han_qian_shaodi
   name: 汉前少帝 | First Young Emperor of Han
+  aliases: [西汉前少帝]
   gender: male
   death: -184
   polity: western_han
@@ -556,7 +557,7 @@
   posthumous: [武]
   aliases: [舞阳侯]
   gender: male
-  birth: -242
+  birth: c. -242
   death: -189
   polity: western_han
   fields: [military]
@@ -1136,7 +1137,7 @@
   name: 刘濞 | Liu Bi
   aliases: [吴王濞]
   gender: male
-  birth: -215
+  birth: c. -215
   death: -154
   polity: western_han
   fields: [royal_family, military]
@@ -1303,7 +1304,7 @@
   polity: western_han
   fields: [royal_family]
   prominence: 18
-  summary: 无子无宠，汉朝第一位被废的在位皇后。 | Childless and unloved, she was set aside once her protector died.
+  summary: 无子无宠，薄太后一去世便失去依靠而被废。 | Childless and unloved, she was set aside once her protector died.
   relations: {relative: [bo_ji]}
 
 - id: luan_bu
@@ -1342,7 +1343,7 @@
   temple: [太宗]
   posthumous: [孝文皇帝]
   gender: male
-  birth: -203
+  birth: c. -203
   death: -157
   polity: western_han
   fields: [ruler]
@@ -2396,7 +2397,7 @@
   polity: western_han
   fields: [military]
   prominence: 22
-  summary: 早年劫狱救出卫青，带兵却屡屡失利。 | He once rescued Wei Qing from kidnappers but had little luck in the field.
+  summary: 早年带人救出被绑走的卫青，带兵却屡屡失利。 | He once rescued Wei Qing from kidnappers but had little luck in the field.
   relations: {ruler: [han_wudi]}
 
 - id: su_jian_han
@@ -2656,7 +2657,7 @@
   offices:
     - 骠骑将军 | General of swift cavalry
     - 大司马 | Grand marshal
-  summary: 封狼居胥，二十四岁早逝的骑兵天才。 | The cavalry prodigy who crossed the Gobi and was dead at 23.
+  summary: 封狼居胥，二十四岁早逝的骑兵天才。 | The cavalry prodigy who crossed the Gobi and died in his 24th year.
   highlights:
     - 初次出征率八百骑深入敌后，因功封侯。 | On his first campaign he took 800 riders deep behind the enemy and won a marquisate.
     - 前121年两度出击河西，迫使浑邪王归降。 | Two strikes in 121 BCE won the Hexi Corridor and King Hunye's surrender.
@@ -2696,6 +2697,7 @@
 
 - id: li_furen
   name: 李夫人 | Lady Li
+  aliases: [孝武李夫人]
   gender: female
   floruit: -110
   polity: western_han
@@ -3019,7 +3021,7 @@
   polity: western_han
   fields: [politics]
   prominence: 14
-  summary: 信奉知足，不敢娶霍光之女的宗正。 | A Daoist-minded prince too prudent to marry Huo Guang's daughter.
+  summary: 信奉知足，不敢娶霍光之女的宗正。 | A Daoist-minded imperial kinsman too prudent to marry Huo Guang's daughter.
   relations: {ruler: [han_zhaodi, han_xuandi]}
 
 - id: bing_ji
@@ -3544,7 +3546,7 @@
   temple: [高宗]
   posthumous: [孝元皇帝]
   gender: male
-  birth: -75
+  birth: c. -75
   death: -33
   polity: western_han
   fields: [ruler, arts]
@@ -3712,7 +3714,7 @@
   prominence: 76
   offices:
     - 丞相 | Chancellor
-  summary: 凿壁偷光的苦学少年，后来官至丞相。 | The poor boy who studied by a neighbour's light and became chancellor.
+  summary: 相传凿壁偷光的苦学少年，后来官至丞相。 | The chancellor said to have studied as a boy by a neighbour's light.
   highlights:
     - 出身农家，替人做工以供读书；凿壁事见《西京杂记》。 | A farmer's son, he laboured to pay for study, and a later tale adds the hole in the wall.
     - 以讲解《诗经》闻名，奏疏多引经义。 | Famed for expounding the Odes, he filled his memorials with the classics.
@@ -3721,7 +3723,7 @@
     - 我因多占四百顷田被贬为庶人。 | I was reduced to a commoner over four hundred qing of land.
     - 人们说，听我讲《诗》会开怀而笑。 | People said my talks on the Odes made them grin with delight.
     - 我给人做工不要钱，只求借书看。 | I worked without wages for the run of a library.
-    - 我凿穿墙壁，借邻居的烛光读书。 | I bored through a wall to read by my neighbour's candle.
+    - 相传我凿穿墙壁，借邻居的烛光读书。 | They say I bored through a wall to read by my neighbour's candle.
   portrait: {headdress: headcloth, garment: hemp_robe, color: gray, age: young, build: slim, beard: none, object: bamboo_slips, background: study, expression: pensive}
   relations: {ruler: [han_yuandi, han_chengdi], teacher: [hou_cang]}
 
@@ -3854,7 +3856,7 @@
     - 黄门郎 | Gentleman of the Yellow Gate
   summary: 由辞赋转向哲思的寂寞学者。 | The poet who gave up rhapsodies for lonely philosophy.
   highlights:
-    - 以《甘泉赋》《羽猎赋》成名，后悔称之为雕虫小技。 | Famous for court rhapsodies, he later dismissed them as a child's craft.
+    - 以《甘泉赋》《羽猎赋》成名，后来却称之为雕虫小技。 | Famous for court rhapsodies, he later dismissed them as a child's craft.
     - 仿《周易》作《太玄》，仿《论语》作《法言》。 | He modelled his Supreme Mystery on the Changes and his Exemplary Sayings on the Analects.
     - 用二十七年采集各地词语，编成《方言》。 | He spent 27 years collecting regional words for the first dialect dictionary.
   clues:
@@ -3895,7 +3897,7 @@
   clues:
     - 我的家乡在秭归，墓被称为青冢。 | I came from Zigui, and my grave is called the Green Mound.
     - 传说我不肯贿赂画师，被画得很丑。 | They say I would not bribe the painter, who made me ugly.
-    - 大雁见了我，忘记飞翔而落下。 | Wild geese fell from the sky at the sight of me.
+    - 传说大雁见了我，忘记飞翔而落下。 | Wild geese are said to have fallen from the sky at the sight of me.
     - 我是出塞嫁给匈奴单于的四大美人之一。 | Of the Four Beauties, I am the one who married a Xiongnu ruler.
   portrait: {headdress: fur_hat, garment: quju, color: red, age: young, build: slim, beard: none, object: pipa, background: steppe, expression: pensive}
   relations: {ruler: [han_yuandi], spouse: [huhanye_chanyu, fuzhulei_chanyu]}

@@ -198,7 +198,7 @@
     - 南阳人把我与召信臣并称。 | Nanyang paired my name with Shao Xinchen's.
     - “父母官”里的“母”，最初说的是我。 | I am the mother in the phrase father-and-mother official.
     - 我发明了用水力鼓风冶铁的水排。 | I invented the water-powered bellows for smelting iron.
-  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: adult, build: average, beard: goatee, object: compass, background: river, expression: kind}
+  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: brown, age: adult, build: average, beard: goatee, object: none, background: river, expression: kind}
   relations: {ruler: [liu_xiu]}
 
 - id: gai_yan
@@ -416,7 +416,7 @@
   summary: 最早劝刘秀图天下，位居云台二十八将之首。 | The first to tell Liu Xiu to aim for the throne, and first among his generals.
   highlights:
     - 杖策北渡黄河追上刘秀，劝他延揽英雄、收服民心。 | He followed Liu Xiu north and urged him to gather heroes and win the people.
-    - 平定河东，二十四岁拜大司徒，后败于赤眉。 | Chief minister at twenty-three after taking Hedong, he then lost to the Red Eyebrows.
+    - 平定河东，二十四岁拜大司徒，后败于赤眉。 | Chief minister in his twenty-fourth year after taking Hedong, he then lost to the Red Eyebrows.
     - 天下安定后远避名势，让十三个儿子各习一艺。 | In peace he shunned power and had each of his thirteen sons master one subject.
   clues:
     - 我的十三个儿子每人专攻一门学问。 | My thirteen sons each studied one discipline.
@@ -676,7 +676,7 @@
   highlights:
     - 率三十六人夜袭匈奴使团，使鄯善归汉。 | With thirty-six men he wiped out a Xiongnu embassy by night and won over Shanshan.
     - 依靠当地兵力击退贵霜，使五十余国归附。 | Using local troops he repelled the Kushans and brought fifty states to allegiance.
-    - 派甘英出使大秦；七十一岁回到洛阳，随即病逝。 | He sent Gan Ying towards Rome and came home at seventy, a month before he died.
+    - 派甘英出使大秦；七十一岁回到洛阳，随即病逝。 | He sent Gan Ying towards Rome and came home in his seventy-first year, a month before he died.
   clues:
     - 我告诫继任者“水清无大鱼”。 | I warned my successor that clear water holds no big fish.
     - 我晚年上书，“但愿生入玉门关”。 | In old age I begged only to enter the Jade Gate alive.
@@ -1168,7 +1168,7 @@
     - 我把天比作鸡蛋，把地比作蛋黄。 | I likened the heavens to an egg and the earth to its yolk.
     - 我的仪器上有八条龙和八只蟾蜍。 | My instrument had eight dragons and eight toads.
     - 我发明了地动仪。 | I invented the seismoscope.
-  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: globe, background: stars, expression: pensive}
+  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: brush, background: stars, expression: pensive}
   relations: {ruler: [han_andi, han_shundi], friend: [cui_yuan, ma_rong, wang_fu_han]}
 
 - id: zuo_xiong
@@ -1228,7 +1228,7 @@
     - 我小时候爱读书，家人叫我“诸生”。 | My family called me the Student.
     - 班昭是我的老师，蔡伦是我的臣属。 | Ban Zhao taught me, and Cai Lun served me.
     - 我是汉和帝的皇后，临朝称制十六年。 | Emperor He's widow, I governed the empire for sixteen years.
-  portrait: {headdress: phoenix_crown, garment: empress_robe, color: indigo, age: adult, build: slim, beard: none, object: seal, background: palace, expression: stern}
+  portrait: {headdress: high_bun, garment: empress_robe, color: indigo, age: adult, build: slim, beard: none, object: seal, background: palace, expression: stern}
   relations: {spouse: [han_hedi], grandparent: [deng_yu], father: [deng_xun], teacher: [ban_zhao]}
 
 - id: liang_shang
@@ -1807,6 +1807,7 @@
 - id: he_taihou
   name: 何太后 | Empress Dowager He
   posthumous: [灵思皇后]
+  aliases: [灵思皇后]
   gender: female
   death: 189
   polity: eastern_han
@@ -2104,7 +2105,7 @@
   courtesy: [伯喈]
   aliases: [蔡中郎]
   gender: male
-  birth: 133
+  birth: c. 133
   death: 192
   polity: eastern_han
   fields: [literature, arts, history]
@@ -2590,7 +2591,7 @@
   aliases: [华旉]
   gender: male
   birth: c. 145
-  death: 208
+  death: c. 208
   polity: eastern_han
   fields: [science]
   prominence: 94
@@ -2605,7 +2606,7 @@
     - 我创编了五禽戏。 | I created the Five Animal exercises.
     - 我发明麻沸散，小说里还为关羽刮骨疗毒。 | I invented an anaesthetic and, in the novel, scrape Guan Yu's bone.
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: pine, expression: kind}
-  relations: {lord: [cao_cao], friend: [chen_deng]}
+  relations: {lord: [cao_cao], patron: [chen_deng]}
 
 - id: guo_tu
   name: 郭图 | Guo Tu
@@ -2812,7 +2813,7 @@
     - 我只愿“坐上客恒满，尊中酒不空”。 | I asked only for a full house and a cup never empty.
     - 我的孩子说，覆巢之下没有完卵。 | My child asked whether any egg survives an overturned nest.
     - 有人说我“小时了了，大未必佳”。 | A guest told me that clever boys seldom make clever men.
-    - 我四岁就懂得让梨。 | At four I knew to give up the bigger pear.
+    - 相传我四岁就懂得让梨。 | At four, they say, I knew to give up the bigger pear.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: green, age: mature, build: average, beard: three_strand, object: wine_cup, background: study, expression: proud}
   relations: {ancestor: [confucius], ruler: [han_xiandi], friend: [mi_heng, cai_yong, yang_xiu]}
 
@@ -3017,7 +3018,7 @@
   polity: eastern_han
   fields: [literature]
   prominence: 67
-  summary: 裸身击鼓羞辱曹操的狂士，二十六岁被杀。 | A wild young wit who drummed naked before Cao Cao and died at twenty-five.
+  summary: 裸身击鼓羞辱曹操的狂士，二十六岁被杀。 | A wild wit who drummed naked before Cao Cao and was killed in his 26th year.
   highlights:
     - 被罚作鼓吏，当众脱衣更换，反让曹操难堪。 | Made a drummer as an insult, he stripped in front of the guests and shamed his host.
     - 在宴席上一挥而就《鹦鹉赋》，文不加点。 | He wrote the Rhapsody on a Parrot at a banquet without one correction.

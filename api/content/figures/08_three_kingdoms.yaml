@@ -187,7 +187,7 @@
   aliases: [孙破虏]
   gender: male
   birth: 155
-  death: 191
+  death: c. 191
   polity: eastern_han
   fields: [military]
   faction: sun_camp
@@ -196,7 +196,7 @@
     - 长沙太守 | Administrator of Changsha
   summary: 讨董卓最勇的诸侯，孙吴基业的开端。 | The boldest of Dong Zhuo's enemies and father of the house of Wu.
   highlights:
-    - 十七岁独自虚张声势，吓散钱唐的海贼。 | At sixteen he scattered a pirate band by pretending to direct troops.
+    - 十七岁独自虚张声势，吓散钱唐的海贼。 | In his seventeenth year he scattered a pirate band by pretending to direct troops.
     - 在阳人大破董卓军、斩华雄，率先攻入洛阳。 | He beat Dong Zhuo's army at Yangren, killed Hua Xiong and was first into Luoyang.
     - 奉袁术之命攻刘表，在岘山中箭身亡。 | Attacking Liu Biao for Yuan Shu, he was shot dead on Mount Xian.
   clues:
@@ -1006,10 +1006,10 @@
   clues:
     - 陈群多次当廷指责我行为不检。 | Chen Qun repeatedly denounced my loose conduct.
     - 我预言孙策必死于刺客之手。 | I predicted that Sun Ce would die by an assassin's hand.
-    - 我说“兵贵神速”，三十八岁便病逝了。 | I said that speed is everything in war, and died at thirty-seven.
+    - 我说“兵贵神速”，三十八岁便病逝了。 | I said that speed is everything in war, and died in my thirty-eighth year.
     - 赤壁败后，曹操叹息若我还在，不至于此。 | After Red Cliffs, Cao Cao sighed that I would have spared him this.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: blue, age: young, build: slim, beard: none, object: wine_cup, background: desert, expression: proud}
-  relations: {lord: [cao_cao], patron: [xun_yu], associate: [xun_you, cheng_yu], friend: [xin_ping]}
+  relations: {lord: [cao_cao], ruler: [han_xiandi], patron: [xun_yu], associate: [xun_you, cheng_yu]}
 
 - id: huan_furen
   name: 环夫人 | Lady Huan
@@ -1315,7 +1315,7 @@
   prominence: 85
   offices:
     - 讨逆将军 | General Who Attacks Rebels
-  summary: 数年间席卷江东，二十六岁遇刺身亡。 | He conquered the southeast in a few years and was murdered at twenty-five.
+  summary: 数年间席卷江东，二十六岁遇刺身亡。 | He conquered the southeast in a few years and was murdered in his 26th year.
   highlights:
     - 向袁术讨回父亲旧部，渡江击败刘繇、王朗。 | With his father's old troops he crossed the Yangtze and beat Liu Yao and Wang Lang.
     - 袁术称帝后与之决裂，自立于江东。 | He broke with Yuan Shu when the latter claimed the throne.
@@ -1436,7 +1436,7 @@
     - 乡里的谚语拿我的相貌取笑。 | A village rhyme made fun of my looks.
     - 传说我会造木人、木狗。 | Legend says I built wooden servants and wooden dogs.
     - 我是诸葛亮的妻子。 | I was Zhuge Liang's wife.
-  portrait: {headdress: low_bun, garment: quju, color: yellow, age: adult, build: average, beard: none, object: compass, background: bamboo, expression: pensive, skin: tan, hair: brown}
+  portrait: {headdress: low_bun, garment: quju, color: yellow, age: adult, build: average, beard: none, object: bamboo_slips, background: bamboo, expression: pensive, skin: tan, hair: brown}
   relations: {spouse: [zhuge_liang], father: [huang_chengyan]}
 
 - id: wang_can
@@ -1490,6 +1490,7 @@
 - id: gan_furen
   name: 甘夫人 | Lady Gan
   posthumous: [昭烈皇后]
+  aliases: [昭烈皇后, 甘皇后]
   gender: female
   floruit: 207
   polity: shu_han
@@ -1654,7 +1655,7 @@
   highlights:
     - 少时朴钝，司马徽与他长谈后称为南州士人之冠。 | He seemed dull until Sima Hui, after a day's talk, called him the south's best mind.
     - 力劝刘备取益州，并献上中下三策。 | He pressed Liu Bei to seize Yi Province and offered three ways to do it.
-    - 围攻雒城时中流矢而死，年仅三十六。 | A stray arrow killed him at the siege of Luo when he was thirty-five.
+    - 围攻雒城时中流矢而死，年仅三十六。 | A stray arrow killed him at the siege of Luo in his thirty-sixth year.
   clues:
     - 周瑜去世后，是我送丧到吴地。 | I escorted Zhou Yu's coffin home to Wu.
     - 我做耒阳县令不理政事，被免了官。 | I was dismissed as magistrate of Leiyang for neglecting my work.
@@ -1865,7 +1866,7 @@
     - 吴皇帝 | Emperor of Wu
   summary: 坐断东南五十余年，善用人而晚年多疑。 | He held the southeast for fifty years, trusting well until old age soured him.
   highlights:
-    - 十九岁继承江东，力排众议联刘抗曹。 | Heir at eighteen, he overruled his court and joined Liu Bei against Cao Cao.
+    - 十九岁继承江东，力排众议联刘抗曹。 | Succeeding in his nineteenth year, he overruled his court and joined Liu Bei against Cao Cao.
     - 先后重用周瑜、鲁肃、吕蒙、陆逊，夺取荆州。 | Through Zhou Yu, Lu Su, Lü Meng and Lu Xun he won and kept Jing Province.
     - 229年称帝，迁都建业，并遣船队远航夷洲。 | Emperor from 229, he made Jianye his capital and sent a fleet to Yizhou.
     - 晚年纵容两子争嫡，大批重臣因此获罪。 | He let two sons feud over the succession, ruining many of his ministers.
@@ -2514,7 +2515,7 @@
   fields: [royal_family, science]
   faction: cao_cao_camp
   prominence: 82
-  summary: 以船称象的神童，十三岁早夭。 | The boy who weighed an elephant with a boat, and died at twelve.
+  summary: 以船称象的神童，十三岁早夭。 | The boy who weighed an elephant with a boat, and died in his thirteenth year.
   highlights:
     - 史载他五六岁时，提出在船上刻水痕称象。 | At five or six, the histories say, he weighed an elephant by marking a boat's waterline.
     - 戳破自己的衣服假称鼠咬，救下看管马鞍的库吏。 | He faked rat bites in his own coat to save a storeman whose saddle had been gnawed.
@@ -2743,8 +2744,8 @@
 - id: zhu_shixing
   name: 朱士行 | Zhu Shixing
   gender: male
-  birth: 203
-  death: 282
+  birth: c. 203
+  death: c. 282
   polity: cao_wei
   fields: [religion, commerce_exploration]
   prominence: 35
@@ -2847,7 +2848,7 @@
     - 傅玄称我是“天下之名巧”。 | Fu Xuan called me the most ingenious man in the realm.
     - 别人不信古有指南车，我就造了一辆。 | When others doubted the south-pointing chariot, I made one.
     - 我是三国发明家，改进了龙骨水车。 | I am the Three Kingdoms inventor of the dragon-bone water pump.
-  portrait: {headdress: headcloth, garment: hemp_robe, color: ochre, age: adult, build: average, beard: short, object: compass, background: river, expression: pensive}
+  portrait: {headdress: headcloth, garment: hemp_robe, color: ochre, age: adult, build: average, beard: short, object: none, background: river, expression: pensive}
   relations: {ruler: [cao_rui], friend: [fu_xuan]}
 
 - id: shan_tao
@@ -2905,7 +2906,7 @@
     - 蜀汉皇帝 | Emperor of Shu Han
   summary: 在位四十年的蜀汉后主，亡国后乐不思蜀。 | Shu's last emperor, who reigned forty years and said he did not miss it.
   highlights:
-    - 十七岁继位，政事无论大小都交给诸葛亮。 | Enthroned at sixteen, he left all affairs of state to Zhuge Liang.
+    - 十七岁继位，政事无论大小都交给诸葛亮。 | Enthroned in his seventeenth year, he left all affairs of state to Zhuge Liang.
     - 晚年宠信宦官黄皓，搁置了魏军将至的警报。 | Late in his reign he trusted the eunuch Huang Hao and ignored warnings of invasion.
     - 邓艾逼近成都时出降，迁居洛阳终老。 | He surrendered as Deng Ai neared Chengdu and lived out his days in Luoyang.
   clues:
@@ -3295,7 +3296,7 @@
     - 我的书教人测量海岛的高度。 | My book shows how to measure the height of a distant island.
     - 我为《九章算术》作注。 | I annotated the Nine Chapters on the Mathematical Art.
     - 我比祖冲之更早，用割圆术算圆周率。 | Before Zu Chongzhi, I calculated pi by cutting the circle.
-  portrait: {headdress: headcloth, garment: cross_collar_robe, color: blue, age: adult, build: slim, beard: goatee, object: compass, background: study, expression: pensive}
+  portrait: {headdress: headcloth, garment: cross_collar_robe, color: blue, age: adult, build: slim, beard: goatee, object: bamboo_slips, background: study, expression: pensive}
 
 - id: sun_deng_hermit
   name: 孙登 | Sun Deng
@@ -3319,7 +3320,7 @@
   prominence: 74
   offices:
     - 尚书郎 | Secretariat gentleman
-  summary: 只活了二十四岁，却奠定魏晋玄学。 | Dead at twenty-three, he had already refounded Chinese metaphysics.
+  summary: 只活了二十四岁，却奠定魏晋玄学。 | Dead in his 24th year, he had already refounded Chinese metaphysics.
   highlights:
     - 注《老子》，提出万物“以无为本”。 | His commentary on the Laozi grounds all things in non-being.
     - 注《周易》扫除象数，唐代被定为官方注本。 | His reading of the Changes swept away numerology and became the Tang standard.
@@ -3328,7 +3329,7 @@
     - 我认为圣人也有喜怒哀乐，只是不为所累。 | I held that sages have feelings but are not ensnared by them.
     - 我主张“得意忘象”。 | I taught that once you have the meaning you may forget the image.
     - 何晏见了我，感叹后生可畏。 | He Yan met me and exclaimed that the young are to be feared.
-    - 我是注《老子》《周易》的玄学天才，二十四岁去世。 | I was the prodigy who explained the Laozi and the Changes and died at twenty-three.
+    - 我是注《老子》《周易》的玄学天才，二十四岁去世。 | I was the prodigy who explained the Laozi and the Changes and died in my twenty-fourth year.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: white, age: young, build: slim, beard: none, object: whisk, background: clouds, expression: proud}
   relations: {patron: [he_yan], relative: [wang_can]}
 
@@ -3406,7 +3407,7 @@
   name: 曹芳 | Cao Fang
   courtesy: [兰卿]
   gender: male
-  birth: 232
+  birth: c. 232
   death: 274
   polity: cao_wei
   fields: [ruler]
@@ -3481,7 +3482,7 @@
   courtesy: [元宗]
   aliases: [吴末帝, 归命侯]
   gender: male
-  birth: 242
+  birth: c. 242
   death: 284
   polity: eastern_wu
   fields: [ruler]

@@ -215,7 +215,7 @@
     - 我服寒食散后误饮冷酒而死。 | I died from drinking cold wine after a mineral drug.
     - 我主编了《禹贡地域图》。 | I compiled the Maps of the Tribute of Yu.
     - 我是西晋地图学家，提出“制图六体”。 | I am the Jin cartographer of the six principles.
-  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: teal, age: adult, build: average, beard: goatee, object: compass, background: mountains, expression: pensive}
+  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: teal, age: adult, build: average, beard: goatee, object: scroll, background: mountains, expression: pensive}
   relations: {ruler: [sima_yan], lord: [sima_zhao], father: [pei_qian]}
 
 - id: li_mi_jin
@@ -415,7 +415,7 @@
   clues:
     - 我的《风土记》记下了端午吃粽子的习俗。 | My book of customs describes eating rice dumplings at midsummer.
     - 我父亲曾断发诈降，骗过曹休。 | My father cut off his hair to deceive Cao Xiu.
-    - 我与蛟搏斗三天三夜，乡亲以为我死了，互相庆贺。 | My neighbours celebrated when they thought a dragon had killed me.
+    - 传说我与蛟搏斗三天三夜，乡亲以为我死了，互相庆贺。 | In the tale my neighbours celebrate, thinking a dragon has killed me.
     - 我“除三害”，最后一害是我自己。 | I rid my town of three scourges, and the last was myself.
   portrait: {headdress: topknot, garment: lamellar_armor, color: brown, age: adult, build: sturdy, beard: full, object: sword, background: river, expression: fierce}
   relations: {father: [zhou_fang], ruler: [sun_hao, sima_yan, jin_huidi], friend: [lu_yun]}
@@ -642,7 +642,7 @@
     - 为亡妻作《悼亡诗》三首，“悼亡”从此专指悼妻。 | His three laments for his wife founded a genre.
     - 谄事贾谧，望尘而拜，后被孙秀诬陷灭族。 | He bowed to the dust of Jia Mi's carriage and perished with his clan in a purge.
   clues:
-    - 我三十二岁就有了白发。 | My hair began to grey at thirty-one.
+    - 我三十二岁就有了白发。 | My hair began to grey in my thirty-second year.
     - 相传我在河阳做县令，种了满县的桃花。 | They say I planted my whole county with peach trees.
     - 我出门一趟，车上就被扔满水果。 | I came home from a drive with a carriage full of fruit.
     - 夸男子英俊，人们总说“貌比”我。 | A handsome man is still said to look like me.
@@ -839,7 +839,7 @@
   name: 嵇绍 | Ji Shao
   courtesy: [延祖]
   gender: male
-  birth: 253
+  birth: c. 253
   death: 304
   polity: western_jin
   fields: [politics]
@@ -914,7 +914,7 @@
     - 我灌醉太子，让他抄下谋反的文字。 | I got the heir drunk and made him copy out treason.
     - 我最终被逼喝下金屑酒。 | I was made to drink wine laced with gold.
     - 我是贾充之女、晋惠帝的皇后。 | I was Jia Chong's daughter and Emperor Hui's wife.
-  portrait: {headdress: phoenix_crown, garment: empress_robe, color: purple, age: adult, build: heavy, beard: none, object: seal, background: palace, expression: fierce, skin: tan}
+  portrait: {headdress: high_bun, garment: empress_robe, color: purple, age: adult, build: heavy, beard: none, object: seal, background: palace, expression: fierce, skin: tan}
   relations: {father: [jia_chong], mother: [guo_huai_jin]}
 
 - id: jin_huidi
@@ -1074,7 +1074,7 @@
   name: 刘琨 | Liu Kun
   courtesy: [越石]
   gender: male
-  birth: 271
+  birth: c. 271
   death: 318
   polity: western_jin
   fields: [military, literature]

@@ -472,7 +472,7 @@
     - 传说江淹梦中的五色笔是我的。 | The many-coloured brush in Jiang Yan's dream was mine.
     - 风水师尊我为祖师，把《葬书》归到我名下。 | Feng shui masters claim me as founder and credit me with the Book of Burial.
     - 我写《游仙诗》，还为《山海经》作了注。 | I wrote of roaming immortals and annotated the Classic of Mountains and Seas.
-  portrait: {headdress: daoist_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
+  portrait: {headdress: daoist_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: three_strand, object: scroll, background: stars, expression: pensive}
   relations: {ruler: [sima_rui], lord: [wang_dun, wang_dao], friend: [huan_yi_xuancheng]}
 
 - id: wang_yi_jin
@@ -551,7 +551,7 @@
   courtesy: [稚川]
   art: [抱朴子]
   gender: male
-  birth: 283
+  birth: c. 283
   death: c. 343
   polity: eastern_jin
   fields: [religion, science]
@@ -566,7 +566,7 @@
     - 我晚年在罗浮山炼丹。 | I ended my days brewing elixirs on Mount Luofu.
     - 我的妻子是擅长艾灸的鲍姑。 | My wife Bao Gu was a master of moxibustion.
     - 屠呦呦从我的《肘后备急方》里得到启发。 | Tu Youyou found the clue to her malaria drug in my book.
-  portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: old, build: slim, beard: long, object: flask, background: mountains, expression: pensive}
+  portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: old, build: slim, beard: long, object: herb, background: mountains, expression: pensive}
   relations: {teacher: [zheng_yin, bao_jing], friend: [gan_bao, ji_han], lord: [wang_dao], relative: [ge_xuan]}
 
 - id: bao_jing
@@ -934,7 +934,7 @@
   polity: eastern_jin
   fields: [arts]
   prominence: 27
-  summary: 王羲之的妻子，家人称她为女中笔仙。 | Wang Xizhi's wife, herself a noted hand with the brush.
+  summary: 太尉之女，嫁给了坦腹东床的王羲之。 | The general's daughter who married Wang Xizhi, the suitor on the east couch.
   relations: {father: [xi_jian]}
 
 - id: huan_wen
@@ -989,8 +989,8 @@
   name: 孙绰 | Sun Chuo
   courtesy: [兴公]
   gender: male
-  birth: 314
-  death: 371
+  birth: c. 314
+  death: c. 371
   polity: eastern_jin
   fields: [literature]
   prominence: 37
@@ -1198,7 +1198,7 @@
     - 桓温的废帝奏章送来时，我正在烧香。 | I was burning incense when Huan Wen's demand arrived.
     - 我在太极殿设白纱帷，抱着儿子听政。 | I ruled from behind white gauze with my son in my arms.
     - 我是晋康帝的皇后，三次临朝。 | Emperor Kang's widow, I was regent of the Eastern Jin three times.
-  portrait: {headdress: phoenix_crown, garment: empress_robe, color: teal, age: mature, build: average, beard: none, object: prayer_beads, background: palace, expression: serene}
+  portrait: {headdress: high_bun, garment: empress_robe, color: teal, age: mature, build: average, beard: none, object: prayer_beads, background: palace, expression: serene}
   relations: {spouse: [jin_kangdi], father: [chu_pou], maternal_uncle: [xie_shang]}
 
 - id: xi_zaochi
@@ -1255,7 +1255,7 @@
   highlights:
     - 369年在枋头大败桓温，反遭猜忌而投奔前秦。 | He routed Huan Wen at Fangtou, then had to flee his jealous kin to Former Qin.
     - 淝水战后护送苻坚，随即东归建立后燕。 | After the Fei River he saw Fu Jian to safety, then went east to found Later Yan.
-    - 七十一岁抱病伐魏，过参合陂见积骨，呕血而亡。 | Campaigning at seventy, he saw his army's bones at Canhe Slope and sickened to death.
+    - 七十一岁抱病伐魏，过参合陂见积骨，呕血而亡。 | Campaigning in his seventy-first year, he saw his army's bones at Canhe Slope and sickened to death.
   clues:
     - 我坠马折了牙，被兄长改了名字。 | My brother renamed me for breaking my teeth in a fall.
     - 淝水战后，只有我的三万人完好无损。 | After the Fei River only my thirty thousand were intact.
@@ -1269,7 +1269,7 @@
   courtesy: [安道]
   gender: male
   birth: c. 326
-  death: 396
+  death: c. 396
   polity: eastern_jin
   fields: [arts]
   prominence: 41
@@ -1391,7 +1391,7 @@
   name: 刘卫辰 | Liu Weichen
   gender: male
   death: 391
-  polity: sixteen_kingdoms
+  polity: inner_asia
   fields: [military]
   prominence: 17
   summary: 铁弗匈奴首领，几乎被拓跋珪灭族。 | A Xiongnu chief whose clan Tuoba Gui all but exterminated.
@@ -1782,7 +1782,7 @@
   aliases: [罗什, Jiumoluoshi]
   gender: male
   birth: c. 344
-  death: 413
+  death: c. 413
   polity: sixteen_kingdoms
   fields: [religion, literature]
   prominence: 83

@@ -120,7 +120,7 @@
   prominence: 72
   offices:
     - 魏皇帝 | Emperor of Northern Wei
-  summary: 十六岁复国，把草原部落变成北魏王朝。 | He revived his tribe at fifteen and turned it into the Northern Wei empire.
+  summary: 十六岁复国，把草原部落变成北魏王朝。 | He revived his tribe in his sixteenth year and made it the Northern Wei empire.
   highlights:
     - 386年在牛川即代王位，随即改国号为魏。 | In 386 he was hailed King of Dai and renamed his state Wei.
     - 在参合陂大破后燕，进取河北，迁都平城。 | He crushed Later Yan at Canhe Slope, took Hebei and made Pingcheng his capital.
@@ -526,7 +526,7 @@
 - id: xie_huilian
   name: 谢惠连 | Xie Huilian
   gender: male
-  birth: 407
+  birth: c. 407
   death: 433
   polity: liu_song
   fields: [literature]
@@ -621,7 +621,7 @@
 
 - id: baozhi
   name: 宝志 | Baozhi
-  aliases: [志公]
+  aliases: [志公, 宝志禅师]
   gender: male
   birth: c. 418
   death: 514
@@ -777,7 +777,7 @@
     - 我的《缀术》太深奥，后来失传了。 | My textbook was so hard that it was dropped and lost.
     - 我给出了密率355/113。 | I found the ratio 355/113.
     - 我把圆周率算到了小数点后第七位。 | I calculated pi to the seventh decimal place.
-  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: compass, background: stars, expression: pensive}
+  portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: blue, age: mature, build: average, beard: three_strand, object: brush, background: stars, expression: pensive}
   relations: {ruler: [song_xiaowudi, xiao_daocheng, qi_wudi], patron: [xiao_zhangmao]}
 
 - id: song_xiaowudi
@@ -874,6 +874,7 @@
 - id: feng_run
   name: 冯润 | Feng Run
   posthumous: [幽皇后]
+  aliases: [孝文幽皇后]
   gender: female
   death: 499
   polity: northern_wei
@@ -954,7 +955,7 @@
     - 我是北燕皇族之后，葬在方山永固陵。 | Descended from Yan royalty, I lie in the Yonggu Tomb.
     - 均田制和三长制是在我掌权时颁布的。 | The equal-field and three-heads systems were decreed under me.
     - 我是抚养北魏孝文帝的祖母。 | I am the grandmother who raised Emperor Xiaowen.
-  portrait: {headdress: phoenix_crown, garment: empress_robe, color: crimson, age: mature, build: average, beard: none, object: seal, background: pagoda, expression: stern}
+  portrait: {headdress: high_bun, garment: empress_robe, color: crimson, age: mature, build: average, beard: none, object: seal, background: pagoda, expression: stern}
   relations: {spouse: [wei_wenchengdi], grandparent: [feng_hong], sibling: [feng_xi]}
 
 - id: pan_yuer
@@ -1154,7 +1155,7 @@
   polity: northern_wei
   fields: [ruler]
   prominence: 31
-  summary: 十八岁便传位幼子，据说被冯太后毒死。 | He abdicated at seventeen and was reputedly poisoned by his stepmother.
+  summary: 十八岁便传位幼子，据说被冯太后毒死。 | He abdicated in his 18th year and was reputedly poisoned by his stepmother.
   relations: {father: [wei_wenchengdi]}
 
 - id: zhou_yong
@@ -1289,7 +1290,7 @@
   name: 刘孝标 | Liu Xiaobiao
   birthName: [刘峻]
   gender: male
-  birth: 462
+  birth: c. 462
   death: 521
   polity: liang
   fields: [literature, history]
@@ -1379,6 +1380,7 @@
 
 - id: sengfu
   name: 僧副 | Sengfu
+  aliases: [道副]
   gender: male
   birth: 464
   death: 524
@@ -1540,7 +1542,7 @@
     - 我把刚出生的孙女冒充男孩立为皇帝。 | I passed off my baby granddaughter as a boy and enthroned her.
     - 我修建了洛阳永宁寺塔。 | I built the Yongning pagoda.
     - 我是在河阴之变中被沉入黄河的北魏女主。 | I am the Wei regent drowned in the Yellow River at Heyin.
-  portrait: {headdress: phoenix_crown, garment: empress_robe, color: purple, age: adult, build: average, beard: none, object: prayer_beads, background: pagoda, expression: proud}
+  portrait: {headdress: high_bun, garment: empress_robe, color: purple, age: adult, build: average, beard: none, object: prayer_beads, background: pagoda, expression: proud}
   relations: {consort_of: [wei_xuanwudi]}
 
 - id: zhong_rong
@@ -1682,7 +1684,7 @@
   name: 元勰 | Yuan Xie
   courtesy: [彦和]
   gender: male
-  birth: 473
+  birth: c. 473
   death: 508
   polity: northern_wei
   fields: [royal_family, literature]
@@ -1747,8 +1749,8 @@
   name: 崔鸿 | Cui Hong
   courtesy: [彦鸾]
   gender: male
-  birth: 478
-  death: 525
+  birth: c. 478
+  death: c. 525
   polity: northern_wei
   fields: [history]
   prominence: 27
@@ -1920,8 +1922,8 @@
 - id: huike
   name: 慧可 | Huike
   gender: male
-  birth: 487
-  death: 593
+  birth: c. 487
+  death: c. 593
   polity: northern_qi
   fields: [religion]
   prominence: 47
@@ -2009,7 +2011,7 @@
   clues:
     - 阎立本看我的画，第三次才看出好来。 | Yan Liben needed three visits to appreciate my work.
     - 我画的花远看凹凸，寺院因此得名。 | A temple was nicknamed for my flowers that looked three-dimensional.
-    - 我在金陵安乐寺的墙上画了四条龙。 | I painted four dragons on a temple wall in Jinling.
+    - 传说我在金陵安乐寺的墙上画了四条龙。 | They say I painted four dragons on a temple wall in Jinling.
     - “画龙点睛”说的就是我。 | I am the painter who dotted the dragon's eyes.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: red, age: mature, build: average, beard: short, object: brush, background: clouds, expression: proud}
   relations: {ruler: [liang_wudi]}
@@ -2060,6 +2062,7 @@
 - id: erzhu_rong
   name: 尔朱荣 | Erzhu Rong
   courtesy: [天宝]
+  aliases: [尒朱荣]
   gender: male
   birth: 493
   death: 530
@@ -2128,7 +2131,7 @@
   name: 羊侃 | Yang Kan
   courtesy: [祖忻]
   gender: male
-  birth: 495
+  birth: c. 495
   death: 549
   polity: liang
   fields: [military]
@@ -2339,7 +2342,7 @@
     - 我乘船采莲时落水，不久病逝。 | I fell from a boat among the lotuses and died soon after.
     - 我是梁武帝的长子，酷爱陶渊明。 | Eldest son of Emperor Wu of Liang, I loved Tao Yuanming.
     - 我主编了现存最早的诗文总集《文选》。 | I edited the Wen Xuan anthology.
-  portrait: {headdress: small_crown, garment: cross_collar_robe, color: yellow, age: young, build: slim, beard: none, object: book, background: lotus, expression: kind}
+  portrait: {headdress: small_crown, garment: cross_collar_robe, color: yellow, age: young, build: slim, beard: none, object: scroll, background: lotus, expression: kind}
   relations: {father: [liang_wudi], sibling: [liang_jianwendi, liang_yuandi], friend: [liu_xiaochuo]}
 
 - id: lou_zhaojun
@@ -2569,7 +2572,7 @@
   name: 魏收 | Wei Shou
   courtesy: [伯起]
   gender: male
-  birth: 507
+  birth: c. 507
   death: 572
   polity: northern_qi
   fields: [history, literature]
@@ -2717,7 +2720,7 @@
   aliases: [冼太夫人, 谯国夫人, 岭南圣母]
   gender: female
   birth: c. 512
-  death: 602
+  death: c. 602
   polity: chen
   fields: [politics, military]
   prominence: 80
@@ -2775,6 +2778,7 @@
 
 - id: yuan_lang
   name: 元朗 | Yuan Lang
+  courtesy: [仲哲]
   gender: male
   birth: 513
   death: 532
@@ -3114,7 +3118,7 @@
     - 我说积财千万，不如薄技在身。 | I said a modest skill is worth more than millions.
     - 书法家真卿是我的后代。 | The calligrapher Zhenqing was my descendant.
     - 我写的家训，被称为古今家训之祖。 | My book is the ancestor of all Chinese family instructions.
-  portrait: {headdress: headcloth, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: three_strand, object: book, background: study, expression: kind}
+  portrait: {headdress: headcloth, garment: cross_collar_robe, color: brown, age: old, build: slim, beard: three_strand, object: scroll, background: study, expression: kind}
   relations: {ruler: [liang_yuandi, gao_yang, gao_wei], associate: [zu_ting]}
 
 - id: xiao_mohe
