@@ -65,7 +65,7 @@
   civilization: world
   prominence: 76
   summary: 西班牙入侵英格兰的大舰队毁于火船与风暴。 | Spain's invasion fleet is undone by fireships and storms.
-  cause: 英格兰支持尼德兰起义，又纵容私掠船袭击西班牙。苏格兰的玛丽被处死后，腓力二世加紧了入侵计划。 | England backed the Dutch rebels and let its privateers prey on Spain. The execution of Mary, Queen of Scots, hardened Philip II's resolve to invade.
+  cause: 英格兰支持尼德兰起义，又纵容私掠船袭击西班牙。苏格兰的玛丽被处死后，费利佩二世加紧了入侵计划。 | England backed the Dutch rebels and let its privateers prey on Spain. The execution of Mary, Queen of Scots, hardened Philip II's resolve to invade.
   course: 约一百三十艘船驶入海峡，准备接应佛兰德的陆军。英军在加来以火船冲散其队形，又在格拉沃利讷展开炮战。 | Some 130 ships sailed up the Channel to escort an army from Flanders. English fireships scattered them at Calais, and a gun battle followed off Gravelines.
   result: 舰队被迫绕苏格兰与爱尔兰返航，途中屡遇风暴。约三分之一的船只没能回国。 | The fleet had to go home round Scotland and Ireland, through gale after gale. About a third of its ships never returned.
   impact: 英格兰保住了新教政权，信心大增。西班牙重建了海军，战争持续到1604年。 | England kept its Protestant regime and gained in confidence. Spain rebuilt its navy, and the war dragged on until 1604.
@@ -129,7 +129,7 @@
   course: 威廉率军在托贝登陆，英军将领纷纷倒戈。詹姆斯逃往法国，议会宣布王位空缺。 | William landed at Torbay, and the king's officers deserted. James fled to France, and Parliament declared the throne vacant.
   result: 威廉与玛丽共同即位，并接受《权利法案》。英格兰几乎没有流血，爱尔兰与苏格兰却经历了战争。 | William and Mary took the crown together and accepted the Bill of Rights. England saw little bloodshed, though Ireland and Scotland saw war.
   impact: 征税与维持常备军从此须经议会同意。君主立宪制在此基础上逐步形成。 | Taxes and a standing army now required Parliament's consent. Constitutional monarchy grew from that foundation.
-  participants: [william_iii, mary_ii, james_ii_of_england, john_locke]
+  participants: [william_iii, mary_ii, james_ii_of_england, duke_of_marlborough]
   sources:
     - 《权利法案》（1689年） | Bill of Rights (1689)
 

@@ -51,7 +51,7 @@
   civilization: world
   prominence: 74
   summary: 火山灰吞没两座城市，也把它们留给了后世。 | Ash swallows two Roman towns and preserves them for posterity.
-  cause: 维苏威火山已沉寂数百年，山坡上遍布葡萄园。十多年前的强震没有被当作警告。 | Vesuvius had slept for centuries, and vineyards covered its slopes. A severe earthquake some years earlier was not read as a warning.
+  cause: 维苏威火山已沉寂数百年，山坡上遍布葡萄园。十多年前的强震没有被当作警告。 | Vesuvius had slept for centuries, and vineyards covered its slopes. A severe earthquake more than a decade earlier was not read as a warning.
   course: 喷发柱直冲高空，浮石整日落向庞贝，随后炽热的碎屑流席卷而下。老普林尼率船救援，死在海边。 | A towering cloud rained pumice on Pompeii for hours before scorching flows swept down. Pliny the Elder sailed to help and died on the shore.
   result: 庞贝与赫库兰尼姆被深埋，已发现的遇难者超过千人。皇帝提图斯派员并拨款赈灾。 | Pompeii and Herculaneum were buried, and over a thousand victims have been found. The emperor Titus sent commissioners and relief money.
   impact: 十八世纪开始的发掘再现了罗马人的日常生活。这类喷发因小普林尼的记述被称为普林尼式喷发。 | Excavations begun in the eighteenth century revealed everyday Roman life. Such eruptions are called Plinian after the younger Pliny's account.

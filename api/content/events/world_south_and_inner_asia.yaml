@@ -8,7 +8,7 @@
   course: 阿育王在灌顶后第八年出兵，战事细节已不可考。他的诏谕说，十万人被杀，十五万人被掳。 | Ashoka invaded eight years after his consecration, and no details of the fighting survive. His own edict says that 100,000 were killed and 150,000 deported.
   result: 羯陵伽并入帝国。国王公开表示悔恨，宣布以正法的胜利取代武力的胜利。 | Kalinga was annexed. The king declared his remorse and resolved to conquer by dharma instead of arms.
   impact: 佛教在王室扶持下向外传播。据锡兰史书记载，王子摩哂陀后来把佛法带到了斯里兰卡。 | With royal support Buddhism spread abroad. Sri Lankan chronicles say that his son Mahinda later brought it to their island.
-  participants: [ashoka, mahinda]
+  participants: [ashoka]
   sources:
     - 阿育王摩崖法敕第十三章 | Ashoka, Major Rock Edict 13
     - 《大史》 | Mahavamsa
@@ -21,7 +21,7 @@
   summary: 铁木真统一草原，在斡难河源受尊为成吉思汗。 | Temüjin unites the steppe and is proclaimed Genghis Khan.
   cause: 蒙古高原诸部长期互相攻掠，金朝又从中挑拨。铁木真论功不论出身，聚起一批忠诚的部众。 | The tribes of the plateau raided one another endlessly, egged on by the Jin. By rewarding merit over birth, Temüjin gathered a devoted following.
   course: 他先后击败塔塔儿、克烈与乃蛮，又除掉了札木合。1206年，各部首领召开忽里勒台，竖起九斿白纛。 | He overcame the Tatars, Kereits and Naimans and disposed of Jamukha. In 1206 the chiefs met in assembly and raised the white standard with nine tails.
-  result: 部众被编为九十五个千户，护卫军扩充到一万人。失吉忽秃忽受命掌管司法。 | The people were divided into ninety-five thousands, and the guard grew to ten thousand men. Shigi Qutuqu was made chief judge.
+  result: 部众被编为九十五个千户，护卫军扩充到一万人。失吉忽秃忽受命掌管司法。 | The people were divided into ninety-five units of a thousand, and the guard grew to ten thousand men. Shigi Qutuqu was made chief judge.
   impact: 分散的部落从此成为蒙古民族。此后七十年间，他们建立起历史上连续疆域最大的帝国。 | Scattered tribes became one Mongol people. Within seventy years they had built the largest contiguous empire in history.
   participants: [genghis_khan, muqali, boorchu, shigi_qutuqu]
   sources:

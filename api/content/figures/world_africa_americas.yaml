@@ -326,6 +326,7 @@
 
 - id: ruminahui
   name: 鲁米尼亚维 | Rumiñahui
+  wikidata: Q981509
   gender: male
   death: 1535
   polity: inca
@@ -376,6 +377,7 @@
 
 - id: manco_inca
   name: 曼科·印加 | Manco Inca
+  wikidata: Q332049
   gender: male
   birth: c. 1515
   death: 1544
@@ -495,6 +497,7 @@
 
 - id: osei_tutu
   name: 奥塞·图图 | Osei Tutu
+  wikidata: Q713080
   gender: male
   birth: c. 1660
   death: c. 1717
@@ -1209,7 +1212,7 @@
 - id: kate_sheppard
   name: 凯特·谢泼德 | Kate Sheppard
   gender: female
-  birth: 1848
+  birth: c. 1848
   death: 1934
   polity: other_regions
   fields: [politics]
@@ -1449,7 +1452,7 @@
   polity: united_states
   fields: [science]
   prominence: 46
-  summary: 证明银河之外还有星系，且都在远去。 | He showed that other galaxies exist and are rushing away.
+  summary: 证明银河之外还有星系，且大多在远去。 | He showed that other galaxies exist and that most are rushing away.
 
 - id: eisenhower
   name: 艾森豪威尔 | Eisenhower

@@ -86,6 +86,7 @@
 
 - id: perugino
   name: 佩鲁吉诺 | Perugino
+  wikidata: Q5827
   gender: male
   birth: c. 1446
   death: 1523
@@ -107,7 +108,7 @@
 - id: ghirlandaio
   name: 吉兰达约 | Ghirlandaio
   gender: male
-  birth: 1448
+  birth: c. 1448
   death: 1494
   polity: italy
   fields: [arts]
@@ -434,7 +435,7 @@
 - id: cesare_borgia
   name: 切萨雷·波吉亚 | Cesare Borgia
   gender: male
-  birth: 1475
+  birth: c. 1475
   death: 1507
   polity: italy
   fields: [military, politics]
@@ -583,6 +584,7 @@
 
 - id: elcano
   name: 埃尔卡诺 | Elcano
+  wikidata: Q201510
   gender: male
   birth: c. 1486
   death: 1526
@@ -639,11 +641,12 @@
   polity: spain
   fields: [religion]
   prominence: 44
-  summary: 伤残军人，养伤时立志，后创立耶稣会。 | A wounded soldier who found his calling in bed and founded the Jesuits.
+  summary: 伤残军人，养伤时立志，后创立耶稣会。 | A soldier who found his calling while his wounds healed, and founded the Jesuits.
   relations: {friend: [francis_xavier]}
 
 - id: pigafetta
   name: 皮加费塔 | Pigafetta
+  wikidata: Q310922
   gender: male
   birth: c. 1491
   death: c. 1531
@@ -656,7 +659,7 @@
 - id: vittoria_colonna
   name: 维多利亚·科隆纳 | Vittoria Colonna
   gender: female
-  birth: 1492
+  birth: c. 1492
   death: 1547
   polity: italy
   fields: [literature]
@@ -666,7 +669,7 @@
 - id: paracelsus
   name: 帕拉塞尔苏斯 | Paracelsus
   gender: male
-  birth: 1493
+  birth: c. 1493
   death: 1541
   polity: holy_roman_empire
   fields: [science]
@@ -752,7 +755,7 @@
   polity: england
   fields: [royal_family]
   prominence: 48
-  summary: 国王为娶她而改教，三年后又将她斩首。 | The king broke with Rome to wed her and beheaded her three years later.
+  summary: 国王为娶她与罗马决裂，三年后又将她斩首。 | The king broke with Rome to wed her and beheaded her three years later.
 
 - id: francis_xavier
   name: 沙勿略 | Francis Xavier
@@ -882,6 +885,7 @@
 
 - id: philip_ii_of_spain
   name: 费利佩二世 | Philip II of Spain
+  aliases: [西班牙的腓力二世]
   gender: male
   birth: 1527
   death: 1598
@@ -1490,6 +1494,7 @@
 
 - id: fermat
   name: 费马 | Fermat
+  wikidata: Q75655
   gender: male
   birth: c. 1607
   death: 1665
@@ -2092,7 +2097,7 @@
   polity: scandinavia
   fields: [science]
   prominence: 53
-  summary: 用双名法为生物逐一命名。 | He gave every species a two-part name.
+  summary: 确立了为物种命名的双名法。 | He established the two-part naming of species.
 
 - id: francis_i_of_lorraine
   name: 弗朗茨一世 | Emperor Francis I

@@ -87,6 +87,7 @@
 
 - id: alcaeus
   name: 阿尔凯奥斯 | Alcaeus
+  wikidata: Q212872
   gender: male
   birth: c. -625
   death: c. -580
@@ -291,7 +292,7 @@
     - 派人传递假情报，诱使波斯舰队驶入狭窄海峡。 | With a false message he lured the Persian fleet into the narrows.
     - 后遭陶片放逐，最终投奔波斯，客死马格尼西亚。 | Later ostracised, he took refuge with the Persian king and died at Magnesia.
   portrait: {headdress: curly_hair, garment: cuirass, color: blue, age: adult, build: sturdy, beard: short, object: sword, background: waves, expression: proud, skin: tan, hair: brown}
-  relations: {ruler: [artaxerxes_i]}
+  relations: {patron: [artaxerxes_i]}
 
 - id: pindar
   name: 品达 | Pindar
@@ -326,7 +327,7 @@
   name: 客蒙 | Cimon
   gender: male
   birth: c. -510
-  death: -450
+  death: c. -450
   polity: ancient_greece
   fields: [military, politics]
   prominence: 28
@@ -365,7 +366,7 @@
   name: 索福克勒斯 | Sophocles
   gender: male
   birth: c. -497
-  death: -406
+  death: c. -406
   polity: ancient_greece
   fields: [literature]
   prominence: 75
@@ -528,6 +529,7 @@
 
 - id: polykleitos
   name: 波利克里托斯 | Polykleitos
+  wikidata: Q193422
   gender: male
   floruit: -440
   polity: ancient_greece
@@ -738,6 +740,7 @@
 
 - id: amyntas_iii
   name: 阿敏塔斯三世 | Amyntas III
+  wikidata: Q313907
   gender: male
   death: -370
   polity: macedon
@@ -812,7 +815,7 @@
 - id: dion_of_syracuse
   name: 狄翁 | Dion of Syracuse
   gender: male
-  birth: -408
+  birth: c. -408
   death: -354
   polity: ancient_greece
   fields: [politics]
@@ -975,7 +978,7 @@
   name: 欧迈尼斯 | Eumenes
   gender: male
   birth: c. -362
-  death: -316
+  death: c. -316
   polity: macedon
   fields: [military]
   prominence: 26
@@ -1093,7 +1096,7 @@
   polity: ancient_greece
   fields: [commerce_exploration]
   prominence: 30
-  summary: 从马赛远航不列颠，记下北方的白夜。 | He sailed from Marseille to Britain and reported the northern midnight sun.
+  summary: 从马赛远航不列颠，记下北方的白夜。 | He sailed from Marseille to Britain and told of the bright northern nights.
 
 - id: perdiccas
   name: 佩尔狄卡斯 | Perdiccas
@@ -1368,7 +1371,7 @@
     - 在坎尼两翼合围，歼灭兵力占优的罗马大军。 | At Cannae he encircled and destroyed a much larger Roman army.
     - 兵败扎马后整顿内政，终在流亡中服毒自尽。 | Beaten at Zama, he reformed Carthage, then took poison in exile.
   portrait: {headdress: crested_helmet, garment: cuirass, color: purple, age: adult, build: sturdy, beard: curled, object: sword, background: mountains, expression: stern, skin: tan, hair: black, accessory: eyepatch}
-  relations: {father: [hamilcar_barca], sibling: [hasdrubal_barca, mago_barca], ruler: [antiochus_iii]}
+  relations: {father: [hamilcar_barca], sibling: [hasdrubal_barca, mago_barca], patron: [antiochus_iii]}
 
 - id: maharbal
   name: 马哈巴尔 | Maharbal
@@ -1394,7 +1397,7 @@
 - id: mago_barca
   name: 马戈·巴卡 | Mago Barca
   gender: male
-  birth: -243
+  birth: c. -243
   death: -203
   polity: carthage
   fields: [military]

@@ -11,6 +11,7 @@
 - id: khadija
   name: 赫蒂彻 | Khadija
   aliases: [赫蒂嘉]
+  wikidata: Q42034
   gender: female
   birth: c. 555
   death: 619
@@ -86,7 +87,7 @@
     - 亲赴耶路撒冷受降，允诺保护基督徒的教堂。 | He received the surrender of Jerusalem and promised safety for its churches.
     - 设立军饷名册，确定伊斯兰历的纪元。 | He set up the army's pay register and fixed the era of the Islamic calendar.
   portrait: ornament
-  relations: {teacher: [muhammad], friend: [abu_bakr]}
+  relations: {associate: [muhammad], friend: [abu_bakr]}
 
 - id: ali
   name: 阿里 | Ali
@@ -109,6 +110,7 @@
 
 - id: muawiya_i
   name: 穆阿维叶 | Muawiya I
+  wikidata: Q181154
   gender: male
   birth: c. 602
   death: 680
@@ -174,7 +176,7 @@
 - id: qutayba
   name: 屈底波 | Qutayba ibn Muslim
   gender: male
-  birth: 669
+  birth: c. 669
   death: 715
   polity: early_caliphates
   fields: [military]
@@ -227,7 +229,7 @@
 - id: al_mansur
   name: 曼苏尔 | Al-Mansur
   gender: male
-  birth: 714
+  birth: c. 714
   death: 775
   polity: abbasid
   fields: [ruler]
@@ -352,7 +354,7 @@
 - id: jafar_al_barmaki
   name: 贾法尔 | Jafar al-Barmaki
   gender: male
-  birth: 767
+  birth: c. 767
   death: 803
   polity: abbasid
   fields: [politics]
@@ -656,6 +658,7 @@
 
 - id: hasan_i_sabbah
   name: 哈桑·萨巴赫 | Hasan-i Sabbah
+  wikidata: Q315881
   gender: male
   birth: c. 1050
   death: 1124
@@ -688,6 +691,7 @@
 
 - id: al_idrisi
   name: 伊德里西 | Al-Idrisi
+  wikidata: Q173441
   gender: male
   birth: c. 1100
   death: c. 1165
@@ -748,7 +752,7 @@
 - id: al_jazari
   name: 加扎里 | Al-Jazari
   gender: male
-  birth: 1136
+  birth: c. 1136
   death: 1206
   polity: middle_east
   fields: [science]
@@ -777,7 +781,7 @@
 - id: maimonides
   name: 迈蒙尼德 | Maimonides
   gender: male
-  birth: 1138
+  birth: c. 1138
   death: 1204
   polity: middle_east
   fields: [philosophy, religion, science]
@@ -853,6 +857,7 @@
 
 - id: saadi
   name: 萨迪 | Saadi
+  wikidata: Q170302
   gender: male
   birth: c. 1210
   death: c. 1291
@@ -1188,7 +1193,7 @@
 - id: nader_shah
   name: 纳迪尔沙 | Nader Shah
   gender: male
-  birth: 1688
+  birth: c. 1688
   death: 1747
   polity: iran
   fields: [ruler, military]
@@ -1217,7 +1222,7 @@
   summary: 炮轰禁卫军，为西化改革开路。 | He destroyed the Janissaries to clear the way for reform.
 
 - id: abdul_hamid_ii
-  name: 哈米德二世 | Abdul Hamid II
+  name: 阿卜杜勒·哈米德二世 | Abdul Hamid II
   gender: male
   birth: 1842
   death: 1918

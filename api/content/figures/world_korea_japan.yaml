@@ -90,7 +90,7 @@
 - id: jinheung_of_silla
   name: 真兴王 | Jinheung of Silla
   gender: male
-  birth: 534
+  birth: c. 534
   death: 576
   polity: silla
   fields: [ruler]
@@ -255,8 +255,8 @@
   summary: 弑君专权，屡次抵挡唐军的高句丽权臣。 | The strongman of Goguryeo who killed his king and defied the Tang.
 
 - id: fujiwara_no_kamatari
-  name: 中臣镰足 | Fujiwara no Kamatari
-  aliases: [藤原镰足]
+  name: 藤原镰足 | Fujiwara no Kamatari
+  aliases: [中臣镰足, Nakatomi no Kamatari]
   gender: male
   birth: 614
   death: 669
@@ -356,7 +356,7 @@
   name: 阿倍仲麻吕 | Abe no Nakamaro
   aliases: [晁衡, 朝衡]
   gender: male
-  birth: 698
+  birth: c. 698
   death: 770
   polity: early_japan
   fields: [literature, politics]
@@ -406,7 +406,7 @@
 - id: saicho
   name: 最澄 | Saichō
   gender: male
-  birth: 767
+  birth: c. 767
   death: 822
   polity: early_japan
   fields: [religion]
@@ -1024,7 +1024,7 @@
   name: 雪舟 | Sesshū
   gender: male
   birth: 1420
-  death: 1506
+  death: c. 1506
   polity: early_japan
   fields: [arts]
   prominence: 32
@@ -1289,7 +1289,7 @@
 - id: kobayakawa_hideaki
   name: 小早川秀秋 | Kobayakawa Hideaki
   gender: male
-  birth: 1582
+  birth: c. 1582
   death: 1602
   polity: early_japan
   fields: [military]

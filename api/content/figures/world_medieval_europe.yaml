@@ -31,7 +31,7 @@
 - id: theodoric_the_great
   name: 狄奥多里克大帝 | Theodoric the Great
   gender: male
-  birth: 454
+  birth: c. 454
   death: 526
   polity: italy
   fields: [ruler]
@@ -190,7 +190,8 @@
   relations: {lord: [belisarius]}
 
 - id: gregory_of_tours
-  name: 都尔的格雷戈里 | Gregory of Tours
+  name: 图尔的格雷戈里 | Gregory of Tours
+  aliases: [都尔的格雷戈里]
   gender: male
   birth: c. 538
   death: 594
@@ -430,7 +431,7 @@
 - id: basil_i
   name: 巴西尔一世 | Basil I
   gender: male
-  birth: 811
+  birth: c. 811
   death: 886
   polity: byzantium
   fields: [ruler]
@@ -761,7 +762,7 @@
     - 在黑斯廷斯击杀哈罗德，当年圣诞节加冕。 | Harold fell to his army at Hastings, and he was crowned that Christmas.
     - 遍筑城堡，把土地分封给诺曼贵族。 | He covered the country with castles and gave its land to Norman lords.
     - 下令清查全国田产，编成《末日审判书》。 | His survey of the kingdom's estates became Domesday Book.
-  portrait: {headdress: european_crown, garment: plate_armor, color: red, age: mature, build: heavy, beard: none, object: sword, background: waves, expression: stern, skin: fair, hair: brown}
+  portrait: {headdress: european_crown, garment: royal_mantle, color: red, age: mature, build: heavy, beard: none, object: sword, background: waves, expression: stern, skin: fair, hair: brown}
   relations: {spouse: [matilda_of_flanders]}
 
 - id: matilda_of_flanders
@@ -777,7 +778,7 @@
 - id: anselm
   name: 安瑟伦 | Anselm
   gender: male
-  birth: 1033
+  birth: c. 1033
   death: 1109
   polity: england
   fields: [philosophy, religion]
@@ -786,6 +787,7 @@
 
 - id: urban_ii
   name: 乌尔班二世 | Urban II
+  wikidata: Q30578
   gender: male
   birth: c. 1035
   death: 1099
@@ -837,6 +839,7 @@
 
 - id: alexios_i
   name: 阿莱克修斯一世 | Alexios I
+  wikidata: Q41600
   gender: male
   birth: c. 1057
   death: 1118
@@ -902,7 +905,7 @@
 - id: jutta_of_sponheim
   name: 尤塔 | Jutta of Sponheim
   gender: female
-  birth: 1091
+  birth: c. 1091
   death: 1136
   polity: holy_roman_empire
   fields: [religion]
@@ -1016,7 +1019,7 @@
     - 摧毁米兰，后在莱尼亚诺败给伦巴第同盟。 | He razed Milan but lost to the Lombard League at Legnano.
     - 剥夺狮子亨利的公国，压服最强的诸侯。 | He broke his mightiest vassal by stripping Henry the Lion of his duchies.
     - 参加第三次十字军，溺死于小亚细亚的河中。 | On the Third Crusade he drowned in a river in Asia Minor.
-  portrait: {headdress: european_crown, garment: plate_armor, color: yellow, age: mature, build: sturdy, beard: full, object: sword, background: mountains, expression: proud, skin: fair, hair: red}
+  portrait: {headdress: european_crown, garment: royal_mantle, color: yellow, age: mature, build: sturdy, beard: full, object: sword, background: mountains, expression: proud, skin: fair, hair: red}
   relations: {cousin: [henry_the_lion]}
 
 - id: henry_the_lion
@@ -1079,7 +1082,7 @@
     - 东征途中夺取塞浦路斯，又攻下阿卡。 | On crusade he seized Cyprus and took Acre.
     - 在阿尔苏夫击败萨拉丁，却未能收复耶路撒冷。 | He beat Saladin at Arsuf but could not recover Jerusalem.
     - 归途被俘，获释后在法国围城时中箭而死。 | Captured on his way home and ransomed, he died of a crossbow wound in France.
-  portrait: {headdress: european_crown, garment: plate_armor, color: crimson, age: adult, build: sturdy, beard: short, object: sword, background: desert, expression: fierce, skin: fair, hair: red}
+  portrait: {headdress: european_crown, garment: medieval_tunic, color: crimson, age: adult, build: sturdy, beard: short, object: sword, background: desert, expression: fierce, skin: fair, hair: red}
   relations: {father: [henry_ii_of_england], mother: [eleanor_of_aquitaine]}
 
 - id: tamar_of_georgia
@@ -1133,7 +1136,7 @@
   polity: italy
   fields: [science]
   prominence: 52
-  summary: 向欧洲推广阿拉伯数字，留下兔子数列。 | He brought Arabic numerals to Europe, along with a puzzle about rabbits.
+  summary: 向欧洲推广阿拉伯数字，留下兔子数列。 | He popularised Arabic numerals in Europe and left a puzzle about rabbits.
   relations: {patron: [frederick_ii_emperor]}
 
 - id: snorri_sturluson
@@ -1171,7 +1174,7 @@
   polity: italy
   fields: [commerce_exploration, religion]
   prominence: 32
-  summary: 年过六十出使蒙古，目睹贵由即位。 | At about sixty he rode to Mongolia and saw Güyük enthroned.
+  summary: 约六十岁出使蒙古，目睹贵由即位。 | At about sixty he rode to Mongolia and saw Güyük enthroned.
   relations: {teacher: [francis_of_assisi]}
 
 - id: clare_of_assisi
@@ -1281,7 +1284,7 @@
   name: 亚历山大·涅夫斯基 | Alexander Nevsky
   aliases: [涅夫斯基]
   gender: male
-  birth: 1221
+  birth: c. 1221
   death: 1263
   polity: russia
   fields: [ruler, military]
@@ -1293,7 +1296,7 @@
     - 据编年史记载，他在涅瓦河畔击退瑞典人。 | The chronicles credit him with repelling the Swedes on the Neva.
     - 在冰封的楚德湖上击败利沃尼亚骑士。 | He defeated the Livonian knights on frozen Lake Peipus.
     - 多次前往蒙古汗廷，以纳贡换取安宁。 | He travelled repeatedly to the khans and bought peace with tribute.
-  portrait: {headdress: fur_hat, garment: plate_armor, color: red, age: adult, build: sturdy, beard: short, object: sword, background: river, expression: stern, skin: fair, hair: brown}
+  portrait: {headdress: fur_hat, garment: medieval_tunic, color: red, age: adult, build: sturdy, beard: short, object: sword, background: river, expression: stern, skin: fair, hair: brown}
   relations: {lord: [batu_khan]}
 
 - id: alfonso_x
@@ -1309,7 +1312,7 @@
 - id: michael_viii
   name: 米海尔八世 | Michael VIII
   gender: male
-  birth: 1224
+  birth: c. 1224
   death: 1282
   polity: byzantium
   fields: [ruler]
@@ -1810,7 +1813,7 @@
 - id: constantine_xi
   name: 君士坦丁十一世 | Constantine XI
   gender: male
-  birth: 1405
+  birth: c. 1405
   death: 1453
   polity: byzantium
   fields: [ruler]

@@ -1466,7 +1466,7 @@
   relations: {associate: [sidney_herbert]}
 
 - id: victor_emmanuel_ii
-  name: 埃马努埃莱二世 | Victor Emmanuel II
+  name: 维托里奥·埃马努埃莱二世 | Victor Emmanuel II
   gender: male
   birth: 1820
   death: 1878
@@ -1567,7 +1567,7 @@
   polity: britain
   fields: [science]
   prominence: 44
-  summary: 自称“达尔文的斗犬”，《天演论》原作者。 | Darwin's bulldog, whose essays carried evolution to China.
+  summary: 人称“达尔文的斗犬”，《天演论》原作者。 | Darwin's bulldog, whose essays carried evolution to China.
 
 - id: riemann
   name: 黎曼 | Riemann
@@ -1646,7 +1646,7 @@
   polity: austria_hungary
   fields: [ruler]
   prominence: 44
-  summary: 在位六十八年，身后两年帝国即告解体。 | He reigned sixty-eight years, and his empire outlived him by two.
+  summary: 在位近六十八年，身后两年帝国即告解体。 | He reigned almost sixty-eight years, and his empire outlived him by two.
   relations: {spouse: [elisabeth_of_austria], ancestor: [maria_theresa]}
 
 - id: maxwell
@@ -1959,7 +1959,7 @@
   highlights:
     - 二十七岁才立志作画，十年间留下两千多件作品。 | Starting at twenty-seven, he made over two thousand works in a decade.
     - 在阿尔勒画《向日葵》，在疗养院画《星月夜》。 | He painted Sunflowers at Arles and The Starry Night in an asylum.
-    - 靠弟弟提奥接济，写给他的信有六百多封传世。 | His brother Theo supported him, and over six hundred letters to him survive.
+    - 靠弟弟提奥接济，写给他的信有六百多封传世。 | He lived on money from his brother Theo; over six hundred of his letters to Theo survive.
   portrait: {headdress: short_hair, garment: western_suit, color: blue, age: adult, build: slim, beard: short, object: palette, background: stars, expression: pensive, skin: fair, hair: red}
   relations: {sibling: [theo_van_gogh], friend: [gauguin]}
 
@@ -2143,7 +2143,7 @@
     - 在简陋棚屋里处理数吨矿渣，提取出镭盐。 | In a leaky shed she worked through tonnes of ore to isolate a radium salt.
     - 一战中组织流动X光车，亲赴前线救治伤员。 | In the First World War she took mobile X-ray units to the front.
   portrait: {headdress: updo, garment: gown, color: black, age: mature, build: slim, beard: none, object: flask, background: study, expression: pensive, skin: fair, hair: gray}
-  relations: {spouse: [pierre_curie], friend: [einstein], teacher: [becquerel]}
+  relations: {spouse: [pierre_curie], friend: [einstein], associate: [becquerel]}
 
 - id: nicholas_ii
   name: 尼古拉二世 | Nicholas II

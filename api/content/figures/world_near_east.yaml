@@ -105,6 +105,7 @@
 
 - id: ptahhotep
   name: 普塔霍特普 | Ptahhotep
+  wikidata: Q573606
   gender: male
   floruit: -2380
   polity: ancient_egypt
@@ -185,6 +186,7 @@
 
 - id: gudea
   name: 古地亚 | Gudea
+  wikidata: Q310336
   gender: male
   floruit: -2130
   polity: mesopotamia
@@ -882,6 +884,7 @@
 
 - id: harpagus
   name: 哈尔帕哥斯 | Harpagus
+  wikidata: Q462684
   gender: male
   floruit: -545
   polity: ancient_persia
@@ -992,7 +995,7 @@
 - id: artaxerxes_ii
   name: 阿尔塔薛西斯二世 | Artaxerxes II
   gender: male
-  death: -358
+  death: c. -358
   polity: ancient_persia
   fields: [ruler]
   prominence: 26
@@ -1006,7 +1009,7 @@
   polity: ancient_near_east
   fields: [ruler]
   prominence: 28
-  summary: 卡里亚之主，陵墓名列古代七大奇迹。 | The ruler of Caria whose tomb gave us the word mausoleum.
+  summary: 卡里亚之主，陵墓名列古代七大奇迹。 | The ruler of Caria whose tomb was one of the Seven Wonders.
 
 - id: darius_iii
   name: 大流士三世 | Darius III
@@ -1042,7 +1045,7 @@
 - id: ptolemy_ii
   name: 托勒密二世 | Ptolemy II
   gender: male
-  birth: -309
+  birth: c. -309
   death: -246
   polity: ancient_egypt
   fields: [ruler]
@@ -1102,7 +1105,7 @@
 - id: tigranes_the_great
   name: 提格兰二世 | Tigranes the Great
   gender: male
-  birth: -140
+  birth: c. -140
   death: -55
   polity: ancient_near_east
   fields: [ruler]
@@ -1111,9 +1114,11 @@
   relations: {parent_in_law: [mithridates_vi]}
 
 - id: mithridates_vi
-  name: 米特拉达梯六世 | Mithridates VI
+  name: 米特里达梯六世 | Mithridates VI
+  wikidata: Q185126
+  aliases: [米特拉达梯六世]
   gender: male
-  birth: -135
+  birth: c. -135
   death: -63
   polity: ancient_near_east
   fields: [ruler, military]
@@ -1319,7 +1324,7 @@
 - id: shapur_i
   name: 沙普尔一世 | Shapur I
   gender: male
-  death: 270
+  death: c. 270
   polity: ancient_persia
   fields: [ruler, military]
   prominence: 38
@@ -1411,7 +1416,7 @@
   name: 伊嗣俟三世 | Yazdegerd III
   aliases: [亚兹德格德三世]
   gender: male
-  birth: 624
+  birth: c. 624
   death: 651
   polity: ancient_persia
   fields: [ruler]

@@ -10,6 +10,7 @@
 
 - id: tarquin_the_proud
   name: 高傲者塔克文 | Tarquin the Proud
+  wikidata: Q193047
   gender: male
   death: c. -495
   polity: rome
@@ -298,7 +299,7 @@
   summary: 三度凯旋的名将，从恺撒的盟友变成对手。 | Three times a triumphant general, first Caesar's ally and then his rival.
   highlights:
     - 只用约三个月便肃清地中海的海盗。 | He swept the pirates from the Mediterranean in about three months.
-    - 击败米特拉达梯，把叙利亚设为行省。 | He defeated Mithridates and made Syria a province.
+    - 击败米特里达梯，把叙利亚设为行省。 | He defeated Mithridates and made Syria a province.
     - 兵败法萨卢斯后逃往埃及，登岸时被杀。 | Fleeing from Pharsalus, he was murdered as he came ashore in Egypt.
   portrait: {headdress: curly_hair, garment: cuirass, color: blue, age: mature, build: heavy, beard: none, object: sword, background: waves, expression: proud, skin: light, hair: brown}
   relations: {parent_in_law: [julius_caesar], lord: [sulla], associate: [crassus]}
@@ -387,6 +388,7 @@
 
 - id: cassius
   name: 卡西乌斯 | Cassius
+  wikidata: Q207370
   gender: male
   birth: c. -86
   death: -42
@@ -475,7 +477,7 @@
   gender: female
   birth: c. -76
   polity: rome
-  fields: [royal_family]
+  fields: [politics]
   prominence: 22
   summary: 据说因噩梦劝丈夫那天不要去元老院。 | A nightmare, it is said, made her beg Caesar to stay home on the Ides.
 
@@ -574,7 +576,7 @@
   name: 莉薇娅 | Livia
   aliases: [利维娅, Livia Drusilla]
   gender: female
-  birth: -59
+  birth: c. -59
   death: 29
   polity: rome
   fields: [royal_family, politics]
@@ -591,7 +593,7 @@
 - id: livy
   name: 李维 | Livy
   gender: male
-  birth: -59
+  birth: c. -59
   death: 17
   polity: rome
   fields: [history]
@@ -805,7 +807,7 @@
 - id: poppaea_sabina
   name: 波培娅 | Poppaea Sabina
   gender: female
-  birth: 30
+  birth: c. 30
   death: 65
   polity: rome
   fields: [royal_family]
@@ -1021,6 +1023,7 @@
 
 - id: plotina
   name: 普洛蒂娜 | Plotina
+  wikidata: Q239448
   gender: female
   death: c. 122
   polity: rome
@@ -1413,7 +1416,7 @@
   name: 尤利安 | Julian
   aliases: [背教者尤利安]
   gender: male
-  birth: 331
+  birth: c. 331
   death: 363
   polity: rome
   fields: [ruler, philosophy]
@@ -1500,7 +1503,7 @@
   polity: rome
   fields: [military]
   prominence: 30
-  summary: 有汪达尔血统的统帅，屡退哥特人却被冤杀。 | The half-Vandal general who held off the Goths and was executed for it.
+  summary: 有汪达尔血统的统帅，屡退哥特人却被冤杀。 | The half-Vandal general who held off the Goths and died on a charge of treason.
   relations: {ruler: [theodosius_i, honorius]}
 
 - id: hypatia

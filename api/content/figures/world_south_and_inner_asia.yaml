@@ -489,7 +489,7 @@
 - id: illig_qaghan
   name: 颉利可汗 | Illig Qaghan
   gender: male
-  birth: 579
+  birth: c. 579
   death: 634
   polity: inner_asia
   fields: [ruler]
@@ -847,7 +847,7 @@
   name: 察合台 | Chagatai Khan
   gender: male
   birth: c. 1183
-  death: 1242
+  death: c. 1242
   polity: mongol_empire
   fields: [ruler]
   prominence: 36
@@ -961,7 +961,7 @@
 - id: berke
   name: 别儿哥 | Berke
   gender: male
-  death: 1266
+  death: c. 1266
   polity: mongol_empire
   fields: [ruler]
   prominence: 24
@@ -1443,7 +1443,7 @@
 - id: shivaji
   name: 希瓦吉 | Shivaji
   gender: male
-  birth: 1630
+  birth: c. 1630
   death: 1680
   polity: south_asia
   fields: [ruler, military]
@@ -1728,7 +1728,7 @@
   polity: britain
   fields: [military, politics]
   prominence: 34
-  summary: 主持分治与移交政权的末任印度总督。 | The last viceroy, who oversaw partition and the transfer of power.
+  summary: 主持分治与移交政权的末任英属印度总督。 | The last viceroy, who oversaw partition and the transfer of power.
   relations: {ruler: [george_vi], ancestor: [queen_victoria]}
 
 - id: sukarno
