@@ -83,7 +83,7 @@
   course: 太宗以宗室女为公主，命李道宗持节护送。松赞干布亲至柏海迎接，同返逻些。 | Taizong made a kinswoman a princess and sent Li Daozong as her escort. The Tibetan king met her near the source of the Yellow River and took her to Lhasa.
   result: 双方维持了二十余年和平。吐蕃派贵族子弟入长安求学，并请得蚕种与工匠。 | Peace held for some twenty years. Tibet sent young nobles to study in Chang'an and obtained silkworms and craftsmen.
   impact: 唐蕃此后时战时和，仍以“舅甥”相称。公主在藏地传说与佛教信仰中地位崇高。 | The two empires often fought afterwards but still called each other uncle and nephew. The princess holds a high place in Tibetan legend and devotion.
-  participants: [wencheng_gongzhu, tang_taizong, li_daozong]
+  participants: [wencheng_gongzhu, songtsen_gampo, tang_taizong, li_daozong]
   sources:
     - 《旧唐书·吐蕃传》 | Old Book of Tang, Account of Tibet
 
@@ -128,7 +128,7 @@
   course: 前五次或遭告发，或遇风浪，一度漂至海南，荣叡病故，鉴真失明。753年他搭乘遣唐使的归船，终于抵达九州。 | Five attempts were foiled by informers or storms, and Jianzhen lost his sight. In 753 he boarded a returning Japanese embassy ship and reached Kyushu.
   result: 次年他在东大寺为上皇与僧众授戒。759年又创建唐招提寺。 | The next year he gave the precepts to the retired emperor and hundreds of others at Todaiji. He founded Toshodaiji in 759.
   impact: 日本由此建立正规的授戒制度。随行者带去的医药、雕塑与建筑技艺影响深远。 | Japan gained a regular system of ordination. His companions also left their mark on its medicine, sculpture and building.
-  participants: [jianzhen, tang_xuanzong]
+  participants: [jianzhen, situo, fajin, xiangyan_tang]
   sources:
     - 淡海三船《唐大和上东征传》 | Ōmi no Mifune, Record of the Great Tang Master's Journey East
 

@@ -22,7 +22,7 @@
   cause: 后唐末帝猜忌河东节度使石敬瑭，下令调镇。石敬瑭抗命，被围于太原。 | The last emperor of Later Tang tried to transfer his over-mighty governor Shi Jingtang. Shi refused and was besieged at Taiyuan.
   course: 桑维翰代他起草表章，许以割地称臣。耶律德光亲率骑兵南下解围，册立他为晋帝。 | Through Sang Weihan he offered the Khitans land and submission. Yelü Deguang rode south, broke the siege and crowned him.
   result: 后唐灭亡。938年后晋献出幽、云等十六州图籍，每年输帛三十万匹。 | The Later Tang fell. In 938 the region around modern Beijing and Datong was handed over, with a yearly tribute of silk.
-  impact: 华北平原失去屏障，辽则获得富庶的农耕区。宋朝屡图收复而不成，直到明初才重归汉人王朝。 | The northern plain lay open, and the Liao gained rich farmland. The Song tried repeatedly to win it back, but only the Ming did so for good.
+  impact: 华北平原失去屏障，辽则获得富庶的农耕区。宋朝屡图收复，仅在北宋末年短暂得到一部分，到明初才全部收回。 | The northern plain lay open, and the Liao gained rich farmland. The Song tried repeatedly to win it back, but only the Ming did so for good.
   participants: [shi_jingtang, yelu_deguang, sang_weihan, li_congke, liu_zhiyuan]
   sources:
     - 《资治通鉴》卷二八〇 | Zizhi Tongjian, chapter 280

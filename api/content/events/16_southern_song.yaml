@@ -68,7 +68,7 @@
   course: 守将王坚杀掉劝降使者，凭城中的田地与水源坚守五个多月。蒙军屡攻不克，先锋汪德臣战死，暑热中疫病流行。 | Wang Jian killed the envoy sent to demand surrender and held out five months on the fort's own fields and springs. Assaults failed, and disease spread in the summer heat.
   result: 蒙哥死于军中，死因有染病与中炮两说。蒙军撤围，忽必烈也自鄂州北返争位。 | Möngke died, of illness or a wound. The siege was lifted, and Kublai too turned north to claim the throne.
   impact: 南宋又延续了二十年，蒙古帝国则因汗位之争走向分裂。钓鱼城直到1279年才开城。 | The Song gained twenty years, and the succession war split the Mongol empire. The fortress did not open its gates until 1279.
-  participants: [wang_jian_song, zhang_jue_song, song_lizong]
+  participants: [wang_jian_song, mongke_khan, zhang_jue_song, song_lizong]
   sources:
     - 《元史·宪宗本纪》 | History of Yuan, Annals of Xianzong
 
@@ -82,7 +82,7 @@
   course: 张世杰把千余艘船连成水寨，张弘范封锁海口，切断淡水。二十多天后，元军乘潮南北夹攻，宋阵崩溃。 | Zhang Shijie chained a thousand ships together, and Zhang Hongfan cut off their fresh water. Three weeks later the Yuan attacked from both ends with the tides.
   result: 陆秀夫背负幼帝投海，随行军民死者据称十余万。张世杰突围后溺亡，被俘的文天祥在元军船上目睹了一切。 | Lu Xiufu drowned himself with the child emperor, and the dead were said to pass a hundred thousand. The captive Wen Tianxiang watched from a Yuan ship.
   impact: 宋朝灭亡，元朝统一全国。这是整个中国第一次由北方草原民族统治。 | The Song was extinguished and the Yuan ruled all China. It was the first time a steppe people had done so.
-  participants: [lu_xiufu, zhang_shijie, zhao_bing, wen_tianxiang]
+  participants: [lu_xiufu, zhang_shijie, zhao_bing, zhang_hongfan, wen_tianxiang]
   sources:
     - 《宋史·瀛国公本纪》附二王 | History of Song, Annals of the Duke of Ying and the Two Princes
     - 《元史·张弘范传》 | History of Yuan, Biography of Zhang Hongfan

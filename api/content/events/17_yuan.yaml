@@ -50,7 +50,7 @@
   civilization: china
   prominence: 78
   summary: 小船火攻巨舰，决定了江南的归属。 | Fire boats destroy a fleet of tower ships and decide who rules the south.
-  cause: 陈友谅与朱元璋争夺长江中下游。他趁朱元璋北援安丰，倾全力围攻洪都。 | Chen Youliang and Zhu Yuanzhang were rivals for the Yangzi. While Zhu was busy in the north, Chen threw everything at Nanchang.
+  cause: 陈友谅与朱元璋争夺长江中下游。他趁朱元璋北援安丰，倾全力围攻洪都。 | Chen Youliang and Zhu Yuanzhang were rivals for the Yangtze. While Zhu was busy in the north, Chen threw everything at Nanchang.
   course: 洪都坚守八十五天，朱元璋率水军赶到。陈军巨舰相连，被乘风而来的火船焚毁，随后又被封锁在湖中。 | The city held for eighty-five days until Zhu's fleet arrived. Chen's chained ships were burned by fire boats and then bottled up in the lake.
   result: 陈友谅突围时中箭而死。次年其子陈理在武昌投降。 | Chen was killed by an arrow as he tried to break out. His son surrendered Wuchang the following year.
   impact: 朱元璋除去了最强的对手，随即称吴王。此后东灭张士诚、北伐元朝，再无后顾之忧。 | Rid of his strongest enemy, Zhu declared himself King of Wu. He was now free to turn on Zhang Shicheng and then the Yuan.

@@ -37,7 +37,7 @@
   prominence: 80
   summary: 年轻的康熙帝决意撤藩，打了八年内战。 | The young Kangxi abolishes three fiefs and fights eight years to make it stick.
   cause: 三位汉人藩王镇守云南、广东、福建，自行任官，耗去大量国赋。尚可喜请求归老，康熙帝顺势下令全撤。 | Three Han princes ran the south as their own at huge cost to the treasury. When one asked to retire, Kangxi ordered all three out.
-  course: 吴三桂起兵后迅速占据湖南，耿精忠、王辅臣、尚之信相继响应。他却止步长江，清廷得以逐个招降其盟友。 | Wu Sangui overran Hunan and others joined him. But he halted at the Yangzi, and the court won back his allies one at a time.
+  course: 吴三桂起兵后迅速占据湖南，耿精忠、王辅臣、尚之信相继响应。他却止步长江，清廷得以逐个招降其盟友。 | Wu Sangui overran Hunan and others joined him. But he halted at the Yangtze, and the court won back his allies one at a time.
   result: 吴三桂1678年病死。1681年清军攻入昆明，其孙吴世璠自杀。 | Wu died in 1678. Kunming fell in 1681 and his grandson killed himself.
   impact: 南方从此由朝廷直接治理。清朝得以腾出手来解决台湾和北疆问题。 | The south came under direct rule. The Qing was free to turn to Taiwan and the northern frontier.
   participants: [kangxi, wu_sangui, geng_jingzhong, shang_zhixin, tuhai, zheng_jing]
@@ -101,7 +101,7 @@
   course: 使团以祝寿为名到达热河，双方为是否行三跪九叩争执不下。带来的天文仪器和火器被视为贡品。 | The mission reached Rehe for the emperor's birthday and argued over the kowtow. Its instruments and guns were received as tribute.
   result: 乾隆帝在给英王的敕谕中驳回全部要求。使团沿运河南下，经广州回国。 | Qianlong refused every request in an edict to George III. The embassy went home by the canal and Canton.
   impact: 随员的记述改变了欧洲对中国的印象。贸易争端悬而未决，半个世纪后诉诸战争。 | Its members' books darkened Europe's picture of China. The dispute over trade was left to be settled by war.
-  participants: [qianlong, heshen, songyun]
+  participants: [qianlong, george_macartney, heshen, songyun]
   sources:
     - 斯当东《英使谒见乾隆纪实》 | George Staunton, An Authentic Account of an Embassy to the Emperor of China
     - 《清高宗实录》 | Veritable Records of Qing Gaozong
@@ -128,7 +128,7 @@
   prominence: 97
   summary: 英国的炮舰打开了中国的大门。 | British gunboats force China open.
   cause: 英国不满广州一口通商的限制，鸦片贸易又遭查禁。议会以微弱多数支持了政府的用兵政策。 | Britain resented the Canton system and the seizure of its merchants' opium. Parliament backed the government's war by a narrow margin.
-  course: 英军北上占定海，直抵大沽，谈判破裂后攻虎门、厦门、宁波。1842年溯长江攻陷镇江，切断漕运。 | The fleet took Zhoushan and threatened the north, then stormed the coastal forts when talks failed. In 1842 it went up the Yangzi and cut the Grand Canal at Zhenjiang.
+  course: 英军北上占定海，直抵大沽，谈判破裂后攻虎门、厦门、宁波。1842年溯长江攻陷镇江，切断漕运。 | The fleet took Zhoushan and threatened the north, then stormed the coastal forts when talks failed. In 1842 it went up the Yangtze and cut the Grand Canal at Zhenjiang.
   result: 清朝签订《南京条约》，割让香港岛，赔款二千一百万银元，开放五口。随后的附约又给予领事裁判权。 | The Treaty of Nanjing ceded Hong Kong Island, paid 21 million dollars and opened five ports. Supplements added extraterritorial rights.
   impact: 美、法相继取得类似特权，不平等条约体系由此开始。中国通常以此作为近代史的开端。 | America and France won similar terms, and the unequal treaties had begun. Chinese historians date the modern era from it.
   participants: [daoguang, lin_zexu, qishan, guan_tianpei, chen_huacheng, qiying]
@@ -141,7 +141,7 @@
   endYear: 1864
   civilization: china
   prominence: 93
-  summary: 十四年内战席卷江南，死者以千万计。 | Fourteen years of civil war lay waste the Yangzi valley and kill tens of millions.
+  summary: 十四年内战席卷江南，死者以千万计。 | Fourteen years of civil war lay waste the Yangtze valley and kill tens of millions.
   cause: 人多地少，银价上涨，广西土客冲突不断。拜上帝会在贫苦的客家人中迅速壮大。 | Land was short, taxes heavier in real terms and Guangxi torn by feuds. The God Worshippers grew fast among poor Hakkas.
   course: 太平军从金田一路打到南京，定都后北伐、西征。1856年诸王内讧，湘军、淮军逐步夺回长江沿线。 | The Taipings swept from Jintian to Nanjing and sent armies north and west. Their kings turned on each other in 1856, and provincial armies slowly won back the river.
   result: 1864年洪秀全病死，天京随即陷落。最富庶的几省人口锐减。 | Hong died in 1864 and his capital fell weeks later. China's richest provinces were left depopulated.
@@ -160,7 +160,7 @@
   summary: 英法联军攻入北京，火烧圆明园。 | British and French troops take Beijing and burn the Summer Palace.
   cause: 英法要求修约、扩大通商，遭清廷拒绝。两国以“亚罗号”事件和一名传教士被杀为由出兵。 | Britain and France wanted the treaties widened and were refused. The boarding of the Arrow and a missionary's execution gave them pretexts.
   course: 联军占广州，迫签《天津条约》，换约时在大沽受挫。1860年再来，于八里桥获胜，劫掠圆明园，英军又以被俘人员遭虐杀为由纵火。 | The allies took Canton and dictated treaties, then were repulsed at Dagu. Returning in 1860, they looted the Summer Palace, which the British burned in reprisal for the deaths of prisoners.
-  result: 《北京条约》增开天津，割让九龙，公使得以驻京。俄国趁机取得黑龙江以北、乌苏里江以东的大片土地。 | The Convention of Peking opened Tianjin, ceded Kowloon and confirmed resident envoys. Russia used the moment to gain vast lands beyond the Amur and Ussuri.
+  result: 《北京条约》增开天津，割让九龙司，公使得以驻京。俄国趁机取得黑龙江以北、乌苏里江以东的大片土地。 | The Convention of Peking opened Tianjin, ceded Kowloon and confirmed resident envoys. Russia used the moment to gain vast lands beyond the Amur and Ussuri.
   impact: 清廷设立总理衙门，开始学习西方技术。圆明园的废墟成为国耻的标志。 | The court created a foreign office and began to study Western technology. The ruined palace became an emblem of national humiliation.
   participants: [xianfeng, yixin, ye_mingchen, sengge_rinchen]
   sources:

@@ -120,14 +120,14 @@
     - 拉纳·米特《被遗忘的盟友》 | Rana Mitter, Forgotten Ally
 
 - id: chinese_civil_war
-  title: 国共内战与新中国成立 | Civil War and Founding of the People's Republic
+  title: 国共内战与中华人民共和国成立 | Civil War and Founding of the People's Republic
   year: 1946
   endYear: 1949
   civilization: china
   prominence: 96
   summary: 三年决战，政权易手。 | Three years of war bring the Communists to power.
   cause: 抗战结束后，国共争夺受降区和东北。重庆谈判与美国调停都未能解决军队和政权问题。 | After Japan's defeat both parties raced for the occupied areas and Manchuria. Talks at Chongqing and American mediation failed to settle who would control the armies.
-  course: 国民党军起初占优，却受困于战线过长和恶性通胀，中共则以土地改革动员农民。辽沈、淮海、平津三大战役后，解放军于1949年4月渡过长江。 | The Nationalists began stronger but were undone by overreach and inflation, while land reform won the Communists recruits. After three decisive campaigns they crossed the Yangzi in April 1949.
+  course: 国民党军起初占优，却受困于战线过长和恶性通胀，中共则以土地改革动员农民。辽沈、淮海、平津三大战役后，解放军于1949年4月渡过长江。 | The Nationalists began stronger but were undone by overreach and inflation, while land reform won the Communists recruits. After three decisive campaigns they crossed the Yangtze in April 1949.
   result: 10月1日，中华人民共和国在北京成立。12月，中华民国政府迁往台北。 | The People's Republic was proclaimed in Beijing on 1 October. In December the Republic's government moved to Taipei.
   impact: 中国大陆的社会制度彻底改变，亚洲的冷战格局随之成形。海峡两岸从此分治。 | Mainland society was transformed and the Cold War came to Asia. The two sides of the Taiwan Strait have been governed apart ever since.
   participants: [mao_zedong, chiang_kai_shek, zhou_enlai, zhu_de, lin_biao, su_yu, fu_zuoyi, li_zongren]

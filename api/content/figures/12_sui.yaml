@@ -47,11 +47,11 @@
   highlights:
     - 夜袭采石，趁守军酒醉夺取渡口。 | Took the crossing at Caishi while its guards were drunk.
     - 率先进入建康，从枯井中俘获陈叔宝。 | First into Jiankang, he had the Chen emperor hauled out of a well.
-    - 与贺若弼在御前争功，同被列为上勋。 | Quarrelled with He Ruobi before the throne over who deserved the credit.
+    - 与贺若弼在御前争功，同被列为上勋。 | Quarrelled with Heruo Bi before the throne over who deserved the credit.
   clues:
     - 我说生为上柱国、死作阎罗王，也就够了。 | I said I was content to be a Pillar of State in life and King of Hell in death.
     - 李靖是我的外甥。 | Li Jing was my sister's son.
-    - 我和贺若弼争过灭陈的头功。 | He Ruobi and I each claimed to have conquered Chen.
+    - 我和贺若弼争过灭陈的头功。 | Heruo Bi and I each claimed to have conquered Chen.
     - 我是把陈后主从井里捉出来的隋将。 | I am the Sui general who pulled the last Chen emperor from a well.
   portrait: {headdress: chinese_helmet, garment: mingguang_armor, color: black, age: mature, build: heavy, beard: full, object: sword, background: river, expression: fierce}
   relations: {ruler: [sui_wendi], patron: [gao_jiong]}
@@ -126,7 +126,7 @@
     - 反对废太子而罢官，后因议论炀帝奢侈被杀。 | Dismissed for defending the heir, he was later killed for criticizing Emperor Yang.
   clues:
     - 皇帝常不叫我的名字，只叫“独孤”。 | The emperor simply called me Dugu.
-    - 我举荐了杨素、贺若弼和韩擒虎。 | I recommended Yang Su, He Ruobi and Han Qinhu.
+    - 我举荐了杨素、贺若弼和韩擒虎。 | I recommended Yang Su, Heruo Bi and Han Qinhu.
     - 《隋书》说我违抗晋王，斩了张丽华。 | The Book of Sui says I defied a prince and beheaded Zhang Lihua.
     - 我是隋文帝任用最久的首相。 | I was Emperor Wen's longest-serving chief minister.
   portrait: {headdress: jinxian_cap, garment: cross_collar_robe, color: crimson, age: mature, build: average, beard: three_strand, object: court_tablet, background: palace, expression: pensive}
@@ -147,7 +147,7 @@
 - id: dugu_qieluo
   name: 独孤伽罗 | Dugu Qieluo
   posthumous: [文献皇后]
-  aliases: [独孤皇后, Empress Dugu]
+  aliases: [文献独孤皇后, Empress Dugu]
   gender: female
   birth: 544
   death: 602
@@ -205,8 +205,9 @@
   relations: {father: [sui_wendi], mother: [dugu_qieluo], sibling: [sui_yangdi]}
 
 - id: he_ruobi
-  name: 贺若弼 | He Ruobi
+  name: 贺若弼 | Heruo Bi
   courtesy: [辅伯]
+  aliases: [He Ruobi]
   gender: male
   birth: 544
   death: 607
@@ -256,7 +257,7 @@
   courtesy: [伯通]
   gender: male
   birth: c. 546
-  death: 617
+  death: c. 617
   polity: sui
   fields: [military, politics]
   prominence: 34
@@ -603,7 +604,7 @@
 - id: xiao_huanghou
   name: 萧皇后 | Empress Xiao
   posthumous: [愍皇后]
-  aliases: [萧后]
+  aliases: [萧后, 炀愍皇后]
   gender: female
   birth: c. 566
   death: c. 648

@@ -479,7 +479,7 @@
     - 玄武门之变中射杀李元吉，披甲入见高祖。 | Shot Li Yuanji at the Xuanwu Gate, then went armed to the old emperor.
     - 晚年闭门修道，十六年不与外人往来。 | Spent his last sixteen years behind closed doors, dabbling in elixirs.
   clues:
-    - 我在宴会上争座次，差点打瞎一位亲王。 | I nearly blinded a prince in a quarrel over banquet seats.
+    - 我在宴会上争座次，差点打瞎一位宗室郡王。 | I nearly blinded a prince in a quarrel over banquet seats.
     - 我三次夺下齐王手中的长矛。 | Three times I took the lance from the Prince of Qi's hands.
     - 玄武门前，我射死了李元吉。 | I shot Li Yuanji at the Xuanwu Gate.
     - 两位门神里，黑脸持鞭的是我。 | Of the two door gods, I am the dark-faced one with the iron rod.
@@ -978,7 +978,7 @@
     - 我编了《麟德历》。 | I drew up the Linde calendar.
     - 我很早就给风力定了级。 | I made a very early scale of wind force.
     - 传说《推背图》是我和袁天罡作的。 | Legend credits Yuan Tiangang and me with the prophecies of the Tuibei Tu.
-  portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: mature, build: slim, beard: three_strand, object: compass, background: stars, expression: pensive}
+  portrait: {headdress: daoist_crown, garment: daoist_robe, color: indigo, age: mature, build: slim, beard: three_strand, object: scroll, background: stars, expression: pensive}
   relations: {ruler: [tang_taizong, tang_gaozong]}
 
 - id: li_yuanji
@@ -1296,7 +1296,7 @@
     - 武则天读了我骂她的文章，怪宰相漏掉了人才。 | Reading my attack on her, the empress blamed her ministers for not hiring me.
     - 我七岁写下“鹅，鹅，鹅”。 | At seven I wrote, Goose, goose, goose.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: teal, age: mature, build: slim, beard: goatee, object: scroll, background: lotus, expression: stern}
-  relations: {ruler: [tang_gaozong], associate: [wang_bo]}
+  relations: {friend: [li_qiao], ruler: [tang_gaozong]}
 
 - id: xu_hui_tang
   name: 徐惠 | Xu Hui
@@ -1710,7 +1710,7 @@
   courtesy: [元之]
   posthumous: [文献]
   gender: male
-  birth: 650
+  birth: c. 650
   death: 721
   polity: tang
   fields: [politics]
@@ -1762,7 +1762,7 @@
   fields: [literature]
   prominence: 46
   summary: 宁为百夫长的书生，自称“耻居王后”。 | One of the Four Talents, who said he was ashamed to rank after Wang Bo.
-  relations: {associate: [wang_bo, lu_zhaolin], friend: [song_zhiwen]}
+  relations: {associate: [wang_bo], friend: [song_zhiwen]}
 
 - id: li_sixun
   name: 李思训 | Li Sixun
@@ -1933,7 +1933,7 @@
     - 辞官还乡后被县令段简陷害，死于狱中。 | Retired home and died in jail, persecuted by the local magistrate.
   clues:
     - 我是射洪富家子，十七八岁才发愤读书。 | A rich boy from Shehong, I did not study until about eighteen.
-    - 相传我当众摔碎名琴，转而分发自己的文章。 | They say I smashed a costly lute in public and handed out my writings.
+    - 相传我当众摔碎名琴，转而分发自己的文章。 | They say I smashed a costly instrument in public and handed out my writings.
     - 我登上幽州台，独自落泪。 | I wept alone on Youzhou Terrace.
     - 我写下“前不见古人，后不见来者”。 | I could see neither the ancients before me nor those yet to come.
   portrait: {headdress: futou_soft, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: short, object: qin_zither, background: city_wall, expression: pensive}
@@ -1984,7 +1984,6 @@
   fields: [literature]
   prominence: 54
   summary: 存诗仅两首，《春江花月夜》独步千古。 | Two poems survive, and one is the peerless Spring River in the Flower Moon Night.
-  relations: {associate: [he_zhizhang, zhang_xu]}
 
 - id: liu_zhiji
   name: 刘知几 | Liu Zhiji
@@ -3052,6 +3051,7 @@
 - id: wu_huifei
   name: 武惠妃 | Consort Wu
   posthumous: [贞顺皇后]
+  aliases: [贞顺皇后]
   gender: female
   birth: c. 699
   death: c. 737
@@ -3681,6 +3681,7 @@
 
 - id: li_mao_shou
   name: 李瑁 | Li Mao
+  aliases: [李琩]
   gender: male
   death: 775
   polity: tang
@@ -4371,6 +4372,7 @@
 
 - id: chengguan
   name: 澄观 | Chengguan
+  aliases: [清凉澄观]
   gender: male
   birth: c. 738
   death: c. 839
@@ -5245,7 +5247,7 @@
   prominence: 79
   offices:
     - 奉礼郎 | Ceremonial attendant
-  summary: 只活了二十七岁，诗境瑰丽而幽冷。 | Dead at twenty-six, he left poems of eerie, jewelled strangeness.
+  summary: 二十多岁便早逝，诗境瑰丽而幽冷。 | Dead in his twenties, he left poems of eerie, jewelled strangeness.
   highlights:
     - 因父名“晋肃”与“进士”音近，被迫放弃应试。 | Was barred from the examination because its name sounded like his father's.
     - 常骑驴出游，得句便投入锦囊。 | Rode out on a donkey each day, dropping lines into a brocade bag.
@@ -5396,7 +5398,7 @@
     - 我写了《阿房宫赋》。 | I wrote the Rhapsody on Epang Palace.
     - 我写下“霜叶红于二月花”。 | I found frosted leaves redder than spring flowers.
   portrait: {headdress: futou_soft, garment: round_collar_robe, color: crimson, age: adult, build: slim, beard: mustache, object: wine_cup, background: willow, expression: proud}
-  relations: {grandparent: [du_you], lord: [niu_sengru], ruler: [tang_wuzong, tang_xuanzong_li_chen], associate: [li_shangyin]}
+  relations: {grandparent: [du_you], lord: [niu_sengru], ruler: [tang_wuzong, tang_xuanzong_li_chen]}
 
 - id: duan_chengshi
   name: 段成式 | Duan Chengshi

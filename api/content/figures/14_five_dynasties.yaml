@@ -411,7 +411,7 @@
 - id: li_siyuan
   name: 李嗣源 | Li Siyuan
   temple: [明宗]
-  aliases: [后唐明宗]
+  aliases: [后唐明宗, 唐明宗, 李亶]
   gender: male
   birth: 867
   death: 933
@@ -737,6 +737,7 @@
 
 - id: li_sanniang
   name: 李三娘 | Empress Li of Later Han
+  aliases: [李皇后]
   gender: female
   death: 954
   polity: five_dynasties
@@ -1276,7 +1277,7 @@
   fields: [arts]
   prominence: 30
   summary: 《重屏会棋图》在屏风里又画屏风。 | His picture of a royal go game has a screen within a screen.
-  relations: {ruler: [li_jing_southern_tang, li_yu], associate: [gu_hongzhong]}
+  relations: {ruler: [li_jing_southern_tang, li_yu]}
 
 - id: liu_chengyou
   name: 刘承祐 | Liu Chengyou

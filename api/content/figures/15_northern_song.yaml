@@ -390,7 +390,7 @@
   name: 柳开 | Liu Kai
   courtesy: [仲涂]
   gender: male
-  birth: 947
+  birth: c. 947
   death: 1000
   polity: northern_song
   fields: [literature]
@@ -684,7 +684,7 @@
 - id: liu_e
   name: 刘娥 | Empress Liu of Song
   posthumous: [章献明肃皇后]
-  aliases: [刘太后, Liu E]
+  aliases: [刘太后, Liu E, 章献皇后]
   gender: female
   birth: c. 969
   death: 1033
@@ -756,7 +756,7 @@
   name: 钱惟演 | Qian Weiyan
   courtesy: [希圣]
   gender: male
-  birth: 977
+  birth: c. 977
   death: 1034
   polity: northern_song
   fields: [literature, politics]
@@ -780,7 +780,7 @@
   name: 吕夷简 | Lü Yijian
   courtesy: [坦夫]
   gender: male
-  birth: 979
+  birth: c. 979
   death: 1044
   polity: northern_song
   fields: [politics]
@@ -860,6 +860,7 @@
 
 - id: li_chenfei
   name: 李宸妃 | Consort Li
+  aliases: [章懿李皇后]
   gender: female
   birth: 987
   death: 1032
@@ -971,7 +972,7 @@
     - 《珠玉词》温润含蓄，开北宋婉约词风。 | His polished Pearl and Jade lyrics set the tone for Northern Song verse.
   clues:
     - 我对皇帝说，我不去宴游只是因为没钱。 | I told the emperor I stayed home only because I could not afford parties.
-    - 我的小儿子也是词人，女婿是富弼。 | My young son was a lyricist too, and Fu Bi my son-in-law.
+    - 我有个儿子也是词人，女婿是富弼。 | One of my sons was a lyricist too, and Fu Bi my son-in-law.
     - 我写下“独上高楼，望尽天涯路”。 | I climbed the tower alone and gazed down the road to the world's end.
     - 我写下“无可奈何花落去，似曾相识燕归来”。 | I wrote that flowers must fall, and swallows return like old acquaintances.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: purple, age: mature, build: slim, beard: goatee, object: wine_cup, background: willow, expression: serene}
@@ -1053,7 +1054,7 @@
   gender: male
   birth: 997
   death: 1065
-  polity: northern_song
+  polity: inner_asia
   fields: [ruler]
   prominence: 28
   summary: 青唐吐蕃之主，联宋抗夏。 | The Tibetan ruler of Qingtang, allied with the Song against Xia.
@@ -1470,6 +1471,7 @@
 - id: cao_huanghou
   name: 曹皇后 | Empress Cao of Song
   posthumous: [慈圣光献皇后]
+  aliases: [慈圣皇后]
   gender: female
   birth: 1016
   death: 1079
@@ -1742,6 +1744,7 @@
 
 - id: liang_taihou_xia
   name: 西夏梁太后 | Empress Dowager Liang of Xia
+  aliases: [梁皇后]
   gender: female
   death: 1085
   polity: western_xia
@@ -1835,7 +1838,7 @@
     - 多亏我的记载，后人才知道毕昇。 | But for me no one would know of Bi Sheng.
     - 我写了《梦溪笔谈》。 | I wrote the Dream Pool Essays.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: crimson, age: mature, build: average, beard: goatee, object: compass, background: stars, expression: pensive}
-  relations: {ruler: [song_shenzong, song_renzong], patron: [wang_anshi], associate: [su_shi]}
+  relations: {ruler: [song_yingzong, song_shenzong, song_renzong], patron: [wang_anshi]}
 
 - id: cui_bai
   name: 崔白 | Cui Bai
@@ -1877,7 +1880,7 @@
 - id: gao_taotao
   name: 高滔滔 | Empress Dowager Gao
   posthumous: [宣仁圣烈皇后]
-  aliases: [高太后, 宣仁太后]
+  aliases: [高太后, 宣仁太后, 宣仁皇后]
   gender: female
   birth: 1032
   death: 1093
@@ -2003,7 +2006,7 @@
   highlights:
     - 提出“性即理”，主张居敬与格物穷理。 | Taught that human nature is principle, reached by reverence and study of things.
     - 以布衣为哲宗讲书，与苏轼不和而有洛蜀之争。 | Tutored the boy emperor and feuded with Su Shi.
-    - 被贬涪州期间写成《周易程氏传》。 | Wrote his commentary on the Changes in exile at Fuzhou.
+    - 被贬涪州期间写成《周易程氏传》。 | Wrote his commentary on the Changes in exile at Fuling.
   clues:
     - 小皇帝折了一根柳枝，被我当场教训。 | I scolded the young emperor for snapping a willow twig.
     - 我说过“饿死事极小，失节事极大”。 | I said starving is a small matter beside losing one's virtue.
@@ -2118,8 +2121,8 @@
   courtesy: [叔原]
   art: [小山]
   gender: male
-  birth: 1038
-  death: 1110
+  birth: c. 1038
+  death: c. 1110
   polity: northern_song
   fields: [literature]
   prominence: 48
@@ -2143,7 +2146,7 @@
     - 门下侍郎 | Vice director of the Chancellery
   summary: 沉静的弟弟，官做得比哥哥更大。 | The quiet younger brother who rose higher than the famous one.
   highlights:
-    - 十九岁与兄同榜登第，文章汪洋淡泊。 | Graduated beside his brother at eighteen and wrote a calm, spacious prose.
+    - 不到二十岁便与兄同榜登第，文章汪洋淡泊。 | Graduated beside his brother before he was twenty and wrote a calm, spacious prose.
     - 乌台诗案时上书，愿纳还官职为兄赎罪。 | Offered up his own rank to ransom his jailed brother.
     - 元祐年间位至执政，晚年闭门颍川十余年。 | Reached the top council, then spent his last decade in seclusion.
   clues:
@@ -2350,7 +2353,7 @@
     - 皇帝 | Emperor
   summary: 一心富国强兵，赍志而殁的年轻皇帝。 | The young emperor who staked his reign on wealth and arms.
   highlights:
-    - 二十岁即位，起用王安石推行新法。 | Came to the throne at nineteen and gave Wang Anshi his chance.
+    - 弱冠即位，起用王安石推行新法。 | Came to the throne as a young man and gave Wang Anshi his chance.
     - 亲自主持元丰改制，重整官制。 | Personally directed an overhaul of the bureaucracy.
     - 开拓熙河，却在灵州、永乐城惨败于西夏。 | Gained ground in the northwest, then suffered two crushing defeats by Xia.
   clues:

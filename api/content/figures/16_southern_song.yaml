@@ -279,6 +279,7 @@
 - id: wei_taihou_song
   name: 韦太后 | Empress Dowager Wei
   posthumous: [显仁皇后]
+  aliases: [显仁皇后]
   gender: female
   birth: c. 1080
   death: 1159
@@ -556,7 +557,7 @@
     - 被夺兵权后诘问秦桧，从此闭门，骑驴游西湖。 | Stripped of command, he confronted Qin Hui and retired to ride a donkey by West Lake.
   clues:
     - 我年轻时外号“泼韩五”，晚年骑驴游西湖。 | A rowdy in youth, I ended as a donkey rider by West Lake.
-    - 我质问：“莫须有”三字何以服天下？ | I asked how Might Be could satisfy the world.
+    - 我质问：“莫须有”三字何以服天下？ | I asked how a mere maybe could convince the world of a man's guilt.
     - 我在黄天荡困住了金兀术。 | I bottled up Wuzhu at Huangtiandang.
     - 我的夫人梁红玉擂鼓助战。 | My wife Liang Hongyu beat the drum for my fleet.
   portrait: {headdress: fanyang_hat, garment: lamellar_armor, color: blue, age: mature, build: heavy, beard: full, object: bow, background: river, expression: fierce}
@@ -1019,6 +1020,7 @@
 - id: wu_huanghou_song
   name: 吴皇后 | Empress Wu of Song
   posthumous: [宪圣慈烈皇后]
+  aliases: [宪圣慈烈皇后]
   gender: female
   birth: 1115
   death: 1197
@@ -1673,7 +1675,7 @@
   fields: [philosophy, literature]
   faction: song_war_party
   prominence: 65
-  summary: 讲求事功的狂士，五十一岁中状元。 | A firebrand who judged ideas by results and topped the examinations at fifty.
+  summary: 讲求事功的狂士，年届五十才中状元。 | A firebrand who judged ideas by results and topped the examinations at fifty.
   highlights:
     - 以布衣屡次上书孝宗，力主恢复中原。 | As a commoner he bombarded the emperor with plans for reconquest.
     - 与朱熹书信往复，争辩王霸义利。 | Argued by letter with Zhu Xi that success and virtue are not opposed.
@@ -1688,6 +1690,7 @@
 
 - id: li_fengniang
   name: 李凤娘 | Li Fengniang
+  aliases: [慈懿皇后]
   gender: female
   birth: 1144
   death: 1200
@@ -1968,7 +1971,7 @@
 
 - id: yang_huanghou_song
   name: 杨皇后 | Empress Yang of Song
-  aliases: [杨妹子]
+  aliases: [杨妹子, 恭圣皇后]
   gender: female
   birth: 1162
   death: c. 1233
@@ -2309,7 +2312,7 @@
   fields: [arts]
   prominence: 44
   summary: 水墨苍劲，取景半边，人称“夏半边”。 | Half-Side Xia, master of wet ink and empty distance.
-  relations: {ruler: [song_ningzong], associate: [ma_yuan_song]}
+  relations: {ruler: [song_ningzong]}
 
 - id: li_gao_jin
   name: 李杲 | Li Gao
@@ -3147,5 +3150,5 @@
   polity: southern_song
   fields: [ruler]
   prominence: 48
-  summary: 宋朝最后的皇帝，八岁死于崖山。 | The last Song emperor, drowned at Yamen aged seven.
+  summary: 宋朝最后的皇帝，幼年死于崖山。 | The last Song emperor, drowned at Yamen as a small child.
   relations: {father: [song_duzong], sibling: [song_duanzong, song_gongdi]}

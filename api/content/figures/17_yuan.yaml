@@ -247,7 +247,7 @@
     - 人们叫我“聪书记”。 | People called me Secretary Cong.
     - 郭守敬是我的学生。 | Guo Shoujing was my pupil.
     - 我为忽必烈取国号、设计大都城。 | I named Kublai's dynasty and designed his capital.
-  portrait: {headdress: shaved, garment: monk_robe, color: gray, age: mature, build: slim, beard: none, object: compass, background: city_wall, expression: pensive}
+  portrait: {headdress: shaved, garment: monk_robe, color: gray, age: mature, build: slim, beard: none, object: scroll, background: city_wall, expression: pensive}
   relations: {ruler: [kublai_khan], classmate: [zhang_wenqian]}
 
 - id: zhang_wenqian
@@ -372,7 +372,7 @@
   polity: yuan
   fields: [military]
   prominence: 33
-  summary: 用回回炮破樊城，继而平定湖广。 | The Uyghur general who battered Fancheng and conquered the middle Yangzi.
+  summary: 用回回炮破樊城，继而平定湖广。 | The Uyghur general who battered Fancheng and conquered the middle Yangtze.
   relations: {ruler: [kublai_khan]}
 
 - id: guo_shoujing
@@ -503,7 +503,7 @@
   prominence: 65
   offices:
     - 中书左丞相 | Left Chancellor
-  summary: 率军渡江、受降临安的灭宋统帅。 | The commander who crossed the Yangzi and took the Song capital's surrender.
+  summary: 率军渡江、受降临安的灭宋统帅。 | The commander who crossed the Yangtze and took the Song capital's surrender.
   highlights:
     - 自伊利汗国奉使入朝，被忽必烈留用。 | He came as an envoy from Persia, and Kublai kept him.
     - 1276年兵临临安受降，此前曾屠常州。 | After a massacre at Changzhou, he took Lin'an without a fight in 1276.
@@ -547,7 +547,7 @@
   polity: yuan
   fields: [military]
   prominence: 53
-  summary: 俘文天祥，在崖山消灭南宋最后的舰队。 | He captured Wen Tianxiang and sank the last Song fleet at Yashan.
+  summary: 俘文天祥，在崖山消灭南宋最后的舰队。 | He captured Wen Tianxiang and sank the last Song fleet at Yamen.
   relations: {father: [zhang_rou], ruler: [kublai_khan], teacher: [hao_jing]}
 
 - id: qian_xuan
@@ -624,7 +624,7 @@
   polity: yuan
   fields: [science]
   prominence: 54
-  summary: 把海南的棉纺技艺带回松江的织妇。 | The weaver who brought Hainan's cotton craft home to the Yangzi delta.
+  summary: 把海南的棉纺技艺带回松江的织妇。 | The weaver who brought Hainan's cotton craft home to the Yangtze delta.
 
 - id: xianyu_shu
   name: 鲜于枢 | Xianyu Shu
@@ -1203,6 +1203,7 @@
 
 - id: bayan_merkit
   name: 蔑儿乞伯颜 | Bayan of the Merkit
+  aliases: [伯颜]
   gender: male
   death: 1340
   polity: yuan
@@ -1310,8 +1311,8 @@
   courtesy: [伯雨]
   art: [句曲外史]
   gender: male
-  birth: 1283
-  death: 1350
+  birth: c. 1283
+  death: c. 1350
   polity: yuan
   fields: [religion, arts]
   prominence: 28
@@ -1574,7 +1575,7 @@
   art: [云林子]
   aliases: [倪云林]
   gender: male
-  birth: 1301
+  birth: c. 1301
   death: 1374
   polity: yuan
   fields: [arts]
@@ -1597,7 +1598,7 @@
   birthName: [硕德八剌]
   temple: [英宗]
   gender: male
-  birth: 1302
+  birth: c. 1302
   death: 1323
   polity: yuan
   fields: [ruler]
@@ -1631,7 +1632,7 @@
   gender: male
   birth: 1302
   death: 1364
-  polity: yuan
+  polity: inner_asia
   fields: [politics]
   prominence: 34
   summary: 取代萨迦，建立帕木竹巴政权。 | He displaced the Sakya and founded the Phagmodrupa regime in Tibet.
@@ -1704,7 +1705,7 @@
   polity: yuan
   fields: [ruler]
   prominence: 45
-  summary: 红巾军拥立的“小明王”，沉舟死于瓜步。 | The Red Turbans' figurehead emperor, conveniently drowned in the Yangzi.
+  summary: 红巾军拥立的“小明王”，沉舟死于瓜步。 | The Red Turbans' figurehead emperor, conveniently drowned in the Yangtze.
   relations: {father: [han_shantong]}
 
 - id: wang_meng_yuan
@@ -1823,7 +1824,7 @@
   prominence: 70
   offices:
     - 元朝皇帝 | Emperor of the Yuan
-  summary: 在位最久的元帝，也是退出大都的那一位。 | The longest-reigning Yuan emperor after unification, and the one who lost Dadu.
+  summary: 在位最久的元帝，也是退出大都的那一位。 | The longest-reigning Yuan emperor, and the one who lost Dadu.
   highlights:
     - 幼年被放逐到高丽和广西，十三岁即位。 | Exiled as a child to Korea and Guangxi, he was enthroned at thirteen.
     - 亲政之初任用脱脱更化，后来怠于政事。 | He began with Toqto'a's reforms but later tired of governing.
@@ -1839,7 +1840,7 @@
 - id: chen_youliang
   name: 陈友谅 | Chen Youliang
   gender: male
-  birth: 1320
+  birth: c. 1320
   death: 1363
   polity: yuan
   fields: [ruler, military]
@@ -1847,7 +1848,7 @@
   prominence: 72
   offices:
     - 陈汉皇帝 | Emperor of Chen Han
-  summary: 渔家子称帝长江，败亡于鄱阳湖。 | A fisherman's son who ruled the middle Yangzi and fell at Lake Poyang.
+  summary: 渔家子称帝长江，败亡于鄱阳湖。 | A fisherman's son who ruled the middle Yangtze and fell at Lake Poyang.
   highlights:
     - 由县吏投红巾军，袭杀倪文俊而掌兵权。 | A clerk turned Red Turban, he killed his chief and took his troops.
     - 1360年杀徐寿辉自立，国号汉。 | In 1360 he murdered Xu Shouhui and proclaimed his own Han dynasty.
@@ -1918,7 +1919,7 @@
   polity: yuan
   fields: [ruler]
   prominence: 30
-  summary: 七岁登基，不到两个月便夭折。 | A boy of six who reigned for less than two months.
+  summary: 幼年登基，不到两个月便夭折。 | A small boy who reigned for less than two months.
   relations: {father: [yuan_mingzong]}
 
 - id: ming_yuzhen
@@ -1961,7 +1962,7 @@
   gender: male
   birth: c. 1339
   death: 1378
-  polity: yuan
+  polity: inner_asia
   fields: [ruler]
   prominence: 38
   summary: 在和林延续元祚，一度击退明军北伐。 | He carried on the Yuan from Karakorum and beat back a Ming invasion.

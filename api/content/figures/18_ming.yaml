@@ -211,11 +211,11 @@
     - 征虏副将军 | Deputy Commander of the Northern Expedition
   summary: 自称能率十万众横行天下的先锋猛将。 | The vanguard general who boasted he could go anywhere with 100,000 men.
   highlights:
-    - 采石之战率先跃上江岸，打开渡江通道。 | At Caishi he leapt ashore first and opened the Yangzi crossing.
+    - 采石之战率先跃上江岸，打开渡江通道。 | At Caishi he leapt ashore first and opened the Yangtze crossing.
     - 鄱阳湖上射伤张定边，解朱元璋座船之危。 | At Lake Poyang his arrow saved his lord's grounded ship.
     - 1369年攻克上都，回师途中暴卒。 | He took Shangdu in 1369 and died suddenly on the march home.
   clues:
-    - 我四十岁暴卒于柳河川。 | I died suddenly at Liuhechuan, aged forty.
+    - 我壮年暴卒于柳河川。 | I died suddenly at Liuhechuan, in my prime.
     - 蓝玉是我的妻弟。 | Lan Yu was my wife's brother.
     - 我在采石矶第一个跳上岸。 | I was first ashore at Caishi.
     - 我是与徐达齐名的明朝开国猛将。 | I am the fierce Ming general always paired with Xu Da.
@@ -353,7 +353,7 @@
   polity: ming
   fields: [military]
   prominence: 40
-  summary: 取甘肃、降纳哈出，功高而被赐死。 | He won Gansu and Manchuria's surrender, and was ordered to die.
+  summary: 取甘肃、降纳哈出，功高而被赐死。 | He took Gansu, forced Naghachu to surrender and was ordered to die.
   relations: {ruler: [zhu_yuanzhang]}
 
 - id: gao_qi
@@ -877,6 +877,7 @@
 
 - id: zhang_taihou_ming
   name: 诚孝张皇后 | Empress Zhang (Chengxiao)
+  aliases: [诚孝昭皇后]
   gender: female
   death: 1442
   polity: ming
@@ -1157,6 +1158,7 @@
 
 - id: qian_huanghou_ming
   name: 孝庄钱皇后 | Empress Qian
+  aliases: [孝庄睿皇后]
   gender: female
   birth: 1426
   death: 1468
@@ -1375,7 +1377,7 @@
 - id: liu_jin_ming
   name: 刘瑾 | Liu Jin
   gender: male
-  birth: 1451
+  birth: c. 1451
   death: 1510
   polity: ming
   fields: [politics]
@@ -1512,7 +1514,7 @@
     - 明朝皇帝 | Emperor of the Ming
   summary: 宽厚勤政，一生只有一位妻子的皇帝。 | A mild, diligent emperor who had one wife and no concubines.
   highlights:
-    - 幼年被秘养宫中，六岁才与父亲相认。 | Raised in hiding, he was five before his father acknowledged him.
+    - 幼年被秘养宫中，数年后才与父亲相认。 | Raised in hiding, he waited years for his father to acknowledge him.
     - 即位后斥逐佞幸，任用王恕、刘大夏等名臣。 | He dismissed the favourites and appointed upright ministers.
     - 恢复经筵、增设午朝，史称弘治中兴。 | He revived court lectures and added a noon audience.
   clues:
@@ -1802,7 +1804,7 @@
     - 我的妻子黄峨也是诗人。 | My wife Huang E was a poet too.
     - 我是首辅的儿子，又中了状元。 | A chief minister's son, I came first in the examinations.
     - 嘉靖帝把我流放云南，至死不赦。 | The Jiajing Emperor banished me to Yunnan for life.
-    - “滚滚长江东逝水”是我写的。 | I wrote of the rolling Yangzi washing its heroes away.
+    - “滚滚长江东逝水”是我写的。 | I wrote of the rolling Yangtze washing its heroes away.
   portrait: {headdress: headcloth, garment: cross_collar_robe, color: blue, age: old, build: average, beard: three_strand, object: wine_cup, background: river, expression: serene}
   relations: {father: [yang_tinghe], teacher: [li_dongyang], ruler: [ming_wuzong, jiajing]}
 
@@ -2763,7 +2765,7 @@
 
 - id: li_taihou_ming
   name: 孝定李太后 | Empress Dowager Li
-  aliases: [慈圣皇太后]
+  aliases: [慈圣皇太后, 孝定皇太后, 孝定太后]
   gender: female
   birth: c. 1545
   death: 1614
@@ -3119,6 +3121,7 @@
 
 - id: zheng_guifei
   name: 郑贵妃 | Consort Zheng
+  aliases: [孝宁太皇太后]
   gender: female
   birth: c. 1565
   death: 1630
@@ -3697,7 +3700,7 @@
   highlights:
     - 不应科举，二十二岁起出游，足迹遍及大半个中国。 | He shunned office and from his early twenties explored most of the country.
     - 探察西南上百个洞穴，详记石灰岩地貌。 | He entered over a hundred caves and described karst in detail.
-    - 论证金沙江才是长江上源，纠正《禹贡》旧说。 | He argued, against the classics, that the Jinsha is the Yangzi's true source.
+    - 论证金沙江才是长江上源，纠正《禹贡》旧说。 | He argued, against the classics, that the Jinsha is the Yangtze's true source.
   clues:
     - 我把同伴静闻的遗骨背到了鸡足山。 | I carried a dead companion's bones to Mount Jizu.
     - 母亲为我缝了一顶远游冠。 | My mother sewed me a cap for far travel.
@@ -3721,7 +3724,7 @@
 - id: liu_jingting
   name: 柳敬亭 | Liu Jingting
   gender: male
-  birth: 1587
+  birth: c. 1587
   death: c. 1670
   polity: ming
   fields: [arts]
@@ -3773,7 +3776,7 @@
   fields: [literature]
   prominence: 28
   summary: 吴江才女，编选同时代女子诗作《伊人思》。 | A poet who anthologised the women writers of her day.
-  relations: {uncle: [shen_jing]}
+  relations: {relative: [shen_jing]}
 
 - id: ma_shiying
   name: 马士英 | Ma Shiying
@@ -4004,7 +4007,7 @@
   summary: 死守扬州、城亡与亡的南明督师。 | The Southern Ming commander who died with Yangzhou.
   highlights:
     - 青年时受左光斗赏识，曾冒险入狱探师。 | As a young man he stole into prison to see his tortured mentor.
-    - 督师江北，复信多尔衮，拒绝招降。 | Commanding north of the Yangzi, he answered Dorgon's summons with a refusal.
+    - 督师江北，复信多尔衮，拒绝招降。 | Commanding north of the Yangtze, he answered Dorgon's summons with a refusal.
     - 1645年扬州城破被杀，遗体无从辨认。 | He was killed when Yangzhou fell in 1645, and his body was never identified.
   clues:
     - 老师在古寺里把貂裘盖在熟睡的我身上。 | My future teacher laid his fur over me as I slept in a temple.
@@ -4422,7 +4425,7 @@
   polity: ming
   fields: [literature]
   prominence: 50
-  summary: 十七岁就义的抗清少年诗人。 | A boy poet of the resistance, executed at sixteen.
+  summary: 不满十七周岁便就义的抗清诗人。 | A boy poet of the resistance, executed at sixteen.
   relations: {teacher: [chen_zilong]}
 
 - id: he_bin_ming

@@ -333,7 +333,7 @@
   prominence: 84
   summary: 直言君主是“天下之大害”的思想家。 | The thinker who called the monarch the world's greatest harm.
   highlights:
-    - 十九岁入京为父申冤，当堂锥刺阉党。 | At eighteen he stabbed his father's torturer with an awl in open court.
+    - 少年时入京为父申冤，当堂锥刺阉党。 | Still in his teens, he stabbed his father's torturer with an awl in open court.
     - 《明夷待访录》主张天下为主、君为客。 | His Waiting for the Dawn makes the people host and the ruler guest.
     - 著《明儒学案》，开浙东史学一派。 | His survey of Ming thinkers founded a school of historians.
   clues:
@@ -454,7 +454,7 @@
     - 太皇太后 | Grand Empress Dowager
   summary: 扶持两代幼主的科尔沁女子。 | The Mongol matriarch who saw two boy emperors safely to power.
   highlights:
-    - 十三岁嫁皇太极，后封永福宫庄妃。 | She came from the Khorchin Mongols at twelve to marry Hong Taiji.
+    - 少年时嫁皇太极，后封永福宫庄妃。 | She came from the Khorchin Mongols as a girl to marry Hong Taiji.
     - 在多尔衮摄政下保全儿子的帝位，“下嫁”之说并无确证。 | She kept her son's throne safe under Dorgon; that she married him is unproven.
     - 抚育康熙帝，三藩之乱时拿出宫中积蓄犒军。 | She raised Kangxi and gave palace savings to his troops.
   clues:
@@ -504,6 +504,7 @@
 
 - id: dodo
   name: 多铎 | Dodo
+  aliases: [爱新觉罗·多铎]
   gender: male
   birth: 1614
   death: 1649
@@ -540,10 +541,11 @@
 - id: fifth_dalai_lama
   name: 五世达赖 | Fifth Dalai Lama
   birthName: [阿旺罗桑嘉措]
+  aliases: [第五世达赖喇嘛]
   gender: male
   birth: 1617
   death: 1682
-  polity: qing
+  polity: inner_asia
   fields: [religion, politics]
   prominence: 54
   summary: 确立格鲁派在西藏的统治，重建布达拉宫。 | He established Gelug rule over Tibet and raised the Potala Palace.
@@ -693,7 +695,7 @@
     - 以极简的水墨画残荷、孤鸟，留下大片空白。 | He painted broken lotus and lone birds in a few strokes on empty paper.
     - 晚年在南昌卖画，作《河上花图》长卷。 | In old age he sold pictures in Nanchang and painted Flowers on the River.
   clues:
-    - 我曾在门上贴一个“哑”字，不再说话。 | I wrote Dumb on my door and stopped speaking.
+    - 我曾在门上贴一个“哑”字，不再说话。 | I wrote Mute on my door and stopped speaking.
     - 我是宁王朱权的后代。 | I descended from Zhu Quan, Prince of Ning.
     - 我的签名像“哭之”，又像“笑之”。 | My signature looks like both weeping and laughing.
     - 我画的鱼和鸟总是白眼向天。 | My fish and birds always roll their eyes.
@@ -1016,7 +1018,7 @@
   prominence: 83
   offices:
     - 清朝皇帝 | Emperor of the Qing
-  summary: 入关后的第一位清帝，二十四岁早逝。 | The first Qing emperor in Beijing, dead at twenty-two.
+  summary: 入关后的第一位清帝，二十出头便早逝。 | The first Qing emperor in Beijing, dead in his early twenties.
   highlights:
     - 六岁即位，多尔衮死后亲政，整饬吏治。 | Enthroned as a child, he took charge after Dorgon's death and attacked corruption.
     - 礼遇汤若望，在北京接见五世达赖。 | He befriended the Jesuit Adam Schall and received the Fifth Dalai Lama.
@@ -1044,6 +1046,7 @@
 - id: donggo_consort
   name: 董鄂妃 | Consort Donggo
   posthumous: [孝献皇后]
+  aliases: [孝献端敬皇后]
   gender: female
   birth: 1639
   death: 1660
@@ -1078,7 +1081,7 @@
   prominence: 90
   summary: 考了一辈子的塾师，借鬼狐写尽人间。 | A village tutor who told human truths through ghosts and foxes.
   highlights:
-    - 十九岁连考三个第一，此后乡试屡败，七十多岁才成贡生。 | Brilliant at eighteen, he then failed the provincial examination all his life.
+    - 年少时连考三个第一，此后乡试屡败，七十多岁才成贡生。 | Brilliant in his teens, he then failed the provincial examination all his life.
     - 在毕家坐馆三十年，写成《聊斋志异》近五百篇。 | Over thirty years as a tutor he completed nearly five hundred strange tales.
     - 用乡音写俚曲，又编《农桑经》等日用书。 | He also wrote dialect ballads and handbooks for farmers.
   clues:
@@ -1129,7 +1132,7 @@
   birthName: [朱若极]
   art: [苦瓜和尚]
   gender: male
-  birth: 1642
+  birth: c. 1642
   death: c. 1707
   polity: qing
   fields: [arts]
@@ -1213,7 +1216,7 @@
   gender: male
   birth: 1653
   death: 1705
-  polity: qing
+  polity: inner_asia
   fields: [politics, science]
   prominence: 38
   summary: 扩建布达拉宫，隐瞒五世达赖死讯的第巴。 | The regent who finished the Potala and hid his master's death.
@@ -1273,7 +1276,7 @@
     - 一等侍卫 | Imperial Guardsman, First Class
   summary: 相门贵公子，写尽人生若只如初见。 | A minister's son and imperial guard who wrote the saddest lyrics of his age.
   highlights:
-    - 二十二岁中进士，任侍卫随康熙帝出巡塞外。 | A graduate at twenty-one, he rode with Kangxi beyond the Wall.
+    - 二十出头中进士，任侍卫随康熙帝出巡塞外。 | A graduate in his early twenties, he rode with Kangxi beyond the Wall.
     - 妻子卢氏早逝，《饮水词》多悼亡之作。 | His Drinking Water Lyrics mourn a wife who died young.
     - 受顾贞观之托，营救流放宁古塔的吴兆骞。 | At a friend's plea he brought the poet Wu Zhaoqian home from exile.
   clues:
@@ -1410,11 +1413,12 @@
   polity: qing
   fields: [literature]
   prominence: 36
-  summary: 六十七岁中进士，成了乾隆帝的诗友。 | A graduate at sixty-six who became the emperor's poetry partner.
+  summary: 年近七十中进士，成了乾隆帝的诗友。 | A graduate in his late sixties who became the emperor's poetry partner.
   relations: {ruler: [qianlong]}
 
 - id: yinreng
   name: 胤礽 | Yinreng
+  aliases: [爱新觉罗·胤礽]
   gender: male
   birth: 1674
   death: 1725
@@ -1644,6 +1648,7 @@
 - id: chongqing_taihou
   name: 崇庆皇太后 | Empress Dowager Chongqing
   posthumous: [孝圣宪皇后]
+  aliases: [孝圣宪皇后]
   gender: female
   birth: c. 1692
   death: 1777
@@ -1698,7 +1703,7 @@
   polity: qing
   fields: [politics]
   prominence: 28
-  summary: 四督两江、爱与文士唱和的满洲大臣。 | A poetry-loving Manchu who four times governed the lower Yangzi.
+  summary: 四督两江、爱与文士唱和的满洲大臣。 | A poetry-loving Manchu who four times governed the lower Yangtze.
   relations: {ruler: [yongzheng, qianlong]}
 
 - id: chen_hongmou
@@ -2358,6 +2363,7 @@
 
 - id: fukangan
   name: 福康安 | Fuk'anggan
+  aliases: [富察·福康安]
   gender: male
   birth: 1754
   death: 1796
@@ -2403,7 +2409,7 @@
     - 清朝皇帝 | Emperor of the Qing
   summary: 接手盛世的空壳，扳倒和珅却难挽颓势。 | He inherited a hollowed golden age and could not refill it.
   highlights:
-    - 太上皇去世半个月，便将和珅赐死。 | Within a fortnight of his father's death he had Heshen die.
+    - 太上皇去世半个月，便将和珅赐死。 | Two weeks after his father's death he ordered Heshen to kill himself.
     - 耗费巨额军饷，平定川楚白莲教起义。 | He suppressed the White Lotus rising at ruinous cost.
     - 1813年天理教徒闯入紫禁城，他下诏罪己。 | When sectarians broke into the palace in 1813, he blamed himself by edict.
   clues:
@@ -2557,7 +2563,7 @@
   birthName: [石阳]
   aliases: [石香姑, Ching Shih]
   gender: female
-  birth: 1775
+  birth: c. 1775
   death: 1844
   polity: qing
   fields: [military, commerce_exploration]
@@ -3048,7 +3054,7 @@
     - 我在上海墨海书馆译书。 | I translated at the mission press in Shanghai.
     - 我接着徐光启译完了《几何原本》。 | I finished the Euclid that Xu Guangqi began.
     - “代数”“函数”“微分”是我定下的译名。 | I fixed the Chinese terms for algebra, function and differential.
-  portrait: {headdress: skullcap, garment: magua, color: brown, age: old, build: heavy, beard: goatee, object: compass, background: study, expression: kind}
+  portrait: {headdress: skullcap, garment: magua, color: brown, age: old, build: heavy, beard: goatee, object: book, background: study, expression: kind}
   relations: {lord: [zeng_guofan], friend: [hua_hengfang, wang_tao_qing]}
 
 - id: cheng_changgeng
@@ -3193,6 +3199,7 @@
 
 - id: wenxiang
   name: 文祥 | Wenxiang
+  aliases: [瓜尔佳·文祥]
   gender: male
   birth: 1818
   death: 1876
@@ -3216,6 +3223,7 @@
 
 - id: feng_zicai
   name: 冯子材 | Feng Zicai
+  aliases: [冯子才]
   gender: male
   birth: 1818
   death: 1903
@@ -3644,7 +3652,7 @@
     - 我入宫时封兰贵人。 | I entered the palace as Noble Lady Lan.
     - 我的陵墓被孙殿英盗掘。 | The warlord Sun Dianying looted my tomb.
     - 我把皇帝关在瀛台。 | I shut an emperor away on an island.
-    - 我是晚清垂帘听政的那个女人。 | I am the woman who ruled the late Qing from behind a curtain.
+    - 我是晚清垂帘听政、掌权最久的人。 | No one ruled the late Qing from behind a curtain longer than I did.
   portrait: {headdress: liangbatou, garment: qing_court_robe, color: yellow, age: old, build: average, beard: none, object: round_fan, background: palace, expression: stern, accessory: earrings}
   relations: {consort_of: [xianfeng]}
 
@@ -4165,9 +4173,9 @@
 
 - id: tongzhi
   name: 同治帝 | Tongzhi Emperor
-  birthName: [载淳]
+  birthName: [爱新觉罗·载淳]
   temple: [穆宗]
-  aliases: [同治, 清穆宗]
+  aliases: [同治, 清穆宗, 载淳]
   gender: male
   birth: 1856
   death: 1875
@@ -4202,7 +4210,7 @@
 - id: yang_rui
   name: 杨锐 | Yang Rui
   gender: male
-  birth: 1857
+  birth: c. 1857
   death: 1898
   polity: qing
   fields: [politics]
@@ -4405,7 +4413,7 @@
   fields: [arts]
   prominence: 26
   summary: 冒险在西湖边安葬义妹秋瑾的书法家。 | The calligrapher who dared bury her sworn sister Qiu Jin.
-  relations: {uncle: [wu_rulun]}
+  relations: {relative: [wu_rulun]}
 
 - id: guangxu
   name: 光绪帝 | Guangxu Emperor

@@ -881,7 +881,7 @@
     - 农林总长 | Minister of Agriculture and Forestry
   summary: 赢得了大选，却倒在去组阁的车站。 | He won China's first national election and was shot on his way to govern.
   highlights:
-    - 参与创建华兴会、同盟会，主张在长江流域发难。 | A founder of the revolutionary alliance, he argued for rising on the Yangzi.
+    - 参与创建华兴会、同盟会，主张在长江流域发难。 | A founder of the revolutionary alliance, he argued for rising on the Yangtze.
     - 力主责任内阁，1912年改组成立国民党。 | He championed cabinet government and organised the Nationalist Party in 1912.
     - 国会选举获胜后，在上海车站遇刺。 | Fresh from victory at the polls, he was assassinated at Shanghai station.
   clues:
@@ -1409,7 +1409,7 @@
 - id: soong_ai_ling
   name: 宋霭龄 | Soong Ai-ling
   gender: female
-  birth: 1889
+  birth: c. 1889
   death: 1973
   polity: republic
   fields: [commerce_exploration]
@@ -1571,7 +1571,7 @@
   highlights:
     - 与白崇禧等统一广西，率第七军北伐。 | He united Guangxi and led its army in the Northern Expedition.
     - 1938年任第五战区司令长官，在台儿庄重创日军。 | In 1938 his mixed forces mauled the Japanese at Taierzhuang.
-    - 1949年代理总统，谋求划江而治未成。 | As acting president in 1949 he failed to win a peace on the Yangzi.
+    - 1949年代理总统，谋求划江而治未成。 | As acting president in 1949 he failed to win a peace on the Yangtze.
   clues:
     - 唐德刚为我整理了回忆录。 | Tong Te-kong recorded my memoirs.
     - 我竞选副总统时击败了孙科。 | I beat Sun Fo for the vice presidency.
@@ -1804,7 +1804,7 @@
   highlights:
     - 出席中共一大，1927年秋收起义后上井冈山。 | A founding delegate of the party, he took a peasant force into the hills in 1927.
     - 长征途中进入领导核心，经延安整风确立最高地位。 | He rose during the Long March and secured supremacy in the Yan'an rectification.
-    - 著《论持久战》，指挥内战获胜，1949年宣告新中国成立。 | He theorised protracted war, won the civil war and proclaimed the People's Republic.
+    - 著《论持久战》，指挥内战获胜，1949年宣告中华人民共和国成立。 | He theorised protracted war, won the civil war and proclaimed the People's Republic.
   clues:
     - 我用过“二十八画生”的笔名。 | I once signed myself the Student of Twenty-Eight Strokes.
     - 我在北大图书馆当过助理员。 | I was a library assistant at Peking University.
@@ -1824,7 +1824,7 @@
   prominence: 89
   offices:
     - 中央人民政府副主席 | Vice Chair of the Central People's Government
-  summary: 孙中山的伴侣与遗志的守护者。 | Sun Yat-sen's partner, who guarded his legacy against her own family.
+  summary: 孙中山的伴侣，以守护其遗志为己任。 | Sun Yat-sen's partner, who saw herself as the guardian of his ideals.
   highlights:
     - 留美归来任孙中山秘书，1915年不顾家人反对与他结婚。 | She became Sun's secretary and married him in 1915 against her parents' wishes.
     - 1927年公开反对清共，后发起中国民权保障同盟。 | She condemned the 1927 purge and later founded a civil rights league.
@@ -1932,7 +1932,7 @@
   polity: republic
   fields: [commerce_exploration]
   prominence: 50
-  summary: 民生公司创办人，指挥宜昌大撤退。 | The shipowner who evacuated China's industry up the Yangzi gorges.
+  summary: 民生公司创办人，指挥宜昌大撤退。 | The shipowner who evacuated China's industry up the Yangtze gorges.
 
 - id: mei_lanfang
   name: 梅兰芳 | Mei Lanfang
@@ -2422,7 +2422,7 @@
   polity: republic
   fields: [philosophy]
   prominence: 38
-  summary: 起草五四宣言，三十一岁任清华校长。 | He wrote the May Fourth manifesto and headed Tsinghua at thirty.
+  summary: 起草五四宣言，三十岁任清华校长。 | He wrote the May Fourth manifesto and headed Tsinghua at thirty.
   relations: {teacher: [hu_shi]}
 
 - id: zong_baihua
@@ -2511,7 +2511,7 @@
   prominence: 96
   offices:
     - 政务院总理 | Premier
-  summary: 中共的组织者与谈判家，新中国首任总理。 | The Communists' organiser and negotiator, and their first premier.
+  summary: 中共的组织者与谈判家，中华人民共和国首任总理。 | The Communists' organiser and negotiator, and their first premier.
   highlights:
     - 五四时在天津办觉悟社，后赴欧洲勤工俭学。 | A student activist in Tianjin, he became a Communist in Europe.
     - 任黄埔军校政治部主任，1927年领导南昌起义。 | He ran Whampoa's political department and led the Nanchang rising in 1927.
@@ -2520,7 +2520,7 @@
     - 我在南开的话剧里演过女角。 | I played women's parts in school plays at Nankai.
     - 我领导了南昌起义。 | I led the Nanchang rising.
     - 相传我少年时说“为中华之崛起而读书”。 | As a boy, the story goes, I said I studied for China's rise.
-    - 我是新中国的第一任总理。 | I was the first premier of the People's Republic.
+    - 我是中华人民共和国的第一任总理。 | I was the first premier of the People's Republic.
   portrait: {headdress: short_hair, garment: zhongshan_suit, color: indigo, age: mature, build: slim, beard: none, object: scroll, background: city, expression: kind}
   relations: {spouse: [deng_yingchao], teacher: [zhang_boling], associate: [zhu_de], friend: [guo_moruo]}
 
@@ -2582,7 +2582,7 @@
   polity: republic
   fields: [military, politics]
   prominence: 48
-  summary: 蒋介石最倚重的将领，指挥过武汉、鄂西会战。 | Chiang's most trusted general, who defended Wuhan and the Yangzi gorges.
+  summary: 蒋介石最倚重的将领，指挥过武汉、鄂西会战。 | Chiang's most trusted general, who defended Wuhan and the Yangtze gorges.
   relations: {lord: [chiang_kai_shek]}
 
 - id: liu_shaoqi
@@ -3503,7 +3503,7 @@
 - id: he_zizhen
   name: 贺子珍 | He Zizhen
   gender: female
-  birth: 1909
+  birth: c. 1909
   death: 1984
   polity: republic
   fields: [military]
@@ -3714,7 +3714,7 @@
     - 《生死场》写东北农民的生与死，由鲁迅作序。 | The Field of Life and Death appeared with a preface by Lu Xun.
     - 在香港完成《呼兰河传》，三十岁病逝于战火中。 | She finished Tales of Hulan River in Hong Kong and died there at thirty.
   clues:
-    - 我用过“悄吟”的笔名。 | My first pen name was Qiao Yin.
+    - 我用过“悄吟”的笔名。 | I once used the pen name Qiao Yin.
     - 我写了《回忆鲁迅先生》。 | I wrote a memoir of Lu Xun at home.
     - 课文《火烧云》《祖父的园子》是我写的。 | Schoolchildren read my Fiery Clouds and Grandfather's Garden.
     - 我写了《呼兰河传》。 | I wrote Tales of Hulan River.
@@ -3899,7 +3899,7 @@
     - 出版《传奇》《流言》，战后写电影《太太万岁》。 | Stories and essays were followed by the screenplay Long Live the Missus.
   clues:
     - 我的曾外祖父是李鸿章。 | Li Hongzhang was my great-grandfather.
-    - 我说生命是一袭华美的袍。 | I called life a gorgeous gown crawling with lice.
+    - 我说生命是一袭华美的袍，爬满了虱子。 | I called life a gorgeous gown crawling with lice.
     - 我说“出名要趁早”。 | I said to get famous early.
     - 我写了《倾城之恋》。 | I wrote Love in a Fallen City.
   portrait: {headdress: updo, garment: qipao, color: crimson, age: young, build: slim, beard: none, object: book, background: moon, expression: proud, accessory: earrings}
