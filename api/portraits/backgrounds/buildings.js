@@ -2,6 +2,7 @@
 import {
   drawBanners,
   drawCityWall,
+  drawKeep,
   drawPagoda,
   drawPalace,
   drawThroneHall,
@@ -66,5 +67,5 @@ export const BUILDINGS = {
   columns: drawColumns,
   pyramids: drawPyramids,
   domes: drawDomes,
-  castle: drawSelected(({ isEastAsian }) => (isEastAsian ? drawCityWall : drawCastle)),
+  castle: drawSelected(({ isEastAsian }) => (isEastAsian ? drawKeep : drawCastle)),
 };

@@ -1,4 +1,4 @@
-import { CRIMSON, GOLD, IVORY, RED, TEAL, WOOD, darken, mixColors } from '../drawing/colors.js';
+import { CRIMSON, GOLD, IVORY, RED, TEAL, WHITE, WOOD, darken, mixColors } from '../drawing/colors.js';
 import { createEllipse, createSeries, createSpiral, createZigzag, mirrorPath } from '../drawing/geometry.js';
 import { drawCloudScroll, drawRoundel } from '../drawing/motifs.js';
 import {
@@ -16,10 +16,10 @@ import { drawBirds, drawCloud, drawHill, drawRanges } from './landscapes.js';
 import { drawBattlements, drawBlock } from './masonry.js';
 
 /** One storey of a timber hall, with its eaves at y = 0. */
-function drawStorey(halfWidth, wallHeight, roofColor) {
+function drawStorey(halfWidth, wallHeight, roofColor, wallColor = '#a8402f') {
   const wallX = halfWidth * 0.68;
   return [
-    drawBlock(-wallX, 0, wallX * 2, wallHeight, '#a8402f'),
+    drawBlock(-wallX, 0, wallX * 2, wallHeight, wallColor),
     createSeries(4, (_, ratio) =>
       drawBlock((ratio - 0.5) * wallX * 1.4 - wallX * 0.15, 20, wallX * 0.3, wallHeight - 28, '#e2b877'),
     ),
@@ -120,6 +120,17 @@ export function drawPagoda(scenery, random) {
     storeys,
     drawCloud(70, 630, -1.1, scenery),
   ];
+}
+
+/** A white-walled keep on a sloping stone base. */
+export function drawKeep(scenery, random) {
+  const stone = mixColors('#a39a88', scenery.far, 0.35);
+  const keep = [
+    drawShape(mirrorPath('M0 60L112 60Q124 220 190 480L0 480'), stone, darken(stone, 0.3)),
+    drawStrands('M-112 96L112 96', 'M-150 330L150 330', 8, 1.2),
+    createSeries(3, index => placeAt(0, -index * 92, drawStorey(156 - index * 32, 60, scenery.near, WHITE))),
+  ];
+  return [drawBirds(scenery, random), drawRanges(scenery, random, 400, 2), placeAt(84, 500, keep)];
 }
 
 export function drawTiledTown(scenery, random) {
