@@ -475,7 +475,7 @@
     - 后人把望闻问切四诊归功于我。 | The four methods of diagnosis are traced to me.
     - 我几次说蔡桓公有病，他却讳疾忌医。 | I kept telling Duke Huan he was ill, and he kept denying it.
   portrait: {headdress: headcloth, garment: hemp_robe, color: green, age: old, build: slim, beard: long, object: herb, background: mountains, expression: kind}
-  relations: {teacher: [changsang_jun], patron: [qin_wuwang, tian_wu]}
+  relations: {teacher: [changsang_jun]}
 
 - id: pang_juan
   name: 庞涓 | Pang Juan
@@ -497,7 +497,7 @@
     - 我点火去看树上的字，招来万箭齐发。 | I lit a torch to read a tree trunk, and ten thousand crossbows fired.
     - 我嫉妒同学孙膑，害他成了残疾。 | Out of envy I crippled my classmate Sun Bin.
   portrait: {headdress: chinese_helmet, garment: lamellar_armor, color: crimson, age: adult, build: sturdy, beard: short, object: sword, background: mountains, expression: proud}
-  relations: {ruler: [wei_huiwang], teacher: [guiguzi]}
+  relations: {ruler: [wei_huiwang]}
 
 - id: shen_buhai
   name: 申不害 | Shen Buhai
@@ -809,7 +809,7 @@
     - 我想出了“围魏救赵”。 | I besieged Wei to rescue Zhao.
     - 我教田忌用下等马对上等马。 | I told Tian Ji to race his worst horse against the king's best.
   portrait: {headdress: topknot, garment: cross_collar_robe, color: gray, age: adult, build: slim, beard: goatee, object: bamboo_slips, background: banners, expression: pensive}
-  relations: {ancestor: [sun_wu], ruler: [qi_weiwang], patron: [tian_ji], classmate: [pang_juan], teacher: [guiguzi]}
+  relations: {ancestor: [sun_wu], ruler: [qi_weiwang], patron: [tian_ji], classmate: [pang_juan], associate: [tian_ying]}
 
 - id: tian_ji
   name: 田忌 | Tian Ji
@@ -2623,7 +2623,7 @@
     - 同学李斯给狱中的我送来毒药。 | My classmate Li Si sent poison to my cell.
     - 我是法家代表，写过守株待兔和自相矛盾。 | I am the Legalist who told of the farmer waiting for a hare and the spear and shield.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: goatee, object: brush, background: study, expression: pensive}
-  relations: {teacher: [xunzi], classmate: [li_si], ruler: [han_wang_an, han_huanhuiwang], patron: [qin_shi_huang]}
+  relations: {teacher: [xunzi], classmate: [li_si], ruler: [han_wang_an, han_huanhuiwang]}
 
 - id: yue_cheng
   name: 乐乘 | Yue Cheng

@@ -1610,7 +1610,7 @@
   fields: [politics]
   prominence: 35
   summary: 望门投止的逃亡党人，许多人家因收留他而破灭。 | A fugitive partisan whom whole families died to shelter.
-  relations: {associate: [liu_biao], friend: [kong_rong]}
+  relations: {associate: [liu_biao, kong_rong]}
 
 - id: liang_na
   name: 梁妠 | Liang Na
@@ -2606,7 +2606,7 @@
     - 我创编了五禽戏。 | I created the Five Animal exercises.
     - 我发明麻沸散，小说里还为关羽刮骨疗毒。 | I invented an anaesthetic and, in the novel, scrape Guan Yu's bone.
   portrait: {headdress: headcloth, garment: hemp_robe, color: brown, age: old, build: slim, beard: long, object: herb, background: pine, expression: kind}
-  relations: {lord: [cao_cao], patron: [chen_deng]}
+  relations: {lord: [cao_cao]}
 
 - id: guo_tu
   name: 郭图 | Guo Tu

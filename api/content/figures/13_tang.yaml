@@ -1192,9 +1192,8 @@
 
 - id: wu_zetian
   name: 武则天 | Wu Zetian
-  birthName: [武曌]
   posthumous: [则天大圣皇后]
-  aliases: [武媚娘, 武后, 天后, Empress Wu]
+  aliases: [武曌, 武媚娘, 武后, 天后, Empress Wu]
   gender: female
   birth: 624
   death: 705

@@ -514,7 +514,7 @@
   fields: [politics]
   prominence: 34
   summary: 度量宽宏的宰相，终身悔恨未谏天书。 | A magnanimous chancellor who never forgave himself for the heavenly letters.
-  relations: {ruler: [song_zhenzong], classmate: [kou_zhun]}
+  relations: {ruler: [song_zhenzong], associate: [kou_zhun]}
 
 - id: huichong
   name: 惠崇 | Huichong
@@ -1096,7 +1096,7 @@
     - 戏里我铡了陈世美。 | On stage I behead the faithless Chen Shimei.
     - 故事里我脸黑，额上有月牙，坐镇开封府。 | In stories I judge at Kaifeng, black-faced, with a crescent on my brow.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: black, age: mature, build: sturdy, beard: long, object: court_tablet, background: moon, expression: stern, skin: tan}
-  relations: {ruler: [song_renzong], associate: [zhao_bian], classmate: [han_qi], patron: [liu_yun_song]}
+  relations: {ruler: [song_renzong], associate: [zhao_bian], patron: [liu_yun_song]}
 
 - id: zeng_gongliang
   name: 曾公亮 | Zeng Gongliang
@@ -1244,7 +1244,7 @@
   polity: northern_song
   fields: [politics]
   prominence: 28
-  summary: 通晓财政，最早赏识苏氏父子。 | A finance expert and the first to see the Su family's genius.
+  summary: 通晓财政，很早便赏识苏氏父子。 | A finance expert who was quick to see the Su family's genius.
   relations: {ruler: [song_renzong, song_shenzong], friend: [su_xun, su_shi]}
 
 - id: qisong

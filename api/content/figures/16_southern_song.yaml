@@ -995,10 +995,10 @@
 
 - id: wang_chongyang
   name: 王重阳 | Wang Chongyang
-  birthName: [王嚞]
+  birthName: [王中孚]
   courtesy: [知明]
   art: [重阳子]
-  aliases: [王害风]
+  aliases: [王嚞, 王害风]
   gender: male
   birth: 1113
   death: 1170
@@ -2277,7 +2277,7 @@
   fields: [philosophy, politics]
   prominence: 34
   summary: 著《大学衍义》，使朱学重获尊崇。 | His manual for emperors helped bring Zhu Xi's school back to favour.
-  relations: {ruler: [song_ningzong, song_lizong], friend: [wei_liaoweng, song_ci]}
+  relations: {ruler: [song_ningzong, song_lizong], friend: [wei_liaoweng]}
 
 - id: wei_liaoweng
   name: 魏了翁 | Wei Liaoweng
@@ -2395,7 +2395,7 @@
     - 电视剧《大宋提刑官》演的是我。 | A television series about a Song judicial commissioner is based on me.
     - 我写了《洗冤集录》，被称为法医学之父。 | I wrote The Washing Away of Wrongs and am called the father of forensics.
   portrait: {headdress: futou_winged, garment: round_collar_robe, color: crimson, age: mature, build: slim, beard: three_strand, object: book, background: study, expression: stern}
-  relations: {ruler: [song_lizong], friend: [liu_kezhuang]}
+  relations: {ruler: [song_lizong], friend: [liu_kezhuang], teacher: [zhen_dexiu]}
 
 - id: zhao_kui
   name: 赵葵 | Zhao Kui
@@ -2884,7 +2884,7 @@
   fields: [literature, politics]
   prominence: 38
   summary: 宋亡后卖卜为生，被押到大都绝食而死。 | A loyalist who told fortunes for a living and starved himself rather than serve.
-  relations: {classmate: [wen_tianxiang]}
+  relations: {associate: [wen_tianxiang]}
 
 - id: zhou_mi_song
   name: 周密 | Zhou Mi

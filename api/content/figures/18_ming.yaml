@@ -2544,7 +2544,7 @@
   polity: ming
   fields: [military]
   prominence: 36
-  summary: 年近七十，战死于露梁海战。 | A veteran near seventy, killed in the last sea fight of the Korean war.
+  summary: 年逾七十，战死于露梁海战。 | A veteran past seventy, killed in the last sea fight of the Korean war.
   relations: {ruler: [wanli], lord: [chen_lin_ming]}
 
 - id: chen_lin_ming
