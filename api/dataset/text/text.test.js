@@ -13,6 +13,7 @@ const parsePairs = text =>
 const NAMES = parsePairs(`
   范缜:范縝 岳钟琪:岳鍾琪 于定国:于定國 朴趾源:朴趾源 余玠:余玠 干宝:干寶 游酢:游酢 里克:里克 独孤后:獨孤后
   萧后:蕭后 曹冲:曹沖 征和:征和 子云:子雲 李承乾:李承乾 徐乾学:徐乾學 魏征:魏徵 李后主:李後主 后唐庄宗:後唐莊宗
+  祖暅:祖暅
 `);
 for (const [simplified, traditional] of NAMES) {
   test(`the name ${simplified} converts to ${traditional}`, () =>
