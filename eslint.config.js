@@ -77,7 +77,7 @@ export default [
   {
     files: ['App/**/*.{js,jsx}', 'index.js', 'dev/phone/**/*.{js,jsx}'],
     ignores: TEST_FILES,
-    languageOptions: { globals: globals['react-native'] },
+    languageOptions: { globals: { ...globals['react-native'], atob: 'readonly' } },
     rules: HERMES_RULES,
   },
   {

@@ -3,6 +3,8 @@ import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageState } from './MessageState.jsx';
 
+import { ScrollColumn } from './Screen.jsx';
+
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -19,12 +21,14 @@ export class ErrorBoundary extends Component {
 function ErrorState({ onRetry }) {
   const { t } = useTranslation();
   return (
-    <MessageState
-      icon={CloudRain}
-      title={t('error.title')}
-      message={t('error.message')}
-      actionLabel={t('retry')}
-      onAction={onRetry}
-    />
+    <ScrollColumn>
+      <MessageState
+        icon={CloudRain}
+        title={t('error.title')}
+        message={t('error.message')}
+        actionLabel={t('retry')}
+        onAction={onRetry}
+      />
+    </ScrollColumn>
   );
 }

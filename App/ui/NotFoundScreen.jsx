@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { showTimeline } from '../navigation/actions.js';
 import { MessageState } from './MessageState.jsx';
-import { Screen } from './Screen.jsx';
+import { Screen, ScrollColumn } from './Screen.jsx';
 
 /** Shown for an unknown link, and by any page whose record does not exist. */
 export function NotFoundScreen() {
@@ -11,13 +11,15 @@ export function NotFoundScreen() {
   const navigation = useNavigation();
   return (
     <Screen>
-      <MessageState
-        icon={SearchX}
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-        actionLabel={t('notFound.action')}
-        onAction={() => showTimeline(navigation)}
-      />
+      <ScrollColumn>
+        <MessageState
+          icon={SearchX}
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          actionLabel={t('notFound.action')}
+          onAction={() => showTimeline(navigation)}
+        />
+      </ScrollColumn>
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, children }) {
           behavior="padding"
           style={[styles.container, isTablet && styles.centered, { marginTop: insets.top + SPACING.xl }]}
         >
-          <View aria-modal style={[styles.panel, isTablet && styles.dialog]}>
+          <View aria-modal onAccessibilityEscape={onClose} style={[styles.panel, isTablet && styles.dialog]}>
             <View style={styles.header}>
               <Text variant="headline" role="heading" style={styles.title}>
                 {title}

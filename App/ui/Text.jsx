@@ -1,19 +1,36 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { useFontScale } from './layout.js';
 import { createThemedStyles } from './theme.js';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from './tokens.js';
 
-/** All text in the app. `variant` is a key of `TYPE_SCALE` and `color` a colour token. */
-export function Text({ variant = 'callout', color = 'textPrimary', isSerif, isBold, style, ...props }) {
+/**
+ * All text in the app. `variant` is a key of `TYPE_SCALE` and `color` a colour token. It applies the user's font scale
+ * itself: Android does not cap line heights at `maxFontSizeMultiplier`, and its scale is not linear as card layouts are.
+ */
+export function Text({
+  variant = 'callout',
+  color = 'textPrimary',
+  isSerif,
+  isBold,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}) {
   const colorStyles = useColorStyles();
+  const fontScale = Math.min(useFontScale(), allowFontScaling ? maxFontSizeMultiplier : 1);
   const type = TYPE_SCALE[variant];
-  const fontStyle = getFontStyle(isSerif ?? type.isSerif, isBold ?? type.isBold);
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[sizeStyles[variant], fontStyle, colorStyles[color], style]}
-      {...props}
-    />
-  );
+  const styles = [
+    sizeStyles[variant],
+    getFontStyle(isSerif ?? type.isSerif, isBold ?? type.isBold),
+    colorStyles[color],
+    style,
+  ];
+  if (fontScale > 1) {
+    const { fontSize, lineHeight } = { ...type, ...StyleSheet.flatten(style) };
+    styles.push({ fontSize: fontSize * fontScale, lineHeight: lineHeight * fontScale });
+  }
+  return <NativeText allowFontScaling={false} style={styles} {...props} />;
 }
 
 function getFontStyle(isSerif, isBold) {

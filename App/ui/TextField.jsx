@@ -4,6 +4,8 @@ import { Text } from './Text.jsx';
 import { createThemedStyles, useTheme } from './theme.js';
 import { MAX_FONT_SCALE, RADII, SPACING } from './tokens.js';
 
+import { useAnnouncement } from './useAnnouncement.js';
+
 /**
  * A text input with its error below it. `leading` and `trailing` sit inside the frame. Pass no `maxLength`: it cuts
  * pinyin that an input method is still composing.
@@ -12,6 +14,7 @@ export function TextField({ label, error, leading, trailing, style, inputStyle, 
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={style}>
       <View style={[styles.frame, (isFocused || error) && styles.activeFrame]}>

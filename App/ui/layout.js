@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from './tokens.js';
 
 const MIN_TABLET_WIDTH = 768;
 const MIN_DETAIL_PANE_WIDTH = 1000;
@@ -15,10 +14,17 @@ export const useContentWidth = () => useContext(ContentWidthContext);
 export function useWindowClass() {
   const { width, height } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
-  return { isTablet, hasDetailPane: isTablet && width >= MIN_DETAIL_PANE_WIDTH };
+  return {
+    isTablet,
+    isShort: height < MIN_TABLET_HEIGHT,
+    hasDetailPane: isTablet && width >= MIN_DETAIL_PANE_WIDTH,
+  };
 }
 
-export const useFontScale = () => Math.max(1, Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale));
+export const FontScaleContext = createContext(1);
+
+/** Returns the user's text size, from 1 to `MAX_FONT_SCALE`. */
+export const useFontScale = () => useContext(FontScaleContext);
 
 /** Holds the id of the figure that the detail pane shows, so that lists can mark it. */
 export const SelectedFigureContext = createContext(null);

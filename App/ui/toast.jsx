@@ -1,11 +1,14 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Text } from './Text.jsx';
 import { createThemedStyles } from './theme.js';
 import { FLOATING_SHADOW, RADII, SPACING } from './tokens.js';
 
-export const showToast = message => Toast.show({ type: 'notice', text1: message });
+export function showToast(message) {
+  Toast.show({ type: 'notice', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
 const TOAST_TYPES = { notice: ({ text1 }) => <Notice message={text1} /> };
 
@@ -18,7 +21,7 @@ function Notice({ message }) {
   const styles = useStyles();
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.notice}>
+    <View accessible role="alert" style={styles.notice}>
       <Text color="background">{message}</Text>
     </View>
   );

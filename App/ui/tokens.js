@@ -45,11 +45,12 @@ export const FIXED_COLORS = {
 
 export const FONT_FAMILIES = { serif: 'NotoSerifSC-Regular', serifBold: 'NotoSerifSC-Bold' };
 
+// Serif lines are at least 1.4 em: below that, Android clips the descenders of Noto Serif.
 export const TYPE_SCALE = {
-  display: { fontSize: 46, lineHeight: 60, isSerif: true, isBold: true },
-  title1: { fontSize: 34, lineHeight: 42, isSerif: true, isBold: true },
-  title2: { fontSize: 28, lineHeight: 36, isSerif: true, isBold: true },
-  title3: { fontSize: 21, lineHeight: 28, isSerif: true, isBold: true },
+  display: { fontSize: 46, lineHeight: 64, isSerif: true, isBold: true },
+  title1: { fontSize: 34, lineHeight: 48, isSerif: true, isBold: true },
+  title2: { fontSize: 28, lineHeight: 40, isSerif: true, isBold: true },
+  title3: { fontSize: 21, lineHeight: 30, isSerif: true, isBold: true },
   headline: { fontSize: 17, lineHeight: 24, isSerif: true, isBold: true },
   body: { fontSize: 17, lineHeight: 27, isSerif: true },
   callout: { fontSize: 15, lineHeight: 22 },

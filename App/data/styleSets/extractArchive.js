@@ -1,6 +1,5 @@
 // Reads a zip of stored (uncompressed) entries from disk, one entry at a time. Files cross the native boundary as
 // base64, so an image is written from the string that was read, and only the engine's own `atob` decodes it.
-/* global atob */
 import CRC32 from 'crc-32';
 import { InstallError } from './InstallError.js';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageState } from '../../ui/MessageState.jsx';
+import { ScrollColumn } from '../../ui/Screen.jsx';
 import { Seal } from '../../ui/Seal.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
@@ -17,13 +18,15 @@ export function LaunchScreen({ hasFailed, onRetry }) {
   const insets = useSafeAreaInsets();
   if (hasFailed) {
     return (
-      <MessageState
-        icon={HardDrive}
-        title={t('error.launchTitle')}
-        message={t('error.launchMessage')}
-        actionLabel={t('retry')}
-        onAction={onRetry}
-      />
+      <ScrollColumn>
+        <MessageState
+          icon={HardDrive}
+          title={t('error.launchTitle')}
+          message={t('error.launchMessage')}
+          actionLabel={t('retry')}
+          onAction={onRetry}
+        />
+      </ScrollColumn>
     );
   }
   return (

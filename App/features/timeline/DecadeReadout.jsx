@@ -25,7 +25,7 @@ export function DecadeReadout({ year, onBeforeOpen }) {
   }
 
   return (
-    <View aria-live="polite" style={styles.readout}>
+    <View style={styles.readout}>
       <View style={styles.text}>
         <Text variant="headline">{formatYearRange(startYear, endYear, i18n.language)}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -8,7 +8,6 @@ import { addYears } from '../../domain/years.js';
 import { formatYearRange } from '../../domain/yearText.js';
 import { MessageState } from '../../ui/MessageState.jsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
-import { SPACING } from '../../ui/tokens.js';
 import { FigureGrid } from './FigureGrid.jsx';
 import { SLIDER_CLEARANCE } from './metrics.js';
 import { PeriodHeader } from './PeriodHeader.jsx';
@@ -75,14 +74,20 @@ export function EraScreen({ route }) {
   ];
   return (
     <View testID="era-slice" style={styles.screen}>
-      <PeriodHeader period={period} title={yearText} captions={[caption, summary.join(' · ')]} />
-      <SegmentedControl
-        label={t('era.modeLabel')}
-        options={['nearby', 'alive'].map(value => ({ value, label: t(`era.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-        style={styles.modes}
+      <PeriodHeader
+        period={period}
+        title={yearText}
+        captions={[caption, summary.join(' · ')]}
+        control={
+          <SegmentedControl
+            label={t('era.modeLabel')}
+            options={['nearby', 'alive'].map(value => ({ value, label: t(`era.${value}`) }))}
+            value={mode}
+            onChange={setMode}
+          />
+        }
       />
+
       <FigureGrid
         listKey={`${mode}:${year}`}
         listPage={listPage}
@@ -110,5 +115,4 @@ function useEraParams(params) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  modes: { marginHorizontal: SPACING.lg, marginVertical: SPACING.md },
 });

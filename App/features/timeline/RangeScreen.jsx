@@ -65,4 +65,4 @@ export function RangeScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

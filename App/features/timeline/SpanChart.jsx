@@ -63,7 +63,8 @@ export function SpanThumb({ year, yearStep, label, valueText, onChangeYear }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait for this prop only, not for `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

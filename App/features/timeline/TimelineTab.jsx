@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TIMELINE_POSITION_RECORD } from '../../data/records/timelinePosition.js';
 import { useServices } from '../../data/services.js';
@@ -8,6 +9,7 @@ import { useReader, useTaxonomy } from '../../data/useReader.js';
 import { createDensitySeries, filterByView } from '../../domain/density.js';
 import { listConcurrentStates } from '../../domain/periods.js';
 import { createSpanScale } from '../../domain/spanScale.js';
+import { useWindowClass } from '../../ui/layout.js';
 import { AxisScreen } from './AxisScreen.jsx';
 import { EraScreen } from './EraScreen.jsx';
 import {
@@ -27,7 +29,10 @@ export function TimelineTab() {
   return (
     <TimelineStoreContext value={store}>
       <TimelineDataContext value={timelineData}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }} layout={renderWithSlider}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: 'fade' }}
+          layout={({ children }) => <SliderLayout>{children}</SliderLayout>}
+        >
           <Stack.Screen name="Axis" component={AxisScreen} />
           <Stack.Screen name="Era" component={EraScreen} />
         </Stack.Navigator>
@@ -37,9 +42,12 @@ export function TimelineTab() {
 }
 
 // The slider is outside both screens, so a drag continues while the era slice replaces the axis.
-function renderWithSlider({ children }) {
+function SliderLayout({ children }) {
+  // A tablet has no tab bar to keep the slider above the system bar.
+  const { isTablet } = useWindowClass();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTablet && { marginBottom: insets.bottom }]}>
       {children}
       <YearSlider />
     </View>

@@ -8,7 +8,7 @@ const pressButton = name => fireEvent.press(screen.getByRole('button', { name })
 const pressRadio = name => fireEvent.press(screen.getByRole('radio', { name }));
 const getSliderYear = () => screen.getByTestId('slider-year');
 const stepSlider = () =>
-  fireEvent(screen.getByRole('slider', { name: 'Year slider' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Year slider' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

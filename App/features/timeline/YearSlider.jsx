@@ -4,15 +4,17 @@ import Info from 'lucide-react-native/icons/info';
 import { memo, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getDecadeReadout } from '../../domain/density.js';
 import { Icon } from '../../ui/Icon.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../ui/tokens.js';
 import { Touchable } from '../../ui/Touchable.jsx';
+import { useAnnouncement } from '../../ui/useAnnouncement.js';
 import { DecadeReadout } from './DecadeReadout.jsx';
 import { DensityNote } from './DensityNote.jsx';
 import { SpanChart, SpanThumb } from './SpanChart.jsx';
-import { selectYear, TimelineStoreContext, useTimelineStore } from './timelineStore.js';
+import { selectYear, TimelineStoreContext, useTimelineData, useTimelineStore } from './timelineStore.js';
 import { useYearCaption } from './useYearCaption.js';
 import { YearSheet } from './YearSheet.jsx';
 
@@ -52,7 +54,12 @@ export const YearSlider = memo(function YearSlider() {
 
 function CurveReadout() {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const { densitySeries } = useTimelineData();
   const readoutYear = useTimelineStore(state => state.readoutYear);
+  useAnnouncement(
+    readoutYear && t('figureCount', { count: getDecadeReadout(densitySeries, readoutYear).figureCount }),
+  );
   if (readoutYear === null) return null;
   return (
     <View style={[styles.panel, styles.readout]}>

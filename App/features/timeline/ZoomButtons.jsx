@@ -31,7 +31,7 @@ export const ZoomButtons = memo(function ZoomButtons() {
         variant="caption"
         color="textSecondary"
         allowFontScaling={false}
-        aria-live="polite"
+
         aria-label={t('yearsPerRow', { count: yearsPerRow })}
         style={styles.level}
       >

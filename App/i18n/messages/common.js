@@ -28,7 +28,7 @@ export const common = {
   },
   nameKinds: {
     primary: ['姓名', '姓名', 'name'],
-    birthName: ['本名', '本名', 'birth name'],
+    birthName: ['本名', '本名', 'personal name'],
     courtesy: ['字', '字', 'courtesy name'],
     art: ['号', '號', 'art name'],
     temple: ['庙号', '廟號', 'temple name'],
