@@ -1688,7 +1688,6 @@
 - id: cao_jie_eunuch
   name: 曹节 | Cao Jie
   courtesy: [汉丰]
-  wikidata: Q180920
   gender: male
   death: 181
   polity: eastern_han

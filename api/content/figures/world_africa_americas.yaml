@@ -326,7 +326,6 @@
 
 - id: ruminahui
   name: 鲁米尼亚维 | Rumiñahui
-  wikidata: Q981509
   gender: male
   death: 1535
   polity: inca
@@ -377,7 +376,6 @@
 
 - id: manco_inca
   name: 曼科·印加 | Manco Inca
-  wikidata: Q332049
   gender: male
   birth: c. 1515
   death: 1544
@@ -497,7 +495,6 @@
 
 - id: osei_tutu
   name: 奥塞·图图 | Osei Tutu
-  wikidata: Q713080
   gender: male
   birth: c. 1660
   death: c. 1717

@@ -86,7 +86,6 @@
 
 - id: perugino
   name: 佩鲁吉诺 | Perugino
-  wikidata: Q5827
   gender: male
   birth: c. 1446
   death: 1523
@@ -584,7 +583,6 @@
 
 - id: elcano
   name: 埃尔卡诺 | Elcano
-  wikidata: Q201510
   gender: male
   birth: c. 1486
   death: 1526
@@ -646,7 +644,6 @@
 
 - id: pigafetta
   name: 皮加费塔 | Pigafetta
-  wikidata: Q310922
   gender: male
   birth: c. 1491
   death: c. 1531
@@ -1494,7 +1491,6 @@
 
 - id: fermat
   name: 费马 | Fermat
-  wikidata: Q75655
   gender: male
   birth: c. 1607
   death: 1665

@@ -87,7 +87,6 @@
 
 - id: alcaeus
   name: 阿尔凯奥斯 | Alcaeus
-  wikidata: Q212872
   gender: male
   birth: c. -625
   death: c. -580
@@ -529,7 +528,6 @@
 
 - id: polykleitos
   name: 波利克里托斯 | Polykleitos
-  wikidata: Q193422
   gender: male
   floruit: -440
   polity: ancient_greece
@@ -740,7 +738,6 @@
 
 - id: amyntas_iii
   name: 阿敏塔斯三世 | Amyntas III
-  wikidata: Q313907
   gender: male
   death: -370
   polity: macedon

@@ -11,7 +11,6 @@
 - id: khadija
   name: 赫蒂彻 | Khadija
   aliases: [赫蒂嘉]
-  wikidata: Q42034
   gender: female
   birth: c. 555
   death: 619
@@ -110,7 +109,6 @@
 
 - id: muawiya_i
   name: 穆阿维叶 | Muawiya I
-  wikidata: Q181154
   gender: male
   birth: c. 602
   death: 680
@@ -658,7 +656,6 @@
 
 - id: hasan_i_sabbah
   name: 哈桑·萨巴赫 | Hasan-i Sabbah
-  wikidata: Q315881
   gender: male
   birth: c. 1050
   death: 1124
@@ -691,7 +688,6 @@
 
 - id: al_idrisi
   name: 伊德里西 | Al-Idrisi
-  wikidata: Q173441
   gender: male
   birth: c. 1100
   death: c. 1165
@@ -857,7 +853,6 @@
 
 - id: saadi
   name: 萨迪 | Saadi
-  wikidata: Q170302
   gender: male
   birth: c. 1210
   death: c. 1291

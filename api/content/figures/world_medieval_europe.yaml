@@ -787,7 +787,6 @@
 
 - id: urban_ii
   name: 乌尔班二世 | Urban II
-  wikidata: Q30578
   gender: male
   birth: c. 1035
   death: 1099
@@ -839,7 +838,6 @@
 
 - id: alexios_i
   name: 阿莱克修斯一世 | Alexios I
-  wikidata: Q41600
   gender: male
   birth: c. 1057
   death: 1118

@@ -105,7 +105,6 @@
 
 - id: ptahhotep
   name: 普塔霍特普 | Ptahhotep
-  wikidata: Q573606
   gender: male
   floruit: -2380
   polity: ancient_egypt
@@ -186,7 +185,6 @@
 
 - id: gudea
   name: 古地亚 | Gudea
-  wikidata: Q310336
   gender: male
   floruit: -2130
   polity: mesopotamia
@@ -884,7 +882,6 @@
 
 - id: harpagus
   name: 哈尔帕哥斯 | Harpagus
-  wikidata: Q462684
   gender: male
   floruit: -545
   polity: ancient_persia
@@ -1115,7 +1112,6 @@
 
 - id: mithridates_vi
   name: 米特里达梯六世 | Mithridates VI
-  wikidata: Q185126
   aliases: [米特拉达梯六世]
   gender: male
   birth: c. -135

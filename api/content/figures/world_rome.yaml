@@ -10,7 +10,6 @@
 
 - id: tarquin_the_proud
   name: 高傲者塔克文 | Tarquin the Proud
-  wikidata: Q193047
   gender: male
   death: c. -495
   polity: rome
@@ -388,7 +387,6 @@
 
 - id: cassius
   name: 卡西乌斯 | Cassius
-  wikidata: Q207370
   gender: male
   birth: c. -86
   death: -42
@@ -1023,7 +1021,6 @@
 
 - id: plotina
   name: 普洛蒂娜 | Plotina
-  wikidata: Q239448
   gender: female
   death: c. 122
   polity: rome

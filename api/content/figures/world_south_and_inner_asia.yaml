@@ -599,7 +599,6 @@
 
 - id: rajaraja_i
   name: 罗阇罗阇一世 | Rajaraja I
-  wikidata: Q2128757
   gender: male
   birth: c. 947
   death: 1014

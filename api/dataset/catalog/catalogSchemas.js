@@ -14,6 +14,10 @@ const portraitVocabulary = JSON.parse(
 );
 
 const Id = v.pipe(v.string(), v.regex(/^[a-z][a-z0-9_]*$/, 'expected a snake_case id'));
+const ImportId = v.pipe(
+  v.string(),
+  v.regex(/^(Q|[a-z]+_)\d+$/, 'expected an id such as Q1405 or zhwiki_12345'),
+);
 const Year = v.pipe(v.number(), v.integer(), v.notValue(0, 'there is no year 0'));
 const Prominence = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(100));
 const Name = v.pipe(v.string(), v.trim(), v.regex(/^[^|]+$/, 'expected one name without "|"'));
@@ -92,7 +96,6 @@ const toFigure = record => ({
   clues: record.clues,
   portrait: record.portrait,
   factionId: record.faction,
-  wikidataId: record.wikidata,
   relations: Object.entries(record.relations).flatMap(([role, ids]) =>
     ids.map(toId => ({ fromId: record.id, toId, role })),
   ),
@@ -114,7 +117,6 @@ export const Figure = v.pipe(
     fields: v.pipe(uniqueList(Id), v.minLength(1), v.maxLength(3)),
     prominence: Prominence,
     faction: v.nullish(Id, null),
-    wikidata: v.nullish(v.pipe(v.string(), v.regex(/^Q\d+$/)), null),
     offices: optionalList(Text),
     summary: Text,
     highlights: optionalList(Text),
@@ -156,6 +158,21 @@ export const ReignEra = v.pipe(
     firstRegnalYear: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1)), 1),
   }),
   v.transform(({ polity, ...era }) => ({ ...era, polityId: polity })),
+);
+
+export const MergeOverride = v.pipe(
+  v.strictObject({
+    id: Id,
+    same: optionalList(ImportId),
+    different: optionalList(ImportId),
+    unrelated: optionalList(ImportId),
+  }),
+  v.transform(({ id, same, different, unrelated }) => ({
+    id,
+    sameIds: same,
+    differentIds: different,
+    unrelatedIds: unrelated,
+  })),
 );
 
 export const Faction = v.strictObject({ id: Id, name: Text });

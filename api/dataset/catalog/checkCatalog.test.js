@@ -102,3 +102,37 @@ test('accepts a valid catalog with a homonym and a clue that only contains part 
   ];
   assert.deepEqual(await listProblems(testContext, { 'figures/a.yaml': figures.map(createYamlFigure) }), []);
 });
+
+for (const [description, overrides, expected] of [
+  ['an unknown figure', [{ id: 'wang_wei', same: ['Q1'] }], /wang_wei: id: unknown id wang_wei/],
+  ['a malformed import id', [{ id: 'li_bai', same: ['du_fu'] }], /li_bai: same.0: expected an id such as/],
+  [
+    'one import for two figures',
+    [
+      { id: 'li_bai', same: ['Q1'] },
+      { id: 'du_fu', same: ['Q1'] },
+    ],
+    /du_fu: same: Q1 is already used/,
+  ],
+  [
+    'an import that is both same and different',
+    [{ id: 'li_bai', same: ['Q1'], different: ['Q1'] }],
+    /li_bai: different: Q1 is also listed in same/,
+  ],
+]) {
+  test(`reports a merge override with ${description}`, async testContext => {
+    const files = { 'figures/a.yaml': [{}, DU_FU].map(createYamlFigure), 'merge_overrides.yaml': overrides };
+    assert.match((await listProblems(testContext, files)).join('\n'), expected);
+  });
+}
+
+test('accepts two homonyms with close years when each has its own import', async testContext => {
+  const files = {
+    'figures/a.yaml': [{}, { id: 'li_bai_other', birth: 700 }].map(createYamlFigure),
+    'merge_overrides.yaml': [
+      { id: 'li_bai', same: ['Q1'] },
+      { id: 'li_bai_other', same: ['Q2'] },
+    ],
+  };
+  assert.deepEqual(await listProblems(testContext, files), []);
+});

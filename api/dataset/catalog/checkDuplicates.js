@@ -11,8 +11,7 @@ import {
 import { createProblem } from './problems.js';
 
 function isSamePerson(first, second, sharedKey) {
-  // Two Wikidata ids are how the catalog states that two close homonyms are different people.
-  if ((first.wikidataId && second.wikidataId) || !haveCompatibleGender(first, second)) return false;
+  if (!haveCompatibleGender(first, second)) return false;
   const isFullName = figure => containsHan(sharedKey) && getFullNameKeys(figure).includes(sharedKey);
   if (!isFullName(first) && !isFullName(second)) return haveEqualDates(first, second);
   const years = compareYears(first, second);
@@ -21,13 +20,20 @@ function isSamePerson(first, second, sharedKey) {
 }
 
 /** Yields a problem for each figure that an earlier record already describes. */
-export function* checkDuplicates({ figures }) {
+export function* checkDuplicates({ figures, mergeOverrides }) {
+  // An import belongs to one figure, so two figures that each list one in `same` are different people.
+  const identifiedIds = new Set(
+    mergeOverrides.filter(({ sameIds }) => sameIds.length > 0).map(({ id }) => id),
+  );
+  const areDistinct = (first, second) => identifiedIds.has(first.id) && identifiedIds.has(second.id);
   const reportedFigures = new Set();
   for (const [key, namesakes] of indexFigures(figures, getIdentifyingKeys)) {
     for (const [index, figure] of namesakes.entries()) {
       const original = namesakes
         .slice(0, index)
-        .find(other => other.id !== figure.id && isSamePerson(other, figure, key));
+        .find(
+          other => other.id !== figure.id && !areDistinct(other, figure) && isSamePerson(other, figure, key),
+        );
       if (!original || reportedFigures.has(figure)) continue;
       reportedFigures.add(figure);
       yield createProblem(

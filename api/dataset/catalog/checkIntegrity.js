@@ -66,16 +66,27 @@ function* checkFigures({ figures, factions, taxonomy }, figureIds) {
   }
 }
 
+function* checkMergeOverrides(overrides, figureIds) {
+  const claims = overrides.flatMap(({ origin, sameIds }) => sameIds.map(importId => ({ origin, importId })));
+  yield* checkUnique(claims, 'same', ({ importId }) => importId);
+  for (const override of overrides) {
+    yield* checkReferences(override, 'id', [override.id], figureIds);
+    for (const importId of override.differentIds.filter(id => override.sameIds.includes(id))) {
+      yield createProblem(override, 'different', `${importId} is also listed in same`);
+    }
+  }
+}
+
 /** Yields a problem for each repeated or dangling id, impossible year and incomplete figure. */
 export function* checkIntegrity(catalog) {
-  const { figures, events, reignEras, factions, collections, taxonomy } = catalog;
-  for (const records of [figures, events, factions, collections])
+  const { figures, events, reignEras, factions, collections, mergeOverrides, taxonomy } = catalog;
+  for (const records of [figures, events, factions, collections, mergeOverrides])
     yield* checkUnique(records, 'id', ({ id }) => id);
-  yield* checkUnique(figures, 'wikidata', figure => figure.wikidataId);
 
   const figureIds = new Set(figures.map(figure => figure.id));
   const polityIds = new Set(taxonomy.polities.map(polity => polity.id));
   yield* checkFigures(catalog, figureIds);
+  yield* checkMergeOverrides(mergeOverrides, figureIds);
   for (const event of events) {
     yield* checkReferences(event, 'participants', event.participantIds, figureIds);
     yield* checkYearRange(event, event.year);

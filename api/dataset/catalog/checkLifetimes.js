@@ -44,7 +44,11 @@ const LIFETIME_RULES = {
   relative: () => true,
 };
 
-const PARENT_GENDERS = { father: 'male', mother: 'female' };
+export const PARENT_GENDERS = { father: 'male', mother: 'female' };
+
+/** Returns whether the recorded years allow `other` to be the `role` of `figure`. */
+export const fitsLifetimes = (figure, role, other) =>
+  (LIFETIME_RULES[role] ?? canOverlap)(getPossibleDates(figure), getPossibleDates(other));
 
 const formatYears = ({ birth, death, floruitYear }) =>
   birth || death ? `${birth?.year ?? '?'} to ${death?.year ?? '?'}` : `floruit ${floruitYear}`;
@@ -55,7 +59,7 @@ function* checkRelations(figure, figuresById) {
     if (PARENT_GENDERS[role] && relations.length > 1)
       yield createProblem(figure, field, 'expected one figure');
     for (const other of relations.map(({ toId }) => figuresById.get(toId)).filter(Boolean)) {
-      if (!(LIFETIME_RULES[role] ?? canOverlap)(getPossibleDates(figure), getPossibleDates(other))) {
+      if (!fitsLifetimes(figure, role, other)) {
         yield createProblem(
           figure,
           field,

@@ -3,7 +3,7 @@ import path from 'node:path';
 import * as v from 'valibot';
 import { parseDocument } from 'yaml';
 import { listFiles, readJson } from '../files.js';
-import { Collection, Event, Faction, Figure, ReignEra } from './catalogSchemas.js';
+import { Collection, Event, Faction, Figure, MergeOverride, ReignEra } from './catalogSchemas.js';
 
 const RECORD_KINDS = {
   figures: { pattern: /^figures\//, schema: Figure },
@@ -11,6 +11,7 @@ const RECORD_KINDS = {
   reignEras: { pattern: /^reign_eras\//, schema: ReignEra },
   factions: { pattern: /^factions\//, schema: Faction },
   collections: { pattern: /^collections\.yaml$/, schema: Collection },
+  mergeOverrides: { pattern: /^merge_overrides\.yaml$/, schema: MergeOverride },
 };
 
 export const listCatalogFiles = contentDirectory => listFiles(contentDirectory, /\.(yaml|json)$/);

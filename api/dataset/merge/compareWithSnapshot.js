@@ -2,7 +2,7 @@
 import { countYearsBetween } from '../../../App/domain/years.js';
 import { createProblem } from '../catalog/problems.js';
 import { getFullNameKeys, getLifespanGap, haveCompatibleGender, indexFigures } from './compareFigures.js';
-import { matchFigures } from './matchFigures.js';
+import { isStatedDifferent, matchFigures } from './matchFigures.js';
 
 const MAX_YEAR_DIFFERENCE = 1;
 
@@ -21,7 +21,7 @@ function describeImport({ id, name, birth, death, polityId, summary }) {
 
 /** Returns `{mergedCount, yearDifferences, possibleDuplicates}`. */
 export function compareWithSnapshot(catalog, snapshot) {
-  const figureByImportedId = matchFigures(catalog.figures, snapshot.figures, catalog.taxonomy.polities);
+  const figureByImportedId = matchFigures(catalog, snapshot.figures);
   const mergedFigures = new Set(figureByImportedId.values());
   // Chinese polities are so populous that equal dates alone say nothing.
   const worldPolityIds = new Set(
@@ -44,8 +44,12 @@ export function compareWithSnapshot(catalog, snapshot) {
     }
     for (const figure of new Set(getKeys(imported).flatMap(key => catalogIndex.get(key) ?? []))) {
       const isClose = getLifespanGap(figure, imported) < 0 && haveCompatibleGender(figure, imported);
-      if (isClose && !mergedFigures.has(figure)) {
-        possibleDuplicates.push(createProblem(figure, 'wikidata', `may be ${describeImport(imported)}`));
+      if (
+        isClose &&
+        !mergedFigures.has(figure) &&
+        !isStatedDifferent(catalog.mergeOverrides, figure, imported)
+      ) {
+        possibleDuplicates.push(createProblem(figure, 'name', `may be ${describeImport(imported)}`));
       }
     }
   }

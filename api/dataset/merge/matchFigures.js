@@ -11,22 +11,30 @@ import {
   indexFigures,
 } from './compareFigures.js';
 
-// Kinds of evidence, strongest first. Only the first two may add a second import to a catalog figure.
+// Kinds of evidence, strongest first. Only the first may add a second import to a catalog figure.
 const EVIDENCE = {
-  wikidataId: 0,
-  strongName: 1,
-  nameAndDate: 2,
-  nameAndEra: 3,
-  nameFragmentAndDates: 4,
-  nameAndPolity: 5,
-  nameWithTitle: 6,
+  strongName: 0,
+  nameAndDate: 1,
+  nameAndEra: 2,
+  nameFragmentAndDates: 3,
+  nameAndPolity: 4,
+  nameWithTitle: 5,
 };
 /** How far apart two records of one name and polity may be, when one of them has only an estimate. */
 const MAX_ESTIMATE_GAP = 150;
+/** The largest difference between two exact dates that can still be an error in one source. */
+const MAX_FIRM_DATE_ERROR = 30;
 
 const getDatesKeys = ({ birth, death }) => (birth && death ? [`${birth.year} ${death.year}`] : []);
 
 const hasFirmDate = ({ birth, death }) => [birth, death].some(date => date?.precision === 'year');
+
+const haveDistantFirmDates = (figure, imported) =>
+  ['birth', 'death'].some(
+    key =>
+      [figure[key], imported[key]].every(date => date?.precision === 'year') &&
+      Math.abs(figure[key].year - imported[key].year) > MAX_FIRM_DATE_ERROR,
+  );
 
 /** A floruit that was read from prose can lack its "BCE". */
 const hasLostBceSign = (figure, imported) =>
@@ -61,6 +69,7 @@ function getNameEvidence({ figure, imported, isChinese, isSameCivilization, isSa
     return sharesFullName || sharesDisplayName || sharesLongAlias ? EVIDENCE.nameAndEra : null;
   }
   if (sharedKeys.length > 1 && hasLostBceSign(figure, imported)) return EVIDENCE.nameAndEra;
+  if (haveDistantFirmDates(figure, imported)) return null;
   const isEstimate = !hasFirmDate(figure) || !hasFirmDate(imported);
   const gap = getLifespanGap(figure, imported);
   if (sharesFullName && isSamePolity)
@@ -100,7 +109,6 @@ function* listCandidates(catalogFigures, importedFigures, polities) {
   const getDisplayKeys = ({ name }) => [foldText(name.zh)];
   // Each rule looks an import's keys up in an index of the catalog, and judges the pairs that it finds.
   const rules = [
-    [figure => [figure.wikidataId].filter(Boolean), imported => [imported.id], () => EVIDENCE.wikidataId],
     [getIdentifyingKeys, getIdentifyingKeys, getNameEvidence],
     [getDatesKeys, getDatesKeys, getFragmentEvidence],
     [listNameEndings, getDisplayKeys, getTitleEvidence],
@@ -129,25 +137,40 @@ function* listCandidates(catalogFigures, importedFigures, polities) {
   }
 }
 
+const compareCandidates = (first, second) =>
+  first.evidence - second.evidence ||
+  second.isSamePolity - first.isSamePolity ||
+  second.imported.percentile - first.imported.percentile ||
+  second.figure.prominence - first.figure.prominence ||
+  compareStrings(first.imported.id, second.imported.id);
+
+/** Returns `[importId, figure]` for each id that an override lists in `same` and the snapshot has. */
+function listStatedMatches({ figures, mergeOverrides }, importedFigures) {
+  const figuresById = new Map(figures.map(figure => [figure.id, figure]));
+  const importIds = new Set(importedFigures.map(({ id }) => id));
+  return mergeOverrides
+    .filter(({ id }) => figuresById.has(id))
+    .flatMap(({ id, sameIds }) =>
+      sameIds.filter(importId => importIds.has(importId)).map(importId => [importId, figuresById.get(id)]),
+    );
+}
+
+/** Returns whether an override lists `imported` as a different person from `figure`. */
+export const isStatedDifferent = (mergeOverrides, figure, imported) =>
+  mergeOverrides.some(({ id, differentIds }) => id === figure.id && differentIds.includes(imported.id));
+
 /**
- * Returns a Map from an imported figure's id to the catalog figure that is the same person. Entries are in order of
- * evidence, so the first import of a catalog figure is its best one.
+ * Returns a Map from an imported figure's id to the catalog figure that is the same person. Overrides come first, then
+ * the other entries in order of evidence, so the first import of a catalog figure is its best one.
  */
-export function matchFigures(catalogFigures, importedFigures, polities) {
-  const candidates = [...listCandidates(catalogFigures, importedFigures, polities)].sort(
-    (first, second) =>
-      first.evidence - second.evidence ||
-      second.isSamePolity - first.isSamePolity ||
-      second.imported.percentile - first.imported.percentile ||
-      second.figure.prominence - first.figure.prominence ||
-      compareStrings(first.imported.id, second.imported.id),
-  );
-  const figureByImportedId = new Map();
-  const matchedFigures = new Set();
+export function matchFigures(catalog, importedFigures) {
+  const candidates = [...listCandidates(catalog.figures, importedFigures, catalog.taxonomy.polities)]
+    .filter(({ figure, imported }) => !isStatedDifferent(catalog.mergeOverrides, figure, imported))
+    .sort(compareCandidates);
+  const figureByImportedId = new Map(listStatedMatches(catalog, importedFigures));
+  const matchedFigures = new Set(figureByImportedId.values());
   for (const { figure, imported, evidence } of candidates) {
-    const namesAnotherItem =
-      figure.wikidataId && /^Q\d+$/.test(imported.id) && figure.wikidataId !== imported.id;
-    if (namesAnotherItem || figureByImportedId.has(imported.id)) continue;
+    if (figureByImportedId.has(imported.id)) continue;
     if (matchedFigures.has(figure) && evidence > EVIDENCE.strongName) continue;
     figureByImportedId.set(imported.id, figure);
     matchedFigures.add(figure);

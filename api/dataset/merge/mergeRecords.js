@@ -2,15 +2,14 @@ import { NAME_KINDS } from '../../../App/domain/chineseNames.js';
 import { foldText } from '../../../App/domain/searchKeys.js';
 import { groupBy } from '../arrays.js';
 import { isFullFigure } from '../catalog/checkIntegrity.js';
-import { getPairKey } from '../rows/relationRows.js';
 import { matchFigures } from './matchFigures.js';
+import { mergeRelations } from './mergeRelations.js';
 
 const TIER_1_PROMINENCE = 80;
 /** Imports at or above this percentile of their civilization are tier 2. */
 const TIER_2_PERCENTILE = 0.93;
 /** The span of the catalog's prominence scale that tier 2 imports are spread over. */
 const TIER_2_IMPORT_PROMINENCE = { min: 10, max: 45 };
-const PARENT_ROLES = ['father', 'mother'];
 
 export const getCatalogTier = figure =>
   isFullFigure(figure) && figure.prominence >= TIER_1_PROMINENCE ? 1 : 2;
@@ -59,28 +58,13 @@ function mergeFigure(figure, imports) {
   };
 }
 
-/** An imported relation is dropped where the catalog states the same pair, or another father or mother. */
-function mergeRelations(catalogRelations, importedRelations, resolveId) {
-  const getParentKey = ({ fromId, role }) => `${fromId} ${role}`;
-  const statedPairs = new Set(catalogRelations.map(getPairKey));
-  const statedParents = new Set(
-    catalogRelations.filter(({ role }) => PARENT_ROLES.includes(role)).map(getParentKey),
-  );
-  const additions = importedRelations
-    .map(({ fromId, toId, role }) => ({ fromId: resolveId(fromId), toId: resolveId(toId), role }))
-    .filter(({ fromId, toId }) => fromId && toId && fromId !== toId)
-    .filter(relation => !statedPairs.has(getPairKey(relation)) && !statedParents.has(getParentKey(relation)));
-  return [...catalogRelations, ...additions];
-}
-
 /** Combines a valid catalog and a snapshot into the records that `buildRows` takes. */
 export function mergeRecords({ catalog, snapshot, version }) {
-  const figureByImportedId = matchFigures(catalog.figures, snapshot.figures, catalog.taxonomy.polities);
+  const figureByImportedId = matchFigures(catalog, snapshot.figures);
   const importsById = new Map(snapshot.figures.map(figure => [figure.id, figure]));
   const mergedIdsByFigure = groupBy(figureByImportedId.keys(), id => figureByImportedId.get(id));
   const listImports = figure => (mergedIdsByFigure.get(figure) ?? []).map(id => importsById.get(id));
-  const resolveId = id => (figureByImportedId.get(id) ?? importsById.get(id))?.id;
-  const catalogRelations = catalog.figures.flatMap(figure => figure.relations);
+  const resolveFigure = id => figureByImportedId.get(id) ?? importsById.get(id);
   return {
     ...catalog,
     version,
@@ -89,6 +73,6 @@ export function mergeRecords({ catalog, snapshot, version }) {
       ...catalog.figures.map(figure => mergeFigure(figure, listImports(figure))),
       ...snapshot.figures.filter(figure => !figureByImportedId.has(figure.id)).map(rankImport),
     ],
-    relations: mergeRelations(catalogRelations, snapshot.relations, resolveId),
+    relations: mergeRelations(catalog, snapshot.relations, resolveFigure),
   };
 }
