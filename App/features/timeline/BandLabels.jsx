@@ -12,7 +12,7 @@ import { BAND_WIDTH } from './metrics.js';
 import { PeriodSheet } from './PeriodSheet.jsx';
 import { selectAxisYear, useTimelineData, useTimelineStore } from './timelineStore.js';
 
-import { useVisibleRows } from './VisibleRows.jsx';
+import { useRowRange } from './VisibleRows.jsx';
 
 const LABEL_PADDING = 8;
 const PERIOD_FONT_SIZE = 14;
@@ -20,14 +20,18 @@ const STATE_FONT_SIZE = 12;
 
 /** The names on the dynasty band. Each sticks to the top while its period is in view, and never leaves its own band. */
 export function BandLabels({ layout, viewportHeight, scrollY }) {
-  const { rows } = useVisibleRows(layout, viewportHeight);
+  const { firstIndex, lastIndex } = useRowRange(layout, viewportHeight, viewportHeight / 2);
   const { periods } = useTaxonomy();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = useCallback(() => setIsPickerOpen(true), []);
   return (
     <View style={styles.container}>
       {periods
-        .filter(period => period.startYear <= rows.at(-1).endYear && period.endYear >= rows[0].startYear)
+        .filter(
+          period =>
+            period.startYear <= layout.rows[lastIndex].endYear &&
+            period.endYear >= layout.rows[firstIndex].startYear,
+        )
         .map(period => (
           <PeriodLabel
             key={period.id}

@@ -14,7 +14,8 @@ import { useAnnouncement } from '../../ui/useAnnouncement.js';
 import { DecadeReadout } from './DecadeReadout.jsx';
 import { DensityNote } from './DensityNote.jsx';
 import { SpanChart, SpanThumb } from './SpanChart.jsx';
-import { selectYear, TimelineStoreContext, useTimelineData, useTimelineStore } from './timelineStore.js';
+import { TimelineStoreContext, useTimelineData, useTimelineStore } from './timelineStore.js';
+import { useDisplayedYear } from './useDisplayedYear.js';
 import { useYearCaption } from './useYearCaption.js';
 import { YearSheet } from './YearSheet.jsx';
 
@@ -91,7 +92,7 @@ const CHEVRON = <Icon icon={ChevronDown} size={14} color="textSecondary" />;
 
 function YearLabels() {
   const styles = useStyles();
-  const { yearText, caption } = useYearCaption(useTimelineStore(selectYear));
+  const { yearText, caption } = useYearCaption(useDisplayedYear());
   return (
     <>
       <Text testID="slider-year" variant="title3" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -140,7 +141,7 @@ function NoteButton() {
 
 function YearThumb({ onChangeYear }) {
   const { t } = useTranslation('timeline');
-  const year = useTimelineStore(selectYear);
+  const year = useDisplayedYear();
   const { yearText, caption } = useYearCaption(year);
   return (
     <SpanThumb
