@@ -563,6 +563,16 @@
   summary: 带兵闯宫，逼秦二世自杀。 | He stormed the palace and forced the Second Emperor's suicide.
   relations: {parent_in_law: [zhao_gao], lord: [zhao_gao]}
 
+- id: zhao_cheng_qin
+  name: 赵成 | Zhao Cheng
+  gender: male
+  floruit: -207
+  polity: qin
+  fields: [politics]
+  prominence: 14
+  summary: 赵高之弟，任郎中令，参与望夷宫之变。 | Brother of Zhao Gao, who joined the palace coup against the Second Emperor.
+  relations: {sibling: [zhao_gao]}
+
 - id: qin_ershi
   name: 秦二世 | Qin Er Shi
   birthName: [胡亥]

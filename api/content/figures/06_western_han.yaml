@@ -2869,6 +2869,16 @@
   summary: 先后迎娶两位汉家公主的乌孙王。 | The Wusun king who married two Han princesses in turn.
   relations: {grandparent: [liejiaomi]}
 
+- id: jia_jia
+  name: 贾嘉 | Jia Jia
+  gender: male
+  floruit: -100
+  polity: western_han
+  fields: [politics]
+  prominence: 14
+  summary: 贾谊之孙，好学，与司马迁有书信往来。 | A studious grandson of Jia Yi who corresponded with Sima Qian.
+  relations: {grandparent: [jia_yi]}
+
 - id: liu_ju
   name: 刘据 | Liu Ju
   posthumous: [戾]

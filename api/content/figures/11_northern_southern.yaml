@@ -72,6 +72,17 @@
   summary: 改革天师道，使它一度成为北魏国教。 | He reformed the Celestial Masters and made theirs the state religion.
   relations: {patron: [tuoba_tao]}
 
+- id: liu_daolian
+  name: 刘道怜 | Liu Daolian
+  gender: male
+  birth: 368
+  death: 422
+  polity: liu_song
+  fields: [royal_family]
+  prominence: 20
+  summary: 刘裕的异母弟，封长沙王，才具平庸而贪财。 | Half-brother of Liu Yu and Prince of Changsha, noted more for greed than talent.
+  relations: {sibling: [liu_yu]}
+
 - id: liu_daogui
   name: 刘道规 | Liu Daogui
   courtesy: [道则]
@@ -449,7 +460,7 @@
     - 我的书分德行、言语等三十六门。 | My book has thirty-six chapters, from virtue to repartee.
     - 我组织编写了《世说新语》。 | I compiled A New Account of the Tales of the World.
   portrait: {headdress: small_crown, garment: cross_collar_robe, color: purple, age: adult, build: slim, beard: mustache, object: scroll, background: bamboo, expression: kind}
-  relations: {uncle: [liu_yu], adoptive_parent: [liu_daogui], ruler: [song_wendi], cousin: [song_wendi]}
+  relations: {uncle: [liu_yu], adoptive_parent: [liu_daogui], ruler: [song_wendi], cousin: [song_wendi], father: [liu_daolian]}
 
 - id: zong_que
   name: 宗悫 | Zong Que
