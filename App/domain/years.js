@@ -33,7 +33,8 @@ export function getPositionYear({ birth, death, floruitYear }) {
 
 /** Returns the first and last year of a life, estimating an unrecorded end from `ASSUMED_LIFESPAN`. */
 export function getLifespan(figure) {
-  const startYear = getPositionYear(figure);
+  // A summary from the reader has `positionYear` in place of `floruitYear`.
+  const startYear = figure.positionYear ?? getPositionYear(figure);
   return { startYear, endYear: figure.death?.year ?? addYears(startYear, ASSUMED_LIFESPAN) };
 }
 

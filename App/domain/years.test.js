@@ -62,3 +62,10 @@ test('a birth known to the century is an estimate', () => {
 test('a birth known to the century gives no age', () => {
   expect(getAge({ birth: createDate(650, 'century'), death: createDate(700) }, 690)).toBeNull();
 });
+
+test('an undated summary lives 60 years from its position', () => {
+  expect(getLifespan({ birth: null, death: null, positionYear: -780 })).toEqual({
+    startYear: -780,
+    endYear: -720,
+  });
+});

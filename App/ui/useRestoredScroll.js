@@ -19,5 +19,10 @@ export function useRestoredScroll() {
     pendingOffsetRef.current = null;
   }
 
-  return { scrollRef, restoreOffset, saveOffset: offset => offsetsByParams.set(params, offset) };
+  function saveOffset(offset) {
+    // A throttled scroll event can arrive after the page has unmounted, and then reports 0.
+    if (scrollRef.current) offsetsByParams.set(params, offset);
+  }
+
+  return { scrollRef, restoreOffset, saveOffset };
 }

@@ -23,6 +23,8 @@
       }
       #root {
         display: flex;
+        /* A pinch goes to the app, as on a phone, and does not zoom the page. */
+        touch-action: pan-x pan-y;
       }
     </style>
   </head>
