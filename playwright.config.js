@@ -6,7 +6,10 @@ const PORT = 4173;
 // Set PREVIEW_URL to test a preview that is already running.
 export default defineConfig({
   testDir: 'test/browser',
-  testMatch: '*.spec.js',
+  projects: [
+    { name: 'flows', testMatch: '*.spec.js' },
+    { name: 'stress', testMatch: '*.stress.js' },
+  ],
   outputDir: `test-results/${new URL(process.env.PREVIEW_URL ?? `http://localhost:${PORT}`).port}`,
   fullyParallel: true,
   workers: 2,
