@@ -12,15 +12,29 @@ export function createSpherePoints(pointCount) {
   });
 }
 
+function assignItems(points, items) {
+  const itemsByIndex = new Map(
+    items.map((item, index) => [Math.floor(((index + 0.5) * points.length) / items.length), item]),
+  );
+  return points.map((point, index) => ({ point, item: itemsByIndex.get(index) ?? null }));
+}
+
 /** Returns `pointCount` nodes `{point, item}`, with `items` spread from top to bottom and null on the other points. */
 export function createSphereNodes(items, pointCount) {
-  const itemsByIndex = new Map(
-    items.map((item, index) => [Math.floor(((index + 0.5) * pointCount) / items.length), item]),
-  );
-  return createSpherePoints(pointCount).map((point, index) => ({
-    point,
-    item: itemsByIndex.get(index) ?? null,
-  }));
+  return assignItems(createSpherePoints(pointCount), items);
+}
+
+/**
+ * Like `createSphereNodes`, for at most `pointCount / 2` items: each is on two opposite points, so that it faces the
+ * viewer at every orientation.
+ */
+export function createAntipodalNodes(items, pointCount) {
+  const pairCount = Math.floor(pointCount / 2);
+  const upperPoints = createSpherePoints(pointCount).slice(0, pairCount);
+  return assignItems(upperPoints, items).flatMap(({ point, item }) => [
+    { point, item },
+    { point: { x: -point.x, y: -point.y, z: -point.z }, item },
+  ]);
 }
 
 /** A positive `yaw` moves the front of the sphere right, and a positive `pitch` moves it down. */

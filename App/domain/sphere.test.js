@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { createSphereNodes, createSpherePoints, findNearestItem, rotatePoint } from './sphere.js';
+import {
+  createAntipodalNodes,
+  createSphereNodes,
+  createSpherePoints,
+  findNearestItem,
+  rotatePoint,
+} from './sphere.js';
 
 const OPTIONS = { seed: 1 };
 const FRONT = { x: 0, y: 0, z: 1 };
@@ -37,6 +43,21 @@ test('every item gets a node of its own', () => {
     (items, extraCount) => {
       const nodes = createSphereNodes(items, items.length + extraCount);
       expect(nodes.map(node => node.item).filter(item => item !== null)).toEqual(items);
+    },
+  );
+  fc.assert(property, OPTIONS);
+});
+
+test('antipodal nodes keep every item on the front hemisphere', () => {
+  const property = fc.property(
+    fc.uniqueArray(fc.nat(), { maxLength: 23 }),
+    angles,
+    angles,
+    (items, yaw, pitch) => {
+      const frontNodes = createAntipodalNodes(items, 46).filter(
+        ({ point }) => rotatePoint(point, { yaw, pitch }).z >= 0,
+      );
+      expect(frontNodes.map(node => node.item)).toEqual(expect.arrayContaining(items));
     },
   );
   fc.assert(property, OPTIONS);

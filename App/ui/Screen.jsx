@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './FontScaleLimit.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 import { READING_WIDTH, SPACING } from './tokens.js';
@@ -26,7 +27,7 @@ export function Screen({ title, isTabRoot, accessory, children }) {
         >
           {title}
         </Text>
-        {accessory}
+        <FontScaleLimit maxFontScale={1.3}>{accessory}</FontScaleLimit>
       </View>
       {children}
     </KeyboardAvoidingView>

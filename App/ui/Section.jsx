@@ -7,7 +7,7 @@ export function Section({ title, accessory, style, children }) {
   return (
     <View style={[styles.section, style]}>
       <View style={styles.header}>
-        <Text variant="title3" role="heading" style={styles.title}>
+        <Text variant="title3" role="heading" maxFontSizeMultiplier={1.7} style={styles.title}>
           {title}
         </Text>
         {accessory}
@@ -19,6 +19,6 @@ export function Section({ title, accessory, style, children }) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import { useAnnouncement } from './useAnnouncement.js';
  * A text input with its error below it. `leading` and `trailing` sit inside the frame. Pass no `maxLength`: it cuts
  * pinyin that an input method is still composing.
  */
-export function TextField({ label, error, leading, trailing, style, inputStyle, ...inputProps }) {
+export function TextField({ label, error, leading, trailing, style, inputStyle, onFocus, ...inputProps }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,7 +25,10 @@ export function TextField({ label, error, leading, trailing, style, inputStyle, 
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onFocus={() => setIsFocused(true)}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputStyle]}
           {...inputProps}

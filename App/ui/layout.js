@@ -5,6 +5,7 @@ const MIN_TABLET_WIDTH = 768;
 const MIN_DETAIL_PANE_WIDTH = 1000;
 // A phone in landscape is as wide as a tablet, but too short for the rail.
 const MIN_TABLET_HEIGHT = 500;
+const LARGE_TEXT_FONT_SCALE = 1.35;
 
 export const ContentWidthContext = createContext(0);
 
@@ -25,6 +26,9 @@ export const FontScaleContext = createContext(1);
 
 /** Returns the user's text size, from 1 to `MAX_FONT_SCALE`. */
 export const useFontScale = () => useContext(FontScaleContext);
+
+/** Returns whether text is too large to share a phone's row with a picture or a label. */
+export const useHasLargeText = () => useFontScale() > LARGE_TEXT_FONT_SCALE;
 
 /** Holds the id of the figure that the detail pane shows, so that lists can mark it. */
 export const SelectedFigureContext = createContext(null);

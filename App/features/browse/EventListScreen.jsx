@@ -85,7 +85,7 @@ function SectionHeader({ section }) {
       <View style={styles.mark}>
         <Monogram character={section.character} color={section.color} size={40} />
       </View>
-      <Text variant="title3" role="heading" style={styles.title}>
+      <Text variant="title3" role="heading" maxFontSizeMultiplier={1.7} style={styles.title}>
         {section.name}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Screen, ScrollColumn } from '../../ui/Screen.jsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { SPACING } from '../../ui/tokens.js';
+import { useAnnouncement } from '../../ui/useAnnouncement.js';
 import { EmptyFilterState } from './EmptyFilterState.jsx';
 import { FigureList } from './FigureList.jsx';
 import { FilterBar } from './FilterBar.jsx';
@@ -22,13 +23,15 @@ export function FigureListScreen({ navigation, route }) {
   const { items, loadNextPage } = usePagedList(
     useCallback(page => reader.listBrowseFigures({ ...filter, sort, ...page }), [reader, filter, sort]),
   );
+  const countText = t('common:figureCount', { count: reader.countBrowseFigures(filter) });
+  useAnnouncement(countText);
 
   return (
     <Screen
       title={t('fullList')}
       accessory={
-        <Text variant="footnote" color="textSecondary" aria-live="polite" style={styles.count}>
-          {t('common:figureCount', { count: reader.countBrowseFigures(filter) })}
+        <Text variant="footnote" color="textSecondary" style={styles.count}>
+          {countText}
         </Text>
       }
     >

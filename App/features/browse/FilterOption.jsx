@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon.jsx';
 import { useFontScale } from '../../ui/layout.js';
 import { Monogram } from '../../ui/Monogram.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
-import { RADII, SPACING } from '../../ui/tokens.js';
+import { RADII, READING_WIDTH, SPACING } from '../../ui/tokens.js';
 import { Touchable } from '../../ui/Touchable.jsx';
 
 const MARK_SIZE = 36;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** The window width, at a font scale of 1, from which the longest word of a label fits in half a row. */
+const MIN_TWO_COLUMN_WIDTHS = { chinese: 300, english: 384 };
 
 /** One choice of a picker, with its figure count. Its mark is `icon`, or else `monogram` (`{character, color}`). */
 export function FilterOption({ label, figureCount, icon, monogram, isSelected, onPress }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const isFullWidth = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE;
+  const minTwoColumnWidth =
+    MIN_TWO_COLUMN_WIDTHS[i18n.language === 'en' ? 'english' : 'chinese'] * useFontScale();
+  const isFullWidth = Math.min(useWindowDimensions().width, READING_WIDTH) < minTwoColumnWidth;
   const countText = t('figureCount', { count: figureCount });
   const isEmpty = figureCount === 0;
   return (
@@ -81,5 +84,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   faded: { opacity: 0.4 },
   text: { flex: 1 },
-  label: { fontSize: 14, lineHeight: 19 },
+  label: { fontSize: 14, lineHeight: 20 },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import { createSphereNodes, findNearestItem } from '../../domain/sphere.js';
+import { createAntipodalNodes, createSphereNodes, findNearestItem } from '../../domain/sphere.js';
 import { estimateTextWidth, fitFontSize } from '../../domain/textWidth.js';
 import { sampleFigures } from '../../domain/weightedPick.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -14,23 +14,38 @@ import { BallNode } from './BallNode.jsx';
 import { PALETTE } from './palette.js';
 
 // English names are longer, so fewer of them fit. `fontRatio` is the font size as a share of the diameter.
-const CHINESE_LAYOUT = { pointCount: 66, fontRatio: 0.062 };
-const ENGLISH_LAYOUT = { pointCount: 46, fontRatio: 0.052 };
-const MAX_NAME_WIDTH_EM = 8;
+// A name wider than `fullSizeWidthEm` is set smaller, down to `MIN_FONT_SCALE` of that size.
+const CHINESE_LAYOUT = { pointCount: 66, fontRatio: 0.062, fullSizeWidthEm: 5.5 };
+const ENGLISH_LAYOUT = { pointCount: 46, fontRatio: 0.052, fullSizeWidthEm: 9 };
+const MAX_NAME_WIDTH_EM = { dense: 8, sparse: 11 };
+const MIN_POINT_COUNT = 20;
+const MIN_FONT_SCALE = 0.8;
 const NAME_RADIUS_RATIO = 0.44;
 const MAX_TAP_DISTANCE = 0.3;
+
+const fitNameFontSize = (name, fontSize, fullSizeWidthEm) =>
+  fitFontSize(name, fullSizeWidthEm * fontSize, Math.round(MIN_FONT_SCALE * fontSize), fontSize);
+
+/** Samples `candidates` onto `pointCount` points. With too few to fill the ball, every name stays in view. */
+function createNameNodes(candidates, pointCount) {
+  const listFitting = maxWidthEm => candidates.filter(({ name }) => estimateTextWidth(name, 1) <= maxWidthEm);
+  const figures = listFitting(MAX_NAME_WIDTH_EM.dense);
+  if (figures.length > pointCount / 2) {
+    return createSphereNodes(sampleFigures(figures, pointCount, Math.random), pointCount);
+  }
+  const sparseFigures = sampleFigures(listFitting(MAX_NAME_WIDTH_EM.sparse), pointCount / 2, Math.random);
+  return createAntipodalNodes(sparseFigures, Math.max(MIN_POINT_COUNT, 2 * sparseFigures.length));
+}
 
 /**
  * A rotating sphere with a sample of `candidates` on it and `pickedFigure` in front. `rotation` comes from
  * `useBallRotation`. It is hidden from screen readers, which get the same pick from the card and the re-roll button.
  */
 export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelect, onOpen }) {
-  const { pointCount, fontRatio } = useLanguage() === 'en' ? ENGLISH_LAYOUT : CHINESE_LAYOUT;
+  const { pointCount, fontRatio, fullSizeWidthEm } = useLanguage() === 'en' ? ENGLISH_LAYOUT : CHINESE_LAYOUT;
   const radius = diameter * NAME_RADIUS_RATIO;
-  const nodes = useMemo(() => {
-    const fitting = candidates.filter(({ name }) => estimateTextWidth(name, 1) <= MAX_NAME_WIDTH_EM);
-    return createSphereNodes(sampleFigures(fitting, pointCount, Math.random), pointCount);
-  }, [candidates, pointCount]);
+  const fontSize = Math.round(diameter * fontRatio);
+  const nodes = useMemo(() => createNameNodes(candidates, pointCount), [candidates, pointCount]);
 
   const tapGesture = useTapGesture({
     runOnJS: true,
@@ -57,7 +72,7 @@ export function NameBall({ diameter, candidates, pickedFigure, rotation, onSelec
               figure={item === pickedFigure ? null : item}
               orientation={rotation.orientation}
               radius={radius}
-              fontSize={Math.round(diameter * fontRatio)}
+              fontSize={item ? fitNameFontSize(item.name, fontSize, fullSizeWidthEm) : fontSize}
             />
           ))}
         </View>

@@ -55,13 +55,14 @@ export function EventHero({ event, color }) {
           isBold={false}
           color="onColor"
           allowFontScaling={false}
-          style={[styles.text, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}
+          style={[styles.text, { fontSize, lineHeight: Math.ceil(fontSize * 1.4) }]}
         >
           {years}
         </Text>
         <Text
           variant={event.title.length > 9 ? 'title2' : 'title1'}
           role="heading"
+          maxFontSizeMultiplier={1.4}
           color="onColor"
           style={styles.text}
         >

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatAge } from '../../i18n/formatAge.js';
 import { openFigure } from '../../navigation/actions.js';
 import { ChipGroup } from '../../ui/Chip.jsx';
-import { Monogram } from '../../ui/Monogram.jsx';
+import { Portrait } from '../../ui/Portrait.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/tokens.js';
+import { RADII, SPACING } from '../../ui/tokens.js';
 import { Touchable } from '../../ui/Touchable.jsx';
 
-/** A chip for each participant of `event`, with the age at its start. */
+const PORTRAIT_SIZE = { width: 60, height: 74 };
+
+/** A chip for each participant of `event`, with the portrait and the age at its start. */
 export function Participants({ event }) {
   const { t } = useTranslation('event');
   const styles = useStyles();
@@ -29,20 +32,15 @@ export function Participants({ event }) {
               onPress={() => openFigure(navigation, figure.id)}
               style={styles.chip}
             >
-              <Monogram
-                character={[...figure.chineseName][0]}
-                color={figure.color}
-                size={32}
-                style={styles.monogram}
-              />
-              <Text isSerif isBold style={styles.name}>
-                {figure.name}
-              </Text>
-              {age ? (
-                <Text variant="caption" color="textSecondary" style={styles.age}>
-                  {age}
+              <Portrait figure={figure} {...PORTRAIT_SIZE} style={styles.portrait} />
+              <View style={styles.text}>
+                <Text isSerif isBold>
+                  {figure.name}
                 </Text>
-              ) : null}
+                <Text variant="caption" color="textSecondary">
+                  {age || figure.polityName}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -53,19 +51,19 @@ export function Participants({ event }) {
 
 const useStyles = createThemedStyles(colors => ({
   chip: {
+    flexGrow: 1,
+    minWidth: '40%',
     maxWidth: '100%',
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: 5,
-    paddingRight: 14,
-    borderRadius: MIN_TOUCH_SIZE / 2,
+    padding: SPACING.xs,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.md,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  monogram: { borderRadius: RADII.pill },
-  name: { flexShrink: 1 },
-  age: { flexShrink: 0 },
+  portrait: { borderRadius: RADII.sm },
+  text: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReader } from '../../data/useReader.js';
 import { countYearsBetween, getAge, getLifespan, hasEstimatedYears } from '../../domain/years.js';
-import { formatLifespan, formatYear, formatYearNumber } from '../../domain/yearText.js';
+import { formatLifespan, formatYear } from '../../domain/yearText.js';
 import { openFigure, showTab } from '../../navigation/actions.js';
 import { Button } from '../../ui/Button.jsx';
 import { Card } from '../../ui/Card.jsx';
@@ -18,9 +18,18 @@ import { Touchable } from '../../ui/Touchable.jsx';
 
 const CONTEMPORARY_COUNT = 7;
 
-const getNameColumnStyle = language => ({ flex: language === 'en' ? 3.8 : 2.4 });
+/** Returns the `left` and `width` of `figure`'s life on `scale`, in percent. */
+function getLifespanStyle(figure, scale) {
+  const { startYear, endYear } = getLifespan(figure);
+  const toPercent = yearCount =>
+    `${(100 * yearCount) / Math.max(1, countYearsBetween(scale.startYear, scale.endYear))}%`;
+  return {
+    left: toPercent(countYearsBetween(scale.startYear, startYear)),
+    width: toPercent(countYearsBetween(startYear, endYear)),
+  };
+}
 
-/** The lives that overlap `figure`'s, as bars on one scale with each age gap. */
+/** The lives that overlap `figure`'s, as bars over a band that marks its own, with each age gap. */
 export function Contemporaries({ figure }) {
   const { t, i18n } = useTranslation('figure');
   const styles = useStyles();
@@ -48,21 +57,20 @@ export function Contemporaries({ figure }) {
         value={civilization}
         onChange={setCivilization}
       />
-      <Card style={styles.card}>
-        {figures.map(other => (
-          <LifespanRow key={other.id} figure={other} subject={figure} scale={scale} />
-        ))}
-        <View aria-hidden style={styles.row}>
-          <View style={getNameColumnStyle(i18n.language)} />
-          <View style={[styles.track, styles.axis]}>
-            <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.axisLabel}>
-              {formatYearNumber(scale.startYear, i18n.language)}
-            </Text>
-            <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.axisLabel}>
-              {formatYearNumber(scale.endYear, i18n.language)}
-            </Text>
-          </View>
-          <View style={styles.gapColumn} />
+      <Card>
+        <View>
+          <View style={[styles.subjectBand, getLifespanStyle(figure, scale)]} />
+          {figures.map(other => (
+            <LifespanRow key={other.id} figure={other} subject={figure} scale={scale} />
+          ))}
+        </View>
+        <View aria-hidden style={styles.axis}>
+          <Text variant="caption" color="textSecondary">
+            {formatYear(scale.startYear, i18n.language)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatYear(scale.endYear, i18n.language)}
+          </Text>
         </View>
         {others.length === 0 ? <Text color="textSecondary">{t('contemporaries.empty')}</Text> : null}
       </Card>
@@ -83,38 +91,36 @@ function LifespanRow({ figure, subject, scale }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSubject = figure.id === subject.id;
-  const { startYear, endYear } = getLifespan(figure);
-  const toPercent = yearCount =>
-    `${(100 * yearCount) / Math.max(1, countYearsBetween(scale.startYear, scale.endYear))}%`;
+  const years = formatLifespan(figure, i18n.language);
   const gapText = isSubject ? '' : formatAgeGap(figure, subject, t);
   const Row = isSubject ? View : Touchable;
 
   return (
     <Row
       accessible
-      aria-label={[figure.name, formatLifespan(figure, i18n.language), gapText].filter(Boolean).join(', ')}
+      aria-label={[figure.name, years, gapText].filter(Boolean).join(', ')}
       onPress={isSubject ? undefined : () => openFigure(navigation, figure.id)}
-      style={[styles.row, styles.lifespanRow]}
+      style={styles.row}
     >
-      <Text isSerif isBold={isSubject} style={[getNameColumnStyle(i18n.language), styles.name]}>
-        {figure.name}
-      </Text>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.bar,
-            isSubject && styles.subjectBar,
-            hasEstimatedYears(figure) && styles.estimatedBar,
-            {
-              marginLeft: toPercent(countYearsBetween(scale.startYear, startYear)),
-              width: toPercent(countYearsBetween(startYear, endYear)),
-            },
-          ]}
-        />
+      <View style={styles.labels}>
+        <Text isSerif isBold color={isSubject ? 'accent' : 'textPrimary'} style={styles.name}>
+          {figure.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {years}
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.gap}>
+          {gapText}
+        </Text>
       </View>
-      <Text variant="caption" color="textSecondary" style={styles.gapColumn}>
-        {gapText}
-      </Text>
+      <View
+        style={[
+          styles.bar,
+          isSubject && styles.subjectBar,
+          hasEstimatedYears(figure) && styles.estimatedBar,
+          getLifespanStyle(figure, scale),
+        ]}
+      />
     </Row>
   );
 }
@@ -133,21 +139,19 @@ function formatAgeGap(figure, subject, t) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { paddingVertical: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  lifespanRow: { minHeight: MIN_TOUCH_SIZE },
-  name: { paddingVertical: SPACING.xs, fontSize: 14, lineHeight: 18 },
-  track: { flex: 5 },
-  gapColumn: { flex: 2, textAlign: 'right' },
+  row: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+  gap: { flexGrow: 1, textAlign: 'right' },
+  subjectBand: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.accentMuted, opacity: 0.6 },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  axisLabel: { flexShrink: 1 },
-  bar: { height: 10, minWidth: 10, borderRadius: RADII.pill, backgroundColor: colors.neutralBar },
+  bar: { height: 8, minWidth: 8, borderRadius: RADII.pill, backgroundColor: colors.neutralBar },
   subjectBar: { backgroundColor: colors.accent },
   estimatedBar: { opacity: 0.7, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
 }));

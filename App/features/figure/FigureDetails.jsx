@@ -6,6 +6,7 @@ import { NAME_KINDS } from '../../domain/chineseNames.js';
 import { formatYearRange } from '../../domain/yearText.js';
 import { Card } from '../../ui/Card.jsx';
 import { IconParagraph } from '../../ui/IconParagraph.jsx';
+import { useHasLargeText } from '../../ui/layout.js';
 import { Section } from '../../ui/Section.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { SPACING } from '../../ui/tokens.js';
@@ -56,6 +57,8 @@ export function BriefRecordNote({ figure }) {
 export function FigureFacts({ figure }) {
   const { t, i18n } = useTranslation('figure');
   const polity = useTaxonomy().polities.find(candidate => candidate.id === figure.polityId);
+  const isStacked = useHasLargeText();
+  const labelStyle = i18n.language === 'en' ? styles.englishFactLabel : styles.factLabel;
   const facts = [
     ...NAME_KINDS.map(kind => ({ label: t(`common:nameKinds.${kind}`), values: figure.names[kind] })),
     { label: t('common:nameKinds.pinyin'), values: figure.civilization === 'china' ? [figure.pinyin] : [] },
@@ -71,15 +74,11 @@ export function FigureFacts({ figure }) {
         {facts
           .filter(fact => fact.values.length > 0)
           .map(({ label, values }) => (
-            <View key={label} style={styles.fact}>
-              <Text
-                variant="footnote"
-                color="textSecondary"
-                style={[styles.factLabel, i18n.language === 'en' && styles.englishFactLabel]}
-              >
+            <View key={label} style={!isStacked && styles.fact}>
+              <Text variant="footnote" color="textSecondary" style={!isStacked && labelStyle}>
                 {label}
               </Text>
-              <Text isSerif selectable style={styles.factValue}>
+              <Text isSerif selectable style={!isStacked && styles.factValue}>
                 {values.join(t('listSeparator'))}
               </Text>
             </View>

@@ -19,7 +19,12 @@ export function FigureHeading({ figure }) {
   return (
     <View style={styles.heading}>
       <View style={styles.title}>
-        <Text variant={figure.name.length > 16 ? 'title2' : 'title1'} role="heading" style={styles.name}>
+        <Text
+          variant={figure.name.length > 16 ? 'title2' : 'title1'}
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {figure.name}
         </Text>
         {subtitle ? (

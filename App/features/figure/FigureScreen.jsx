@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../data/useReader.js';
 import { showTimeline } from '../../navigation/actions.js';
 import { Button } from '../../ui/Button.jsx';
+import { FontScaleLimit } from '../../ui/FontScaleLimit.jsx';
 import { HeroPage } from '../../ui/HeroPage.jsx';
 import { IconButton } from '../../ui/IconButton.jsx';
 import { NotFoundScreen } from '../../ui/NotFoundScreen.jsx';
@@ -45,7 +46,9 @@ export function FigureScreen({ navigation, route }) {
         />
       }
     >
-      <Breadcrumb figure={figure} trail={trail} />
+      <FontScaleLimit maxFontScale={1.4}>
+        <Breadcrumb figure={figure} trail={trail} />
+      </FontScaleLimit>
       <FigureHeading figure={figure} />
       {figure.highlights.length > 0 ? <Highlights figure={figure} /> : <BriefRecordNote figure={figure} />}
       <Button

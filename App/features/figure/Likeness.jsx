@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { useServices } from '../../data/services.js';
 import { Card } from '../../ui/Card.jsx';
+import { useHasLargeText } from '../../ui/layout.js';
 import { Section } from '../../ui/Section.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
@@ -14,13 +15,14 @@ export function Likeness({ figure }) {
   const { t } = useTranslation('figure');
   const styles = useStyles();
   const { bundledAssets } = useServices();
+  const isStacked = useHasLargeText();
   const [hasFailed, setHasFailed] = useState(false);
   if (!figure.likeness || hasFailed) return null;
 
   const { fileName, author, license, sourceUrl } = figure.likeness;
   return (
     <Section title={t('likeness.title')}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !isStacked && styles.row]}>
         <View style={styles.frame}>
           <Image
             accessible
@@ -33,7 +35,7 @@ export function Likeness({ figure }) {
             style={styles.image}
           />
         </View>
-        <View style={styles.caption}>
+        <View style={[styles.caption, !isStacked && styles.fill]}>
           <Text variant="footnote">{t('likeness.note')}</Text>
           <SourceLink
             url={sourceUrl}
@@ -46,8 +48,10 @@ export function Likeness({ figure }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  card: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
   frame: { padding: SPACING.sm, borderRadius: RADII.sm, backgroundColor: colors.surfaceMuted },
   image: { width: 112, height: 148 },
-  caption: { flex: 1, gap: SPACING.sm },
+  caption: { gap: SPACING.sm },
 }));

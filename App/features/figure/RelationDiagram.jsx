@@ -71,7 +71,13 @@ function NodeRow({ relations, width, isUpper, onFollow }) {
           >
             <Portrait figure={figure} width={60} height={75} style={styles.portrait} />
             <View style={styles.caption}>
-              <Text isSerif isBold numberOfLines={3} style={[styles.text, styles.name]}>
+              <Text
+                isSerif
+                isBold
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.6}
+                style={[styles.text, styles.name]}
+              >
                 {figure.name}
               </Text>
               <Text variant="caption" color={RELATION_COLORS[type]} style={styles.text}>

@@ -4,16 +4,19 @@ import { REQUIRED_FREE_BYTE_COUNT } from '../../data/styleSets/installSet.js';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 import { RADII, SPACING } from '../../ui/tokens.js';
+import { useAnnouncement } from '../../ui/useAnnouncement.js';
 
 export function DownloadProgress({ progress: { phase, percent }, setName }) {
   const { t } = useTranslation('gallery');
   const styles = useStyles();
   const phaseText = t(`status.${phase}`);
+  const label = t('actions.labelForSet', { action: phaseText, name: setName });
+  useAnnouncement(label);
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('actions.labelForSet', { action: phaseText, name: setName })}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
@@ -38,11 +41,14 @@ export function DownloadProgress({ progress: { phase, percent }, setName }) {
 
 export function DownloadFailure({ reason, ...textProps }) {
   const { t } = useTranslation('gallery');
+  const message =
+    reason === 'offline'
+      ? t('common:offline')
+      : t(`failures.${reason}`, { megabytes: REQUIRED_FREE_BYTE_COUNT / 1e6 });
+  useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" color="accent" {...textProps}>
-      {reason === 'offline'
-        ? t('common:offline')
-        : t(`failures.${reason}`, { megabytes: REQUIRED_FREE_BYTE_COUNT / 1e6 })}
+    <Text role="alert" color="accent" {...textProps}>
+      {message}
     </Text>
   );
 }

@@ -19,10 +19,7 @@ const VERTICAL_LINE_HEIGHT_RATIO = 1.2;
 /** A name of up to 12 Chinese characters and separators can be set in one column. */
 const VERTICAL_NAME_PATTERN = /^[\u2e80-\u{10ffff}·]{1,12}$/u;
 
-/** The poster is an image, so its text ignores the system's text size. */
-const PosterText = ({ tint, style, ...props }) => (
-  <Text allowFontScaling={false} style={[{ color: tint }, style]} {...props} />
-);
+const PosterText = ({ tint, style, ...props }) => <Text style={[{ color: tint }, style]} {...props} />;
 
 /** The captured view. It has the same layout on every device, and its height follows its text. */
 export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad }) {
@@ -60,7 +57,7 @@ export function PosterCard({ ref, figure, pictureKind, palette, onPictureLoad })
           <PosterText
             variant="title1"
             tint={palette.text}
-            style={{ fontSize: headlineSize, lineHeight: Math.round(headlineSize * 1.25) }}
+            style={{ fontSize: headlineSize, lineHeight: Math.ceil(headlineSize * 1.4) }}
           >
             {figure.name}
           </PosterText>

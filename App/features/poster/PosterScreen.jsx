@@ -9,12 +9,14 @@ import { useServices } from '../../data/services.js';
 import { useReader } from '../../data/useReader.js';
 import { Button } from '../../ui/Button.jsx';
 import { Card } from '../../ui/Card.jsx';
+import { FontScaleLimit } from '../../ui/FontScaleLimit.jsx';
 import { IconParagraph } from '../../ui/IconParagraph.jsx';
 import { useContentWidth } from '../../ui/layout.js';
 import { NotFoundScreen } from '../../ui/NotFoundScreen.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
 import { FLOATING_SHADOW, SPACING } from '../../ui/tokens.js';
+import { useAnnouncement } from '../../ui/useAnnouncement.js';
 import { PalettePicker } from './PalettePicker.jsx';
 import { getPalettes } from './palettes.js';
 import { PosterCard } from './PosterCard.jsx';
@@ -64,13 +66,16 @@ function PosterEditor({ figure }) {
         ]}
       >
         <ScaleToFit contentStyle={styles.shadow}>
-          <PosterCard
-            ref={posterRef}
-            figure={figure}
-            pictureKind={pictureKind}
-            palette={palettes[paletteId]}
-            onPictureLoad={() => setLoadedKind(pictureKind)}
-          />
+          {/* The poster is an image, so its text ignores the system's text size. */}
+          <FontScaleLimit maxFontScale={1}>
+            <PosterCard
+              ref={posterRef}
+              figure={figure}
+              pictureKind={pictureKind}
+              palette={palettes[paletteId]}
+              onPictureLoad={() => setLoadedKind(pictureKind)}
+            />
+          </FontScaleLimit>
         </ScaleToFit>
         <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
           <ScrollView
@@ -117,8 +122,9 @@ function PosterEditor({ figure }) {
 function PermissionNotice() {
   const { t } = useTranslation('poster');
   const { photoLibrary } = useServices();
+  useAnnouncement(`${t('denied.title')}\n${t('denied.message')}`);
   return (
-    <Card role="alert" aria-live="polite" style={styles.notice}>
+    <Card role="alert" style={styles.notice}>
       <IconParagraph icon={ImageOff} title={t('denied.title')} text={t('denied.message')} />
       <Button
         variant="plain"

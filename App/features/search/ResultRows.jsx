@@ -56,7 +56,7 @@ export function JumpResult({ jump, onPress }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  match: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  match: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   field: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 1,
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  matchedText: { flex: 1 },
+  matchedText: { flexShrink: 1 },
   jump: {
     flexDirection: 'row',
     alignItems: 'center',

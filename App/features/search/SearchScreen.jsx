@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_QUERY_LENGTH } from '../../domain/searchKeys.js';
 import { Button } from '../../ui/Button.jsx';
+import { FontScaleLimit } from '../../ui/FontScaleLimit.jsx';
 import { Icon } from '../../ui/Icon.jsx';
 import { IconButton } from '../../ui/IconButton.jsx';
 import { TextField } from '../../ui/TextField.jsx';
@@ -51,7 +52,9 @@ export function SearchScreen({ navigation, route }) {
           }
           style={styles.field}
         />
-        <Button variant="plain" label={t('common:cancel')} onPress={() => navigation.goBack()} />
+        <FontScaleLimit maxFontScale={1.3}>
+          <Button variant="plain" label={t('common:cancel')} onPress={() => navigation.goBack()} />
+        </FontScaleLimit>
       </View>
       {query === '' || isTooLong ? (
         <SearchSuggestions onSelectQuery={setText} />

@@ -20,6 +20,7 @@ import { Seal } from '../../ui/Seal.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 import { RADII, SPACING } from '../../ui/tokens.js';
+import { useAnnouncement } from '../../ui/useAnnouncement.js';
 
 const SUCCESS_STATUSES = ['upToDate', 'updated'];
 const STATUS_ICONS = {
@@ -54,7 +55,9 @@ export function DataCard() {
       <View style={styles.row}>
         <Seal size={44} />
         <View style={styles.text}>
-          <Text variant="title3">{t('data.version', { version: info.version })}</Text>
+          <Text variant="title3" maxFontSizeMultiplier={1.5}>
+            {t('data.version', { version: info.version })}
+          </Text>
           <Text variant="footnote" color="textSecondary">
             {lastCheckedAt === null
               ? t('data.neverChecked')
@@ -96,14 +99,14 @@ function CheckResult({ result: { status, version, changes } }) {
     t(`update.${key}`, { count: changes[key] }),
   );
   const figures = changes ? reader.listFiguresByIds(changes.figureIds) : [];
+  const statusText = status === 'offline' ? t('common:offline') : t(`update.${status}`, { version });
+  useAnnouncement(statusText);
   return (
-    <View role="alert" aria-live="polite" style={styles.result}>
+    <View role="alert" style={styles.result}>
       <View style={styles.row}>
         <Icon icon={STATUS_ICONS[status]} size={20} color={color} />
         <View style={styles.text}>
-          <Text isBold>
-            {status === 'offline' ? t('common:offline') : t(`update.${status}`, { version })}
-          </Text>
+          <Text isBold>{statusText}</Text>
           {changeTexts.length > 0 ? (
             <Text variant="footnote" color="textSecondary">
               {changeTexts.join(' · ')}

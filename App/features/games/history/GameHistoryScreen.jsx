@@ -10,7 +10,7 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import { showTab } from '../../../navigation/actions.js';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.jsx';
 import { MessageState } from '../../../ui/MessageState.jsx';
-import { Screen } from '../../../ui/Screen.jsx';
+import { Screen, ScrollColumn } from '../../../ui/Screen.jsx';
 import { Text } from '../../../ui/Text.jsx';
 import { SPACING } from '../../../ui/tokens.js';
 import { useSessions } from '../shared/useSessions.js';
@@ -35,13 +35,15 @@ export function GameHistoryScreen({ navigation }) {
   if (sessions.length === 0) {
     return (
       <Screen title={t('history.title')}>
-        <MessageState
-          icon={Dices}
-          title={t('history.empty.title')}
-          message={t('history.empty.message')}
-          actionLabel={t('history.empty.action')}
-          onAction={() => showTab(navigation, 'Games')}
-        />
+        <ScrollColumn>
+          <MessageState
+            icon={Dices}
+            title={t('history.empty.title')}
+            message={t('history.empty.message')}
+            actionLabel={t('history.empty.action')}
+            onAction={() => showTab(navigation, 'Games')}
+          />
+        </ScrollColumn>
       </Screen>
     );
   }

@@ -31,7 +31,7 @@ export function SessionCard({ session, dateText, onDelete }) {
             <Text variant="headline" role="heading">
               {title}
             </Text>
-            <Text variant="footnote" color="textSecondary">
+            <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {dateText}
             </Text>
           </View>

@@ -5,7 +5,7 @@ import { useRecord } from '../../../data/records/useRecord.js';
 import { useReader } from '../../../data/useReader.js';
 import { createPartyGame, drawPartyLevels } from '../../../domain/games/party.js';
 import { MessageState } from '../../../ui/MessageState.jsx';
-import { Screen } from '../../../ui/Screen.jsx';
+import { Screen, ScrollColumn } from '../../../ui/Screen.jsx';
 import { PlayerSetup } from '../setup/PlayerSetup.jsx';
 import { useMatch } from '../setup/useMatch.js';
 import { PartyGame } from './PartyGame.jsx';
@@ -41,13 +41,15 @@ export function PartyScreen() {
   if (!match.game) {
     return (
       <Screen title={t('party.title')}>
-        <MessageState
-          icon={Dices}
-          title={t('party.tooFewFigures.title')}
-          message={t('party.tooFewFigures.message')}
-          actionLabel={t('changePlayers')}
-          onAction={returnToSetup}
-        />
+        <ScrollColumn>
+          <MessageState
+            icon={Dices}
+            title={t('party.tooFewFigures.title')}
+            message={t('party.tooFewFigures.message')}
+            actionLabel={t('changePlayers')}
+            onAction={returnToSetup}
+          />
+        </ScrollColumn>
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { getButton, giveUp, press, readLatestSession } from '../../../../test/gameActions.js';
 import { renderApp } from '../../../../test/renderApp.jsx';
 
@@ -6,6 +7,8 @@ let services;
 beforeEach(async () => {
   services = await renderApp({ path: 'games/party' });
 });
+
+afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide')));
 
 const typeName = (number, name) =>
   fireEvent.changeText(screen.getByLabelText(`Name of player ${number}`), name);
@@ -39,6 +42,12 @@ describe('setup', () => {
     expect(screen.getByLabelText('Name of player 1')).toHaveDisplayValue('zhugekongming');
   });
 
+  test('the start button gives its space to the form while the keyboard is visible', async () => {
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500 } }));
+    expect(screen.queryByRole('button', { name: 'Start the game' })).toBeNull();
+  });
+
   test('a ninth player cannot be added', async () => {
     await pressEach(Array(5).fill('Add a player'));
     expect(screen.queryByRole('button', { name: 'Add a player' })).toBeNull();
@@ -64,6 +73,11 @@ test('the hand-over screen shows no clue', async () => {
   await press('Start the game');
   expect(screen.getByRole('heading', { name: 'Player A' })).toBeOnTheScreen();
   expect(screen.queryByTestId('clue')).toBeNull();
+});
+
+test('the hand-over is announced to a screen reader', async () => {
+  await press('Start the game');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Pass the device to Player A');
 });
 
 test('a game is stored as abandoned from its start', async () => {

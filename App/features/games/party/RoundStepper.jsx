@@ -6,9 +6,12 @@ import { ROUND_COUNT_RANGE } from '../../../domain/games/party.js';
 import { IconButton } from '../../../ui/IconButton.jsx';
 import { Section } from '../../../ui/Section.jsx';
 import { Text } from '../../../ui/Text.jsx';
+import { useAnnouncement } from '../../../ui/useAnnouncement.js';
 
 export function RoundStepper({ roundCount, onChange }) {
   const { t } = useTranslation('games');
+  const label = t('party.roundCount', { count: roundCount });
+  useAnnouncement(label);
   return (
     <Section
       title={t('party.rounds')}
@@ -21,13 +24,7 @@ export function RoundStepper({ roundCount, onChange }) {
             disabled={roundCount <= ROUND_COUNT_RANGE.min}
             onPress={() => onChange(roundCount - 1)}
           />
-          <Text
-            variant="title2"
-            aria-label={t('party.roundCount', { count: roundCount })}
-            aria-live="polite"
-            maxFontSizeMultiplier={1.4}
-            style={styles.value}
-          >
+          <Text variant="title2" aria-label={label} maxFontSizeMultiplier={1.4} style={styles.value}>
             {roundCount}
           </Text>
           <IconButton

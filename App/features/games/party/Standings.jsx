@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { rankPlayers } from '../../../domain/games/players.js';
 import { Text } from '../../../ui/Text.jsx';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { PlayerList, PlayerRow, RowNumber } from '../shared/PlayerRow.jsx';
+import { PlayerScoreBar } from '../shared/PlayerScoreBar.jsx';
 
 /** `players`, as from `listPartyPlayers`, in rank order. */
 export function Standings({ players, showsRoundScores }) {
   const { t } = useTranslation('games');
+  const topScore = Math.max(...players.map(player => player.score));
   return (
     <PlayerList>
       {rankPlayers(players).map(({ index, name, rank, score, roundScore }, position) => (
@@ -19,13 +22,16 @@ export function Standings({ players, showsRoundScores }) {
             name={name}
             isHighlighted={rank === 1 && score > 0}
             leading={<RowNumber>{rank}</RowNumber>}
+            detail={
+              <PlayerScoreBar
+                playerIndex={index}
+                value={score}
+                max={topScore}
+                caption={showsRoundScores ? `+${roundScore}` : null}
+              />
+            }
           >
-            {showsRoundScores && roundScore > 0 ? (
-              <Text isBold color="chinaSeries" maxFontSizeMultiplier={1.3}>
-                +{roundScore}
-              </Text>
-            ) : null}
-            <Text variant="title1" maxFontSizeMultiplier={1.3}>
+            <Text variant="title1" style={styles.score} maxFontSizeMultiplier={1.3}>
               {score}
             </Text>
           </PlayerRow>
@@ -34,3 +40,5 @@ export function Standings({ players, showsRoundScores }) {
     </PlayerList>
   );
 }
+
+const styles = StyleSheet.create({ score: { minWidth: 40, textAlign: 'right' } });

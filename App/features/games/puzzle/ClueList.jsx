@@ -9,6 +9,7 @@ import { Text } from '../../../ui/Text.jsx';
 import { createThemedStyles } from '../../../ui/theme.js';
 import { RADII, SPACING } from '../../../ui/tokens.js';
 import { Touchable } from '../../../ui/Touchable.jsx';
+import { useAnnouncement } from '../../../ui/useAnnouncement.js';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { useInputLock } from '../shared/useInputLock.js';
 
@@ -24,6 +25,7 @@ export function ClueList({ clues, clueCount, onReveal }) {
   const scrollViewRef = useRef(null);
   const isLocked = useInputLock(clueCount);
   const marks = t('puzzle.clueMarks');
+  useAnnouncement(clues[clueCount - 1]);
   const getRowStyle = index => [styles.row, isTablet && styles.tabletRow, index > 0 && styles.divided];
   const scrollToClue = ({ nativeEvent }) =>
     scrollViewRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - PREVIOUS_CLUE_HEIGHT) });
@@ -64,12 +66,7 @@ export function ClueList({ clues, clueCount, onReveal }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      aria-live="polite"
-      style={styles.card}
-      contentContainerStyle={styles.rows}
-    >
+    <ScrollView ref={scrollViewRef} style={styles.card} contentContainerStyle={styles.rows}>
       {clues.map(renderRow)}
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import { useContentWidth } from '../../../ui/layout.js';
 import { Portrait } from '../../../ui/Portrait.jsx';
 import { Text } from '../../../ui/Text.jsx';
 import { FIXED_COLORS, RADII, SPACING } from '../../../ui/tokens.js';
+import { useAnnouncement } from '../../../ui/useAnnouncement.js';
 import { Confetti } from '../shared/Confetti.jsx';
 import { FigureCaption } from '../shared/FigureCaption.jsx';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
@@ -33,6 +34,9 @@ export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
     ),
   );
   const isSolved = score > 0;
+  const verdict = t(`puzzle.verdicts.${score}`);
+  const pointsText = t('points', { count: score });
+  useAnnouncement([verdict, figure.name, pointsText].join('\n'));
   useHapticOnMount(isSolved ? 'success' : 'error');
 
   return (
@@ -54,10 +58,11 @@ export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
       <Text
         variant="title2"
         role="heading"
+        maxFontSizeMultiplier={1.4}
         color={isSolved ? 'accent' : 'textSecondary'}
         style={styles.verdict}
       >
-        {t(`puzzle.verdicts.${score}`)}
+        {verdict}
       </Text>
       <View style={styles.picture}>
         <Motion keyframes={KEYFRAMES.flip} durationMs={300}>
@@ -72,7 +77,7 @@ export function PuzzleResultStage({ figure, score, nextLabel, onNext }) {
           <View
             accessible
             role="img"
-            aria-label={t('points', { count: score })}
+            aria-label={pointsText}
             style={[styles.seal, !isSolved && styles.failedSeal]}
           >
             <View style={styles.sealBorder}>

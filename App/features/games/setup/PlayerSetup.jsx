@@ -19,11 +19,13 @@ import { Section } from '../../../ui/Section.jsx';
 import { Text } from '../../../ui/Text.jsx';
 import { TextField } from '../../../ui/TextField.jsx';
 import { RADII, SPACING } from '../../../ui/tokens.js';
+import { useIsKeyboardVisible } from '../../../ui/useIsKeyboardVisible.js';
 import { CoverArt } from '../covers/CoverArt.jsx';
 import { PlayerBadge } from '../shared/PlayerBadge.jsx';
 import { RulesSheet } from '../shared/RulesSheet.jsx';
 import { FooterButton, StageFooter } from '../shared/Stage.jsx';
 import { usePlayerNames } from './usePlayerNames.js';
+import { useScrollToInput } from './useScrollToInput.js';
 
 /** The form that starts a game of `mode`. `children` are its further options. Calls `onStart(names)` when valid. */
 export function PlayerSetup({ mode, onStart, children }) {
@@ -32,6 +34,9 @@ export function PlayerSetup({ mode, onStart, children }) {
   const { isTablet } = useWindowClass();
   const { names, renamePlayer, addPlayer, removePlayer } = usePlayerNames(mode);
   const inputRefs = useRef([]);
+  const [focusedInput, setFocusedInput] = useState(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollProps = useScrollToInput(isKeyboardVisible ? focusedInput : null);
   // Errors wait for a submission, because pinyin that is still being composed is longer than its name.
   const [showsErrors, setShowsErrors] = useState(false);
   const [showsRules, setShowsRules] = useState(false);
@@ -69,6 +74,7 @@ export function PlayerSetup({ mode, onStart, children }) {
           selectTextOnFocus
           returnKeyType={isLast ? 'done' : 'next'}
           submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+          onFocus={() => setFocusedInput(inputRefs.current[index])}
           onSubmitEditing={() => inputRefs.current[index + 1]?.focus()}
           onChangeText={text => renamePlayer(index, text)}
           trailing={
@@ -98,7 +104,7 @@ export function PlayerSetup({ mode, onStart, children }) {
         />
       }
     >
-      <ScrollColumn>
+      <ScrollColumn {...scrollProps}>
         <CoverArt mode={mode} height={isTablet ? 204 : 132} borderRadius={RADII.lg} />
         {children}
         <Section
@@ -111,9 +117,11 @@ export function PlayerSetup({ mode, onStart, children }) {
           ) : null}
         </Section>
       </ScrollColumn>
-      <StageFooter>
-        <FooterButton label={t('setup.start')} onPress={submitForm} />
-      </StageFooter>
+      {isKeyboardVisible ? null : (
+        <StageFooter>
+          <FooterButton label={t('setup.start')} onPress={submitForm} />
+        </StageFooter>
+      )}
       {showsRules ? <RulesSheet mode={mode} onClose={() => setShowsRules(false)} /> : null}
     </Screen>
   );

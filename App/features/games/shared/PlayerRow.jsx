@@ -1,21 +1,31 @@
 import { View } from 'react-native';
+import { estimateTextWidth } from '../../../domain/textWidth.js';
 import { useWindowClass } from '../../../ui/layout.js';
 import { Text } from '../../../ui/Text.jsx';
 import { createThemedStyles } from '../../../ui/theme.js';
 import { RADII, SPACING } from '../../../ui/tokens.js';
 import { PlayerBadge } from './PlayerBadge.jsx';
 
-/** A player in a list, in type that can be read across a table. `leading` and `children` flank the name. */
-export function PlayerRow({ playerIndex, name, isHighlighted, leading, children, ...props }) {
+const MAX_LARGE_NAME_WIDTH_EM = 6;
+
+/**
+ * A player in a list, in type that can be read across a table. `leading` and `children` flank the name, and `detail`
+ * is below it.
+ */
+export function PlayerRow({ playerIndex, name, isHighlighted, leading, detail, children, ...props }) {
   const styles = useStyles();
   const { isTablet } = useWindowClass();
+  const phoneVariant = estimateTextWidth(name, 1) > MAX_LARGE_NAME_WIDTH_EM ? 'headline' : 'title3';
   return (
     <View style={[styles.row, isHighlighted && styles.highlighted]} {...props}>
       {leading}
       <PlayerBadge playerIndex={playerIndex} size={isTablet ? 52 : 40} />
-      <Text variant={isTablet ? 'title2' : 'title3'} maxFontSizeMultiplier={1.4} style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.body}>
+        <Text variant={isTablet ? 'title2' : phoneVariant} maxFontSizeMultiplier={1.4}>
+          {name}
+        </Text>
+        {detail}
+      </View>
       {children}
     </View>
   );
@@ -51,6 +61,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   highlighted: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
-  name: { flex: 1 },
+  body: { flex: 1 },
   number: { minWidth: 20, textAlign: 'center' },
 }));

@@ -4,6 +4,7 @@ import { Button } from '../../../ui/Button.jsx';
 import { useWindowClass } from '../../../ui/layout.js';
 import { Text } from '../../../ui/Text.jsx';
 import { READING_WIDTH, SPACING } from '../../../ui/tokens.js';
+import { useAnnouncement } from '../../../ui/useAnnouncement.js';
 import { KEYFRAMES, Motion } from './motion.jsx';
 import { useStageLayout } from './stageLayout.js';
 import { useInputLock } from './useInputLock.js';
@@ -55,6 +56,7 @@ export const FooterButton = props => <Button style={styles.footerButton} {...pro
 
 export function StageHeading({ title, message }) {
   const { isTablet } = useWindowClass();
+  useAnnouncement(message ? `${title}\n${message}` : title);
   return (
     <View style={styles.heading}>
       <Text

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countVotes, getOutcome, listMostVoted } from '../../../domain/games/undercover.js';
-import { Text } from '../../../ui/Text.jsx';
 import { SPACING } from '../../../ui/tokens.js';
 import { KEYFRAMES, Motion } from '../shared/motion.jsx';
 import { PlayerBadge } from '../shared/PlayerBadge.jsx';
 import { PlayerEmblem } from '../shared/PlayerEmblem.jsx';
 import { PlayerList, PlayerRow } from '../shared/PlayerRow.jsx';
+import { PlayerScoreBar } from '../shared/PlayerScoreBar.jsx';
 import { FooterButton, Stage, StageHeading } from '../shared/Stage.jsx';
 import { useHapticOnMount } from '../shared/useHapticOnMount.js';
 
@@ -57,11 +57,15 @@ export function TallyStage({ game, onClose }) {
                 playerIndex={playerIndex}
                 name={game.names[playerIndex]}
                 isHighlighted={mostVoted.includes(playerIndex)}
-              >
-                <Text variant="title3" maxFontSizeMultiplier={1.2}>
-                  {t('undercover.vote.count', { count: voteCount })}
-                </Text>
-              </PlayerRow>
+                detail={
+                  <PlayerScoreBar
+                    playerIndex={playerIndex}
+                    value={voteCount}
+                    max={game.ballots.length}
+                    caption={t('undercover.vote.count', { count: voteCount })}
+                  />
+                }
+              />
             </Motion>
           ))}
       </PlayerList>

@@ -4,7 +4,7 @@ import { useReader } from '../../../data/useReader.js';
 import { createUndercoverGame } from '../../../domain/games/undercover.js';
 import { dealFigures } from '../../../domain/games/undercoverDeal.js';
 import { MessageState } from '../../../ui/MessageState.jsx';
-import { Screen } from '../../../ui/Screen.jsx';
+import { Screen, ScrollColumn } from '../../../ui/Screen.jsx';
 import { PlayerSetup } from '../setup/PlayerSetup.jsx';
 import { useMatch } from '../setup/useMatch.js';
 import { UndercoverGame } from './UndercoverGame.jsx';
@@ -21,13 +21,15 @@ export function UndercoverScreen() {
   if (!match.game) {
     return (
       <Screen title={t('undercover.title')}>
-        <MessageState
-          icon={Shuffle}
-          title={t('undercover.dealFailed.title')}
-          message={t('undercover.dealFailed.message')}
-          actionLabel={t('undercover.dealFailed.action')}
-          onAction={startRematch}
-        />
+        <ScrollColumn>
+          <MessageState
+            icon={Shuffle}
+            title={t('undercover.dealFailed.title')}
+            message={t('undercover.dealFailed.message')}
+            actionLabel={t('undercover.dealFailed.action')}
+            onAction={startRematch}
+          />
+        </ScrollColumn>
       </Screen>
     );
   }
