@@ -5,6 +5,7 @@ export const CARD_GAP = 6;
 export const NAME_FONT_SIZE = 14;
 export const NAME_PADDING = 8;
 
+const MIN_UNSCALED_COLUMN_WIDTH = 110;
 const MIN_TABLET_COLUMN_WIDTH = 440;
 const TABLET_CELL_WIDTH = 132;
 const MIN_LARGE_CARD_WIDTH = 280;
@@ -13,9 +14,10 @@ const STACKED_PORTRAIT_ASPECT_RATIO = 1.08;
 
 /**
  * Returns the card grid of a column `width` wide. English and world names are long, and so are BCE years, so those
- * get fewer, wider cells. `showsPolity` adds a line to each card.
+ * get fewer, wider cells. `showsPolity` adds a line to each card. Text grows only as far as a name still fits the column.
  */
-export function getCardGrid({ width, language, fontScale, showsPolity, hasLongYears }) {
+export function getCardGrid({ width, language, fontScale: userFontScale, showsPolity, hasLongYears }) {
+  const fontScale = Math.max(1, Math.min(userFontScale, width / MIN_UNSCALED_COLUMN_WIDTH));
   const isEnglish = language === 'en';
   const hasLongNames = isEnglish || showsPolity;
   const compactCellWidth = hasLongNames ? 124 : hasLongYears ? 108 : 82;

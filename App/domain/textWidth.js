@@ -1,9 +1,12 @@
 const FIRST_FULL_WIDTH_CODE_POINT = 0x2e80;
 const NARROW_CHARACTERS = " .,'ijlI-";
+const WIDE_CHARACTERS = 'mwMW';
 
 function getCharacterWidth(character) {
   if (character.codePointAt(0) >= FIRST_FULL_WIDTH_CODE_POINT || character === '·') return 1;
-  return NARROW_CHARACTERS.includes(character) ? 0.34 : 0.62;
+  if (NARROW_CHARACTERS.includes(character)) return 0.34;
+  if (WIDE_CHARACTERS.includes(character)) return 1;
+  return character >= 'A' && character <= 'Z' ? 0.76 : 0.62;
 }
 
 /** Estimates a text's width without measuring it, erring on the wide side, so that layouts stay pure functions. */

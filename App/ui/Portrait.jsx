@@ -52,6 +52,7 @@ export function Portrait({ figure, width, height = width, uri, labelInset = 0, o
         <Text
           variant="caption"
           color="onColor"
+          maxFontSizeMultiplier={1.3}
           style={[styles.pillLabel, { bottom: labelInset + SPACING.md }]}
         >
           {t('portraitLabel.full')}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReader } from '../../data/useReader.js';
 import { Icon } from '../../ui/Icon.jsx';
 import { IconButton } from '../../ui/IconButton.jsx';
-import { useContentWidth, useWindowClass } from '../../ui/layout.js';
+import { useContentWidth, useFontScale, useWindowClass } from '../../ui/layout.js';
 import { Seal } from '../../ui/Seal.jsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.jsx';
 import { Text } from '../../ui/Text.jsx';
@@ -64,7 +64,7 @@ function Header() {
   const { t } = useTranslation(['timeline', 'common']);
   const styles = useStyles();
   const { isTablet } = useWindowClass();
-  const width = useContentWidth();
+  const showsName = useContentWidth() / useFontScale() >= MIN_WIDTH_FOR_NAME;
   const civilization = useTimelineStore(state => state.civilization);
   const { setCivilization } = useTimelineActions();
   return (
@@ -77,7 +77,7 @@ function Header() {
         maxFontSizeMultiplier={1}
         style={styles.name}
       >
-        {width >= MIN_WIDTH_FOR_NAME ? t('common:appName') : ''}
+        {showsName ? t('common:appName') : ''}
       </Text>
       <SegmentedControl
         label={t('civilizationLabel')}

@@ -111,6 +111,7 @@ function VerticalLabel({ name, color, fontSize, height, isRotated }) {
     position: 'absolute',
     width: height,
     fontSize: fontSize - 1,
+    lineHeight: BAND_WIDTH,
     transform: [{ rotate: '90deg' }],
   };
   return (

@@ -7,6 +7,7 @@ import { CARD_GAP, splitNameLines } from '../../domain/cardLayout.js';
 import { estimateTextWidth } from '../../domain/textWidth.js';
 import { formatYearRange } from '../../domain/yearText.js';
 import { useLanguage, useTranslate } from '../../i18n/useLanguage.js';
+import { FontScaleContext } from '../../ui/layout.js';
 import { Text } from '../../ui/Text.jsx';
 import { Touchable } from '../../ui/Touchable.jsx';
 import { FigureCard, NameCard } from './FigureCard.jsx';
@@ -59,45 +60,47 @@ export function CardColumn({ column, startYear, endYear, highlightedFigure }) {
   const getLineTop = lineIndex => namesTop + lineIndex * (grid.nameHeight + CARD_GAP);
 
   return (
-    <View style={{ width: grid.width, height }}>
-      {cardFigures.map((figure, index) => (
-        <FigureCard
-          key={getSlotKey(frames, index)}
-          figure={figure}
-          frame={frames[index]}
-          grid={grid}
-          isHighlighted={figure.id === highlightedFigure?.id}
-        />
-      ))}
-      {nameLines.map((line, lineIndex) => (
-        <View key={lineIndex} style={[styles.nameLine, { top: getLineTop(lineIndex) }]}>
-          {line.map((figure, index) => (
-            <NameCard
-              key={index}
-              figure={figure}
-              grid={grid}
-              estimateMark={estimateMark}
-              isHighlighted={figure.id === highlightedFigure?.id}
-            />
-          ))}
-        </View>
-      ))}
-      {hiddenCount > 0 ? (
-        <Touchable
-          aria-label={t('timeline:moreFigures', {
-            count: hiddenCount,
-            range: formatYearRange(startYear, endYear, language),
-          })}
-          hitSlop={{ top: 6, bottom: 6, left: 8, right: 12 }}
-          onPress={() => navigation.navigate('Range', { startYear, endYear, civilization })}
-          style={[styles.more, { top: getLineTop(nameLines.length - 1), height: grid.nameHeight }]}
-        >
-          <Text variant="footnote" isBold color="accent">
-            +{hiddenCount} ›
-          </Text>
-        </Touchable>
-      ) : null}
-    </View>
+    <FontScaleContext value={grid.fontScale}>
+      <View style={{ width: grid.width, height }}>
+        {cardFigures.map((figure, index) => (
+          <FigureCard
+            key={getSlotKey(frames, index)}
+            figure={figure}
+            frame={frames[index]}
+            grid={grid}
+            isHighlighted={figure.id === highlightedFigure?.id}
+          />
+        ))}
+        {nameLines.map((line, lineIndex) => (
+          <View key={lineIndex} style={[styles.nameLine, { top: getLineTop(lineIndex) }]}>
+            {line.map((figure, index) => (
+              <NameCard
+                key={index}
+                figure={figure}
+                grid={grid}
+                estimateMark={estimateMark}
+                isHighlighted={figure.id === highlightedFigure?.id}
+              />
+            ))}
+          </View>
+        ))}
+        {hiddenCount > 0 ? (
+          <Touchable
+            aria-label={t('timeline:moreFigures', {
+              count: hiddenCount,
+              range: formatYearRange(startYear, endYear, language),
+            })}
+            hitSlop={{ top: 6, bottom: 6, left: 8, right: 12 }}
+            onPress={() => navigation.navigate('Range', { startYear, endYear, civilization })}
+            style={[styles.more, { top: getLineTop(nameLines.length - 1), height: grid.nameHeight }]}
+          >
+            <Text variant="footnote" isBold color="accent">
+              +{hiddenCount} ›
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
+    </FontScaleContext>
   );
 }
 

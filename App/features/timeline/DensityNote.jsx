@@ -52,7 +52,7 @@ export function DensityNote({ onClose }) {
   return (
     <Sheet title={t('title')} onClose={onClose}>
       <View style={styles.introduction}>
-        <Text variant="title2" role="heading">
+        <Text variant="title2" role="heading" maxFontSizeMultiplier={1.4}>
           {t('headline')}
         </Text>
         <Text color="textSecondary">{t('introduction')}</Text>

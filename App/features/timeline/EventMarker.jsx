@@ -28,19 +28,22 @@ export function EventMarker({ event, height, isHighlighted }) {
         onPress={() => openEvent(navigation, event.id)}
         style={[styles.label, isHighlighted && styles.highlightedLabel]}
       >
-        <Text variant="footnote" color={color}>
+        <Text variant="footnote" color={color} maxFontSizeMultiplier={1} style={styles.year}>
           {formatYearNumber(event.year, language)}
         </Text>
         <Text
           isSerif
           isBold
           color={color}
+          maxFontSizeMultiplier={1.3}
           numberOfLines={language === 'en' ? 2 : 1}
           style={[styles.title, language === 'en' && styles.englishTitle]}
         >
           {event.title}
         </Text>
-        <Text color={color}>›</Text>
+        <Text color={color} maxFontSizeMultiplier={1}>
+          ›
+        </Text>
       </Touchable>
     </View>
   );
@@ -78,6 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.sm,
   },
   highlightedLabel: { paddingHorizontal: SPACING.md, backgroundColor: colors.accent },
+  year: { flexShrink: 0 },
   title: { flexShrink: 1 },
-  englishTitle: { fontSize: 13, lineHeight: 16 },
+  englishTitle: { fontSize: 13, lineHeight: 18 },
 }));

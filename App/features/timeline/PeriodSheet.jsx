@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useTaxonomy } from '../../data/useReader.js';
 import { getPeriodAt, getPeriodCharacter } from '../../domain/periods.js';
 import { formatYearRange } from '../../domain/yearText.js';
+import { useFontScale } from '../../ui/layout.js';
 import { Monogram } from '../../ui/Monogram.jsx';
 import { Sheet } from '../../ui/Sheet.jsx';
 import { Text } from '../../ui/Text.jsx';
@@ -11,9 +12,12 @@ import { RADII, SPACING } from '../../ui/tokens.js';
 import { Touchable } from '../../ui/Touchable.jsx';
 import { selectYear, useTimelineActions, useTimelineData, useTimelineStore } from './timelineStore.js';
 
+const MIN_CELL_WIDTH = 142;
+
 export function PeriodSheet({ onClose }) {
   const { t, i18n } = useTranslation('timeline');
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { periods } = useTaxonomy();
   const { spanScale } = useTimelineData();
   const { jumpToYear } = useTimelineActions();
@@ -32,11 +36,15 @@ export function PeriodSheet({ onClose }) {
             key={period.id}
             aria-selected={period === currentPeriod}
             onPress={() => selectPeriod(period)}
-            style={[styles.period, period === currentPeriod && styles.current]}
+            style={[
+              styles.period,
+              { minWidth: MIN_CELL_WIDTH * fontScale },
+              period === currentPeriod && styles.current,
+            ]}
           >
             <Monogram character={getPeriodCharacter(period)} color={period.color} size={36} />
             <View style={styles.text}>
-              <Text isSerif isBold style={styles.name}>
+              <Text isSerif isBold>
                 {period.name}
               </Text>
               <Text variant="caption" color="textSecondary">
@@ -54,7 +62,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   period: {
     flexBasis: '47%',
-    minWidth: 160,
+
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -67,5 +75,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   current: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
   text: { flex: 1 },
-  name: { lineHeight: 19 },
 }));

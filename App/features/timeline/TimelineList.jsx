@@ -9,7 +9,7 @@ import { Seal } from '../../ui/Seal.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { SPACING } from '../../ui/tokens.js';
 import { BandLabels } from './BandLabels.jsx';
-import { CARDS_LEFT, CARDS_RIGHT_MARGIN } from './metrics.js';
+import { AXIS_LEFT, CARDS_LEFT, CARDS_RIGHT_MARGIN } from './metrics.js';
 import { useTimelineData, useTimelineStore } from './timelineStore.js';
 import { useAnchoredScroll } from './useAnchoredScroll.js';
 import { usePinchZoom } from './usePinchZoom.js';
@@ -70,7 +70,9 @@ const ListEnd = memo(function ListEnd({ height }) {
   return (
     <View style={[styles.end, { height }]}>
       <Seal size={44} />
-      <Text variant="headline">{t('end.title')}</Text>
+      <Text variant="headline" style={styles.endMessage}>
+        {t('end.title')}
+      </Text>
       <Text variant="footnote" color="textSecondary" style={styles.endMessage}>
         {t('end.message')}
       </Text>
@@ -80,6 +82,6 @@ const ListEnd = memo(function ListEnd({ height }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  end: { alignItems: 'center', gap: SPACING.sm, paddingTop: 56, paddingHorizontal: SPACING.xxl },
+  end: { alignItems: 'center', gap: SPACING.sm, paddingTop: 56, paddingHorizontal: AXIS_LEFT },
   endMessage: { maxWidth: 300, textAlign: 'center' },
 });

@@ -16,9 +16,12 @@ export const ZoomButtons = memo(function ZoomButtons() {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
   const yearsPerRow = useTimelineStore(state => state.yearsPerRow);
+  const isReadoutOpen = useTimelineStore(state => state.readoutYear !== null);
   const { setZoom } = useTimelineActions();
   const closerLevel = getZoomLevel(yearsPerRow, 1);
   const widerLevel = getZoomLevel(yearsPerRow, -1);
+  // The curve's readout takes their place above the slider.
+  if (isReadoutOpen) return null;
   return (
     <View style={styles.container}>
       <IconButton

@@ -47,3 +47,7 @@ for (const [name, englishName, expected] of [
 test('a romanized name keeps ü and marks a syllable that starts with a vowel', () => {
   assert.equal(romanize(getPinyin('吕子安', { isChinese: true })), "Lü Zi'an");
 });
+
+test('traditional text uses corner quotes', () => {
+  assert.equal(createTextConverter({ names: [] })('人称“诗仙”'), '人稱「詩仙」');
+});

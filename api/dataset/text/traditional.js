@@ -30,6 +30,8 @@ function createPhraseCorrector(phrases) {
   };
 }
 
+const CORNER_QUOTES = { '“': '「', '”': '」', '‘': '『', '’': '』' };
+
 const correctFixedPhrases = createPhraseCorrector(PHRASES);
 
 /** Converts the name of a person or a reign era. The result has as many code points as `name`. */
@@ -58,7 +60,7 @@ export function createTextConverter({ names, minorNames = [] }) {
   );
 
   return function convertText(text) {
-    const converted = [...convertWithOpenCc(text)];
+    const converted = Array.from(convertWithOpenCc(text), character => CORNER_QUOTES[character] ?? character);
     for (const [pattern, character] of CONTEXT_RULES) {
       for (const { index } of text.matchAll(pattern)) converted[[...text.slice(0, index)].length] = character;
     }

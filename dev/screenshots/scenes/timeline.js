@@ -48,6 +48,6 @@ export const SCENES = [
     path: '/era/755',
     prepare: ({ page, t }) => page.getByRole('radio', { name: t('timeline:era.alive') }).click(),
   },
-  { name: 'era-empty', path: '/era/-1480' },
+  { name: 'era-empty', path: '/era/-2000' },
   { name: 'era-range', path: '/years/720/729' },
 ];
