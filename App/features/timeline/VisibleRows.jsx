@@ -7,7 +7,7 @@ import { getScrollOffset, useTimelineStore } from './timelineStore.js';
 
 // Rows are mounted ahead over this area, in square points, on each side: a narrow list gets more distance for the
 // same number of cards.
-const OVERSCAN_AREA = 220_000;
+const OVERSCAN_AREA = 130_000;
 
 /** Returns the indexes of the first and last row within `overscan` of the viewport. */
 export function useRowRange(layout, viewportHeight, overscan) {
