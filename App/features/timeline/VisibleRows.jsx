@@ -7,7 +7,7 @@ import { getScrollOffset, useTimelineStore } from './timelineStore.js';
 
 // Rows are mounted ahead over this area, in square points, on each side: a narrow list gets more distance for the
 // same number of cards.
-const OVERSCAN_AREA = 130_000;
+const OVERSCAN_AREA = 200_000;
 
 /** Returns the indexes of the first and last row within `overscan` of the viewport. */
 export function useRowRange(layout, viewportHeight, overscan) {
@@ -20,27 +20,28 @@ export function useRowRange(layout, viewportHeight, overscan) {
   return useMemo(() => ({ layout, firstIndex, lastIndex }), [layout, firstIndex, lastIndex]);
 }
 
-/** Returns `range` joined with `other`, unless a jump or a new layout has left `other` behind. */
-function extendRange(range, other) {
+/** Extends `viewport` by those rows of `surroundings` that the background render, `rendered`, has reached. */
+function getMountedRange(viewport, surroundings, rendered) {
   const isAdjacent =
-    other.layout === range.layout &&
-    other.firstIndex <= range.lastIndex &&
-    other.lastIndex >= range.firstIndex;
-  if (!isAdjacent) return range;
+    rendered.layout === viewport.layout &&
+    rendered.firstIndex <= viewport.lastIndex &&
+    rendered.lastIndex >= viewport.firstIndex;
+  if (!isAdjacent) return viewport;
   return {
-    firstIndex: Math.min(range.firstIndex, other.firstIndex),
-    lastIndex: Math.max(range.lastIndex, other.lastIndex),
+    firstIndex: Math.min(viewport.firstIndex, Math.max(surroundings.firstIndex, rendered.firstIndex)),
+    lastIndex: Math.max(viewport.lastIndex, Math.min(surroundings.lastIndex, rendered.lastIndex)),
   };
 }
 
 /** Renders the viewport's rows at once, and the rows around them in the background. */
 export function VisibleRows({ layout, viewportHeight }) {
   const viewport = useRowRange(layout, viewportHeight, 0);
-  const surroundings = useDeferredValue(
-    useRowRange(layout, viewportHeight, OVERSCAN_AREA / useContentWidth()),
+  const surroundings = useRowRange(layout, viewportHeight, OVERSCAN_AREA / useContentWidth());
+  const { firstIndex, lastIndex } = getMountedRange(
     viewport,
+    surroundings,
+    useDeferredValue(surroundings, viewport),
   );
-  const { firstIndex, lastIndex } = extendRange(viewport, surroundings);
 
   // Keys count from the first row of the last jump or layout. A jump then updates the mounted rows in place, which
   // costs far less than replacing them, while scrolling keeps each row's key.
